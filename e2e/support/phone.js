@@ -1,0 +1,76 @@
+import { signedInStorage } from './session.js';
+
+export const SIZES = { usual: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
+
+// Chromium itself logs each refused or unreachable request. The app's handling of those is what
+// the tests assert, so the line is no fault.
+const BROWSER_NOISE = /^Failed to load resource|^WebSocket connection to .* failed/;
+
+function watchForProblems(context, url) {
+  const problems = [];
+  const { host } = new URL(url);
+  const checkHost = (address) => {
+    if (/^(http|ws)/.test(address) && new URL(address).host !== host) {
+      problems.push(`request to another host: ${address}`);
+    }
+  };
+  context.on('request', (request) => checkHost(request.url()));
+  context.on('page', (page) => page.on('websocket', (socket) => checkHost(socket.url())));
+  context.on('weberror', (failure) => problems.push(`uncaught: ${failure.error().stack}`));
+  context.on('console', (line) => {
+    if (['warning', 'error'].includes(line.type()) && !BROWSER_NOISE.test(line.text())) {
+      problems.push(`console ${line.type()}: ${line.text()}`);
+    }
+  });
+  return problems;
+}
+
+/**
+ * A phone-sized window with storage of its own, signed in when `member` is given. `prepare(page)`
+ * runs before the first load. Other options go to Playwright's `newContext`.
+ */
+export async function openPhone(browser, url, member, { path = '/', prepare, ...options } = {}) {
+  const localStorage = member ? signedInStorage(member) : [];
+  const context = await browser.newContext({
+    baseURL: url,
+    viewport: SIZES.usual,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+    storageState: { cookies: [], origins: [{ origin: new URL(url).origin, localStorage }] },
+    ...options,
+  });
+  context.setDefaultTimeout(20_000);
+  const problems = watchForProblems(context, url);
+  const page = await context.newPage();
+  await prepare?.(page);
+  await page.goto(path);
+  return { page, problems };
+}
+
+/** Resolves once every picture has loaded, and two frames in a row have the same layout. */
+export const settle = (page) =>
+  page.waitForFunction(async () => {
+    const frame = () => new Promise((resolve) => requestAnimationFrame(resolve));
+    const layout = () =>
+      [...document.querySelectorAll('body [style]')].map((node) => node.style.cssText).join();
+    const ends = (animation) => animation.effect.getComputedTiming().endTime !== Infinity;
+    await document.fonts.ready;
+    await frame();
+    const before = layout();
+    await frame();
+    await frame();
+    const moving = document.getAnimations().some((it) => it.playState === 'running' && ends(it));
+    const loading = [...document.images].some((it) => !it.complete && it.checkVisibility());
+    return !moving && !loading && before === layout();
+  });
+
+/** Runs `job(sizeName)` at each phone size, then puts the window back. */
+export async function atEachSize(page, job) {
+  const original = page.viewportSize();
+  for (const [name, size] of Object.entries(SIZES)) {
+    await page.setViewportSize(size);
+    await settle(page);
+    await job(name);
+  }
+  await page.setViewportSize(original);
+}

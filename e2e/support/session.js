@@ -1,0 +1,2 @@
+/** What the app's web build keeps in localStorage for a member who has signed in. */
+export const signedInStorage = ({ token }) => [{ name: 'token', value: token }];
