@@ -1,0 +1,120 @@
+import { readdirSync } from 'node:fs';
+import js from '@eslint/js';
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const root = import.meta.dirname;
+const TESTS = ['**/*.test.js', '**/test/**'];
+
+// Expo's config declares every browser global, which would hide a `document` that crashes a phone.
+const noBrowser = Object.fromEntries(Object.keys(globals.browser).map((name) => [name, 'off']));
+const only = (available) => ({ globals: { ...noBrowser, ...available } });
+
+const onPhones = Object.fromEntries(
+  `AbortController Blob FormData URL URLSearchParams WebSocket XMLHttpRequest Headers Request Response
+   TextDecoder TextEncoder cancelAnimationFrame requestAnimationFrame clearInterval clearTimeout
+   setInterval setTimeout queueMicrotask structuredClone console fetch performance`
+    .split(/\s+/)
+    .map((name) => [name, 'readonly']),
+);
+
+/** Code under `target` may import, of all that lies under `area`, only `allowed`. */
+const arrow = (target, area, allowed) => ({
+  target,
+  from: area,
+  except: allowed.map((path) => `./${path}`),
+  message: `${target} may import from ${area} only: ${allowed.join(', ') || 'nothing'}.`,
+});
+const apart = (target, from) => ({ target, from, message: `${target} stands apart from these.` });
+
+const src = 'mobile/src';
+const features = readdirSync(`${root}/${src}/components`, { withFileTypes: true })
+  .filter((entry) => entry.isDirectory() && entry.name !== 'common')
+  .map((entry) => `components/${entry.name}`);
+
+const zones = [
+  apart('rules', ['backend', 'mobile', 'website']),
+  apart('mobile', ['backend', 'website']),
+  apart('backend', ['mobile', 'e2e', 'bench', 'faults']),
+
+  ...features.map((feature) =>
+    arrow(`${src}/${feature}`, src, [
+      feature,
+      'components/common',
+      'store',
+      'gateways',
+      'theme.js',
+      'env.js',
+    ]),
+  ),
+  arrow(`${src}/components/common`, src, ['components/common', 'theme.js']),
+  arrow(`${src}/store`, src, ['store', 'gateways', 'env.js']),
+  arrow(`${src}/gateways`, src, ['gateways', 'env.js']),
+
+  apart('backend/app/routes', ['backend/app/models', 'backend/app/gateways']),
+  apart('backend/app/services', ['backend/app/routes', 'backend/app/gateways']),
+  apart('backend/app/models', ['backend/app/routes', 'backend/app/services']),
+  apart('backend/app/gateways', ['backend/app/routes', 'backend/app/services']),
+];
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/.expo/', 'data/', '.demo-data/', 'mobile/{android,ios}/']),
+  js.configs.recommended,
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest', ...only(globals.node) },
+    settings: {
+      // This resolver is the one that understands a package's `exports`. It checks no types.
+      'import/resolver': { typescript: true },
+      'import/ignore': ['node_modules/(?!@left-leaning-dating/)'],
+    },
+    rules: {
+      'import/named': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-extraneous-dependencies': 'error',
+      'import/no-restricted-paths': ['error', { basePath: root, zones }],
+    },
+  },
+  {
+    // The installed package has no development dependencies.
+    files: ['backend/**', 'bin/**'],
+    ignores: TESTS,
+    rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] },
+  },
+  {
+    // The server's package bundles the rules, so it is the one to declare what they need.
+    files: ['rules/**'],
+    rules: { 'import/no-extraneous-dependencies': ['error', { packageDir: root }] },
+  },
+  {
+    // Only Metro needs each setting to be spelled out in full.
+    ignores: ['mobile/**'],
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
+    files: ['mobile/*.js', 'mobile/src/**', 'rules/**'],
+    ignores: [...TESTS, '**/*.config.js'],
+    languageOptions: only({
+      ...Object.fromEntries(Object.keys(globals.node).map((name) => [name, 'off'])),
+      ...onPhones,
+      process: 'readonly',
+      require: 'readonly',
+    }),
+  },
+  { files: ['**/*.web.js', 'website/**'], languageOptions: { globals: globals.browser } },
+  {
+    // These hand functions to a page, where they run in the browser.
+    files: ['e2e/**', 'bench/**', 'scripts/**'],
+    languageOptions: { globals: globals.browser },
+  },
+  {
+    files: TESTS,
+    languageOptions: { globals: globals.node },
+    rules: { 'import/no-restricted-paths': 'off', 'import/no-extraneous-dependencies': 'off' },
+  },
+  {
+    files: TESTS.map((pattern) => `mobile/${pattern}`),
+    languageOptions: { globals: globals.jest },
+  },
+]);
