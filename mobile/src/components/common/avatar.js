@@ -1,0 +1,35 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius } from '../../theme';
+import { Icon } from './icon';
+
+/** A round photo, over a silhouette that shows while there is none. The name beside it labels it. */
+export function Avatar({ uri, size = 48, ring, style }) {
+  return (
+    <View
+      aria-hidden
+      style={[styles.circle, { width: size, height: size }, ring && styles.ring, style]}
+    >
+      <Icon name="person" size={size / 2} color={colors.brand} />
+      {uri ? (
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          draggable={false}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.round,
+    backgroundColor: colors.tint,
+  },
+  ring: { borderWidth: 3, borderColor: colors.brand },
+});

@@ -1,0 +1,103 @@
+import { textLength } from '@left-leaning-dating/rules';
+import { useState } from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { colors, radius, space, type } from '../../theme';
+import { useAnnounce } from './announce';
+import { AppText } from './appText';
+import { Icon } from './icon';
+
+export function ErrorText({ children }) {
+  // A browser announces the alert role by itself; a phone does not.
+  useAnnounce(Platform.OS === 'web' ? null : children);
+  if (!children) return null;
+  return (
+    <View style={styles.error}>
+      <Icon name="alert-circle" size={18} color={colors.danger} />
+      <AppText role="alert" variant="label" tone="danger" style={styles.grow}>
+        {children}
+      </AppText>
+    </View>
+  );
+}
+
+/** The label, hint and error around any control. */
+export function Labelled({ label, hint, error, aside, style, children }) {
+  return (
+    <View style={[styles.labelled, style]}>
+      <View style={styles.top}>
+        <AppText variant="label" bold style={styles.grow}>
+          {label}
+        </AppText>
+        {aside}
+      </View>
+      {children}
+      {hint && !error ? (
+        <AppText variant="label" tone="muted">
+          {hint}
+        </AppText>
+      ) : null}
+      <ErrorText>{error}</ErrorText>
+    </View>
+  );
+}
+
+/** `max` counts and warns but does not cut, so pasted text is never lost. */
+export function Field({ label, hint, error, max, style, inputStyle, ...input }) {
+  const [focused, setFocused] = useState(false);
+  const length = textLength(input.value ?? '');
+  const counter = max && (
+    <AppText variant="caption" tone={length > max ? 'danger' : 'muted'}>
+      {length} / {max}
+    </AppText>
+  );
+  return (
+    <Labelled label={label} hint={hint} error={error} aside={counter} style={style}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={error ?? hint}
+        placeholderTextColor={colors.muted}
+        {...input}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          input.onBlur?.();
+        }}
+        style={[
+          inputBox,
+          styles.input,
+          input.multiline && styles.multiline,
+          focused && styles.focused,
+          error && styles.invalid,
+          inputStyle,
+        ]}
+      />
+    </Labelled>
+  );
+}
+
+/** The outline that text fields and pickers share. */
+export const inputBox = {
+  minHeight: 50,
+  paddingHorizontal: space.md,
+  borderWidth: 1,
+  borderColor: colors.border,
+  borderRadius: radius.control,
+  backgroundColor: colors.card,
+};
+
+const styles = StyleSheet.create({
+  labelled: { gap: space.sm },
+  top: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  grow: { flex: 1 },
+  error: { flexDirection: 'row', gap: space.xs },
+  input: {
+    paddingVertical: space.md,
+    fontSize: type.body.fontSize,
+    color: colors.text,
+    outlineColor: colors.brand,
+  },
+  multiline: { minHeight: 120, textAlignVertical: 'top' },
+  focused: { borderColor: colors.brand, outlineWidth: 1, outlineStyle: 'solid' },
+  invalid: { borderColor: colors.danger, outlineColor: colors.danger },
+});

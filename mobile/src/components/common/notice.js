@@ -1,0 +1,40 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../theme';
+import { AppText } from './appText';
+import { Icon } from './icon';
+
+const GROUNDS = { brand: colors.tint, danger: colors.dangerTint, success: colors.successTint };
+
+export function Notice({ tone = 'brand', icon, title, style, children }) {
+  const tones = { borderLeftColor: colors[tone], backgroundColor: GROUNDS[tone] };
+  return (
+    <View style={[styles.notice, tones, style]}>
+      {icon && <Icon name={icon} size={20} color={colors[tone]} />}
+      <View style={styles.words}>
+        {title && (
+          <AppText variant="label" bold>
+            {title}
+          </AppText>
+        )}
+        {typeof children === 'string' ? (
+          <AppText variant="label" tone="soft">
+            {children}
+          </AppText>
+        ) : (
+          children
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    gap: space.sm,
+    padding: space.md,
+    borderLeftWidth: 4,
+    borderRadius: radius.control,
+  },
+  words: { flex: 1, gap: space.xs },
+});

@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, space, TOUCH } from '../../theme';
+import { AppText } from './appText';
+import { IconButton } from './iconButton';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { OfflineBanner } from './offlineBanner';
+
+function Header({ title, heading, tab, back, onBack, actions }) {
+  const navigation = useNavigation();
+  if (!title && !heading && !back && !actions) return null;
+  return (
+    <View style={[styles.header, !back && styles.headerWithoutBack]}>
+      {back && (
+        <IconButton
+          icon="arrow-back"
+          label="Back"
+          onPress={onBack ?? (() => navigation.goBack())}
+        />
+      )}
+      <View style={styles.fill}>
+        {heading ??
+          (title && (
+            <AppText variant={tab ? 'title' : 'heading'} aria-level={1} numberOfLines={2}>
+              {title}
+            </AppText>
+          ))}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+/**
+ * The frame of every screen: safe areas, header, offline banner, and room for the keyboard.
+ * A screen with its own list passes `scroll={false}`.
+ */
+export function Screen({
+  tab,
+  back = !tab,
+  scroll = true,
+  padded = scroll,
+  footer,
+  scrollRef,
+  children,
+  ...header
+}) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  // The tab bar already clears the home bar.
+  const bottom = tab ? 0 : insets.bottom;
+  const edges = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: bottom,
+  };
+  const foot = footer && (
+    <View
+      style={styles.footer}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+    >
+      {footer}
+    </View>
+  );
+  return (
+    <View style={[styles.screen, edges]}>
+      <OfflineBanner />
+      <Header tab={tab} back={back} {...header} />
+      {scroll ? (
+        <>
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={footerHeight + space.huge}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, padded && styles.padded]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+          {foot && <KeyboardStickyView offset={{ opened: bottom }}>{foot}</KeyboardStickyView>}
+        </>
+      ) : (
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View style={[styles.fill, padded && styles.padded]}>{children}</View>
+          {foot}
+        </KeyboardAvoidingView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.page },
+  fill: { flex: 1 },
+  header: {
+    minHeight: TOUCH + space.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    padding: space.sm,
+  },
+  headerWithoutBack: { paddingLeft: space.gutter },
+  content: { flexGrow: 1 },
+  padded: { gap: space.lg, padding: space.gutter, paddingTop: space.sm },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.md,
+    backgroundColor: colors.page,
+  },
+});

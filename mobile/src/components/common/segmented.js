@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space, TOUCH } from '../../theme';
+import { AppText } from './appText';
+import { Tappable } from './tappable';
+
+export function Segmented({ label, options, value, onChange, style }) {
+  return (
+    <View role="tablist" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const chosen = option.value === value;
+        return (
+          <Tappable
+            key={option.value}
+            role="tab"
+            aria-selected={chosen}
+            aria-label={option.label}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, chosen && styles.chosen]}
+          >
+            <AppText variant="label" tone={chosen ? 'onBrand' : 'brandDark'} bold center>
+              {option.label}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.panel,
+    backgroundColor: colors.tint,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+    borderWidth: 3,
+    borderColor: colors.tint,
+    borderRadius: radius.panel,
+  },
+  chosen: { backgroundColor: colors.brand },
+});

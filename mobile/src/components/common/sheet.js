@@ -1,0 +1,108 @@
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, COLUMN_WIDTH, radius, shadow, space } from '../../theme';
+import { AppText } from './appText';
+import { Button } from './button';
+import { ErrorText } from './field';
+import { IconButton } from './iconButton';
+import { KeyboardAvoidingView } from './keyboard';
+
+/** A sheet's scrim and card, for a route that is already a transparent modal. */
+export function SheetFrame({ title, onClose, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, { paddingTop: insets.top + space.xxl }]}
+    >
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        style={[styles.sheet, { paddingBottom: insets.bottom }]}
+      >
+        <View style={styles.header}>
+          <AppText variant="heading" style={styles.title}>
+            {title}
+          </AppText>
+          <IconButton icon="close" label="Close" color={colors.soft} onPress={onClose} />
+        </View>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+export function Sheet({ visible, ...frame }) {
+  if (!visible) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={frame.title}
+      onRequestClose={frame.onClose}
+    >
+      <SheetFrame {...frame} />
+    </Modal>
+  );
+}
+
+export function Confirm({
+  text,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  danger,
+  busy,
+  error,
+  onConfirm,
+  children,
+  ...sheet
+}) {
+  return (
+    <Sheet {...sheet}>
+      {text ? <AppText tone="soft">{text}</AppText> : null}
+      {children}
+      <ErrorText>{error}</ErrorText>
+      <Button
+        label={confirmLabel}
+        kind={danger ? 'danger' : 'primary'}
+        busy={busy}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel} kind="ghost" onPress={sheet.onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    borderTopLeftRadius: radius.dialog,
+    borderTopRightRadius: radius.dialog,
+    backgroundColor: colors.card,
+    ...shadow.dialog,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: space.md,
+    paddingLeft: space.gutter,
+    paddingRight: space.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: space.md, padding: space.gutter, paddingTop: space.sm },
+});

@@ -1,0 +1,77 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../theme';
+import { useAnnounce } from './announce';
+import { AppText } from './appText';
+import { Button } from './button';
+import { Icon } from './icon';
+
+/** An empty, finished or failed state: what happened, and what to do next. */
+export function StateView({ icon, title, text, action, children }) {
+  return (
+    <View style={styles.state}>
+      <View style={styles.badge}>
+        <Icon name={icon} size={36} color={colors.brand} />
+      </View>
+      <AppText variant="heading" center>
+        {title}
+      </AppText>
+      {text ? (
+        <AppText tone="soft" center style={styles.text}>
+          {text}
+        </AppText>
+      ) : null}
+      {action && <Button {...action} style={styles.action} />}
+      {children}
+    </View>
+  );
+}
+
+export function Loading() {
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator aria-label="Loading" size="large" color={colors.brand} />
+    </View>
+  );
+}
+
+export function Failure({ error, onRetry }) {
+  const offline = error.code === 'offline';
+  useAnnounce(error.message);
+  return (
+    <StateView
+      icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      title={offline ? 'No connection' : "That didn't load"}
+      text={error.message}
+      action={{ label: 'Try again', onPress: onRetry }}
+    />
+  );
+}
+
+/** Shows a query's data for as long as there is any, so a failed refresh blanks nothing. */
+export function QueryView({ query, children }) {
+  if (query.currentData !== undefined) return children(query.currentData);
+  if (query.error && !query.isFetching) {
+    return <Failure error={query.error} onRetry={() => query.refetch()} />;
+  }
+  return <Loading />;
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.md,
+    padding: space.gutter,
+  },
+  badge: {
+    width: 80,
+    height: 80,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.tint,
+  },
+  text: { maxWidth: 320 },
+  action: { marginTop: space.sm, minWidth: 180 },
+});

@@ -1,0 +1,61 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radius, shadow, space } from '../../theme';
+import { announce } from './announce';
+import { AppText } from './appText';
+
+const SHOWN_MS = 4000;
+const ABOVE_TAB_BAR = 84;
+
+const hosts = new Set();
+
+export function showToast(text, { tone } = {}) {
+  announce(text);
+  for (const show of hosts) show({ text, tone });
+}
+
+export function ToastHost() {
+  const [toast, setToast] = useState(null);
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => {
+    hosts.add(setToast);
+    return () => void hosts.delete(setToast);
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  return (
+    <View style={[styles.host, { bottom: insets.bottom + ABOVE_TAB_BAR }]}>
+      <View style={[styles.toast, toast.tone === 'danger' && styles.danger]}>
+        <AppText variant="label" tone="onBrand" center>
+          {toast.text}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.panel,
+    backgroundColor: colors.text,
+    ...shadow.floating,
+  },
+  danger: { backgroundColor: colors.dangerDark },
+});
