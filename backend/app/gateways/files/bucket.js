@@ -1,0 +1,36 @@
+import { SECOND } from '@left-leaning-dating/rules';
+import { AwsClient } from 'aws4fetch';
+import { fileStore } from './store.js';
+
+/** Media in an S3-compatible bucket. `url` includes the bucket: `https://s3.example.org/media`. */
+export function bucketFiles({ url, accessKey, secretKey, region, timeoutMs = 10 * SECOND }) {
+  const client = new AwsClient({
+    accessKeyId: accessKey,
+    secretAccessKey: secretKey,
+    region: region || 'us-east-1',
+    service: 's3',
+    // The default of ten would keep a member waiting for most of a minute.
+    retries: 2,
+  });
+
+  /** The answer's body, or null where there is no such object. */
+  async function call(method, key, body) {
+    const response = await client.fetch(`${url.replace(/\/+$/, '')}/${key}`, {
+      method,
+      body,
+      signal: AbortSignal.timeout(timeoutMs),
+    });
+    const answer = Buffer.from(await response.arrayBuffer());
+    if (response.ok) return answer;
+    // A missing bucket is a 404 too, but that is a fault and must not read as a deleted photo.
+    const code = /<Code>(\w+)<\/Code>/.exec(answer.toString())?.[1];
+    if (code === 'NoSuchKey' && method !== 'PUT') return null;
+    throw new Error(`The bucket answered ${method} with ${response.status} ${code ?? ''}`.trim());
+  }
+
+  return fileStore({
+    put: async (key, bytes) => void (await call('PUT', key, bytes)),
+    get: (key) => call('GET', key),
+    remove: async (key) => void (await call('DELETE', key)),
+  });
+}

@@ -1,0 +1,18 @@
+import { fingerprintOf } from './fingerprint.js';
+import { loadModels } from './models.js';
+
+// nsfwjs announces its model here, which would break up the server's JSON log.
+console.info = () => {};
+
+let loading;
+
+/** One task of the checker's pool. Without pixels it only loads the models. */
+export default async function inspectPixels(pixels) {
+  loading ??= loadModels().catch((error) => {
+    loading = undefined;
+    throw error;
+  });
+  const runModels = await loading;
+  if (!pixels) return null;
+  return { ...(await runModels(pixels)), fingerprint: fingerprintOf(pixels.fingerprint.data) };
+}
