@@ -1,0 +1,50 @@
+// These scripts run before anything is installed, so they import only from Node itself.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { resolve } from 'node:path';
+
+export const ROOT = resolve(import.meta.dirname, '..');
+const SIGN_OF_LIFE_MS = 15_000;
+
+export const secondsSince = (start) => Math.round((Date.now() - start) / 1000);
+
+/** npm as a command line. Going through Node spares Windows a shell. */
+export function npm(...args) {
+  const cli = process.env.npm_execpath;
+  return cli?.endsWith('npm-cli.js') ? [process.execPath, cli, ...args] : ['npm', ...args];
+}
+
+/** Runs a program to its end. Its output is collected, unless `stdio` sends it elsewhere. */
+export async function execute([program, ...args], { env, ...options } = {}) {
+  const child = spawn(program, args, {
+    cwd: ROOT,
+    stdio: ['ignore', 'pipe', 'pipe'],
+    env: { ...process.env, ...env },
+    ...options,
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (text) => (output += text));
+  const [code] = await once(child, 'close');
+  return { ok: code === 0, output };
+}
+
+/**
+ * A slow step, with progress on stderr, since `npm pack` keeps stdout for the tarball's name.
+ * The program's own output is shown only if it fails.
+ */
+export async function step(title, command, { advice = '', ...options } = {}) {
+  const start = Date.now();
+  console.error(`${title}...`);
+  const ticker = setInterval(
+    () => console.error(`  ${title}: ${secondsSince(start)} s so far`),
+    SIGN_OF_LIFE_MS,
+  );
+  const { ok, output } = await execute(command, options).finally(() => clearInterval(ticker));
+  if (!ok) throw new Error(`${output}\n${title} failed. ${advice}`.trim());
+  console.error(`  ${title}: done in ${secondsSince(start)} s`);
+}
+
+export function giveUp(error) {
+  console.error(error.message);
+  process.exit(1);
+}

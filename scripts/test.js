@@ -1,0 +1,82 @@
+// `npm test` runs every suite, and `npm test -- NAME...` the named ones.
+import { availableParallelism } from 'node:os';
+import { buildPhones, WEB_BUILD } from './build.js';
+import { runJest, runNodeTests } from './runners.js';
+import { setUp } from './setup.js';
+import { giveUp, secondsSince } from './steps.js';
+
+const cores = Math.min(availableParallelism(), 4);
+
+const SUITES = {
+  server: {
+    needs: ['postgres', 'seaweed'],
+    run: () => runNodeTests(['rules', 'backend', 'website', 'bench', 'scripts'], cores),
+  },
+  phone: { run: () => runJest(cores) },
+  bundles: { web: true, run: () => buildPhones().then(() => ({ passed: 1 })) },
+  browser: {
+    web: true,
+    needs: ['chromium'],
+    // Each file keeps a browser and a server busy.
+    run: () => runNodeTests(['e2e'], Math.ceil(cores / 2)),
+  },
+  faults: { needs: ['postgres'], run: () => runNodeTests(['faults'], cores) },
+  package: { web: true, run: () => runNodeTests(['bin'], 1) },
+};
+
+const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
+const unknown = names.find((name) => !Object.hasOwn(SUITES, name));
+if (unknown) {
+  giveUp(new Error(`There is no suite "${unknown}". Try: ${Object.keys(SUITES).join(', ')}.`));
+}
+await setUp({ web: names.some((name) => SUITES[name].web) }).catch(giveUp);
+
+// These import installed packages, so they wait for the set-up.
+const { postgresAvailable, startPostgres } = await import('../backend/test/support/postgres.js');
+const { findProgram } = await import('../backend/test/support/programs.js');
+const { findChromium } = await import('../e2e/support/chromium.js');
+
+const MISSING = {
+  postgres:
+    !postgresAvailable() &&
+    'the PostgreSQL tests. Install it (apt install postgresql, or brew install postgresql) so that initdb is on PATH.',
+  seaweed:
+    !findProgram('weed') &&
+    'the media bucket tests. Put the `weed` program of SeaweedFS on PATH (conda-forge and Homebrew: seaweedfs).',
+  chromium:
+    !findChromium() &&
+    'the browser tests. Install Chromium (apt install chromium), or set CHROMIUM_PATH.',
+};
+const needs = new Set(names.flatMap((name) => SUITES[name].needs ?? []));
+const advice = [...needs].filter((need) => MISSING[need]).map((need) => `Skipped ${MISSING[need]}`);
+
+process.env.WEB_DIR = WEB_BUILD;
+if (needs.has('postgres') && !MISSING.postgres) {
+  process.env.TEST_DATABASE_URL ||= (await startPostgres()).url;
+}
+// An orderly exit takes that server and its folder along.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => process.exit(1));
+
+async function runSuite(name) {
+  if (name === 'browser' && MISSING.chromium) return { skipped: 1 };
+  console.log(`\n== ${name} ==`);
+  return SUITES[name].run().catch((error) => {
+    console.error(error.message);
+    return { failed: 1 };
+  });
+}
+
+const results = {};
+for (const name of names) {
+  const start = Date.now();
+  const counts = await runSuite(name);
+  results[name] = { passed: 0, failed: 0, skipped: 0, ...counts, seconds: secondsSince(start) };
+}
+
+const total = (column) => Object.values(results).reduce((sum, row) => sum + row[column], 0);
+const skipsFail = Boolean(process.env.CI) && total('skipped') + advice.length > 0;
+console.table(results);
+for (const line of advice) console.log(line);
+if (skipsFail) console.log('In CI, a skipped test is a failure.');
+console.log(`${total('passed')} passed, ${total('failed')} failed, ${total('skipped')} skipped`);
+process.exitCode = total('failed') > 0 || skipsFail ? 1 : 0;
