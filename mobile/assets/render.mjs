@@ -1,0 +1,34 @@
+// Renders the app's icons from logo.svg: `node mobile/assets/render.mjs`.
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import sharp from 'sharp';
+
+const beside = (name) => fileURLToPath(new URL(name, import.meta.url));
+const logo = readFileSync(beside('logo.svg'), 'utf8');
+
+const repaint = (fills) =>
+  logo.replace(/class="(\w+)" fill="[^"]+"/g, (_, part) => `fill="${fills[part]}"`);
+
+const VIOLET = '#6c5ce7';
+const onViolet = repaint({ left: '#ffffff', right: '#ff8fc2' });
+const silhouette = repaint({ left: '#fff', right: '#fff' });
+
+// `share` is how much of the side the logo takes. Android crops an adaptive icon to its middle 61%.
+const PICTURES = [
+  { name: 'logo', svg: logo, side: 288, share: 1 },
+  { name: 'favicon', svg: logo, side: 64, share: 1 },
+  { name: 'splash', svg: logo, side: 512, share: 0.7 },
+  { name: 'icon', svg: onViolet, side: 1024, share: 0.68, ground: VIOLET },
+  { name: 'adaptiveIcon', svg: onViolet, side: 1024, share: 0.48 },
+  { name: 'monochromeIcon', svg: silhouette, side: 1024, share: 0.48 },
+];
+
+for (const { name, svg, side, share, ground } of PICTURES) {
+  const mark = await sharp(Buffer.from(svg), { density: 900 })
+    .resize(Math.round(side * share))
+    .toBuffer();
+  const canvas = { width: side, height: side, channels: 4, background: ground ?? '#0000' };
+  const picture = sharp({ create: canvas }).composite([{ input: mark }]);
+  // The App Store refuses an icon with an alpha channel.
+  await (ground ? picture.removeAlpha() : picture).png().toFile(beside(`${name}.png`));
+}

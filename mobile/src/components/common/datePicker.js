@@ -1,0 +1,42 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { Button } from './button';
+import { Sheet } from './sheet';
+
+// The picker deals in instants. At noon in UTC no clock change or date line can shift the day.
+const atNoon = (date) => new Date(`${date}T12:00:00Z`);
+const dateOf = (instant) => instant.toISOString().slice(0, 10);
+
+/** Open while it is mounted. Dates are `YYYY-MM-DD`; with no `value` it starts at `latest`. */
+export function DatePicker({ title, value, earliest, latest, onPick, onClose }) {
+  const [turnedTo, setTurnedTo] = useState(value);
+  const wheels = {
+    mode: 'date',
+    display: 'spinner',
+    timeZoneName: 'UTC',
+    value: atNoon(turnedTo ?? latest),
+    // Android stops at 1970 unless it is told otherwise.
+    minimumDate: atNoon(earliest),
+    maximumDate: atNoon(latest),
+  };
+  if (Platform.OS === 'android') {
+    return (
+      <DateTimePicker
+        {...wheels}
+        onValueChange={(_, instant) => onPick(dateOf(instant))}
+        onDismiss={onClose}
+      />
+    );
+  }
+  return (
+    <Sheet visible title={title} onClose={onClose}>
+      <DateTimePicker
+        {...wheels}
+        themeVariant="light"
+        onValueChange={(_, instant) => setTurnedTo(dateOf(instant))}
+      />
+      <Button label="Use this date" disabled={!turnedTo} onPress={() => onPick(turnedTo)} />
+    </Sheet>
+  );
+}

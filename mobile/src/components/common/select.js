@@ -1,0 +1,76 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { colors, type } from '../../theme';
+import { Button } from './button';
+import { inputBox, Labelled } from './field';
+import { Icon } from './icon';
+import { ListRow } from './listRow';
+import { Sheet } from './sheet';
+
+function Options({ label, placeholder, options, value, onChange, style }) {
+  return (
+    <Picker
+      aria-label={label}
+      prompt={label}
+      selectedValue={value ?? ''}
+      onValueChange={(chosen) => onChange(chosen)}
+      itemStyle={styles.item}
+      style={style}
+    >
+      {[{ value: '', label: placeholder }, ...options].map((option) => (
+        <Picker.Item key={option.value} label={option.label} value={option.value} />
+      ))}
+    </Picker>
+  );
+}
+
+// On iOS the picker is a tall wheel, so it waits in a sheet behind a field.
+function Wheel(props) {
+  const [open, setOpen] = useState(false);
+  const shown = props.options.find(({ value }) => value === props.value)?.label;
+  return (
+    <>
+      <ListRow
+        title={shown ?? props.placeholder}
+        spoken={`${props.label}, ${shown ?? 'not chosen'}`}
+        right={<Icon name="chevron-down" size={18} color={colors.soft} />}
+        onPress={() => setOpen(true)}
+        style={inputBox}
+      />
+      <Sheet visible={open} title={props.label} onClose={() => setOpen(false)}>
+        <Options {...props} />
+        <Button label="Done" onPress={() => setOpen(false)} />
+      </Sheet>
+    </>
+  );
+}
+
+/** One choice from a long list, with the platform's own picker. Values are strings. */
+export function Select({ hint, error, style, ...picker }) {
+  return (
+    <Labelled label={picker.label} hint={hint} error={error} style={style}>
+      {Platform.OS === 'ios' ? (
+        <Wheel {...picker} />
+      ) : (
+        <View style={[inputBox, styles.box, error && styles.invalid]}>
+          <Options {...picker} style={styles.picker} />
+        </View>
+      )}
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { paddingLeft: Platform.OS === 'web' ? 8 : 0, paddingRight: 8 },
+  invalid: { borderColor: colors.danger },
+  item: { color: colors.text },
+  picker: {
+    minHeight: 48,
+    width: '100%',
+    borderWidth: 0,
+    fontSize: type.body.fontSize,
+    color: colors.text,
+    backgroundColor: colors.clear,
+  },
+});

@@ -1,0 +1,67 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { useCallback, useState } from 'react';
+import { Button } from './button';
+import { showToast } from './toast';
+
+export const clipLength = (seconds) => `0:${String(Math.floor(seconds)).padStart(2, '0')}`;
+
+function reportFailure() {
+  showToast("The voice clip couldn't be played. Try again.", { tone: 'danger' });
+}
+
+/** Plays `url` until it ends or the returned function is called. */
+function play(url, { onProgress, onEnd }) {
+  const player = createAudioPlayer({ uri: url }, { updateInterval: 250 });
+  const listener = player.addListener('playbackStatusUpdate', (status) => {
+    if (status.error) reportFailure();
+    if (status.error || status.didJustFinish) onEnd();
+    else onProgress(status.currentTime);
+  });
+  player.play();
+  return () => {
+    listener.remove();
+    player.pause();
+    player.remove();
+    player.release();
+  };
+}
+
+/** Nothing is fetched until it is pressed, and it stops when its screen or its card goes. */
+export function VoiceButton({ url, seconds, name, style }) {
+  const [playingUrl, setPlayingUrl] = useState(null);
+  const [elapsed, setElapsed] = useState(0);
+  const playing = playingUrl === url;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!playing) return undefined;
+      const onEnd = () => setPlayingUrl(null);
+      const stop = play(url, { onProgress: setElapsed, onEnd });
+      return () => {
+        stop();
+        onEnd();
+      };
+    }, [playing, url]),
+  );
+
+  async function start() {
+    setElapsed(0);
+    // A tap on play is meant to be heard, whatever the ringer switch says.
+    await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
+    setPlayingUrl(url);
+  }
+
+  const whose = name ? `${name}'s` : 'your';
+  return (
+    <Button
+      compact
+      kind="secondary"
+      icon={playing ? 'stop' : 'play'}
+      label={`${playing ? 'Stop' : 'Play voice'} · ${clipLength(playing ? elapsed : seconds)}`}
+      spoken={playing ? 'Stop voice clip' : `Play ${whose} voice clip, ${seconds} seconds`}
+      onPress={() => (playing ? setPlayingUrl(null) : start().catch(reportFailure))}
+      style={style}
+    />
+  );
+}
