@@ -1,0 +1,14 @@
+import { Platform } from 'react-native';
+
+const LOCAL_SERVER = 'http://localhost:3000';
+
+// A released web build is served by the server itself; Expo's development server is not it.
+const defaultServer = Platform.OS === 'web' && !__DEV__ ? globalThis.location.origin : LOCAL_SERVER;
+
+export const env = {
+  serverUrl: (process.env.EXPO_PUBLIC_SERVER_URL?.trim() || defaultServer).replace(/\/+$/, ''),
+  sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN?.trim() || null,
+};
+
+/** The server gives its own links as paths, which a phone has no page to resolve against. */
+export const absoluteUrl = (url) => (url?.startsWith('/') ? env.serverUrl + url : url);

@@ -1,0 +1,84 @@
+import { SECOND } from '@left-leaning-dating/rules';
+import { appendFile } from './formFile';
+
+const REQUEST_TIMEOUT = 20 * SECOND;
+const UPLOAD_TIMEOUT = 180 * SECOND;
+
+export const OFFLINE = {
+  code: 'offline',
+  message: "We can't reach the server. Check your connection and try again.",
+};
+
+// A proxy or a Wi-Fi sign-in page may answer in the server's place, in HTML and with any status.
+const UNREADABLE = {
+  code: 'unavailable',
+  message: 'The server is not answering properly. Try again in a moment.',
+};
+const TOO_LARGE = { code: 'too_large', message: 'That file is too large. Choose a smaller one.' };
+const FILE_GONE = { code: 'invalid', message: "We couldn't read that file. Choose it again." };
+
+function readAnswer(status, text) {
+  try {
+    const body = JSON.parse(text);
+    if (status >= 200 && status < 300) return { data: body };
+    if (body.error.code) return { error: body.error };
+  } catch {
+    // Not the server's JSON.
+  }
+  return { error: status === 413 ? TOO_LARGE : UNREADABLE };
+}
+
+/** The one HTTP client. Calls resolve to `{data}` or `{error: {code, message}}`, and never throw. */
+export function createHttp(serverUrl) {
+  function address(path, params = {}) {
+    const query = Object.entries(params)
+      .filter(([, value]) => value !== null && value !== undefined)
+      .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+    return serverUrl + path + (query.length ? `?${query.join('&')}` : '');
+  }
+
+  async function sendJson({ method = 'GET', path, params, body, token }) {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT);
+    // Android's HTTP stack gives a bodiless POST a body of its own, which is not JSON.
+    const json = body ?? (method === 'POST' ? {} : undefined);
+    try {
+      const response = await fetch(address(path, params), {
+        method,
+        headers: {
+          ...(token && { Authorization: `Bearer ${token}` }),
+          ...(json && { 'Content-Type': 'application/json' }),
+        },
+        body: json && JSON.stringify(json),
+        signal: controller.signal,
+      });
+      return readAnswer(response.status, await response.text());
+    } catch {
+      return { error: OFFLINE };
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  // Not fetch: on phones it reports no progress and rejects `{uri}` form parts.
+  async function sendFile({ path, params, file, token, onProgress }) {
+    const form = new FormData();
+    try {
+      await appendFile(form, 'file', file);
+    } catch {
+      return { error: FILE_GONE };
+    }
+    return new Promise((resolve) => {
+      const xhr = new XMLHttpRequest();
+      xhr.open('POST', address(path, params));
+      xhr.timeout = UPLOAD_TIMEOUT;
+      xhr.setRequestHeader('Authorization', `Bearer ${token}`);
+      xhr.upload.onprogress = ({ loaded, total }) => total > 0 && onProgress?.(loaded / total);
+      xhr.onload = () => resolve(readAnswer(xhr.status, xhr.responseText));
+      xhr.onerror = xhr.ontimeout = xhr.onabort = () => resolve({ error: OFFLINE });
+      xhr.send(form);
+    });
+  }
+
+  return { request: (call) => (call.file ? sendFile(call) : sendJson(call)) };
+}

@@ -1,0 +1,21 @@
+import { env } from '../env';
+import { watchForeground } from './foreground';
+import { createHttp } from './http';
+import { newId } from './ids';
+import { watchNetwork } from './network';
+import { localPush } from './push';
+import { openSocket } from './socket';
+import { createStorage } from './storage';
+import { tokenVault } from './token';
+
+/** Everything that the store needs from outside. */
+export const deviceGateways = (serverUrl = env.serverUrl) => ({
+  http: createHttp(serverUrl),
+  openSocket: (options) => openSocket({ serverUrl, ...options }),
+  createPush: localPush,
+  storage: createStorage(),
+  tokenVault,
+  watchNetwork,
+  watchForeground,
+  newId,
+});

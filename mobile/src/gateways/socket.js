@@ -1,0 +1,126 @@
+import { CLOSE_CODES, FRAMES, SECOND } from '@left-leaning-dating/rules';
+import { backoff } from './backoff';
+import { OFFLINE } from './http';
+
+const HEARTBEAT = 20 * SECOND;
+const PATIENCE = 10 * SECOND;
+
+/**
+ * Keeps one signed-in socket open until `close()`, or until the server refuses the session.
+ * `onStatus` hears `connecting`, `live` and `down`; one drop alone is not `down`, since the next
+ * try usually works. `onRefused` hears the close code, and `onFrame` every event.
+ */
+export function openSocket({ serverUrl, token, onStatus, onFrame, onRefused }) {
+  const asked = new Map();
+  let link = null;
+  let live = false;
+  let closed = false;
+  let failures = 0;
+  let nextStep; // The next heartbeat or, between links, the next try.
+  let deadline = null;
+
+  function later(step, wait) {
+    clearTimeout(nextStep);
+    nextStep = setTimeout(step, wait);
+  }
+
+  // A link that died in a tunnel never closes: only the silence shows it.
+  function expectAnswer() {
+    deadline ??= setTimeout(drop, PATIENCE);
+  }
+
+  function heard() {
+    clearTimeout(deadline);
+    deadline = null;
+  }
+
+  function send(frame) {
+    expectAnswer();
+    link.send(JSON.stringify(frame));
+  }
+
+  const ping = () => send({ type: FRAMES.ping });
+
+  function release() {
+    heard();
+    clearTimeout(nextStep);
+    if (link) {
+      link.onopen = link.onmessage = link.onclose = null;
+      link.close();
+    }
+    link = null;
+    live = false;
+    for (const { resolve } of asked.values()) resolve({ error: OFFLINE });
+    asked.clear();
+  }
+
+  function drop() {
+    const wasLive = live;
+    release();
+    later(connect, backoff(failures++));
+    onStatus(wasLive ? 'connecting' : 'down');
+  }
+
+  function receive(frame) {
+    heard();
+    later(ping, HEARTBEAT);
+    if (frame.type === FRAMES.ready) {
+      live = true;
+      failures = 0;
+      onStatus('live');
+    } else if (frame.type === FRAMES.ack || frame.type === FRAMES.error) {
+      asked.get(frame.clientId)?.resolve(frame.error ? { error: frame.error } : { data: frame });
+      asked.delete(frame.clientId);
+    } else if (frame.type === FRAMES.pong) {
+      // Frames are answered in order, so what was asked before this ping will never be answered.
+      if ([...asked.values()].some(({ at }) => Date.now() - at > PATIENCE)) drop();
+    } else {
+      onFrame(frame);
+    }
+  }
+
+  function connect() {
+    release();
+    expectAnswer();
+    link = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/socket`);
+    link.onopen = () => send({ type: FRAMES.auth, token });
+    link.onmessage = ({ data }) => receive(JSON.parse(data));
+    link.onerror = () => {}; // A close always follows.
+    link.onclose = ({ code }) => {
+      if (!Object.values(CLOSE_CODES).includes(code)) return drop();
+      close();
+      onRefused(code);
+    };
+  }
+
+  function close() {
+    closed = true;
+    release();
+  }
+
+  connect();
+
+  return {
+    close,
+
+    /** Resolves to `{data}` with the ack, or to `{error}`. After `offline`, it may have arrived. */
+    ask(frame) {
+      if (!live) return Promise.resolve({ error: OFFLINE });
+      return new Promise((resolve) => {
+        asked.set(frame.clientId, { resolve, at: Date.now() });
+        send(frame);
+      });
+    },
+
+    /** Tests a live link, or skips the wait for a new one. */
+    wake() {
+      if (live) ping();
+      else if (!closed) connect();
+    },
+
+    /** Gives up a link whose network is known to be gone. */
+    lose() {
+      if (!closed) drop();
+    },
+  };
+}

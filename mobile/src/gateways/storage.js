@@ -1,0 +1,39 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+const PREFIX = 'lld.';
+
+function readRow([key, text]) {
+  try {
+    return [[key.slice(PREFIX.length), JSON.parse(text)]];
+  } catch {
+    return []; // One damaged row must not keep the app from starting.
+  }
+}
+
+/** JSON rows on the device. Calls take effect in the order made, so nothing lands after a wipe. */
+export function createStorage(disk = AsyncStorage) {
+  let last = Promise.resolve();
+
+  function inTurn(work) {
+    const result = last.then(work);
+    last = result.catch(() => {});
+    return result;
+  }
+
+  const ownKeys = async () => (await disk.getAllKeys()).filter((key) => key.startsWith(PREFIX));
+
+  // The native module refuses an empty list of keys.
+  const withOwnKeys = (work) =>
+    inTurn(async () => {
+      const keys = await ownKeys();
+      return keys.length ? work(keys) : [];
+    });
+
+  return {
+    readAll: async () =>
+      Object.fromEntries((await withOwnKeys((keys) => disk.multiGet(keys))).flatMap(readRow)),
+    write: (key, value) => inTurn(() => disk.setItem(PREFIX + key, JSON.stringify(value))),
+    remove: (key) => inTurn(() => disk.removeItem(PREFIX + key)),
+    clear: () => withOwnKeys((keys) => disk.multiRemove(keys)),
+  };
+}

@@ -1,0 +1,87 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { answersSlice } from './answers';
+import { api } from './api';
+import { connectionSlice } from './connection';
+import { startCourier } from './courier';
+import { receivePush } from './events';
+import { createLink } from './link';
+import { matchesSlice } from './matches';
+import { noticesSlice } from './notices';
+import { outboxSlice } from './outbox';
+import { startPersistence, stateFromRows } from './persistence';
+import { preferencesSlice } from './preferences';
+import { createReactions } from './reactions';
+import { request } from './request';
+import { readDevice, restored, sessionEnded, sessionSlice } from './session';
+import { threadsSlice } from './threads';
+
+const slices = combineSlices(
+  api,
+  answersSlice,
+  connectionSlice,
+  matchesSlice,
+  noticesSlice,
+  outboxSlice,
+  preferencesSlice,
+  sessionSlice,
+  threadsSlice,
+);
+
+// Dropping every slice here, and not in each, means that a new one cannot outlive a session.
+const reducer = (state, action) =>
+  slices(
+    sessionEnded.match(action) ? { api: state.api, connection: state.connection } : state,
+    action,
+  );
+
+/** `inTurn(name, work)` runs the work of one name one piece after another. */
+function createTurns() {
+  const last = new Map();
+  return (name, work) => {
+    last.set(name, (last.get(name) ?? Promise.resolve()).then(work, work));
+    return last.get(name);
+  };
+}
+
+/**
+ * A running store on the given gateways, which thunks get as their third argument. `store.ready`
+ * resolves once the device's copy is read, and `store.stop()` lets go of sockets and timers.
+ */
+export function createStore(gateways) {
+  const device = { ...gateways, inTurn: createTurns() };
+  const store = configureStore({
+    reducer,
+    devTools: __DEV__,
+    middleware: (defaults) =>
+      // The development checks walk every cached message on every action.
+      defaults({
+        thunk: { extraArgument: device },
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(createReactions(device))
+        .concat(api.middleware),
+    // By default, listeners wait for an animation frame, which a hidden app never gets.
+    enhancers: (defaults) => defaults({ autoBatch: { type: 'tick' } }),
+  });
+  device.link = createLink(store, device);
+  device.push = gateways.createPush({
+    request: (call) => store.dispatch(request(call)),
+    onPush: (payload) => store.dispatch(receivePush(payload)),
+  });
+
+  let stops = [device.link.start(), startCourier(store)];
+  const ready = readDevice(device).then(({ session, rows }) => {
+    if (!stops) return;
+    store.dispatch(restored({ session, ...stateFromRows(rows) }));
+    stops.push(startPersistence(store, device.storage, rows));
+  });
+
+  function stop() {
+    stops?.forEach((stopOne) => stopOne());
+    stops = null;
+    store.dispatch(api.util.resetApiState());
+  }
+
+  return { ...store, ready, stop };
+}

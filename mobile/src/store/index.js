@@ -1,0 +1,64 @@
+// What screens may use of the store.
+import { deviceGateways } from '../gateways';
+import { createStore } from './createStore';
+
+let store;
+
+/** The app's one store, started on first use. */
+export const appStore = () => (store ??= createStore(deviceGateways()));
+
+export {
+  uploadMedia,
+  useAppealMutation,
+  useAskPhotoReviewMutation,
+  useChangeProfileMutation,
+  useClearLocationMutation,
+  useDismissNoticeMutation,
+  useEraseAccountMutation,
+  useExportAccountMutation,
+  useOrderPhotosMutation,
+  useRemoveMediaMutation,
+  useSaveProfileMutation,
+  useSetLocationMutation,
+} from './endpoints/account';
+export { useSaveFiltersMutation, useUndoPassMutation } from './endpoints/deck';
+export {
+  useDeclareBirthDateMutation,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+} from './endpoints/entry';
+export {
+  useBlockMutation,
+  useDecideCaseMutation,
+  useReportMutation,
+  useReverseDecisionMutation,
+  useUnblockMutation,
+} from './endpoints/safety';
+export { useDeck, useLikes, useQueuedSwipes } from './hooks/deck';
+export {
+  useBanner,
+  useMode,
+  useOffline,
+  usePreference,
+  useSession,
+  useToast,
+} from './hooks/device';
+export { useChatsBadge, useMatch, useMatchList, useUnseenMatch } from './hooks/matches';
+export {
+  useAccount,
+  useBlocks,
+  useCase,
+  useCaseCounts,
+  useCases,
+  useConfig,
+  useDecisions,
+  useFilters,
+  useOwnCard,
+  usePasses,
+  usePerson,
+  useRooms,
+} from './hooks/reads';
+export { latestActivity, markRead } from './matches';
+export { hideBanner, hideToast, showToast } from './notices';
+export { discardQueued, queueFarewell, queueMessage, queueSwipe, retryOutbox } from './outbox';
+export { signOut } from './session';

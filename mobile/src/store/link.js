@@ -1,0 +1,100 @@
+// Holds the socket open for as long as an active member is signed in, and catches up after a gap.
+import { CLOSE_CODES, SECOND } from '@left-leaning-dating/rules';
+import { OFFLINE } from '../gateways/http';
+import { selectAccount } from './answers';
+import { refresh } from './api';
+import { connectionChanged } from './connection';
+import { receiveFrame } from './events';
+import { catchUpOpenThreads } from './history';
+import { retryOutbox } from './outbox';
+import { request, suspensionMet } from './request';
+import { endSession, selectIsMember } from './session';
+
+const PROBE_EVERY = 5 * SECOND;
+
+export function createLink({ dispatch, getState, subscribe }, device) {
+  let socket = null;
+  let socketToken = null;
+  let wasReachable = true;
+
+  const set = (change) => dispatch(connectionChanged(change));
+  const probe = () => dispatch(request({ path: '/health', anonymous: true }));
+
+  function catchUpAll() {
+    dispatch(refresh());
+    dispatch(catchUpOpenThreads());
+    dispatch(retryOutbox());
+  }
+
+  function onStatus(status) {
+    if (status !== 'live') return set({ socket: status });
+    wasReachable = true;
+    set({ socket: status, reachable: true });
+    catchUpAll();
+  }
+
+  function onRefused(code) {
+    if (code === CLOSE_CODES.sessionEnded) return dispatch(endSession({ expired: true }));
+    set({ socket: 'refused' });
+    dispatch(suspensionMet());
+  }
+
+  function connectAs(token) {
+    socketToken = token;
+    socket?.close();
+    const onFrame = (frame) => dispatch(receiveFrame(frame));
+    socket = token && device.openSocket({ token, onStatus, onRefused, onFrame });
+    set({ socket: token ? 'connecting' : 'idle' });
+  }
+
+  function follow() {
+    const state = getState();
+    const welcome = selectIsMember(state) && selectAccount(state)?.status !== 'suspended';
+    const token = welcome ? state.session.token : null;
+    const returned = state.connection.reachable && !wasReachable;
+    wasReachable = state.connection.reachable;
+    if (token !== socketToken) connectAs(token);
+    if (!returned) return;
+    if (state.connection.socket === 'down') socket?.wake();
+    catchUpAll();
+  }
+
+  function wake() {
+    // A suspension may have been lifted before the account ever showed it.
+    if (getState().connection.socket === 'refused') connectAs(socketToken);
+    else socket?.wake();
+    if (!getState().connection.reachable) probe();
+  }
+
+  function onNetwork(connected) {
+    if (connected) return wake();
+    socket?.lose();
+    set({ reachable: false });
+  }
+
+  function onForeground(inFront) {
+    set({ inFront });
+    if (!inFront) return;
+    wake();
+    // Ages, tags and the day's allowance change with time alone, and no event says so.
+    dispatch(refresh());
+  }
+
+  function start() {
+    const probing = setInterval(() => {
+      const { reachable, inFront, socket: status } = getState().connection;
+      if (inFront && status === 'refused') wake();
+      else if (inFront && !reachable) probe();
+    }, PROBE_EVERY);
+    const stops = [
+      subscribe(follow),
+      device.watchNetwork(onNetwork),
+      device.watchForeground(onForeground),
+      () => clearInterval(probing),
+      () => socket?.close(),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }
+
+  return { start, wake, ask: async (frame) => socket?.ask(frame) ?? { error: OFFLINE } };
+}

@@ -1,0 +1,92 @@
+// Copies preferences and a bounded cache to the device, and reads them back at the next start.
+import { selectMatches } from './matches';
+import { ignoreFailure, ROWS } from './rows';
+import { selectIsMember } from './session';
+import { latestPageOf } from './threads';
+
+const SAVE_DELAY = 250;
+
+// Android's storage holds 6 MB in all, and the outbox must always find room.
+export const CACHE_BOUNDS = { matches: 100, threads: 30, threadCharacters: 750_000 };
+
+const under = (rows, prefix) =>
+  Object.entries(rows)
+    .filter(([name, value]) => name.startsWith(prefix) && value)
+    .map(([name, value]) => [name.slice(prefix.length), value]);
+
+export const stateFromRows = (rows) => ({
+  preferences: rows[ROWS.preferences],
+  answers: rows[ROWS.answers],
+  matches: rows[ROWS.matches],
+  threads: Object.fromEntries(under(rows, ROWS.thread)),
+  outbox: under(rows, ROWS.outbox)
+    .map(([, item]) => item)
+    .sort((a, b) => a.queuedAt - b.queuedAt),
+});
+
+function matchesRow(state) {
+  const ids = selectMatches(state)
+    .slice(0, CACHE_BOUNDS.matches)
+    .map(({ id }) => id);
+  const kept = (byId) =>
+    Object.fromEntries(ids.filter((id) => id in byId).map((id) => [id, byId[id]]));
+  const { byId, readHere, loaded } = state.matches;
+  return { byId: kept(byId), readHere: kept(readHere), loaded };
+}
+
+function threadRows(state) {
+  const lastSentAt = ([, thread]) => Date.parse(thread.messages.at(-1)?.sentAt) || 0;
+  let room = CACHE_BOUNDS.threadCharacters;
+  return Object.entries(state.threads.byKey)
+    .sort((a, b) => lastSentAt(b) - lastSentAt(a))
+    .slice(0, CACHE_BOUNDS.threads)
+    .map(([key, thread]) => [ROWS.thread + key, latestPageOf(thread)])
+    .filter(([, thread]) => (room -= JSON.stringify(thread).length) >= 0);
+}
+
+const cacheRows = (state) =>
+  new Map([[ROWS.answers, state.answers], [ROWS.matches, matchesRow(state)], ...threadRows(state)]);
+
+/** `rows` is what the device held at the start. Returns the function that stops it. */
+export function startPersistence({ getState, subscribe }, storage, rows) {
+  // The text of each cache row on the disk. Rows of other versions are never written again, and
+  // so are removed by the first save.
+  const onDisk = new Map(under(rows, ROWS.anyCache).map(([name]) => [ROWS.anyCache + name, null]));
+  let before = getState();
+  let timer = null;
+
+  function saveCache() {
+    clearTimeout(timer);
+    timer = null;
+    if (!selectIsMember(getState())) return;
+    const wanted = cacheRows(getState());
+    for (const name of [...onDisk.keys()].filter((it) => !wanted.has(it))) {
+      onDisk.delete(name);
+      ignoreFailure(storage.remove(name));
+    }
+    for (const [name, value] of wanted) {
+      const text = JSON.stringify(value);
+      if (onDisk.get(name) === text) continue;
+      onDisk.set(name, text);
+      storage.write(name, value).catch(() => onDisk.set(name, null));
+    }
+  }
+
+  const unsubscribe = subscribe(() => {
+    const [was, state] = [before, getState()];
+    const changed = (slice) => was[slice] !== state[slice];
+    before = state;
+    if (!state.session.token) return onDisk.clear();
+    // At once, since a draft is something typed.
+    if (changed('preferences')) ignoreFailure(storage.write(ROWS.preferences, state.preferences));
+    if (['answers', 'matches', 'threads'].some(changed))
+      timer ??= setTimeout(saveCache, SAVE_DELAY);
+    // A phone may freeze or end a hidden app before any timer fires.
+    if (timer && !state.connection.inFront) saveCache();
+  });
+
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}

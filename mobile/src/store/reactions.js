@@ -1,0 +1,71 @@
+// What follows from an action, where the action's own module should not need to know.
+import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import { api, refresh } from './api';
+import { accountApi } from './endpoints/account';
+import { chatsApi } from './endpoints/chats';
+import { deviceTimeZone } from './endpoints/entry';
+import { safetyApi } from './endpoints/safety';
+import { outdateHistories } from './events';
+import { readAhead } from './history';
+import { repeatReads } from './matches';
+import { retryOutbox } from './outbox';
+import { setPreference } from './preferences';
+import { suspensionMet } from './request';
+import { ignoreFailure } from './rows';
+import { sessionEnded } from './session';
+import { messageHidden } from './threads';
+
+export function createReactions(device) {
+  const { middleware, startListening } = createListenerMiddleware();
+  const on = (matcher, effect) => startListening({ matcher, effect });
+  let introduced = false;
+
+  on(sessionEnded.match, (_, { dispatch }) => {
+    introduced = false;
+    dispatch(api.util.resetApiState());
+  });
+
+  on(suspensionMet.match, (_, { dispatch }) => dispatch(refresh(['account'])));
+
+  on(retryOutbox.match, (_, { getState }) => {
+    if (getState().connection.socket === 'down') device.link.wake();
+  });
+
+  on(chatsApi.endpoints.matches.matchFulfilled, (_, { dispatch }) => {
+    dispatch(repeatReads());
+    return dispatch(readAhead());
+  });
+
+  const { block, unblock, report } = safetyApi.endpoints;
+  on(isAnyOf(block.matchFulfilled, unblock.matchFulfilled), (_, { dispatch }) =>
+    dispatch(outdateHistories()),
+  );
+
+  // The socket says the same, but it may be down while HTTP works.
+  on(report.matchFulfilled, ({ meta }, { dispatch, getState }) => {
+    const { context, refId: messageId } = meta.arg.originalArgs;
+    if (context !== 'room') return;
+    getState().threads.open.forEach(
+      ({ roomId }) => roomId && dispatch(messageHidden({ roomId, messageId })),
+    );
+  });
+
+  // Once a launch: two devices in different zones would otherwise correct each other for ever.
+  on(accountApi.endpoints.account.matchFulfilled, async ({ payload }, { dispatch, getState }) => {
+    if (introduced || !payload.profile || payload.status !== 'active') return;
+    introduced = true;
+    const timeZone = deviceTimeZone();
+    if (payload.profile.timeZone !== timeZone) {
+      dispatch(accountApi.endpoints.changeProfile.initiate({ timeZone }));
+    }
+    const pushToken = await ignoreFailure(
+      device.push.deviceToken(getState().preferences.pushToken),
+    );
+    if (!pushToken) return;
+    dispatch(setPreference('pushToken', pushToken));
+    const { error } = await device.push.register(pushToken);
+    if (error?.code === 'offline') introduced = false;
+  });
+
+  return middleware;
+}

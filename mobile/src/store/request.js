@@ -1,0 +1,25 @@
+import { createAction } from '@reduxjs/toolkit';
+import { connectionChanged } from './connection';
+import { endSession } from './session';
+
+export const suspensionMet = createAction('session/suspensionMet');
+
+const SESSION_OVER = { code: 'unauthorized', message: 'Your session has ended. Sign in again.' };
+
+/** Every call of the session goes through here, so this is the one place that handles a 401. */
+export const request =
+  ({ anonymous, ...call }) =>
+  async (dispatch, getState, { http }) => {
+    const token = anonymous ? null : getState().session.token;
+    if (!anonymous && !token) return { error: SESSION_OVER };
+    const answer = await http.request({ ...call, token });
+    // A late answer must not reach the store of whoever signed in since.
+    if (token && token !== getState().session.token) return { error: SESSION_OVER };
+
+    const code = answer.error?.code;
+    const reachable = code !== 'offline';
+    if (reachable !== getState().connection.reachable) dispatch(connectionChanged({ reachable }));
+    if (code === 'unauthorized' && token) await dispatch(endSession({ expired: true }));
+    if (code === 'suspended') dispatch(suspensionMet());
+    return answer;
+  };
