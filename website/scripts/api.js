@@ -1,0 +1,43 @@
+// The session lasts for this tab only: the website is often opened on a shared computer.
+const TOKEN_KEY = 'site-session';
+
+export const session = Object.assign(new EventTarget(), {
+  token: () => sessionStorage.getItem(TOKEN_KEY),
+  start: (token) => sessionStorage.setItem(TOKEN_KEY, token),
+  forget: () => sessionStorage.removeItem(TOKEN_KEY),
+});
+
+const UNREACHABLE = {
+  message: 'We could not reach the server. Check your connection and try again.',
+};
+
+const refusal = ({ message, ...details }) => Object.assign(new Error(message), details);
+
+/** Resolves to the answer, or throws an error whose `message` and `fields` are fit to show. */
+export async function api(method, path, body) {
+  const token = session.token();
+  let response, answer;
+  try {
+    response = await fetch(path, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body && { 'content-type': 'application/json' }),
+      },
+      body: body && JSON.stringify(body),
+      signal: AbortSignal.timeout(30_000),
+    });
+    answer = await response.json();
+  } catch {
+    throw refusal(UNREACHABLE);
+  }
+  if (response.ok) return answer;
+  if (response.status === 401) {
+    session.forget();
+    session.dispatchEvent(new Event('expired'));
+  }
+  throw refusal(answer.error ?? UNREACHABLE);
+}
+
+/** Null when the server cannot be reached: every page still reads without it. */
+export const serverConfig = api('GET', '/config').catch(() => null);
