@@ -33,12 +33,12 @@ const KINDS = {
  */
 export async function voiceClip(
   seconds = 3,
-  { kind = 'm4a', claimedSeconds = seconds, artist } = {},
+  { kind = 'm4a', claimedSeconds = seconds, artist, ...formatOptions } = {},
 ) {
   const bunny = await import('mediabunny');
   const { format, codec, packet, packetSeconds, config } = KINDS[kind];
   const output = new bunny.Output({
-    format: new bunny[format](),
+    format: new bunny[format](formatOptions),
     target: new bunny.BufferTarget(),
   });
   const source = new bunny.EncodedAudioPacketSource(codec);
