@@ -1,0 +1,9 @@
+// The schemas have their own entry, `./schemas`, so that screens without a form do not load zod.
+export * from './age.js';
+export * from './distance.js';
+export * from './filters.js';
+export * from './limits.js';
+export * from './protocol.js';
+export * from './typing.js';
+export * from './vocabulary.js';
+export * from './wording.js';

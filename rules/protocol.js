@@ -1,0 +1,50 @@
+/** Every error code of the API, with its HTTP status. */
+export const ERROR_STATUS = {
+  invalid: 400,
+  wrong_code: 400,
+  expired_code: 400,
+  unauthorized: 401,
+  forbidden: 403,
+  suspended: 403,
+  not_found: 404,
+  match_closed: 409,
+  photo_needed: 409,
+  profile_needed: 409,
+  mode_off: 409,
+  photo_limit: 409,
+  already_decided: 409,
+  too_large: 413,
+  unsupported_media: 415,
+  rate_limited: 429,
+  internal: 500,
+  unavailable: 503,
+  mail_unavailable: 503,
+};
+
+/** Whether the same request may succeed later, unchanged. */
+export const mayPass = (code) => code === 'rate_limited' || ERROR_STATUS[code] >= 500;
+
+/** The `type` of every socket frame. */
+export const FRAMES = {
+  auth: 'auth',
+  ping: 'ping',
+  messageSend: 'message.send',
+  roomJoin: 'room.join',
+  roomLeave: 'room.leave',
+
+  ready: 'ready',
+  pong: 'pong',
+  ack: 'ack',
+  error: 'error',
+  messageNew: 'message.new',
+  matchNew: 'match.new',
+  matchClosed: 'match.closed',
+  roomMessage: 'room.message',
+  photoStatus: 'photo.status',
+  push: 'push',
+  stale: 'stale',
+  messageHidden: 'message.hidden',
+};
+
+/** Close codes that the app acts on. After any other, it reconnects and catches up. */
+export const CLOSE_CODES = { sessionEnded: 4401, suspended: 4403 };

@@ -1,0 +1,85 @@
+// The fixed lists, as id to label. The deck stores an id's position as a bit, so lists only grow at the end.
+
+export const MODE_LABELS = { dating: 'Dating', friendship: 'Friendship' };
+
+export const GENDER_LABELS = { woman: 'Woman', man: 'Man', nonbinary: 'Nonbinary' };
+
+const DATING_INTENTIONS = {
+  long_term: 'Long-term relationship',
+  life_partner: 'Life partner',
+  casual: 'Something casual',
+  non_monogamy: 'Open or polyamorous',
+  still_deciding: 'Still deciding',
+};
+
+const FRIENDSHIP_INTENTIONS = {
+  close_friends: 'Close friends',
+  activity_partner: 'Things to do together',
+  organizing: 'Organizing together',
+  new_in_town: 'New in town',
+  good_conversation: 'Good conversation',
+};
+
+export const INTENTION_LABELS = { ...DATING_INTENTIONS, ...FRIENDSHIP_INTENTIONS };
+
+export const LIFESTYLE_LABELS = {
+  vegan: 'Vegan',
+  vegetarian: 'Vegetarian',
+  sober: 'Sober',
+  non_smoker: 'Non-smoker',
+  has_kids: 'Has kids',
+  wants_kids: 'Wants kids',
+  childfree: 'Childfree',
+  pets: 'Pets',
+  outdoors: 'Outdoors',
+  sports: 'Sports',
+  books: 'Books',
+  music: 'Music',
+  arts: 'Arts',
+  cooking: 'Cooking',
+  volunteering: 'Volunteering',
+  spiritual: 'Spiritual',
+};
+
+export const REPORT_REASON_LABELS = {
+  harassment: 'Harassment or hate',
+  fake: 'Fake profile or scam',
+  explicit: 'Sexual or explicit content',
+  underage: 'May be under 18',
+  other: 'Something else',
+};
+
+/** Why the checker held or rejected a photo, as staff read it. */
+export const PHOTO_FLAG_LABELS = {
+  explicit: 'May be explicit',
+  suggestive: 'May be suggestive',
+  looks_underage: 'A face may be under 18',
+  qr_code: 'Holds a QR code',
+  removed_before: 'Same as a picture that staff removed',
+  near_removed: 'Close to a picture that staff removed',
+  suspended_account: 'Close to a picture of a suspended account',
+  check_failed: 'The automatic check failed three times',
+};
+
+/** Why a photo was rejected, as its owner reads it. */
+export const PHOTO_REJECTION_LABELS = {
+  explicit: 'Our automatic check found that this photo may be explicit.',
+  removed_before: 'This picture was removed by a moderator before.',
+  removed: 'A moderator removed this photo.',
+};
+
+export const MODES = Object.keys(MODE_LABELS);
+export const GENDERS = Object.keys(GENDER_LABELS);
+export const INTENTIONS = {
+  dating: Object.keys(DATING_INTENTIONS),
+  friendship: Object.keys(FRIENDSHIP_INTENTIONS),
+};
+export const LIFESTYLE = Object.keys(LIFESTYLE_LABELS);
+export const REPORT_REASONS = Object.keys(REPORT_REASON_LABELS);
+export const REPORT_CONTEXTS = ['card', 'conversation', 'room'];
+export const CASE_KINDS = ['report', 'photo', 'appeal'];
+export const CASE_ACTIONS = ['dismiss', 'remove', 'suspend'];
+export const IDEA_STATUSES = ['open', 'planned', 'built', 'hidden'];
+
+export const intentionsIn = (mode, intentions) =>
+  intentions.filter((id) => INTENTIONS[mode].includes(id));

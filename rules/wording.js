@@ -1,0 +1,19 @@
+export const APP_NAME = 'Left Leaning Dating';
+
+export const CONSENT_NOTICE =
+  'A like is not consent. It only opens a conversation, and either of you can say no at any time.';
+
+export const FAREWELL_TEXT =
+  "Thank you for your time. I don't feel we're a match, so I'm closing our conversation. I wish you all the best.";
+
+export const DELETED_NAME = 'Deleted user';
+
+/** Stands in for a name that a moderator took down, until its owner picks another. */
+export const REMOVED_NAME = 'Member';
+
+/** Push wording is neutral: a glance at the phone tells nothing about who wrote, or what. */
+export const PUSH_TEXTS = {
+  match: 'You have something new.',
+  message: 'You have a new message.',
+  reminder: 'Someone is waiting for your reply.',
+};
