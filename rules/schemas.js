@@ -131,6 +131,8 @@ export const reportFields = {
   note,
 };
 
+export const reportForm = z.object(reportFields);
+
 export const appealForm = z.object({
   text: text({ max: LIMITS.note, missing: 'Tell the moderators why they should look again.' }),
 });

@@ -19,6 +19,10 @@ export const colors = {
   successTint: '#f0fdf4',
   onBrand: '#ffffff',
   scrim: 'rgba(26, 26, 46, 0.6)',
+  // Over photos: the foot of a card, and the marks of the photos not shown.
+  shade: 'rgba(16, 14, 34, 0.82)',
+  shadeEdge: 'rgba(16, 14, 34, 0)',
+  veil: 'rgba(255, 255, 255, 0.45)',
   clear: 'transparent',
 };
 

@@ -34,6 +34,7 @@ export {
   useReverseDecisionMutation,
   useUnblockMutation,
 } from './endpoints/safety';
+export { useDrawableCard, useLikeCounts, useStateName, useSwipes } from './hooks/cards';
 export { useDeck, useLikes, useQueuedSwipes } from './hooks/deck';
 export {
   useBanner,
@@ -43,7 +44,14 @@ export {
   useSession,
   useToast,
 } from './hooks/device';
-export { useChatsBadge, useMatch, useMatchList, useUnseenMatch } from './hooks/matches';
+export { useLocation, useLocationRevocation } from './hooks/location';
+export {
+  useChatsBadge,
+  useMatch,
+  useMatchList,
+  useUnseenMatch,
+  useUnsentByMatch,
+} from './hooks/matches';
 export {
   useAccount,
   useBlocks,
@@ -58,7 +66,9 @@ export {
   usePerson,
   useRooms,
 } from './hooks/reads';
+export { useThread } from './hooks/thread';
+export { joinRoom, leaveRoom } from './rooms';
 export { latestActivity, markRead } from './matches';
 export { hideBanner, hideToast, showToast } from './notices';
-export { discardQueued, queueFarewell, queueMessage, queueSwipe, retryOutbox } from './outbox';
+export { discardQueued, queueFarewell, queueSwipe, retryOutbox } from './outbox';
 export { signOut } from './session';

@@ -53,13 +53,16 @@ export function VoiceButton({ url, seconds, name, style }) {
   }
 
   const whose = name ? `${name}'s` : 'your';
+  // Evidence in the staff queue comes without a length.
+  const time = playing || seconds ? ` · ${clipLength(playing ? elapsed : seconds)}` : '';
+  const length = seconds ? `, ${seconds} seconds` : '';
   return (
     <Button
       compact
       kind="secondary"
       icon={playing ? 'stop' : 'play'}
-      label={`${playing ? 'Stop' : 'Play voice'} · ${clipLength(playing ? elapsed : seconds)}`}
-      spoken={playing ? 'Stop voice clip' : `Play ${whose} voice clip, ${seconds} seconds`}
+      label={`${playing ? 'Stop' : 'Play voice'}${time}`}
+      spoken={playing ? 'Stop voice clip' : `Play ${whose} voice clip${length}`}
       onPress={() => (playing ? setPlayingUrl(null) : start().catch(reportFailure))}
       style={style}
     />

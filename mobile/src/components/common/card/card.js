@@ -1,0 +1,122 @@
+import { INTENTION_LABELS } from '@left-leaning-dating/rules';
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { colors, radius, shadow, space, type } from '../../../theme';
+import { AppText } from '../appText';
+import { Tag, Tags } from '../chips';
+import { Icon } from '../icon';
+import { IconButton } from '../iconButton';
+import { VoiceButton } from '../voiceButton';
+import { CardDetails } from './cardDetails';
+import { CardPhotos } from './cardPhotos';
+import { placeInWords } from './cardWords';
+
+// The photo stops short of the card's foot, and the words cut off there invite a scroll.
+const PEEK = 74;
+const SHORT_PEEK = 28;
+const SHORT_CARD = 440;
+const LONG_NAME = 18;
+
+export const SHADE = [colors.shadeEdge, colors.shade];
+
+function Caption({ card, nameProps }) {
+  return (
+    <LinearGradient colors={SHADE} locations={[0, 0.75]} style={styles.caption}>
+      <AppText
+        variant={card.displayName.length > LONG_NAME ? 'heading' : 'title'}
+        tone="onBrand"
+        aria-level={2}
+        {...nameProps}
+      >
+        {card.displayName}, {card.age}
+      </AppText>
+      <View style={styles.place}>
+        <Icon name="location" size={16} color={colors.onBrand} />
+        <AppText variant="label" tone="onBrand" style={styles.placeText}>
+          {placeInWords(card)}
+        </AppText>
+      </View>
+      {card.intentions.length > 0 && (
+        <Tags>
+          {card.intentions.map((id) => (
+            <Tag key={id} label={INTENTION_LABELS[id]} style={styles.intention} />
+          ))}
+        </Tags>
+      )}
+    </LinearGradient>
+  );
+}
+
+/** A profile as others see it, filling its parent. `card` comes from `useDrawableCard`. */
+export function Card({ card, own, onFlag, nameProps }) {
+  const [height, setHeight] = useState(0);
+  const name = card.displayName;
+  const coverHeight = height - (height < SHORT_CARD ? SHORT_PEEK : PEEK);
+  return (
+    <View
+      testID="card"
+      style={cardFrame}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <View style={styles.clip}>
+        <ScrollView tabIndex={0} bounces={false} style={styles.scroller}>
+          <View style={[styles.cover, { minHeight: Math.max(coverHeight, 0) }]}>
+            <CardPhotos photos={card.photos} name={name} />
+            <View style={styles.tools}>
+              {card.voiceUrl && (
+                <VoiceButton
+                  url={card.voiceUrl}
+                  seconds={card.voiceSeconds}
+                  name={own ? undefined : name}
+                  style={styles.tool}
+                />
+              )}
+              {onFlag && (
+                <IconButton
+                  icon="flag-outline"
+                  size={20}
+                  color={colors.onBrand}
+                  label={`Report or block ${name}`}
+                  onPress={onFlag}
+                  style={styles.flag}
+                />
+              )}
+            </View>
+            <Caption card={card} nameProps={nameProps} />
+          </View>
+          <CardDetails card={card} />
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+export const cardFrame = {
+  flex: 1,
+  borderRadius: radius.dialog,
+  backgroundColor: colors.card,
+  ...shadow.card,
+};
+
+const styles = StyleSheet.create({
+  clip: { flex: 1, overflow: 'hidden', borderRadius: radius.dialog },
+  // A browser would otherwise take a sideways touch for its own, and cancel the swipe.
+  scroller: Platform.select({ web: { touchAction: 'pan-y' } }),
+  cover: { justifyContent: 'space-between' },
+  tools: {
+    minHeight: 140,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: space.sm,
+    padding: space.md,
+    paddingTop: space.xl,
+    pointerEvents: 'box-none',
+  },
+  tool: { flexShrink: 1, borderRadius: radius.round, backgroundColor: colors.card },
+  flag: { marginLeft: 'auto', backgroundColor: colors.scrim },
+  caption: { gap: space.xs, padding: space.lg, paddingTop: 56, pointerEvents: 'none' },
+  place: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginBottom: space.xs },
+  placeText: { flex: 1, fontSize: type.body.fontSize - 1 },
+  intention: { backgroundColor: colors.card },
+});

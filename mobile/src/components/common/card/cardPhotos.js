@@ -1,0 +1,94 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../../theme';
+import { announce } from '../announce';
+import { Icon } from '../icon';
+
+/** Fills its parent. A tap on either half turns to the photo on that side. */
+export function CardPhotos({ photos, name }) {
+  const [chosen, setChosen] = useState(0);
+  const count = photos.length;
+  // A photo may be taken down while it is on show.
+  const shown = Math.min(chosen, count - 1);
+  const labelOf = (index) => `${name}, photo ${index + 1} of ${count}`;
+
+  function turn(step) {
+    const next = (shown + step + count) % count;
+    setChosen(next);
+    announce(labelOf(next));
+  }
+
+  return (
+    <View style={styles.frame}>
+      <Icon name="person" size={96} color={colors.card} />
+      {/* The next photo loads unseen, so that a tap shows it at once. */}
+      {photos.slice(0, shown + 2).map((photo, index) => (
+        <View
+          key={photo.id}
+          aria-hidden={index !== shown}
+          style={[StyleSheet.absoluteFill, index !== shown && styles.unseen]}
+        >
+          <Image
+            accessible
+            accessibilityLabel={labelOf(index)}
+            source={{ uri: photo.url, cacheKey: photo.id }}
+            contentPosition={{ top: '30%', left: '50%' }}
+            draggable={false}
+            style={StyleSheet.absoluteFill}
+          />
+        </View>
+      ))}
+      {count > 1 && (
+        <View style={styles.halves}>
+          <Pressable
+            role="button"
+            aria-label="Previous photo"
+            onPress={() => turn(-1)}
+            style={styles.half}
+          />
+          <Pressable
+            role="button"
+            aria-label="Next photo"
+            onPress={() => turn(1)}
+            style={styles.half}
+          />
+          <View style={styles.marks}>
+            {photos.map((photo, index) => (
+              <View key={photo.id} style={[styles.mark, index === shown && styles.markShown]} />
+            ))}
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.tint,
+  },
+  unseen: { opacity: 0 },
+  halves: { ...StyleSheet.absoluteFill, flexDirection: 'row' },
+  half: { flex: 1 },
+  marks: {
+    position: 'absolute',
+    top: space.sm,
+    left: space.md,
+    right: space.md,
+    flexDirection: 'row',
+    gap: space.xs,
+    pointerEvents: 'none',
+  },
+  mark: {
+    flex: 1,
+    height: 4,
+    borderRadius: radius.round,
+    backgroundColor: colors.veil,
+    boxShadow: `0 0 1px ${colors.scrim}`,
+  },
+  markShown: { backgroundColor: colors.card },
+});

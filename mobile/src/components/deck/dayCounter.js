@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../theme';
+import { AppText } from '../common/appText';
+
+export function DayCounter({ shown, limit }) {
+  // A lowered limit can be under what the day has already dealt.
+  const used = Math.min(shown, limit);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${used} of ${limit} profiles today`}
+      style={styles.counter}
+    >
+      <View style={styles.dots}>
+        {Array.from({ length: limit }, (_, index) => (
+          <View key={index} style={[styles.dot, index < used && styles.used]} />
+        ))}
+      </View>
+      <AppText variant="label" tone="soft" bold>
+        {used} of {limit}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  counter: { alignItems: 'center', gap: space.xs, minWidth: 56 },
+  dots: { flexDirection: 'row', gap: space.xs },
+  dot: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: colors.hairline },
+  used: { backgroundColor: colors.brand },
+});

@@ -1,0 +1,28 @@
+import NativeSlider from '@react-native-community/slider';
+import { StyleSheet } from 'react-native';
+import { colors, TOUCH } from '../../theme';
+
+/** Whole numbers from `min` to `max`. `valueText` is what a screen reader says for the value. */
+export function Slider({ label, valueText, min, max, value, disabled, onChange }) {
+  return (
+    <NativeSlider
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
+      minimumValue={min}
+      maximumValue={max}
+      step={1}
+      value={value}
+      disabled={Boolean(disabled)}
+      tapToSeek
+      onValueChange={onChange}
+      minimumTrackTintColor={colors.brand}
+      maximumTrackTintColor={colors.border}
+      thumbTintColor={colors.brand}
+      style={styles.slider}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  slider: { height: TOUCH },
+});

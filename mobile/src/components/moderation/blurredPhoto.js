@@ -1,0 +1,47 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../theme';
+import { Tag } from '../common/chips';
+import { Tappable } from '../common/tappable';
+
+/** Nobody meets a reported picture unprepared. It is whole once shown, and never kept on disk. */
+export function BlurredPhoto({ url, name, small }) {
+  const [shown, setShown] = useState(false);
+  return (
+    <Tappable
+      aria-label={`${shown ? 'Blur' : 'Show'} ${name.toLowerCase()}`}
+      onPress={() => setShown(!shown)}
+      style={[styles.frame, small && !shown && styles.small]}
+    >
+      <Image
+        testID="evidence-photo"
+        source={url}
+        accessibilityLabel=""
+        blurRadius={shown ? 0 : 40}
+        contentFit={shown ? 'contain' : 'cover'}
+        cachePolicy="memory"
+        style={StyleSheet.absoluteFill}
+      />
+      {!shown && (
+        <View>
+          <Tag icon="eye-outline" label={small ? name : 'Tap to show'} />
+        </View>
+      )}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: '100%',
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    padding: space.xs,
+    borderRadius: radius.panel,
+    backgroundColor: colors.hairline,
+  },
+  small: { width: '48%' },
+});

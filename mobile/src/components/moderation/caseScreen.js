@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useCase } from '../../store';
+import { space } from '../../theme';
+import { AppText } from '../common/appText';
+import { Button } from '../common/button';
+import { Notice } from '../common/notice';
+import { Panel } from '../common/panel';
+import { Screen } from '../common/screen';
+import { QueryView } from '../common/stateView';
+import { actionsFor } from './caseActions';
+import { CaseTags } from './caseTags';
+import { caseLine } from './caseWords';
+import { ContentEvidence } from './contentEvidence';
+import { DecisionRow } from './decisionRow';
+import { DecisionSheet } from './decisionSheet';
+import { ReportEvidence } from './reportEvidence';
+
+const STANDING = {
+  suspended: 'This member is suspended.',
+  deleted: 'This member has deleted their account. A suspension still bars their email.',
+};
+
+function CaseFile({ file }) {
+  const standing = file.kind !== 'appeal' && STANDING[file.targetStatus];
+  return (
+    <>
+      <View style={styles.summary}>
+        <AppText variant="label" tone="soft">
+          {caseLine(file)}
+        </AppText>
+        <CaseTags file={file} />
+      </View>
+      {file.status !== 'open' && <Notice tone="success">This case is closed.</Notice>}
+      {standing ? <Notice>{standing}</Notice> : null}
+      {file.text ? (
+        <Panel title={file.kind === 'appeal' ? 'Their appeal' : 'Second look'}>
+          <AppText selectable>{file.text}</AppText>
+        </Panel>
+      ) : null}
+      <ReportEvidence reports={file.reports} />
+      <ContentEvidence file={file} />
+      <Panel title="History">
+        {file.history.length === 0 && <AppText tone="soft">No earlier decisions.</AppText>}
+        {file.history.map((decision) => (
+          <DecisionRow key={decision.id} decision={decision} />
+        ))}
+      </Panel>
+    </>
+  );
+}
+
+export default function CaseScreen({ navigation, route }) {
+  const query = useCase(route.params.id);
+  const file = query.data;
+  const [choice, setChoice] = useState(null);
+
+  function leave() {
+    setChoice(null);
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const footer = file?.status === 'open' && (
+    <View style={styles.actions}>
+      {actionsFor(file).map((it) => (
+        <Button
+          key={it.action}
+          compact
+          kind={it.kind}
+          label={it.label}
+          onPress={() => setChoice(it)}
+          style={styles.action}
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <Screen title={file?.targetName ?? 'Case'} footer={footer}>
+      <QueryView query={query}>{() => <CaseFile file={file} />}</QueryView>
+      {choice && (
+        <DecisionSheet choice={choice} file={file} onClose={() => setChoice(null)} onDone={leave} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1 },
+});

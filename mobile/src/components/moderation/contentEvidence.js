@@ -1,0 +1,57 @@
+import { StyleSheet, View } from 'react-native';
+import { useStateName } from '../../store';
+import { space } from '../../theme';
+import { AppText } from '../common/appText';
+import { genderInWords, heightInWords } from '../common/card/cardWords';
+import { Labelled } from '../common/field';
+import { Panel } from '../common/panel';
+import { VoiceButton } from '../common/voiceButton';
+import { BlurredPhoto } from './blurredPhoto';
+import { namedContent } from './caseWords';
+
+function Facts({ profile }) {
+  const stateName = useStateName();
+  const facts = [
+    `Age ${profile.age}`,
+    genderInWords(profile),
+    heightInWords(profile.heightCm),
+    stateName(profile.state),
+  ];
+  return (
+    <AppText variant="label" tone="soft">
+      {facts.join(' · ')}
+    </AppText>
+  );
+}
+
+/** The held photo, or the profile as it was when it was reported. Messages show with their report. */
+export function ContentEvidence({ file }) {
+  const items = namedContent(file.content).filter(({ kind }) => kind !== 'message');
+  const photos = items.filter(({ kind }) => kind === 'photo');
+  const profile = file.reports.find((report) => report.profile)?.profile;
+  if (items.length === 0) return null;
+  return (
+    <Panel title={profile && 'Profile, as reported'} style={styles.panel}>
+      {profile && <Facts profile={profile} />}
+      {photos.length > 0 && (
+        <View style={styles.photos}>
+          {photos.map(({ id, url, name }) => (
+            <BlurredPhoto key={id} url={url} name={name} small={Boolean(profile)} />
+          ))}
+        </View>
+      )}
+      {items
+        .filter(({ kind }) => kind !== 'photo')
+        .map(({ id, name, text, url }) => (
+          <Labelled key={id} label={name}>
+            {url ? <VoiceButton url={url} name={file.targetName} /> : <AppText>{text}</AppText>}
+          </Labelled>
+        ))}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.md },
+  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+});

@@ -1,0 +1,76 @@
+import { LIMITS } from '@left-leaning-dating/rules';
+import { StyleSheet } from 'react-native';
+import { useDecideCaseMutation, useReverseDecisionMutation } from '../../store';
+import { CheckRow } from '../common/checkRow';
+import { Field, Labelled } from '../common/field';
+import { Confirm } from '../common/sheet';
+import { showToast } from '../common/toast';
+import { useForm } from '../common/useForm';
+import { namedContent, outcomeOf } from './caseWords';
+
+const reportedIds = ({ reports }) => [
+  ...new Set(
+    reports.flatMap(({ messages }) => messages.filter((it) => it.reported).map((it) => it.id)),
+  ),
+];
+
+function ContentChoice({ content, value, onChange }) {
+  return (
+    <Labelled label="What to remove">
+      {namedContent(content).map(({ id, name, text }) => (
+        <CheckRow
+          key={id}
+          label={text ? `${name}: ${text}` : name}
+          value={value.includes(id)}
+          onChange={(on) => onChange(on ? [...value, id] : value.filter((it) => it !== id))}
+        />
+      ))}
+    </Labelled>
+  );
+}
+
+/** Confirms one `choice` of ./caseActions. A reversal needs no `file`. */
+export function DecisionSheet({ choice, file, onClose, onDone = onClose }) {
+  const [decide] = useDecideCaseMutation();
+  const [reverse] = useReverseDecisionMutation();
+  const { action, decisionId, told, choosesContent } = choice;
+  const form = useForm({
+    initial: { note: '', ...(choosesContent && { contentIds: reportedIds(file) }) },
+    async onSubmit(typed) {
+      // With none named, the server would remove the very messages that were just unticked.
+      if (typed.contentIds?.length === 0) return { error: { message: 'Choose what to remove.' } };
+      const sent = decisionId
+        ? reverse({ id: decisionId, ...typed })
+        : decide({ id: file.id, action, ...typed });
+      showToast(outcomeOf(await sent.unwrap()));
+      onDone();
+    },
+  });
+  return (
+    <Confirm
+      visible
+      title={choice.question}
+      text={choice.text}
+      confirmLabel={`Yes, ${choice.label.toLowerCase()}`}
+      danger={told}
+      busy={form.busy}
+      error={form.problem}
+      onConfirm={form.submit}
+      onClose={onClose}
+    >
+      {choosesContent && <ContentChoice content={file.content} {...form.choice('contentIds')} />}
+      <Field
+        multiline
+        label={told ? 'Reason, for the member (optional)' : 'Note, for the log (optional)'}
+        hint={told ? 'They read it word for word. Never say who reported them.' : undefined}
+        max={LIMITS.note}
+        inputStyle={styles.note}
+        {...form.field('note')}
+      />
+    </Confirm>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { minHeight: 72 },
+});

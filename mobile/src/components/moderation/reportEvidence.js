@@ -1,0 +1,81 @@
+import { REPORT_REASON_LABELS } from '@left-leaning-dating/rules';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, space } from '../../theme';
+import { AppText } from '../common/appText';
+import { Button } from '../common/button';
+import { Notice } from '../common/notice';
+import { Panel } from '../common/panel';
+import { when } from './caseWords';
+
+const PLACES = {
+  card: 'From their card',
+  conversation: 'From a conversation',
+  room: 'From a room',
+};
+const AT_A_TIME = 3;
+
+function Message({ message: { senderName, fromTarget, reported, text, sentAt } }) {
+  return (
+    <View
+      accessible
+      style={[styles.message, !fromTarget && styles.others, reported && styles.reported]}
+    >
+      <AppText variant="caption" tone={reported ? 'dangerDark' : 'soft'} bold>
+        {[senderName, when(sentAt), reported && 'reported'].filter(Boolean).join(' · ')}
+      </AppText>
+      <AppText selectable>{text}</AppText>
+    </View>
+  );
+}
+
+function Report({ report }) {
+  return (
+    <Panel>
+      <View>
+        <AppText role="heading" aria-level={2} bold>
+          {REPORT_REASON_LABELS[report.reason]}
+        </AppText>
+        <AppText variant="label" tone="muted">
+          {PLACES[report.context]} · {when(report.createdAt)}
+        </AppText>
+      </View>
+      {report.note ? <Notice title="The reporter wrote">{report.note}</Notice> : null}
+      {report.messages.map((message) => (
+        <Message key={message.id} message={message} />
+      ))}
+    </Panel>
+  );
+}
+
+export function ReportEvidence({ reports }) {
+  const [shown, setShown] = useState(AT_A_TIME);
+  return (
+    <>
+      {reports.slice(0, shown).map((report) => (
+        <Report key={report.id} report={report} />
+      ))}
+      {reports.length > shown && (
+        <Button
+          kind="ghost"
+          label={`Show more reports (${reports.length - shown})`}
+          onPress={() => setShown(shown * AT_A_TIME)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: {
+    alignSelf: 'flex-start',
+    maxWidth: '88%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.card,
+  },
+  others: { alignSelf: 'flex-end', borderColor: colors.tint, backgroundColor: colors.tint },
+  reported: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
+});

@@ -1,0 +1,78 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '../components/common/icon';
+import { useAccount, useChatsBadge, useLikeCounts } from '../store';
+import { colors, type } from '../theme';
+import { tabScreens } from './screens';
+
+const Tab = createBottomTabNavigator();
+
+const ICONS = {
+  Deck: 'albums',
+  Likes: 'heart',
+  Chats: 'chatbubble',
+  Rooms: 'people',
+  You: 'person-circle',
+};
+
+const BAR_HEIGHT = 58;
+const MOST_IN_BADGE = 9;
+
+/** How many things wait for the member on each tab. */
+function useBadges() {
+  const { notices = [], photos = [] } = useAccount().data ?? {};
+  return {
+    Likes: useLikeCounts().all,
+    Chats: useChatsBadge(),
+    You:
+      notices.length +
+      photos.filter((photo) => photo.status === 'rejected' && photo.reason !== 'removed').length,
+  };
+}
+
+function tabOptions(name, waiting) {
+  const badge = waiting > MOST_IN_BADGE ? `${MOST_IN_BADGE}+` : waiting;
+  return {
+    tabBarIcon: ({ focused, color }) => (
+      <Icon name={focused ? ICONS[name] : `${ICONS[name]}-outline`} size={24} color={color} />
+    ),
+    tabBarBadge: badge || undefined,
+    tabBarAccessibilityLabel: badge ? `${name}, ${badge} waiting` : name,
+  };
+}
+
+export function Tabs() {
+  const badges = useBadges();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.brandDark,
+        tabBarInactiveTintColor: colors.muted,
+        tabBarLabelPosition: 'below-icon',
+        // Five labels cannot grow in 320 points; the system's own bars do not either.
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: type.caption,
+        tabBarBadgeStyle: styles.badge,
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {Object.keys(ICONS)
+        .filter((name) => name in tabScreens)
+        .map((name) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            component={tabScreens[name]}
+            options={tabOptions(name, badges[name])}
+          />
+        ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { backgroundColor: colors.brand, color: colors.onBrand, fontWeight: '600' },
+});

@@ -1,0 +1,39 @@
+import { useDispatch } from 'react-redux';
+import { discardQueued, queueSwipe, retryOutbox } from '../outbox';
+import { useLikes, useQueuedSwipes } from './deck';
+import { useMode } from './device';
+import { useConfig } from './reads';
+
+/** Gives a function from a state's code to its full name. */
+export function useStateName() {
+  const states = useConfig().data?.states;
+  return (code) => states?.find((state) => state.code === code)?.name ?? code;
+}
+
+/** A card of the API as `Card` draws it: with its state's name. */
+export function useDrawableCard(card) {
+  const stateName = useStateName();
+  return card && { ...card, stateName: stateName(card.state) };
+}
+
+/** Swiping in one mode, and the swipes that have not reached the server. */
+export function useSwipes(mode) {
+  const dispatch = useDispatch();
+  const queued = useQueuedSwipes(mode);
+  return {
+    unsent: queued.filter(({ status }) => status !== 'sending'),
+    swipe: (person, action) => dispatch(queueSwipe({ person, mode, action })),
+    retry: () => dispatch(retryOutbox()),
+    discard: (clientId) => dispatch(discardQueued(clientId)),
+  };
+}
+
+/** How many likes wait in each mode and in all, counted up to a page for each. */
+export function useLikeCounts() {
+  const [, , modesOn] = useMode();
+  const isOff = (mode) => !modesOn.includes(mode);
+  const count = (mode, { items }) => (isOff(mode) ? 0 : items.length);
+  const dating = count('dating', useLikes('dating', { skip: isOff('dating') }));
+  const friendship = count('friendship', useLikes('friendship', { skip: isOff('friendship') }));
+  return { dating, friendship, all: dating + friendship };
+}
