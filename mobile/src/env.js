@@ -7,7 +7,6 @@ const defaultServer = Platform.OS === 'web' && !__DEV__ ? globalThis.location.or
 
 export const env = {
   serverUrl: (process.env.EXPO_PUBLIC_SERVER_URL?.trim() || defaultServer).replace(/\/+$/, ''),
-  sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN?.trim() || null,
 };
 
 /** The server gives its own links as paths, which a phone has no page to resolve against. */

@@ -17,9 +17,15 @@ const UNREADABLE = {
 const TOO_LARGE = { code: 'too_large', message: 'That file is too large. Choose a smaller one.' };
 const FILE_GONE = { code: 'invalid', message: "We couldn't read that file. Choose it again." };
 
-function readAnswer(status, text) {
+/** Parses the server's JSON. It gives its own links as paths, which a phone cannot resolve. */
+export const readJson = (text, serverUrl) =>
+  JSON.parse(text, (name, value) =>
+    /url$/i.test(name) && value?.startsWith?.('/') ? serverUrl + value : value,
+  );
+
+function readAnswer(status, text, serverUrl) {
   try {
-    const body = JSON.parse(text);
+    const body = readJson(text, serverUrl);
     if (status >= 200 && status < 300) return { data: body };
     if (body.error.code) return { error: body.error };
   } catch {
@@ -52,7 +58,7 @@ export function createHttp(serverUrl) {
         body: json && JSON.stringify(json),
         signal: controller.signal,
       });
-      return readAnswer(response.status, await response.text());
+      return readAnswer(response.status, await response.text(), serverUrl);
     } catch {
       return { error: OFFLINE };
     } finally {
@@ -74,7 +80,7 @@ export function createHttp(serverUrl) {
       xhr.timeout = UPLOAD_TIMEOUT;
       xhr.setRequestHeader('Authorization', `Bearer ${token}`);
       xhr.upload.onprogress = ({ loaded, total }) => total > 0 && onProgress?.(loaded / total);
-      xhr.onload = () => resolve(readAnswer(xhr.status, xhr.responseText));
+      xhr.onload = () => resolve(readAnswer(xhr.status, xhr.responseText, serverUrl));
       xhr.onerror = xhr.ontimeout = xhr.onabort = () => resolve({ error: OFFLINE });
       xhr.send(form);
     });

@@ -1,4 +1,5 @@
 import { env } from '../env';
+import { wipeFiles } from './files';
 import { watchForeground } from './foreground';
 import { createHttp } from './http';
 import { newId } from './ids';
@@ -15,6 +16,7 @@ export const deviceGateways = (serverUrl = env.serverUrl) => ({
   createPush: localPush,
   storage: createStorage(),
   tokenVault,
+  wipeFiles,
   watchNetwork,
   watchForeground,
   newId,

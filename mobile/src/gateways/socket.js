@@ -1,6 +1,6 @@
 import { CLOSE_CODES, FRAMES, SECOND } from '@left-leaning-dating/rules';
 import { backoff } from './backoff';
-import { OFFLINE } from './http';
+import { OFFLINE, readJson } from './http';
 
 const HEARTBEAT = 20 * SECOND;
 const PATIENCE = 10 * SECOND;
@@ -84,7 +84,7 @@ export function openSocket({ serverUrl, token, onStatus, onFrame, onRefused }) {
     expectAnswer();
     link = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/socket`);
     link.onopen = () => send({ type: FRAMES.auth, token });
-    link.onmessage = ({ data }) => receive(JSON.parse(data));
+    link.onmessage = ({ data }) => receive(readJson(data, serverUrl));
     link.onerror = () => {}; // A close always follows.
     link.onclose = ({ code }) => {
       if (!Object.values(CLOSE_CODES).includes(code)) return drop();

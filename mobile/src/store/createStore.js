@@ -1,12 +1,12 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { answersSlice } from './answers';
 import { api } from './api';
+import { bannerSlice } from './banner';
 import { connectionSlice } from './connection';
 import { startCourier } from './courier';
 import { receivePush } from './events';
 import { createLink } from './link';
 import { matchesSlice } from './matches';
-import { noticesSlice } from './notices';
 import { outboxSlice } from './outbox';
 import { startPersistence, stateFromRows } from './persistence';
 import { preferencesSlice } from './preferences';
@@ -18,9 +18,9 @@ import { threadsSlice } from './threads';
 const slices = combineSlices(
   api,
   answersSlice,
+  bannerSlice,
   connectionSlice,
   matchesSlice,
-  noticesSlice,
   outboxSlice,
   preferencesSlice,
   sessionSlice,

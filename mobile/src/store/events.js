@@ -1,9 +1,9 @@
 // What the server's events do to the store.
 import { FRAMES } from '@left-leaning-dating/rules';
 import { refresh } from './api';
+import { showBanner } from './banner';
 import { catchUp, catchUpOpenThreads } from './history';
 import { matchArrived, matchClosed } from './matches';
-import { showBanner } from './notices';
 import {
   historiesOutdated,
   messageArrived,

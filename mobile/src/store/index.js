@@ -36,14 +36,7 @@ export {
 } from './endpoints/safety';
 export { useDrawableCard, useLikeCounts, useStateName, useSwipes } from './hooks/cards';
 export { useDeck, useLikes, useQueuedSwipes } from './hooks/deck';
-export {
-  useBanner,
-  useMode,
-  useOffline,
-  usePreference,
-  useSession,
-  useToast,
-} from './hooks/device';
+export { useBanner, useMode, useOffline, usePreference, useSession } from './hooks/device';
 export { useLocation, useLocationRevocation } from './hooks/location';
 export {
   useChatsBadge,
@@ -69,6 +62,6 @@ export {
 export { useThread } from './hooks/thread';
 export { joinRoom, leaveRoom } from './rooms';
 export { latestActivity, markRead } from './matches';
-export { hideBanner, hideToast, showToast } from './notices';
+export { hideBanner } from './banner';
 export { discardQueued, queueFarewell, queueSwipe, retryOutbox } from './outbox';
 export { signOut } from './session';

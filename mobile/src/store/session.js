@@ -48,7 +48,8 @@ export const endSession =
   ({ expired = false } = {}) =>
   async (dispatch, _, device) => {
     dispatch(sessionEnded({ expired }));
-    await Promise.all([wipeDevice(device), ignoreFailure(device.push.unregister())]);
+    const chores = [wipeDevice(device), device.wipeFiles(), device.push.unregister()];
+    await Promise.all(chores.map(ignoreFailure));
   };
 
 /** Works offline too: the device forgets the session whether or not the server hears of it. */

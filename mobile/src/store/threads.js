@@ -6,6 +6,8 @@ import { restored } from './session';
 export const threadKey = ({ matchId, roomId }) =>
   matchId ? `matches/${matchId}` : `rooms/${roomId}`;
 
+export const draftKey = (target) => `draft:${threadKey(target)}`;
+
 export const EMPTY_THREAD = {
   messages: [],
   // The last message before which none is missing. Catching up starts here and not at the newest,

@@ -12,8 +12,7 @@ export function useSession() {
 }
 
 export const useOffline = () => useSelector(selectOffline);
-export const useToast = () => useSelector((state) => state.notices.toast);
-export const useBanner = () => useSelector((state) => state.notices.banner);
+export const useBanner = () => useSelector((state) => state.banner);
 
 /** Like useState, but kept on the device until sign-out. Setting `undefined` removes the value. */
 export function usePreference(key, fallback) {

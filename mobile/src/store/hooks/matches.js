@@ -1,13 +1,17 @@
+import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { chatsApi } from '../endpoints/chats';
 import { selectMatch, selectMatches } from '../matches';
+import { selectQueued } from '../outbox';
+import { draftKey } from '../threads';
 import { useList, useRead } from './reads';
 
 export function useMatchList() {
   const list = useList(chatsApi.endpoints.matches);
   const items = useSelector(selectMatches);
   const loaded = useSelector((state) => state.matches.loaded);
-  return { ...list, items, data: loaded ? items : undefined, isLoading: !loaded && !list.error };
+  const data = loaded ? items : undefined;
+  return { ...list, items, data, isLoading: !loaded && !list.error };
 }
 
 export function useMatch(id, options) {
@@ -23,3 +27,16 @@ export const useUnseenMatch = () =>
 /** How many conversations hold something unread, or wait to be started. */
 export const useChatsBadge = () =>
   useMatchList().items.filter((match) => match.unread || match.state === 'unstarted').length;
+
+/** A function from a match's id to `{queued, draft}`: its last item in the outbox, and its draft. */
+export function useUnsentByMatch() {
+  const queued = useSelector(selectQueued);
+  const preferences = useSelector((state) => state.preferences);
+  return useMemo(
+    () => (matchId) => ({
+      queued: queued.filter((item) => item.target?.matchId === matchId).at(-1),
+      draft: preferences[draftKey({ matchId })]?.trim(),
+    }),
+    [queued, preferences],
+  );
+}

@@ -19,7 +19,7 @@ export function useRead(endpoint, argument, options) {
   const query = useEndpoint(argument, { ...options, skip });
   const saved = useSelector((state) => selectAnswer(state, endpoint.name, argument)?.data);
 
-  const { error, isFetching, isUninitialized, refetch: readAgain } = query;
+  const { error, isUninitialized, refetch: readAgain } = query;
   // What the server now refuses to show must not stay on screen from an earlier answer.
   const withdrawn = ['not_found', 'forbidden'].includes(error?.code);
   const data = withdrawn ? undefined : (query.currentData ?? saved);
@@ -27,12 +27,12 @@ export function useRead(endpoint, argument, options) {
     async () => (isUninitialized ? {} : readAgain()),
     [isUninitialized, readAgain],
   );
-  return { data, error, isLoading: !data && !error, isFetching, refetch, query };
+  return { ...query, data, isLoading: !data && !error, refetch };
 }
 
 export function useList(endpoint, argument, options) {
   const read = useRead(endpoint, argument, options);
-  const { hasNextPage = false, isFetchingNextPage = false, fetchNextPage } = read.query;
+  const { hasNextPage = false, isFetchingNextPage = false, fetchNextPage } = read;
   const pages = read.data?.pages;
   // An item that moved between two reads can be on two pages.
   const items = useMemo(

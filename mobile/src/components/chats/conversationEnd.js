@@ -1,0 +1,33 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { colors, space } from '../../theme';
+import { useAnnounce } from '../common/announce';
+import { AppText } from '../common/appText';
+import { Button } from '../common/button';
+
+/** Takes the composer's place. A draft that the closing overtook stays, to be copied. */
+export function ConversationEnd({ closed, draft, onDiscard }) {
+  const words = closed
+    ? 'This conversation is closed.'
+    : 'This conversation closes once your farewell is sent.';
+  useAnnounce(words);
+  return (
+    <View style={styles.end}>
+      <AppText variant="label" tone="soft" bold center>
+        {words}
+      </AppText>
+      {draft.trim() !== '' && (
+        <ScrollView style={styles.draft}>
+          <AppText variant="label" tone="muted" selectable center>
+            {`Your unsent draft: ${draft}`}
+          </AppText>
+          <Button compact kind="ghost" label="Discard draft" onPress={onDiscard} />
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  end: { gap: space.sm, padding: space.lg, borderTopWidth: 1, borderTopColor: colors.hairline },
+  draft: { maxHeight: 132, flexGrow: 0 },
+});

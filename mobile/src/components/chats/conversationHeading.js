@@ -1,0 +1,41 @@
+import { MODE_LABELS } from '@left-leaning-dating/rules';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { space, TOUCH } from '../../theme';
+import { AppText } from '../common/appText';
+import { Avatar } from '../common/avatar';
+import { Tappable } from '../common/tappable';
+
+/** Who the conversation is with. It opens their card for as long as the match is open. */
+export function ConversationHeading({ match: { person, mode, state } }) {
+  const navigation = useNavigation();
+  const closed = state === 'closed';
+  const content = (
+    <>
+      <Avatar uri={closed ? null : person.photoUrl} size={40} />
+      <View style={styles.words}>
+        <AppText bold numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          {person.displayName}
+        </AppText>
+        <AppText variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          {`${MODE_LABELS[mode]} · ${closed ? 'Closed' : 'View profile'}`}
+        </AppText>
+      </View>
+    </>
+  );
+  if (closed) return <View style={styles.heading}>{content}</View>;
+  return (
+    <Tappable
+      aria-label={`${person.displayName}, view profile`}
+      onPress={() => navigation.navigate('Person', { id: person.id, mode })}
+      style={styles.heading}
+    >
+      {content}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,105 @@
+import { MODE_LABELS } from '@left-leaning-dating/rules';
+import { StyleSheet, View } from 'react-native';
+import { latestActivity } from '../../store';
+import { colors, radius, shadow, space } from '../../theme';
+import { AppText } from '../common/appText';
+import { Avatar } from '../common/avatar';
+import { shortWhen } from '../common/chat/times';
+import { STATUS_WORDS, textOf } from '../common/chat/words';
+import { Tag, Tags } from '../common/chips';
+import { Tappable } from '../common/tappable';
+
+const WAITING = 'Waiting for your reply';
+
+// Enough for two lines; a screen reader need not hear a thousand characters for each row.
+const PREVIEW_LENGTH = 120;
+
+function previewOf({ state, person, lastMessage, unread }, queued, draft) {
+  if (queued && !unread) {
+    const label = queued.status === 'sending' ? STATUS_WORDS.sending : STATUS_WORDS.refused;
+    return `${label}: ${queued.text ?? 'your farewell'}`;
+  }
+  if (draft && !unread && state !== 'closed') return `Draft: ${draft}`;
+  if (!lastMessage) return state === 'closed' ? 'Closed' : 'Say hello to resume your deck';
+  const own = lastMessage.senderId !== person.id;
+  if (lastMessage.kind === 'farewell') return own ? 'You said farewell' : 'Said farewell';
+  return `${own ? 'You: ' : ''}${textOf(lastMessage)}`;
+}
+
+export function MatchRow({ match, queued, draft, onPress }) {
+  const { person, state, unread, waitingForReply } = match;
+  const preview = [...previewOf(match, queued, draft).replace(/\s+/g, ' ')]
+    .slice(0, PREVIEW_LENGTH)
+    .join('');
+  const when = shortWhen(latestActivity(match));
+  const mode = MODE_LABELS[match.mode];
+  const closed = state === 'closed';
+  const spoken = [
+    person.displayName,
+    mode,
+    closed && 'closed',
+    unread && 'unread',
+    waitingForReply && WAITING,
+    preview,
+    when,
+  ];
+  return (
+    <Tappable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={[styles.row, closed ? styles.closed : styles.open]}
+    >
+      <Avatar uri={person.photoUrl} size={56} ring={state === 'unstarted'} />
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <AppText bold numberOfLines={1} tone={closed ? 'soft' : 'text'} style={styles.fill}>
+            {person.displayName}
+          </AppText>
+          <AppText
+            variant="caption"
+            tone={unread ? 'brandDark' : 'muted'}
+            bold={unread}
+            maxFontSizeMultiplier={1.3}
+          >
+            {when}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <AppText
+            variant="label"
+            tone={unread ? 'text' : 'muted'}
+            bold={unread}
+            numberOfLines={1}
+            style={styles.fill}
+          >
+            {preview}
+          </AppText>
+          {unread && <View style={styles.dot} />}
+        </View>
+        <View style={styles.tags}>
+          <Tags>
+            <Tag label={mode} tone="muted" />
+            {waitingForReply && <Tag label={WAITING} icon="time-outline" />}
+          </Tags>
+        </View>
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    borderRadius: radius.card,
+  },
+  open: { backgroundColor: colors.card, ...shadow.card },
+  closed: { borderWidth: 1, borderColor: colors.hairline },
+  words: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  fill: { flex: 1 },
+  dot: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: colors.brand },
+  tags: { marginTop: space.xs },
+});

@@ -1,0 +1,75 @@
+import { PUSH_TEXTS, SECOND } from '@left-leaning-dating/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDispatch } from 'react-redux';
+import { hideBanner, useBanner } from '../../store';
+import { colors, radius, shadow, space, TOUCH } from '../../theme';
+import { announce } from '../common/announce';
+import { AppText } from '../common/appText';
+import { Icon } from '../common/icon';
+import { IconButton } from '../common/iconButton';
+import { Tappable } from '../common/tappable';
+
+const SHOWN_FOR = 8 * SECOND;
+
+const ICONS = { match: 'sparkles', message: 'chatbubble', reminder: 'time' };
+
+export default function PushBanner() {
+  const banner = useBanner();
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const text = PUSH_TEXTS[banner?.kind];
+  const hide = () => dispatch(hideBanner());
+
+  useEffect(() => {
+    if (!text) return undefined;
+    announce(text);
+    const timer = setTimeout(() => dispatch(hideBanner()), SHOWN_FOR);
+    return () => clearTimeout(timer);
+  }, [banner, text, dispatch]);
+
+  if (!text) return null;
+
+  function open() {
+    hide();
+    navigation.navigate('Conversation', { matchId: banner.matchId }, { pop: true });
+  }
+
+  return (
+    <View style={[styles.banner, { top: insets.top + space.sm }]}>
+      <Tappable aria-label={`${text} Open`} onPress={open} style={styles.open}>
+        <Icon name={ICONS[banner.kind]} size={20} color={colors.onBrand} />
+        <AppText variant="label" tone="onBrand" bold style={styles.text}>
+          {text}
+        </AppText>
+      </Tappable>
+      <IconButton icon="close" label="Dismiss" size={20} color={colors.onBrand} onPress={hide} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: colors.text,
+    ...shadow.dialog,
+  },
+  open: {
+    flex: 1,
+    minHeight: TOUCH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.md,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,100 @@
+import { LIMITS, textLength } from '@left-leaning-dating/rules';
+import { useRef, useState } from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { colors, space, TOUCH, type } from '../../../theme';
+import { AppText } from '../appText';
+import { ErrorText } from '../field';
+import { IconButton } from '../iconButton';
+
+const COUNT_FROM = LIMITS.message - 100;
+
+// No maxLength: it would silently cut a pasted text, and it counts an emoji as two.
+const TOO_LONG = `Use at most ${LIMITS.message} characters.`;
+
+/** `onSend` resolves to `{error}` where the text could not be queued. */
+export function Composer({ value, onChange, onSend }) {
+  const [problem, setProblem] = useState(null);
+  const sending = useRef(false);
+  const length = textLength(value);
+  const tooLong = length > LIMITS.message;
+  const ready = length > 0 && !tooLong;
+
+  async function send() {
+    if (!ready || sending.current) return;
+    sending.current = true;
+    const { error } = await onSend();
+    sending.current = false;
+    setProblem(error?.message);
+  }
+
+  // With a real keyboard Enter sends, unless it is ending a word in an input method.
+  function sendOnEnter(event) {
+    const { key, shiftKey, isComposing, keyCode } = event.nativeEvent;
+    if (key !== 'Enter' || shiftKey || isComposing || keyCode === 229) return;
+    event.preventDefault();
+    send();
+  }
+
+  return (
+    <View style={styles.composer}>
+      <ErrorText>{tooLong ? TOO_LONG : problem}</ErrorText>
+      <View style={styles.row}>
+        <TextInput
+          multiline
+          aria-label="Message"
+          placeholder="Write a message"
+          placeholderTextColor={colors.muted}
+          value={value}
+          onChangeText={onChange}
+          {...(Platform.OS === 'web' && { rows: 1, onKeyPress: sendOnEnter })}
+          style={[styles.input, tooLong && styles.tooLong]}
+        />
+        <View style={styles.side}>
+          {length >= COUNT_FROM && (
+            <AppText variant="caption" tone={tooLong ? 'danger' : 'muted'}>
+              {`${length}/${LIMITS.message}`}
+            </AppText>
+          )}
+          <IconButton
+            icon="arrow-up"
+            label="Send"
+            color={colors.onBrand}
+            disabled={!ready}
+            onPress={send}
+            style={styles.send}
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: {
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.hairline,
+  },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  input: {
+    ...type.body,
+    flex: 1,
+    minHeight: TOUCH,
+    maxHeight: 132,
+    paddingHorizontal: space.lg,
+    paddingTop: 10,
+    paddingBottom: 10,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: TOUCH / 2,
+    color: colors.text,
+    backgroundColor: colors.card,
+    // A phone's multiline input grows by itself.
+    ...Platform.select({ web: { fieldSizing: 'content' } }),
+  },
+  tooLong: { borderColor: colors.danger },
+  side: { alignItems: 'center', gap: space.xs },
+  send: { backgroundColor: colors.brand },
+});

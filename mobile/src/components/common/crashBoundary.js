@@ -1,0 +1,44 @@
+import { Component } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { colors } from '../../theme';
+import { useAnnounce } from './announce';
+import { StateView } from './stateView';
+
+const TITLE = 'Something went wrong';
+
+function CrashScreen({ onRetry }) {
+  useAnnounce(TITLE);
+  return (
+    <ScrollView style={styles.page} contentContainerStyle={styles.content}>
+      <StateView
+        icon="alert-circle-outline"
+        title={TITLE}
+        text="That was our fault. Your conversations, and anything waiting to be sent, are safe."
+        action={{ label: 'Try again', onPress: onRetry }}
+      />
+    </ScrollView>
+  );
+}
+
+/** Stands in for the app when drawing it throws. Only a class can catch that. */
+export class CrashBoundary extends Component {
+  state = { crashed: false };
+
+  static getDerivedStateFromError() {
+    return { crashed: true };
+  }
+
+  componentDidCatch(error) {
+    this.props.onCrash?.(error);
+  }
+
+  render() {
+    if (!this.state.crashed) return this.props.children;
+    return <CrashScreen onRetry={() => this.setState({ crashed: false })} />;
+  }
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: colors.page },
+  content: { flexGrow: 1 },
+});

@@ -1,0 +1,22 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../App';
+import { createPhone } from './phone';
+
+/** Starts, or starts again, the whole app on a phone. */
+export async function launchApp(phone, adapt) {
+  const store = await phone.launch(adapt);
+  render(<App store={store} />);
+  return phone;
+}
+
+/** The whole app on a new phone, signed in if `member` is given. Resolves to the phone. */
+export const openApp = (world, member) => launchApp(createPhone(world.url, member));
+
+/** Waits for a control, found as a screen reader would find it, and presses it. */
+export async function tap(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fill(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,65 @@
+import { deviceGateways } from '../src/gateways';
+import { createStorage } from '../src/gateways/storage';
+import { createStore } from '../src/store/createStore';
+import { ROWS } from '../src/store/rows';
+
+const running = new Set();
+
+afterEach(() => {
+  running.forEach((store) => store.stop());
+  running.clear();
+});
+
+/** AsyncStorage over a Map, so that each phone of a test has a disk of its own. */
+const diskOver = (rows) => ({
+  getAllKeys: async () => [...rows.keys()],
+  multiGet: async (keys) => keys.map((key) => [key, rows.get(key)]),
+  setItem: async (key, text) => void rows.set(key, text),
+  removeItem: async (key) => void rows.delete(key),
+  multiRemove: async (keys) => keys.forEach((key) => rows.delete(key)),
+});
+
+/**
+ * A phone whose disk and keychain outlive its app, signed in as `member` if one is given.
+ * `launch()` ends the app as the system would, with no warning, and starts the real store anew.
+ */
+export function createPhone(serverUrl, member) {
+  const listeners = {};
+  const watch = (name) => (listener) => {
+    listeners[name] = listener;
+    return () => delete listeners[name];
+  };
+
+  const phone = {
+    rows: new Map(member ? [[`lld.${ROWS.session}`, '"member"']] : []),
+    token: member?.token ?? null,
+    store: null,
+    setNetwork: (connected) => listeners.network?.(connected),
+    setInFront: (inFront) => listeners.foreground(inFront),
+
+    /** `adapt(gateways)` may return replacements for some of them. */
+    async launch(adapt) {
+      phone.store?.stop();
+      running.delete(phone.store);
+      // What the ended app had yet to write never reaches the disk.
+      phone.rows = new Map(phone.rows);
+      phone.disk = diskOver(phone.rows);
+      const gateways = {
+        ...deviceGateways(serverUrl),
+        storage: createStorage(phone.disk),
+        tokenVault: {
+          read: async () => phone.token,
+          write: async (token) => void (phone.token = token),
+          clear: async () => void (phone.token = null),
+        },
+        watchNetwork: watch('network'),
+        watchForeground: watch('foreground'),
+      };
+      phone.store = createStore({ ...gateways, ...adapt?.(gateways) });
+      running.add(phone.store);
+      await phone.store.ready;
+      return phone.store;
+    },
+  };
+  return phone;
+}

@@ -1,0 +1,47 @@
+// Stand-ins for native modules that bring no mock of their own. Tests steer them as jest.fn()s.
+
+const keychain = new Map();
+
+export const secureStore = {
+  getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
+  setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
+  deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
+};
+
+const recorder = {
+  uri: null,
+  prepareToRecordAsync: jest.fn(async () => {}),
+  record: jest.fn(),
+  stop: jest.fn(async () => {}),
+};
+
+export const audio = {
+  RecordingPresets: { HIGH_QUALITY: {} },
+  requestRecordingPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  setAudioModeAsync: jest.fn(async () => {}),
+  useAudioRecorder: jest.fn(() => recorder),
+  createAudioPlayer: jest.fn(() => ({
+    addListener: jest.fn(() => ({ remove: jest.fn() })),
+    play: jest.fn(),
+    pause: jest.fn(),
+    remove: jest.fn(),
+    release: jest.fn(),
+  })),
+};
+
+/** "Re-encodes" a picture by handing back the same file. */
+export const imageManipulator = {
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: {
+    manipulate: jest.fn((uri) => ({
+      resize: jest.fn(),
+      release: jest.fn(),
+      renderAsync: async () => ({
+        width: 800,
+        height: 1000,
+        release: jest.fn(),
+        saveAsync: async () => ({ uri }),
+      }),
+    })),
+  },
+};

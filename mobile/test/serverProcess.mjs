@@ -1,0 +1,58 @@
+// The real server, in a process of its own because Jest's module system cannot load it.
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import * as pictureMakers from '../../backend/test/support/pictures.js';
+import { startWorld } from '../../backend/test/support/world.js';
+
+const world = await startWorld(JSON.parse(process.argv[2]));
+const folder = await mkdtemp(path.join(tmpdir(), 'lld-phone-'));
+const pictures = { ...pictureMakers };
+const members = new Map();
+let files = 0;
+
+const real = (value) => (value?.token && members.get(value.id)) || value;
+
+const CALLS = {
+  async member(fields) {
+    const member = await world.member(fields);
+    members.set(member.id, member);
+    return { id: member.id, email: member.email, token: member.token };
+  },
+  http: (member, method, ...rest) => member[method](...rest),
+  uploadFile: async (member, maker, kind, ...rest) =>
+    member.upload(await pictures[maker](...rest), kind),
+  async ask(member, ...frames) {
+    const socket = await member.socket();
+    const answers = [];
+    for (const frame of frames)
+      answers.push(await socket.ask({ clientId: crypto.randomUUID(), ...frame }));
+    await socket.close();
+    return answers.at(-1);
+  },
+  async file(maker, ...rest) {
+    const name = path.join(folder, String(files++));
+    await writeFile(name, await pictures[maker](...rest));
+    return pathToFileURL(name).href;
+  },
+  advance: (ms) => void world.clock.advance(ms),
+  restart: async () => void (await world.restart()),
+};
+
+process.on('message', async ({ id, name, args }) => {
+  try {
+    const result = await (CALLS[name] ?? world[name].bind(world))(...args.map(real));
+    process.send({ id, result });
+  } catch (error) {
+    process.send({ id, error: error.stack });
+  }
+});
+
+process.on('disconnect', async () => {
+  await world.stop();
+  await rm(folder, { recursive: true });
+  process.exit();
+});
+
+process.send({ url: world.url });

@@ -1,0 +1,47 @@
+// Stands in for what only a phone has. Everything else in a test is the real thing.
+import { configure } from '@testing-library/react-native';
+import { format } from 'node:util';
+import PhoneFormData from 'react-native/Libraries/Network/FormData';
+import { WebSocket } from 'ws';
+import { UploadRequest } from './uploadRequest';
+
+Object.assign(globalThis, { WebSocket, FormData: PhoneFormData, XMLHttpRequest: UploadRequest });
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('expo-secure-store', () => require('./phoneParts').secureStore);
+jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => crypto.getRandomValues(bytes) }));
+jest.mock('expo-audio', () => require('./phoneParts').audio);
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-manipulator', () => require('./phoneParts').imageManipulator);
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+configure({ asyncUtilTimeout: 20_000 });
+
+let complaints;
+
+beforeEach(() => {
+  // Screens answer a real server whenever it speaks, which no act() can enclose.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  complaints = [];
+  for (const level of ['warn', 'error']) {
+    jest.spyOn(console, level).mockImplementation((...words) => complaints.push(format(...words)));
+  }
+  jest.spyOn(console, 'info').mockImplementation(() => {});
+});
+
+afterEach(() => {
+  if (complaints.length) throw new Error(`The console got:\n${complaints.join('\n')}`);
+});
