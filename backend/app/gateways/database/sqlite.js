@@ -1,0 +1,65 @@
+import Database from 'better-sqlite3';
+import { SqliteAdapter, SqliteDialect, sql } from 'kysely';
+import { databaseOutage, diskFull } from './outage.js';
+
+const KEPT_STATEMENTS = 500;
+
+// Kysely would run migrations outside a transaction, where a crash leaves half a schema.
+class TransactionalAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+class Dialect extends SqliteDialect {
+  createAdapter() {
+    return new TransactionalAdapter();
+  }
+}
+
+function reportingOutages(run) {
+  try {
+    return run();
+  } catch (error) {
+    if (error.code === 'SQLITE_FULL') throw diskFull(error);
+    throw /^SQLITE_(IOERR|BUSY|CANTOPEN|READONLY)/.test(error.code) ? databaseOutage(error) : error;
+  }
+}
+
+export function sqliteEngine(file) {
+  const database = new Database(file);
+  database.pragma('journal_mode = WAL');
+  // FULL syncs each commit, so whatever was acknowledged survives a power cut.
+  database.pragma('synchronous = FULL');
+  database.pragma('secure_delete = ON');
+  database.pragma('foreign_keys = ON');
+
+  const statements = new Map();
+  function prepare(text) {
+    if (statements.has(text)) return statements.get(text);
+    // Taking the write lock at once keeps an operator's command from failing a request halfway.
+    const statement = reportingOutages(() =>
+      database.prepare(text === 'begin' ? 'begin immediate' : text),
+    );
+    const kept = {
+      reader: statement.reader,
+      all: (values) => reportingOutages(() => statement.all(values)),
+      // After a full disk SQLite has rolled back by itself.
+      run: (values) =>
+        text === 'rollback' && !database.inTransaction
+          ? {}
+          : reportingOutages(() => statement.run(values)),
+    };
+    if (statements.size >= KEPT_STATEMENTS) statements.clear();
+    statements.set(text, kept);
+    return kept;
+  }
+
+  return {
+    name: 'sqlite',
+    dialect: new Dialect({ database: { prepare, close: () => database.close() } }),
+    among: (values) => sql`in (select value from json_each(${JSON.stringify(values)}))`,
+    // Transactions already run one at a time.
+    lock: async () => {},
+  };
+}

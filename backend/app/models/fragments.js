@@ -1,0 +1,36 @@
+// Pieces of SQL that several models share. A `column` argument is SQL text, never input.
+import { LIMITS } from '@left-leaning-dating/rules';
+import { sql } from 'kysely';
+
+export const NOTHING = sql``;
+
+/** One more than a page, which tells whether another page follows. */
+export const PAGE = sql.lit(LIMITS.page + 1);
+
+export const noBlockBetween = (memberId, column) => sql`
+  not exists (select 1 from blocks where blocker_id = ${memberId} and blocked_id = ${sql.raw(column)})
+  and not exists (select 1 from blocks where blocked_id = ${memberId} and blocker_id = ${sql.raw(column)})`;
+
+/** The main photo is the first approved one. */
+export const mainPhotoOf = (column) =>
+  sql.raw(`(select id from media where user_id = ${column} and kind = 'photo' and status = 'approved'
+    order by position limit 1)`);
+
+export const nameOf = (column) =>
+  sql.raw(`(select display_name from profiles where user_id = ${column})`);
+
+/** The name and standing of the member whom a case or a decision is about. */
+export const TARGET = sql`${nameOf('target_user_id')} as target_name,
+  (select status from users where id = target_user_id) as target_status`;
+
+/** Rows past the cursor in a list ordered by `columns`: a number, then an id. */
+export const past = (cursor, columns, direction = '<') =>
+  cursor
+    ? sql`and (${sql.raw(columns)}) ${sql.raw(direction)} (cast(${cursor.key} as bigint), ${cursor.id})`
+    : NOTHING;
+
+/** Messages `m` after or before a number, nearest first; the latest where neither is given. */
+export const messageWindow = ({ afterSeq, beforeSeq }) =>
+  afterSeq === undefined
+    ? sql`${beforeSeq === undefined ? NOTHING : sql`and m.seq < ${beforeSeq}`} order by m.seq desc limit ${PAGE}`
+    : sql`and m.seq > ${afterSeq} order by m.seq limit ${PAGE}`;

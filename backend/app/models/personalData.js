@@ -1,0 +1,53 @@
+// Everything stored about one member, for their export and their deletion.
+import { sql } from 'kysely';
+
+export async function collect(db, id) {
+  return {
+    swipes:
+      await db.all`select to_id, mode, action, undone, created_at from swipes where from_id = ${id} order by id`,
+    cardsDealt:
+      await db.all`select person_id, mode, day from deals where viewer_id = ${id} order by mode, seq`,
+    matches:
+      await db.all`select id, mode, state, created_at from matches where low_id = ${id} or high_id = ${id}`,
+    messages:
+      await db.all`select match_id, kind, text, sent_at from messages where sender_id = ${id} order by id`,
+    rooms: await db.all`select room_id from room_members where user_id = ${id}`,
+    roomMessages:
+      await db.all`select room_id, text, sent_at from room_messages where sender_id = ${id} order by id`,
+    blocks: await db.all`select blocked_id, created_at from blocks where blocker_id = ${id}`,
+    reports: await db.all`select c.target_user_id, r.context, r.reason, r.note, r.created_at
+      from reports r join cases c on c.id = r.case_id where r.reporter_id = ${id} order by r.id`,
+    appeals:
+      await db.all`select text, status, created_at from cases where target_user_id = ${id} and kind = 'appeal'`,
+    ideas:
+      await db.all`select id, title, text, status from ideas where author_id = ${id} order by id`,
+    votes: await db.all`select idea_id from idea_votes where user_id = ${id}`,
+  };
+}
+
+const OWNED = [
+  ['sessions', 'user_id'],
+  ['profiles', 'user_id'],
+  ['filters', 'user_id'],
+  ['counters', 'subject'],
+  ['deals', 'viewer_id'],
+  ['swipes', 'from_id'],
+  ['swipes', 'to_id'],
+  ['leads', 'viewer_id'],
+  ['leads', 'person_id'],
+  ['hidden_messages', 'user_id'],
+  ['blocks', 'blocker_id'],
+  ['notices', 'user_id'],
+  ['idea_votes', 'user_id'],
+  ['ideas', 'author_id'],
+];
+
+export async function erase(db, id) {
+  await db.run`update ideas set votes = votes - 1 where id in (select idea_id from idea_votes where user_id = ${id})`;
+  for (const [table, column] of OWNED) {
+    await db.run`delete from ${sql.table(table)} where ${sql.ref(column)} = ${id}`;
+  }
+  // Other people's daily counts stand, without saying whom they were shown.
+  await db.run`update deals set person_id = '', undecided = 0 where person_id = ${id}`;
+  await db.run`update cases set text = null where target_user_id = ${id}`;
+}

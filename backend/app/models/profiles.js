@@ -1,0 +1,64 @@
+import { MODES, OPEN_FILTERS } from '@left-leaning-dating/rules';
+
+const LISTS = ['intentions', 'lifestyle'];
+const SWITCHES = [...MODES, 'hidden', 'notifications'];
+
+function convert(row, convertList, convertSwitch) {
+  const converted = { ...row };
+  for (const name of LISTS) if (name in row) converted[name] = convertList(row[name]);
+  for (const name of SWITCHES) if (name in row) converted[name] = convertSwitch(row[name]);
+  return converted;
+}
+
+export const toRow = ({ modes, ...fields }) =>
+  convert({ ...fields, ...modes }, JSON.stringify, Number);
+
+export function fromRow(row) {
+  const { dating, friendship, ...fields } = convert(row, JSON.parse, Boolean);
+  return { ...fields, modes: { dating, friendship } };
+}
+
+export const insert = (db, profile) => db.insert('profiles', toRow(profile));
+
+export const update = (db, userId, changes) => db.update('profiles', { userId }, toRow(changes));
+
+/** Changes a field only while it still holds `from`. */
+export const replace = (db, userId, field, from, to) =>
+  db.update('profiles', { userId, [field]: from }, { [field]: to });
+
+export async function find(db, userId) {
+  const row = await db.one`
+    select p.*, u.birth_date, u.time_zone from profiles p join users u on u.id = p.user_id
+    where p.user_id = ${userId}`;
+  return row && fromRow(row);
+}
+
+/** A profile with its approved media in order, in one query. */
+export async function findShown(db, userId) {
+  const rows = await db.all`
+    select p.*, u.birth_date, u.time_zone, m.id as media_id, m.kind, m.seconds
+    from profiles p join users u on u.id = p.user_id
+    left join media m on m.user_id = p.user_id and m.status = 'approved'
+    where p.user_id = ${userId} order by m.position`;
+  if (!rows.length) return undefined;
+  const media = rows
+    .filter((row) => row.mediaId)
+    .map(({ mediaId, kind, seconds }) => ({ id: mediaId, kind, seconds }));
+  return { ...fromRow(rows[0]), media };
+}
+
+export const wantsPushes = async (db, userId) =>
+  Boolean(
+    await db.one`select 1 as wanted from profiles where user_id = ${userId} and notifications = 1`,
+  );
+
+export const filtersFrom = (choices) => (choices ? JSON.parse(choices) : OPEN_FILTERS);
+
+export const findFilters = async (db, userId, mode) =>
+  filtersFrom(
+    (await db.one`select choices from filters where user_id = ${userId} and mode = ${mode}`)
+      ?.choices,
+  );
+
+export const saveFilters = (db, userId, mode, filters) =>
+  db.upsert('filters', { userId, mode }, { choices: JSON.stringify(filters) });

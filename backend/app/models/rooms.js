@@ -1,0 +1,68 @@
+import { sql } from 'kysely';
+import { messageWindow, nameOf, noBlockBetween } from './fragments.js';
+
+const SENDER_NAME = nameOf('m.sender_id');
+
+export const insert = (db, { id, theme, description }) => db.run`
+  insert into rooms (id, theme, description, position)
+  select ${id}, ${theme}, ${description}, coalesce(max(position), 0) + 1 from rooms`;
+
+export const retire = (db, id) => db.update('rooms', { id, retired: 0 }, { retired: 1 });
+
+export const listFor = (db, memberId) => db.all`
+  select id, theme, description, member_count,
+    cast(exists (select 1 from room_members where user_id = ${memberId} and room_id = rooms.id) as integer) as joined
+  from rooms where retired = 0 order by position`;
+
+export const joinedIds = async (db, memberId) =>
+  (await db.all`select room_id from room_members where user_id = ${memberId}`).map(
+    (row) => row.roomId,
+  );
+
+export async function setMembership(db, userId, roomId, on) {
+  const changed = on
+    ? await db.insertNew('roomMembers', { userId, roomId })
+    : await db.run`delete from room_members where user_id = ${userId} and room_id = ${roomId}`;
+  if (changed)
+    await db.run`update rooms set member_count = member_count + ${on ? 1 : -1} where id = ${roomId}`;
+}
+
+/** Numbers the next message under the room's row lock. Undefined unless the sender is in the room. */
+export const advance = (db, roomId, senderId) => db.one`
+  update rooms set last_seq = last_seq + 1
+  where id = ${roomId} and retired = 0
+    and exists (select 1 from room_members where user_id = ${senderId} and room_id = ${roomId})
+  returning last_seq, (select display_name from profiles where user_id = ${senderId}) as sender_name`;
+
+export const insertMessage = (db, message) => db.insertNew('roomMessages', message);
+
+export const findMessage = (db, id) => db.one`select * from room_messages where id = ${id}`;
+
+export const findMessageByClientId = (db, senderId, clientId) => db.one`
+  select m.*, ${SENDER_NAME} as sender_name from room_messages m
+  where m.sender_id = ${senderId} and m.client_id = ${clientId}`;
+
+export const seqOf = async (db, roomId, id) =>
+  (await db.one`select seq from room_messages where id = ${id} and room_id = ${roomId}`)?.seq;
+
+const shownTo = (memberId) => sql`case when m.removed = 1 then false else
+  (select suspension_id from users where id = m.sender_id) is null
+  and ${noBlockBetween(memberId, 'm.sender_id')}
+  and not exists (select 1 from hidden_messages where user_id = ${memberId} and message_id = m.id) end`;
+
+export const messages = (db, roomId, memberId, window) => db.all`
+  select m.*, ${SENDER_NAME} as sender_name from room_messages m
+  where m.room_id = ${roomId} and ${shownTo(memberId)} ${messageWindow(window)}`;
+
+export const messagesAround = (db, { roomId, seq }, reach) => db.all`
+  select * from room_messages where room_id = ${roomId} and seq between ${seq - reach} and ${seq + reach}
+  order by seq`;
+
+export const hideFor = (db, userId, messageId) =>
+  db.insertNew('hiddenMessages', { userId, messageId });
+
+export const setMessageRemoved = (db, id, removed) =>
+  db.one`update room_messages set removed = ${Number(removed)} where id = ${id} returning room_id`;
+
+export const eraseRemovedText = (db, ids) =>
+  db.run`update room_messages set text = '' where id ${db.among(ids)} and removed = 1`;

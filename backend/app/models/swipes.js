@@ -1,0 +1,62 @@
+// Swipes, and leads: the people who go to the front of a deck, as a `liker` or an `undone` pass.
+import { LIMITS } from '@left-leaning-dating/rules';
+import { sql } from 'kysely';
+import { PAGE, mainPhotoOf, nameOf, noBlockBetween, past } from './fragments.js';
+
+const ADULT = sql`age >= ${sql.lit(LIMITS.ageMin)}`;
+
+/** Whether the person takes part in this mode and may be shown to the member. */
+const visibleTo = (memberId, mode, column) => sql`
+  case when exists (select 1 from deck_rows
+    where user_id = ${sql.raw(column)} and mode = ${mode} and ${ADULT})
+  then ${noBlockBetween(memberId, column)} else false end`;
+
+export const insert = (db, swipe) => db.insert('swipes', { ...swipe, undone: 0 });
+
+export const findByClientId = (db, fromId, clientId) =>
+  db.one`select * from swipes where from_id = ${fromId} and client_id = ${clientId}`;
+
+export const findPass = (db, id, fromId) =>
+  db.one`select * from swipes where id = ${id} and from_id = ${fromId} and action = 'pass'`;
+
+export const markUndone = (db, id) => db.update('swipes', { id, undone: 0 }, { undone: 1 });
+
+/** How a member stands towards a person in one mode. */
+export function relation(db, memberId, personId, mode) {
+  const standing = (column, from, to) => sql`(select ${sql.raw(column)} from swipes
+    where from_id = ${from} and mode = ${mode} and to_id = ${to} and undone = 0)`;
+  const [lowId, highId] = [memberId, personId].sort();
+  return db.one`
+    select
+      cast(${visibleTo(memberId, mode, 'u.id')} as integer) as visible,
+      cast(exists (select 1 from deals
+        where person_id = u.id and viewer_id = ${memberId} and mode = ${mode}) as integer) as dealt,
+      cast(exists (select 1 from deck_rows
+        where user_id = ${memberId} and mode = ${mode} and ${ADULT}) as integer) as takes_part,
+      ${standing('id', memberId, personId)} as own_swipe_id,
+      ${standing('action', memberId, personId)} as own_action,
+      ${standing('action', personId, memberId)} as their_action,
+      (select state from matches where low_id = ${lowId} and high_id = ${highId} and mode = ${mode}) as match_state
+    from users u where u.id = ${personId}`;
+}
+
+export const addLead = (db, lead) => db.insertNew('leads', lead);
+
+export const dropLeads = (db, viewerId, mode, personId) =>
+  db.run`delete from leads where person_id = ${personId} and viewer_id = ${viewerId} and mode = ${mode}`;
+
+export const likers = (db, viewerId, mode, cursor) => db.all`
+  select l.person_id as id, l.created_at as sort_key, l.person_id,
+    ${nameOf('l.person_id')} as display_name, ${mainPhotoOf('l.person_id')} as photo_id
+  from leads l
+  where l.viewer_id = ${viewerId} and l.mode = ${mode} and l.kind = 'liker'
+    ${past(cursor, 'l.created_at, l.person_id')} and ${visibleTo(viewerId, mode, 'l.person_id')}
+  order by l.created_at desc, l.person_id desc limit ${PAGE}`;
+
+export const passes = (db, fromId, mode, cursor) => db.all`
+  select s.id, s.created_at as sort_key, s.to_id as person_id,
+    ${nameOf('s.to_id')} as display_name, ${mainPhotoOf('s.to_id')} as photo_id
+  from swipes s
+  where s.from_id = ${fromId} and s.mode = ${mode} and s.undone = 0 and s.action = 'pass'
+    ${past(cursor, 's.created_at, s.id')} and ${visibleTo(fromId, mode, 's.to_id')}
+  order by s.created_at desc, s.id desc limit ${PAGE}`;
