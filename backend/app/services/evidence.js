@@ -1,0 +1,94 @@
+// What staff can read and remove in a case: only what was reported or held, as it was then.
+import * as cases from '../models/cases.js';
+import * as decisions from '../models/decisions.js';
+import * as matches from '../models/matches.js';
+import * as rooms from '../models/rooms.js';
+import { mediaUrl } from './links.js';
+import { isoTime } from './pages.js';
+import { withMembersLocked } from './work.js';
+
+/** Each different wording of a field is an item of its own: `bio`, then `bio:2`. */
+const wordings = (kind, texts) =>
+  [...new Set(texts.filter(Boolean))].map((text, index) => ({
+    id: index ? `${kind}:${index + 1}` : kind,
+    kind,
+    text,
+  }));
+
+function contentIn(file, reports) {
+  if (file.kind === 'photo') return [{ id: file.mediaId, kind: 'photo', reported: true }];
+  const copies = reports.map((report) => report.evidence).filter(Boolean);
+  const reportedIds = new Set(reports.map((report) => report.refId));
+  const messages = copies
+    .flatMap((copy) => copy.messages)
+    .filter((message) => message.senderId === file.targetUserId)
+    .map(({ id, text }) => ({ id, kind: 'message', text, reported: reportedIds.has(id) }));
+  const items = [
+    ...copies.flatMap((copy) => copy.media),
+    ...wordings(
+      'name',
+      copies.map((copy) => copy.profile?.displayName),
+    ),
+    ...wordings(
+      'bio',
+      copies.map((copy) => copy.profile?.bio),
+    ),
+    ...messages,
+  ];
+  return [...new Map(items.map((item) => [item.id, item])).values()];
+}
+
+export async function evidenceIn(ctx, file) {
+  const reports = await cases.reportsIn(ctx.db, file.id);
+  const erased = file.status !== 'open' && file.eraseAt === null;
+  return { reports, content: erased ? [] : contentIn(file, reports) };
+}
+
+function reportView(file, { evidence, ...report }) {
+  const nameFor = (senderId) => {
+    if (senderId === file.targetUserId) return evidence.profile?.displayName ?? 'Reported member';
+    return senderId === report.reporterId ? 'Reporter' : 'Another member';
+  };
+  return {
+    ...report,
+    createdAt: isoTime(report.createdAt),
+    profile: evidence?.profile ?? null,
+    messages: (evidence?.messages ?? []).map(({ id, senderId, text, sentAt }) => ({
+      id,
+      senderName: nameFor(senderId),
+      fromTarget: senderId === file.targetUserId,
+      reported: id === report.refId,
+      text,
+      sentAt: isoTime(sentAt),
+    })),
+  };
+}
+
+export async function evidenceView(ctx, file) {
+  const { reports, content } = await evidenceIn(ctx, file);
+  return {
+    reports: reports.map((report) => reportView(file, report)),
+    content: content.map(({ id, kind, text = null }) => ({
+      id,
+      kind,
+      text,
+      url: kind === 'photo' || kind === 'voice' ? mediaUrl(ctx, id, 'staff') : null,
+    })),
+  };
+}
+
+export async function eraseOldEvidence(ctx) {
+  for (;;) {
+    const due = await cases.dueForErasure(ctx.db, ctx.clock.now());
+    if (!due.length) return;
+    for (const { id, targetUserId } of due) {
+      await withMembersLocked(ctx, [targetUserId], async ({ db }) => {
+        if ((await cases.find(db, id)).status === 'open') return;
+        await cases.eraseEvidence(db, id);
+        const removedIds = (await decisions.forgetRemoved(db, id)).map((item) => item.id);
+        await matches.eraseRemovedText(db, removedIds);
+        await rooms.eraseRemovedText(db, removedIds);
+      });
+    }
+  }
+}
