@@ -1,0 +1,54 @@
+import { appealForm, deletionForm } from '@left-leaning-dating/rules/schemas';
+import { z } from 'zod';
+import { accountOf, deleteAccount, dismissNotice, exportAccount } from '../services/account.js';
+import { registerDevice, unregisterDevices } from '../services/sessions.js';
+import { appeal } from '../services/suspensions.js';
+import { byId, printable } from './inputs.js';
+import * as shapes from './shapes.js';
+
+const device = z.object({
+  pushToken: printable('pushToken', 600),
+  platform: printable('platform', 20),
+});
+
+export function accountRoutes(route, ctx) {
+  const access = 'anyMember';
+
+  route(
+    'GET /account',
+    { summary: 'The own account', access, gives: shapes.account },
+    ({ caller }) => accountOf(ctx, caller.id),
+  );
+
+  route(
+    'GET /account/export',
+    { summary: 'All own data', access, gives: shapes.accountExport },
+    ({ caller }) => exportAccount(ctx, caller.id),
+  );
+
+  route(
+    'DELETE /account',
+    { summary: 'Delete the account', access, body: deletionForm },
+    ({ caller }) => deleteAccount(ctx, caller.id),
+  );
+
+  route(
+    'POST /account/appeal',
+    { summary: 'Appeal a suspension', access, body: appealForm },
+    ({ caller, body }) => appeal(ctx, caller.id, body.text),
+  );
+
+  route(
+    'DELETE /notices/:id',
+    { summary: 'Dismiss a notice from staff', params: byId },
+    ({ caller, params }) => dismissNotice(ctx, caller.id, params.id),
+  );
+
+  route('PUT /devices', { summary: 'Register a push token', body: device }, ({ caller, body }) =>
+    registerDevice(ctx, caller, body),
+  );
+
+  route('DELETE /devices', { summary: "Unregister this session's push tokens" }, ({ caller }) =>
+    unregisterDevices(ctx, caller),
+  );
+}

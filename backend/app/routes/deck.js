@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { openCard } from '../services/cards.js';
+import { deal } from '../services/deck.js';
+import { listLikes, listPasses, swipe, undoPass } from '../services/swipes.js';
+import { byId, byMode, clientId, id, mode, pagedByMode } from './inputs.js';
+import * as shapes from './shapes.js';
+
+const decision = z.object({
+  clientId,
+  toId: id,
+  mode,
+  action: z.enum(['like', 'pass'], 'The action is like or pass.'),
+});
+
+export function deckRoutes(route, ctx) {
+  route(
+    'GET /deck',
+    { summary: 'Deal a card and count it', query: byMode, gives: shapes.deck },
+    ({ caller, query }) => deal(ctx, caller.id, query.mode),
+  );
+
+  route(
+    'POST /swipes',
+    { summary: 'Like or pass', body: decision, gives: shapes.swipe },
+    ({ caller, body }) => swipe(ctx, caller.id, body),
+  );
+
+  route('POST /swipes/:id/undo', { summary: 'Undo a pass', params: byId }, ({ caller, params }) =>
+    undoPass(ctx, caller.id, params.id),
+  );
+
+  route(
+    'GET /passes',
+    {
+      summary: 'Passed people, newest first',
+      query: pagedByMode,
+      gives: shapes.listOf(shapes.pass),
+    },
+    ({ caller, query }) => listPasses(ctx, caller.id, query),
+  );
+
+  route(
+    'GET /likes',
+    {
+      summary: 'People who like the member',
+      query: pagedByMode,
+      gives: shapes.listOf(shapes.person),
+    },
+    ({ caller, query }) => listLikes(ctx, caller.id, query),
+  );
+
+  route(
+    'GET /people/:id',
+    {
+      summary: 'The card of someone dealt, liking or matched',
+      params: byId,
+      query: byMode,
+      gives: shapes.card,
+    },
+    ({ caller, params, query }) => openCard(ctx, caller.id, params.id, query.mode),
+  );
+}

@@ -1,0 +1,77 @@
+import { INTENTIONS, LIFESTYLE, MINUTE } from '@left-leaning-dating/rules';
+import { code, email } from '@left-leaning-dating/rules/schemas';
+import { z } from 'zod';
+import { passGate } from '../services/ageGate.js';
+import { checkHealth } from '../services/operator.js';
+import { REGIONS } from '../services/regions.js';
+import { signOut } from '../services/sessions.js';
+import { sendCode, verifyCode } from '../services/signIn.js';
+import { timeZone } from './inputs.js';
+import * as shapes from './shapes.js';
+
+const DATE_MESSAGE = 'Give the date as YYYY-MM-DD.';
+
+const declaration = z.object({
+  birthDate: z
+    .string(DATE_MESSAGE)
+    .trim()
+    .regex(/^\d{4}-\d{2}-\d{2}$/, DATE_MESSAGE),
+  timeZone,
+  acceptTerms: z.literal(true, 'Accept the terms to continue.'),
+});
+
+export function entryRoutes(route, ctx) {
+  const { region, ideasUrl, publicUrl, operator } = ctx.config;
+
+  route(
+    'GET /health',
+    { summary: 'Whether the server can serve', access: 'visitor', rateLimit: false },
+    () => checkHealth(ctx),
+  );
+
+  route(
+    'GET /config',
+    { summary: 'The fixed lists and the operator', access: 'visitor', gives: shapes.config },
+    ({ protocol, host }) => ({
+      states: REGIONS[region],
+      intentions: INTENTIONS,
+      lifestyle: LIFESTYLE,
+      ideasUrl: ideasUrl ?? `${publicUrl ?? `${protocol}://${host}`}/site/ideas.html`,
+      region,
+      operator,
+      demo: ctx.demo ?? null,
+    }),
+  );
+
+  route(
+    'POST /auth/code',
+    {
+      summary: 'Mail a one-time code',
+      access: 'visitor',
+      body: z.object({ email }),
+      rateLimit: { max: ctx.limits.addressCodesInTenMinutes, timeWindow: 10 * MINUTE },
+    },
+    ({ body }) => sendCode(ctx, body.email),
+  );
+
+  route(
+    'POST /auth/verify',
+    {
+      summary: 'Trade a code for a token',
+      access: 'visitor',
+      body: z.object({ email, code }),
+      gives: shapes.entry,
+    },
+    ({ body }) => verifyCode(ctx, body),
+  );
+
+  route(
+    'POST /auth/birthdate',
+    { summary: 'Pass the age gate', access: 'signUp', body: declaration, gives: shapes.entry },
+    ({ caller, body }) => passGate(ctx, caller, body),
+  );
+
+  route('POST /auth/signout', { summary: 'End this session', access: 'anyMember' }, ({ caller }) =>
+    signOut(ctx, caller),
+  );
+}

@@ -1,0 +1,53 @@
+// The frames that a signed-in socket may send: each one's schema, and its one service call.
+import { FRAMES } from '@left-leaning-dating/rules';
+import { messageText } from '@left-leaning-dating/rules/schemas';
+import { z } from 'zod';
+import { postToMatch } from '../services/messages.js';
+import { postToRoom, setMembership } from '../services/rooms.js';
+import { clientId, id } from './inputs.js';
+
+const rule = (field, error, holds) => z.refine(holds, { path: [field], error });
+
+const draft = z
+  .object({
+    clientId,
+    matchId: id.nullish(),
+    roomId: id.nullish(),
+    kind: z.enum(['text', 'farewell'], 'The kind is text or farewell.').default('text'),
+    text: z.optional(messageText),
+  })
+  .check(
+    rule('matchId', 'Name a matchId or a roomId.', ({ matchId, roomId }) => !matchId !== !roomId),
+    rule(
+      'kind',
+      'A farewell closes a conversation, not a room.',
+      ({ kind, roomId }) => kind === 'text' || !roomId,
+    ),
+    rule(
+      'text',
+      'Write a message first.',
+      ({ kind, text }) => kind === 'farewell' || text !== undefined,
+    ),
+  );
+
+const membership = (on) => ({
+  schema: z.object({ clientId, roomId: id }),
+  async handle(ctx, memberId, { clientId, roomId }) {
+    await setMembership(ctx, memberId, roomId, on);
+    return { type: FRAMES.ack, clientId };
+  },
+});
+
+export const MEMBER_FRAMES = {
+  [FRAMES.ping]: { schema: z.object({}), handle: () => ({ type: FRAMES.pong }) },
+  [FRAMES.roomJoin]: membership(true),
+  [FRAMES.roomLeave]: membership(false),
+  [FRAMES.messageSend]: {
+    schema: draft,
+    handle: async (ctx, memberId, frame) => ({
+      type: FRAMES.ack,
+      clientId: frame.clientId,
+      message: await (frame.roomId ? postToRoom : postToMatch)(ctx, memberId, frame),
+    }),
+  },
+};

@@ -1,0 +1,57 @@
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import { LIMITS, MINUTE } from '@left-leaning-dating/rules';
+import { rateLimited } from '../services/allowances.js';
+import { accountRoutes } from './account.js';
+import { closeByDefault, routesOn } from './api.js';
+import { chatRoutes } from './chats.js';
+import { deckRoutes } from './deck.js';
+import { entryRoutes } from './entry.js';
+import { ideaRoutes } from './ideas.js';
+import { mediaRoutes } from './media.js';
+import { mediaLinkRoute } from './mediaLinks.js';
+import { moderationRoutes } from './moderation.js';
+import { profileRoutes } from './profile.js';
+import { safetyRoutes } from './safety.js';
+import { socketRoute } from './socket.js';
+
+const ROUTE_GROUPS = [
+  entryRoutes,
+  accountRoutes,
+  profileRoutes,
+  mediaRoutes,
+  deckRoutes,
+  chatRoutes,
+  safetyRoutes,
+  moderationRoutes,
+  ideaRoutes,
+];
+
+/** Many clients name JSON on every request, also on those that have no body. */
+function allowEmptyJson(app) {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body ? parse(request, body, done) : done(null, undefined),
+  );
+}
+
+export async function apiRoutes(app, { ctx }) {
+  closeByDefault(app, ctx);
+  allowEmptyJson(app);
+  await app.register(multipart, {
+    limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 10, fieldSize: 1024 },
+  });
+  await app.register(rateLimit, {
+    max: ctx.limits.requestsAMinute,
+    timeWindow: MINUTE,
+    keyGenerator: (request) => request.caller?.id ?? request.ip,
+    errorResponseBuilder: (request, { ttl }) => rateLimited('requests', ttl),
+  });
+
+  for (const addRoutes of ROUTE_GROUPS) addRoutes(routesOn(app), ctx);
+  mediaLinkRoute(app, ctx);
+  socketRoute(app, ctx);
+  app.get('/openapi.json', { schema: { hide: true }, config: { access: 'visitor' } }, () =>
+    app.swagger(),
+  );
+}

@@ -1,0 +1,52 @@
+// Pieces of requests that no form types. What members type is in the shared rules.
+import { MODES } from '@left-leaning-dating/rules';
+import { z } from 'zod';
+import { isTimeZone } from '../services/calendar.js';
+
+/** A malformed id is simply one that does not exist. */
+export const id = z
+  .string('Give an id.')
+  .overwrite((given) => (/^[\w-]{1,64}$/.test(given) ? given : '-'));
+
+export const byId = z.object({ id });
+
+export const printable = (name, most) => {
+  const error = `Give a ${name} of 1 to ${most} printable characters.`;
+  return z
+    .string(error)
+    .max(most, error)
+    .regex(/^[^\p{Cc}\p{Cs}]+$/u, error);
+};
+
+export const clientId = printable('clientId', 100);
+
+export const mode = z.enum(MODES, 'The mode is dating or friendship.');
+
+export const byMode = z.object({ mode });
+
+export const timeZone = z
+  .string('Give a time zone, like America/Chicago.')
+  .max(64)
+  .refine(isTimeZone, 'That time zone is unknown. Give one like America/Chicago.');
+
+const cursorLike = (pattern) =>
+  z.string().regex(pattern, 'That cursor is not one that this list gave.');
+
+export const paged = z.object({
+  cursor: cursorLike(/^\d{1,15}\.[\w-]{1,64}$/)
+    .transform((cursor) => ({ key: parseInt(cursor, 10), id: cursor.split('.')[1] }))
+    .optional(),
+});
+
+export const pagedByMode = paged.extend({ mode });
+
+export const messageWindow = z
+  .object({
+    after: id.optional(),
+    before: id.optional(),
+    cursor: cursorLike(/^(after|before)\.[\w-]{1,64}$/).optional(),
+  })
+  .refine(({ after, before }) => !(after && before), {
+    path: ['before'],
+    error: 'Give after or before, not both.',
+  });

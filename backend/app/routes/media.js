@@ -1,0 +1,58 @@
+import { LIMITS } from '@left-leaning-dating/rules';
+import { z } from 'zod';
+import { invalid } from '../errors.js';
+import { askReview, orderPhotos } from '../services/photos.js';
+import { deleteMedia, upload } from '../services/uploads.js';
+import { uploadTooLarge } from './failures.js';
+import { byId, id } from './inputs.js';
+import * as shapes from './shapes.js';
+
+const FORM_OVERHEAD = 64 * 1024;
+
+const noFile = () => invalid({ file: 'Send the file as the multipart field "file".' });
+
+async function uploadedBytes(request) {
+  if (request.headers['content-length'] > LIMITS.uploadBytes + FORM_OVERHEAD)
+    throw uploadTooLarge();
+  try {
+    const part = await request.file();
+    if (part?.fieldname === 'file') return await part.toBuffer();
+  } catch (error) {
+    if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw uploadTooLarge();
+  }
+  throw noFile();
+}
+
+export function mediaRoutes(route, ctx) {
+  route(
+    'POST /media',
+    {
+      summary: 'Upload a photo or a voice clip, as the multipart field "file"',
+      query: z.object({ kind: z.enum(['photo', 'voice'], 'The kind is photo or voice.') }),
+      gives: shapes.upload,
+    },
+    (request) => upload(ctx, request.caller.id, request.query.kind, () => uploadedBytes(request)),
+  );
+
+  route(
+    'DELETE /media/:id',
+    { summary: 'Delete a photo or the voice clip', params: byId },
+    ({ caller, params }) => deleteMedia(ctx, caller.id, params.id),
+  );
+
+  route(
+    'PUT /photos/order',
+    {
+      summary: 'Reorder the photos',
+      body: z.object({ ids: z.array(id) }),
+      gives: shapes.listOf(shapes.photo),
+    },
+    ({ caller, body }) => orderPhotos(ctx, caller.id, body.ids),
+  );
+
+  route(
+    'POST /photos/:id/review',
+    { summary: 'Ask staff to look at a rejected photo again', params: byId, gives: shapes.photo },
+    ({ caller, params }) => askReview(ctx, caller.id, params.id),
+  );
+}
