@@ -1,7 +1,5 @@
 import { calendarDate } from '@left-leaning-dating/rules';
 
-export const deviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone ?? 'UTC';
-
 /** The date on the device's own calendar, as `YYYY-MM-DD`. */
 export function deviceToday() {
   const now = new Date();

@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
   button: {
     minHeight: 50,
     minWidth: TOUCH,
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

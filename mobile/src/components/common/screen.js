@@ -7,9 +7,11 @@ import { AppText } from './appText';
 import { IconButton } from './iconButton';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { OfflineBanner } from './offlineBanner';
+import { useHardwareBack } from './useHardwareBack';
 
 function Header({ title, heading, tab, back, onBack, actions }) {
   const navigation = useNavigation();
+  useHardwareBack(onBack);
   if (!title && !heading && !back && !actions) return null;
   return (
     <View style={[styles.header, !back && styles.headerWithoutBack]}>

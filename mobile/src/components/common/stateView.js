@@ -49,7 +49,7 @@ export function Failure({ error, onRetry }) {
 
 /** Shows a query's data for as long as there is any, so a failed refresh blanks nothing. */
 export function QueryView({ query, children }) {
-  if (query.currentData !== undefined) return children(query.currentData);
+  if (query.data !== undefined) return children(query.data);
   if (query.error && !query.isFetching) {
     return <Failure error={query.error} onRetry={() => query.refetch()} />;
   }

@@ -15,6 +15,14 @@ export function showToast(text, { tone } = {}) {
   for (const show of hosts) show({ text, tone });
 }
 
+/** Waits for a store action, and toasts its error or else `done`. Resolves to whether it worked. */
+export async function toastOutcome(action, done) {
+  const { error } = await action;
+  if (error) showToast(error.message, { tone: 'danger' });
+  else if (done) showToast(done);
+  return !error;
+}
+
 export function ToastHost() {
   const [toast, setToast] = useState(null);
   const insets = useSafeAreaInsets();

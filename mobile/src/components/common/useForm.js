@@ -5,9 +5,18 @@ const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 const byField = (issues) =>
   Object.fromEntries([...issues].reverse().map(({ path, message }) => [path[0], message]));
 
+async function failureOf(send) {
+  try {
+    return (await send())?.error;
+  } catch (error) {
+    return error;
+  }
+}
+
 /**
  * A form over one of the shared schemas. What was typed stays whatever fails: the schema's and the
- * server's messages land beside their fields, and anything else in `problem`.
+ * server's messages land beside their fields, and anything else in `problem`. `onSubmit` fails by
+ * throwing or, as the store's mutations do, by resolving to `{error}`.
  */
 export function useForm({ initial, schema, onSubmit, onChange }) {
   const [values, setValues] = useState(initial);
@@ -27,29 +36,34 @@ export function useForm({ initial, schema, onSubmit, onChange }) {
     onChange?.(latest.current);
   }
 
+  function parse(names) {
+    const parsed = schema?.safeParse(latest.current) ?? { data: latest.current };
+    const issues = (parsed.error?.issues ?? []).filter(
+      ({ path }) => names?.includes(path[0]) ?? true,
+    );
+    setProblem(null);
+    setErrors(byField(issues));
+    return { data: parsed.data, valid: issues.length === 0 };
+  }
+
+  /** Shows the errors of these fields only, and tells whether there were none. */
+  const check = (names) => parse(names).valid;
+
   /** Resolves to whether it went through. */
   async function submit() {
     if (running.current) return false;
     const typed = latest.current;
-    const parsed = schema ? schema.safeParse(typed) : { success: true, data: typed };
-    setProblem(null);
-    setErrors(parsed.success ? {} : byField(parsed.error.issues));
-    if (!parsed.success) return false;
+    const { data, valid } = parse();
+    if (!valid) return false;
     running.current = true;
     setBusy(true);
-    try {
-      await onSubmit(parsed.data);
-      setSaved(typed);
-      return true;
-    } catch (error) {
-      const placed = Object.keys(error.fields ?? {}).some((name) => name in typed);
-      if (placed) setErrors(error.fields);
-      else setProblem(error.message);
-      return false;
-    } finally {
-      running.current = false;
-      setBusy(false);
-    }
+    const error = await failureOf(() => onSubmit(data));
+    running.current = false;
+    setBusy(false);
+    if (!error) setSaved(typed);
+    else if (Object.keys(error.fields ?? {}).some((name) => name in typed)) setErrors(error.fields);
+    else setProblem(error.message);
+    return !error;
   }
 
   const choice = (name) => ({
@@ -64,5 +78,6 @@ export function useForm({ initial, schema, onSubmit, onChange }) {
     onChangeText: (text) => set(name, text),
   });
 
-  return { values, errors, problem, busy, dirty: !same(values, saved), set, submit, field, choice };
+  const dirty = !same(values, saved);
+  return { values, errors, problem, busy, dirty, set, check, submit, field, choice };
 }

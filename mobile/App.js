@@ -1,0 +1,75 @@
+import { Poppins_600SemiBold } from '@expo-google-fonts/poppins/600SemiBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { useAnnounce } from './src/components/common/announce';
+import { CrashBoundary } from './src/components/common/crashBoundary';
+import { CrashBoundary } from './src/components/common/crashBoundary';
+import { KeyboardProvider } from './src/components/common/keyboard';
+import { OFFLINE_TEXT, OnlineContext } from './src/components/common/offlineBanner';
+import { ToastHost } from './src/components/common/toast';
+import { reportCrash, startCrashReports } from './src/gateways/crash';
+import { reportCrash } from './src/gateways/crash';
+import { RootStack } from './src/navigation/rootStack';
+import { appStore, useOffline, useSession } from './src/store';
+import { colors, COLUMN_WIDTH, DISPLAY_FONT } from './src/theme';
+
+startCrashReports();
+preventAutoHideAsync();
+
+function Shell() {
+  // Without its fonts the app still works, in the system's.
+  const [fontsLoaded, fontError] = useFonts({
+    [DISPLAY_FONT]: Poppins_600SemiBold,
+    ...Ionicons.font,
+  });
+  const { phase } = useSession();
+  const offline = useOffline();
+  const ready = phase !== 'starting' && Boolean(fontsLoaded || fontError);
+
+  useAnnounce(offline ? OFFLINE_TEXT : null);
+  useEffect(() => {
+    if (ready) hide();
+  }, [ready]);
+
+  return (
+    <OnlineContext value={!offline}>
+      <StatusBar style="dark" />
+      <View role="main" style={styles.column}>
+        <CrashBoundary onCrash={reportCrash}>
+          <CrashBoundary onCrash={reportCrash}>{ready && <RootStack />}</CrashBoundary>
+        </CrashBoundary>
+        <ToastHost />
+      </View>
+    </OnlineContext>
+  );
+}
+
+export default function App({ store = appStore() }) {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
+      <KeyboardProvider>
+        <Provider store={store}>
+          <Shell />
+        </Provider>
+      </KeyboardProvider>
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { backgroundColor: colors.tint },
+  column: {
+    flex: 1,
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    overflow: 'hidden',
+    backgroundColor: colors.page,
+  },
+});

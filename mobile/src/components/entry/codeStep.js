@@ -1,0 +1,101 @@
+import { LIFETIMES, LIMITS, MINUTE, readCode } from '@left-leaning-dating/rules';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRequestCodeMutation, useVerifyCodeMutation } from '../../store';
+import { DISPLAY_FONT } from '../../theme';
+import { AppText } from '../common/appText';
+import { Button } from '../common/button';
+import { ErrorText, Field } from '../common/field';
+import { Notice } from '../common/notice';
+import { Screen } from '../common/screen';
+import { toastOutcome } from '../common/toast';
+import { useForm } from '../common/useForm';
+import { useCountdown } from './hooks/useCountdown';
+import { Intro } from './intro';
+
+const RESEND_AFTER_SECONDS = 30;
+
+const WHOLE_CODE = new RegExp(`(?:^|\\D)(\\d{${LIMITS.codeDigits}})(?!\\d)`);
+
+/** Whether no typing can save this code any more. */
+const isSpent = (error) => error.code === 'expired_code' || error.triesLeft === 0;
+
+function codeMessage({ code, triesLeft }) {
+  if (code === 'expired_code') return 'That code has expired. Ask for a new one.';
+  if (code !== 'wrong_code') return null;
+  if (triesLeft === 0) return 'Too many wrong tries. Ask for a new code.';
+  return "That code isn't right. Check the newest email and try again.";
+}
+
+export function CodeStep({ email, demo, onChangeEmail }) {
+  const [verifyCode] = useVerifyCodeMutation();
+  const [requestCode, resending] = useRequestCodeMutation();
+  const [secondsLeft, restartCountdown] = useCountdown(RESEND_AFTER_SECONDS);
+  const [spent, setSpent] = useState(false);
+  const wait = spent ? 0 : secondsLeft;
+
+  const form = useForm({
+    initial: { code: '' },
+    async onSubmit({ code }) {
+      const { error } = await verifyCode({ email, code });
+      if (!error) return {};
+      if (isSpent(error)) setSpent(true);
+      const message = codeMessage(error);
+      return { error: message ? { fields: { code: message } } : error };
+    },
+  });
+
+  // A paste may bring spaces, a dash or the sentence around the code.
+  function enter(typed) {
+    const whole = WHOLE_CODE.exec(readCode(typed))?.[1];
+    const isNew = whole !== form.values.code;
+    form.set('code', whole ?? typed);
+    if (whole && isNew) form.submit();
+  }
+
+  async function resend() {
+    if (!(await toastOutcome(requestCode({ email }), 'A new code is on its way.'))) return;
+    restartCountdown();
+    setSpent(false);
+    form.set('code', '');
+  }
+
+  return (
+    <Screen onBack={onChangeEmail}>
+      <Intro title="Check your email">
+        We sent a {LIMITS.codeDigits}-digit code to <AppText bold>{email}</AppText>. It works for{' '}
+        {LIFETIMES.code / MINUTE} minutes.
+      </Intro>
+      {demo && (
+        <Notice icon="flask-outline">{`The demo sends no mail. Its code is ${demo.code}.`}</Notice>
+      )}
+      <Field
+        label="Code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        maxFontSizeMultiplier={1.5}
+        onSubmitEditing={form.submit}
+        inputStyle={styles.code}
+        {...form.field('code')}
+        onChangeText={enter}
+      />
+      <ErrorText>{form.problem}</ErrorText>
+      <Button label="Continue" busy={form.busy} onPress={form.submit} />
+      <View>
+        <Button
+          kind="ghost"
+          label={wait ? `Send a new code in ${wait} s` : 'Send a new code'}
+          disabled={wait > 0}
+          busy={resending.isLoading}
+          onPress={resend}
+        />
+        <Button kind="ghost" label="Use a different email" onPress={onChangeEmail} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { fontFamily: DISPLAY_FONT, fontSize: 26, letterSpacing: 8, textAlign: 'center' },
+});

@@ -1,0 +1,120 @@
+import { LIMITS, SECOND } from '@left-leaning-dating/rules';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useMicrophone } from '../../../gateways/voice';
+import { uploadMedia, usePreference, useRemoveMediaMutation } from '../../../store';
+import { announce } from '../../common/announce';
+
+const TICK = 250;
+
+const FAILED = "The recording didn't work. Check that no other app is using the microphone.";
+
+/** The member's clip and its recorder. `phase` is idle, opening, recording, saving or denied. */
+export function useVoiceClip(profile) {
+  const dispatch = useDispatch();
+  const microphone = useMicrophone();
+  const [removeMedia] = useRemoveMediaMutation();
+  // Until set-up ends there is no profile to name the clip, so the device remembers it.
+  const [early, setEarly] = usePreference('setupVoice');
+  const [phase, setPhase] = useState('idle');
+  const [elapsed, setElapsed] = useState(0);
+  const [unsaved, setUnsaved] = useState(null);
+  const [problem, setProblem] = useState(null);
+  const startedAt = useRef(null);
+
+  const own = profile?.voiceId && {
+    id: profile.voiceId,
+    url: profile.voiceUrl,
+    seconds: profile.voiceSeconds,
+  };
+  const clip = profile ? own : early;
+  const secondsSoFar = () =>
+    Math.min(LIMITS.voiceSeconds, (Date.now() - startedAt.current) / SECOND);
+
+  function fail(message) {
+    setProblem(message);
+    setPhase('idle');
+  }
+
+  async function save(take) {
+    setProblem(null);
+    setPhase('saving');
+    const { data, error } = await dispatch(uploadMedia({ kind: 'voice', file: take.file }));
+    setUnsaved(error ? take : null);
+    if (error) return fail(error.message);
+    if (!profile) setEarly({ id: data.id, url: data.url, seconds: take.seconds });
+    setPhase('idle');
+    return announce('Your voice clip is saved.');
+  }
+
+  async function record() {
+    setProblem(null);
+    setPhase('opening');
+    try {
+      if (!(await microphone.start())) return setPhase('denied');
+    } catch {
+      return fail(FAILED);
+    }
+    startedAt.current = Date.now();
+    setElapsed(0);
+    return setPhase('recording');
+  }
+
+  async function stop() {
+    if (startedAt.current === null) return undefined;
+    const seconds = Math.max(1, Math.round(secondsSoFar()));
+    startedAt.current = null;
+    setPhase('saving');
+    const file = await microphone.stop().catch(() => null);
+    return file?.uri ? save({ file, seconds }) : fail(FAILED);
+  }
+
+  async function remove() {
+    const { error } = await removeMedia(clip.id);
+    setProblem(error?.message);
+    if (!error) setEarly(undefined);
+  }
+
+  function dropUnsaved() {
+    setUnsaved(null);
+    setProblem(null);
+  }
+
+  const onTick = useEffectEvent(() => startedAt.current !== null && setElapsed(secondsSoFar()));
+  const onCutOff = useEffectEvent(stop);
+
+  useEffect(() => {
+    if (phase !== 'recording') return undefined;
+    const ticker = setInterval(() => onTick(), TICK);
+    const limit = setTimeout(() => onCutOff(), LIMITS.voiceSeconds * SECOND);
+    // A hidden app's timers may stop, so the clip ends where the member left.
+    const leaving = AppState.addEventListener(
+      'change',
+      (now) => now === 'background' && onCutOff(),
+    );
+    return () => {
+      clearInterval(ticker);
+      clearTimeout(limit);
+      leaving.remove();
+      // The screen closed mid-recording. On a phone the recorder is already released, and throws.
+      if (startedAt.current !== null) microphone.stop().catch(() => {});
+    };
+  }, [phase, microphone]);
+
+  const unfinished = ['opening', 'recording', 'saving'].includes(phase) || Boolean(unsaved);
+  const retry = () => save(unsaved);
+  return {
+    clip,
+    phase,
+    elapsed,
+    problem,
+    unsaved,
+    unfinished,
+    record,
+    stop,
+    retry,
+    dropUnsaved,
+    remove,
+  };
+}

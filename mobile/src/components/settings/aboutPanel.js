@@ -1,0 +1,46 @@
+import { openContact, openPage, SITE_PAGES } from '../../gateways/links';
+import { useConfig } from '../../store';
+import { colors } from '../../theme';
+import { Icon } from '../common/icon';
+import { ListRow } from '../common/listRow';
+import { Panel } from '../common/panel';
+import { toastOutcome } from '../common/toast';
+
+function OutsideRow({ url, open = openPage, ...row }) {
+  return (
+    <ListRow
+      role="link"
+      right={<Icon name="open-outline" size={18} color={colors.border} />}
+      onPress={() => toastOutcome(open(url))}
+      {...row}
+    />
+  );
+}
+
+export function AboutPanel() {
+  const { ideasUrl, operator } = useConfig().data ?? {};
+  return (
+    <Panel title="About">
+      {ideasUrl ? (
+        <OutsideRow
+          icon="bulb-outline"
+          title="Ideas"
+          text="Suggest and vote on what we build next."
+          url={ideasUrl}
+        />
+      ) : null}
+      <OutsideRow icon="document-text-outline" title="Terms" url={SITE_PAGES.terms} />
+      <OutsideRow icon="lock-closed-outline" title="Privacy policy" url={SITE_PAGES.privacy} />
+      <OutsideRow icon="shield-outline" title="Child safety" url={SITE_PAGES.childSafety} />
+      {operator?.contact ? (
+        <OutsideRow
+          icon="mail-outline"
+          title="Contact us"
+          text={operator.contact}
+          url={operator.contact}
+          open={openContact}
+        />
+      ) : null}
+    </Panel>
+  );
+}

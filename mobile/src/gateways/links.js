@@ -1,0 +1,22 @@
+import { openBrowserAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
+import { absoluteUrl } from '../env';
+
+export const SITE_PAGES = {
+  terms: '/site/terms.html',
+  privacy: '/site/privacy.html',
+  childSafety: '/site/child-safety.html',
+};
+
+// Like the store's actions, these resolve to `{error}` where they fail.
+const outcome = (opening) =>
+  opening.then(
+    () => ({}),
+    () => ({ error: { message: 'No app on this device can open that.' } }),
+  );
+
+export const openPage = (url) => outcome(openBrowserAsync(absoluteUrl(url)));
+
+/** The operator's contact is an email address or a web page. */
+export const openContact = (contact) =>
+  /^https?:/.test(contact) ? openPage(contact) : outcome(Linking.openURL(`mailto:${contact}`));

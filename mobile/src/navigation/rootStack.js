@@ -1,0 +1,92 @@
+import { APP_NAME } from '@left-leaning-dating/rules';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+import { useAccount, useSession } from '../store';
+import { colors } from '../theme';
+import { entryScreens, memberScreens, overlays, tabScreens } from './screens';
+import { Tabs } from './tabs';
+
+const Stack = createNativeStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: colors.brand,
+    background: colors.page,
+    card: colors.card,
+    text: colors.text,
+    border: colors.hairline,
+  },
+};
+
+const SCREENS = { ...entryScreens, Tabs, ...memberScreens };
+
+/** The routes that exist at each stage. It opens on the first, and no other can be reached. */
+const ROUTES = {
+  visitor: ['Welcome', 'SignIn'],
+  signUp: ['AgeGate'],
+  blocked: ['Blocked'],
+  opening: ['Opening'],
+  suspended: ['Suspended', 'DeleteAccount'],
+  setup: ['Setup', 'DeleteAccount'],
+  member: ['Tabs', ...Object.keys(memberScreens)],
+};
+
+const OPTIONS = {
+  Safety: {
+    presentation: 'transparentModal',
+    animation: 'fade',
+    contentStyle: { backgroundColor: colors.clear },
+  },
+};
+
+function useStage() {
+  const { phase } = useSession();
+  const account = useAccount().data;
+  if (phase !== 'member') return phase;
+  if (!account) return 'opening';
+  if (account.status === 'suspended') return 'suspended';
+  return account.profile ? 'member' : 'setup';
+}
+
+const PRELOAD_AFTER_MS = 1000;
+
+// In a browser, a screen whose code was never fetched could not open offline.
+function preloadScreens() {
+  const screens = Object.values({ ...tabScreens, ...memberScreens });
+  const timer = setTimeout(
+    () => Promise.allSettled(screens.map((screen) => screen.preload())),
+    PRELOAD_AFTER_MS,
+  );
+  return () => clearTimeout(timer);
+}
+
+export function RootStack() {
+  const stage = useStage();
+
+  useEffect(
+    () => (stage === 'member' && Platform.OS === 'web' ? preloadScreens() : undefined),
+    [stage],
+  );
+
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{ formatter: () => APP_NAME }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {ROUTES[stage].map((name) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            navigationKey={stage}
+            component={SCREENS[name]}
+            options={OPTIONS[name]}
+          />
+        ))}
+      </Stack.Navigator>
+      {stage === 'member' &&
+        Object.entries(overlays).map(([name, Overlay]) => <Overlay key={name} />)}
+    </NavigationContainer>
+  );
+}
