@@ -9,17 +9,14 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 import { useAnnounce } from './src/components/common/announce';
 import { CrashBoundary } from './src/components/common/crashBoundary';
-import { CrashBoundary } from './src/components/common/crashBoundary';
 import { KeyboardProvider } from './src/components/common/keyboard';
 import { OFFLINE_TEXT, OnlineContext } from './src/components/common/offlineBanner';
 import { ToastHost } from './src/components/common/toast';
-import { reportCrash, startCrashReports } from './src/gateways/crash';
 import { reportCrash } from './src/gateways/crash';
 import { RootStack } from './src/navigation/rootStack';
 import { appStore, useOffline, useSession } from './src/store';
 import { colors, COLUMN_WIDTH, DISPLAY_FONT } from './src/theme';
 
-startCrashReports();
 preventAutoHideAsync();
 
 function Shell() {
@@ -41,9 +38,7 @@ function Shell() {
     <OnlineContext value={!offline}>
       <StatusBar style="dark" />
       <View role="main" style={styles.column}>
-        <CrashBoundary onCrash={reportCrash}>
-          <CrashBoundary onCrash={reportCrash}>{ready && <RootStack />}</CrashBoundary>
-        </CrashBoundary>
+        <CrashBoundary onCrash={reportCrash}>{ready && <RootStack />}</CrashBoundary>
         <ToastHost />
       </View>
     </OnlineContext>
