@@ -109,10 +109,21 @@ function keptSecret(file) {
   return readFileSync(file, 'utf8').trim();
 }
 
-function prepareDataDir(dataDir, secret) {
+/** Where things are in a data folder. A backup is laid out in the same way. */
+export function dataPaths(folder) {
+  const dataDir = path.resolve(folder);
+  return {
+    dataDir,
+    sqliteFile: path.join(dataDir, 'app.sqlite'),
+    mediaDir: path.join(dataDir, 'media'),
+    secretFile: path.join(dataDir, 'secret'),
+  };
+}
+
+function prepareDataDir({ dataDir, secretFile }, secret) {
   try {
     mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    return secret ?? keptSecret(path.join(dataDir, 'secret'));
+    return secret ?? keptSecret(secretFile);
   } catch (error) {
     throw new SetupError(
       `DATA_DIR (${dataDir}) must be a folder that the server can write to (${error.code}).`,
@@ -129,7 +140,7 @@ export function environment() {
 /** Checks the settings, and makes the data folder and its secret where they are missing. */
 export function readConfig(env) {
   const given = parseSettings(env);
-  const dataDir = path.resolve(given.DATA_DIR);
+  const paths = dataPaths(given.DATA_DIR);
   return {
     port: given.PORT,
     host: given.HOST,
@@ -137,10 +148,8 @@ export function readConfig(env) {
     trustProxy: given.TRUST_PROXY ?? false,
     corsOrigin: given.CORS_ORIGIN && new URL(given.CORS_ORIGIN).origin,
     logLevel: given.LOG_LEVEL,
-    secret: prepareDataDir(dataDir, given.SERVER_SECRET),
-    dataDir,
-    sqliteFile: path.join(dataDir, 'app.sqlite'),
-    mediaDir: path.join(dataDir, 'media'),
+    secret: prepareDataDir(paths, given.SERVER_SECRET),
+    ...paths,
     webDir: path.resolve(given.WEB_DIR),
     siteDir: path.join(ROOT, 'website'),
     databaseUrl: given.DATABASE_URL,
