@@ -20,12 +20,7 @@ const WHOLE_CODE = new RegExp(`(?:^|\\D)(\\d{${LIMITS.codeDigits}})(?!\\d)`);
 /** Whether no typing can save this code any more. */
 const isSpent = (error) => error.code === 'expired_code' || error.triesLeft === 0;
 
-function codeMessage({ code, triesLeft }) {
-  if (code === 'expired_code') return 'That code has expired. Ask for a new one.';
-  if (code !== 'wrong_code') return null;
-  if (triesLeft === 0) return 'Too many wrong tries. Ask for a new code.';
-  return "That code isn't right. Check the newest email and try again.";
-}
+const isAboutCode = (error) => ['wrong_code', 'expired_code'].includes(error.code);
 
 export function CodeStep({ email, demo, onChangeEmail }) {
   const [verifyCode] = useVerifyCodeMutation();
@@ -40,8 +35,7 @@ export function CodeStep({ email, demo, onChangeEmail }) {
       const { error } = await verifyCode({ email, code });
       if (!error) return {};
       if (isSpent(error)) setSpent(true);
-      const message = codeMessage(error);
-      return { error: message ? { fields: { code: message } } : error };
+      return { error: isAboutCode(error) ? { fields: { code: error.message } } : error };
     },
   });
 
