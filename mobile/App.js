@@ -6,7 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { Provider } from 'react-redux';
+import { Provider, useDispatch } from 'react-redux';
 import { useAnnounce } from './src/components/common/announce';
 import { CrashBoundary } from './src/components/common/crashBoundary';
 import { KeyboardProvider } from './src/components/common/keyboard';
@@ -14,7 +14,7 @@ import { OFFLINE_TEXT, OnlineContext } from './src/components/common/offlineBann
 import { ToastHost } from './src/components/common/toast';
 import { reportCrash } from './src/gateways/crash';
 import { RootStack } from './src/navigation/rootStack';
-import { appStore, useOffline, useSession } from './src/store';
+import { appStore, dropCache, useOffline, useSession } from './src/store';
 import { colors, COLUMN_WIDTH, DISPLAY_FONT } from './src/theme';
 
 preventAutoHideAsync();
@@ -25,6 +25,7 @@ function Shell() {
     [DISPLAY_FONT]: Poppins_600SemiBold,
     ...Ionicons.font,
   });
+  const dispatch = useDispatch();
   const { phase } = useSession();
   const offline = useOffline();
   const ready = phase !== 'starting' && Boolean(fontsLoaded || fontError);
@@ -38,7 +39,9 @@ function Shell() {
     <OnlineContext value={!offline}>
       <StatusBar style="dark" />
       <View role="main" style={styles.column}>
-        <CrashBoundary onCrash={reportCrash}>{ready && <RootStack />}</CrashBoundary>
+        <CrashBoundary onCrash={reportCrash} onRetry={() => dispatch(dropCache())}>
+          {ready && <RootStack />}
+        </CrashBoundary>
         <ToastHost />
       </View>
     </OnlineContext>

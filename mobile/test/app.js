@@ -5,7 +5,7 @@ import { createPhone } from './phone';
 /** Starts, or starts again, the whole app on a phone. */
 export async function launchApp(phone, adapt) {
   const store = await phone.launch(adapt);
-  render(<App store={store} />);
+  phone.unmount = render(<App store={store} />).unmount;
   return phone;
 }
 
@@ -20,3 +20,7 @@ export async function tap(name, role = 'button') {
 export async function fill(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }
+
+/** What a screen reader says for each message on screen, in its order. */
+export const spokenMessages = () =>
+  screen.queryAllByRole('article').map((bubble) => bubble.props['aria-label']);

@@ -5,10 +5,15 @@ import { ROWS } from '../src/store/rows';
 
 const running = new Set();
 
-afterEach(() => {
-  running.forEach((store) => store.stop());
-  running.clear();
-});
+// Screens go first: left mounted, they would ask a stopped store for their data again.
+function endApp(phone) {
+  phone.unmount?.();
+  phone.store?.stop();
+  phone.unmount = null;
+  running.delete(phone);
+}
+
+afterEach(() => running.forEach(endApp));
 
 /** AsyncStorage over a Map, so that each phone of a test has a disk of its own. */
 const diskOver = (rows) => ({
@@ -31,6 +36,7 @@ export function createPhone(serverUrl, member) {
   };
 
   const phone = {
+    serverUrl,
     rows: new Map(member ? [[`lld.${ROWS.session}`, '"member"']] : []),
     token: member?.token ?? null,
     store: null,
@@ -39,8 +45,7 @@ export function createPhone(serverUrl, member) {
 
     /** `adapt(gateways)` may return replacements for some of them. */
     async launch(adapt) {
-      phone.store?.stop();
-      running.delete(phone.store);
+      endApp(phone);
       // What the ended app had yet to write never reaches the disk.
       phone.rows = new Map(phone.rows);
       phone.disk = diskOver(phone.rows);
@@ -56,7 +61,7 @@ export function createPhone(serverUrl, member) {
         watchForeground: watch('foreground'),
       };
       phone.store = createStore({ ...gateways, ...adapt?.(gateways) });
-      running.add(phone.store);
+      running.add(phone);
       await phone.store.ready;
       return phone.store;
     },

@@ -18,7 +18,8 @@ const CALLS = {
   async member(fields) {
     const member = await world.member(fields);
     members.set(member.id, member);
-    return { id: member.id, email: member.email, token: member.token };
+    const { id, email, token, displayName } = member;
+    return { id, email, token, displayName };
   },
   http: (member, method, ...rest) => member[method](...rest),
   uploadFile: async (member, maker, kind, ...rest) =>

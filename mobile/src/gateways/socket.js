@@ -50,8 +50,7 @@ export function openSocket({ serverUrl, token, onStatus, onFrame, onRefused }) {
     }
     link = null;
     live = false;
-    for (const { resolve } of asked.values()) resolve({ error: OFFLINE });
-    asked.clear();
+    asked.forEach((settle) => settle({ error: OFFLINE }));
   }
 
   function drop() {
@@ -69,12 +68,8 @@ export function openSocket({ serverUrl, token, onStatus, onFrame, onRefused }) {
       failures = 0;
       onStatus('live');
     } else if (frame.type === FRAMES.ack || frame.type === FRAMES.error) {
-      asked.get(frame.clientId)?.resolve(frame.error ? { error: frame.error } : { data: frame });
-      asked.delete(frame.clientId);
-    } else if (frame.type === FRAMES.pong) {
-      // Frames are answered in order, so what was asked before this ping will never be answered.
-      if ([...asked.values()].some(({ at }) => Date.now() - at > PATIENCE)) drop();
-    } else {
+      asked.get(frame.clientId)?.(frame.error ? { error: frame.error } : { data: frame });
+    } else if (frame.type !== FRAMES.pong) {
       onFrame(frame);
     }
   }
@@ -107,7 +102,13 @@ export function openSocket({ serverUrl, token, onStatus, onFrame, onRefused }) {
     ask(frame) {
       if (!live) return Promise.resolve({ error: OFFLINE });
       return new Promise((resolve) => {
-        asked.set(frame.clientId, { resolve, at: Date.now() });
+        // Other frames show that the link is alive, but not that this one will be answered.
+        const timer = setTimeout(drop, PATIENCE);
+        asked.set(frame.clientId, (answer) => {
+          clearTimeout(timer);
+          asked.delete(frame.clientId);
+          resolve(answer);
+        });
         send(frame);
       });
     },

@@ -8,7 +8,7 @@ import { receivePush } from './events';
 import { createLink } from './link';
 import { matchesSlice } from './matches';
 import { outboxSlice } from './outbox';
-import { startPersistence, stateFromRows } from './persistence';
+import { cacheDropped, startPersistence, stateFromRows } from './persistence';
 import { preferencesSlice } from './preferences';
 import { createReactions } from './reactions';
 import { request } from './request';
@@ -27,12 +27,14 @@ const slices = combineSlices(
   threadsSlice,
 );
 
-// Dropping every slice here, and not in each, means that a new one cannot outlive a session.
-const reducer = (state, action) =>
-  slices(
-    sessionEnded.match(action) ? { api: state.api, connection: state.connection } : state,
-    action,
-  );
+// Naming what stays, and not what goes, means that a new slice cannot outlive a session.
+function reducer(state, action) {
+  if (sessionEnded.match(action))
+    return slices({ api: state.api, connection: state.connection }, action);
+  if (cacheDropped.match(action))
+    return slices({ ...state, answers: undefined, matches: undefined, threads: undefined }, action);
+  return slices(state, action);
+}
 
 /** `inTurn(name, work)` runs the work of one name one piece after another. */
 function createTurns() {

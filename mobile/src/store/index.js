@@ -64,4 +64,5 @@ export { joinRoom, leaveRoom } from './rooms';
 export { latestActivity, markRead } from './matches';
 export { hideBanner } from './banner';
 export { discardQueued, queueFarewell, queueSwipe, retryOutbox } from './outbox';
+export { dropCache } from './persistence';
 export { signOut } from './session';

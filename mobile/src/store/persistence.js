@@ -1,4 +1,7 @@
 // Copies preferences and a bounded cache to the device, and reads them back at the next start.
+import { createAction } from '@reduxjs/toolkit';
+import { api } from './api';
+import { selectOffline } from './connection';
 import { selectMatches } from './matches';
 import { ignoreFailure, ROWS } from './rows';
 import { selectIsMember } from './session';
@@ -8,6 +11,15 @@ const SAVE_DELAY = 250;
 
 // Android's storage holds 6 MB in all, and the outbox must always find room.
 export const CACHE_BOUNDS = { matches: 100, threads: 30, threadCharacters: 750_000 };
+
+export const cacheDropped = createAction('cache/dropped');
+
+/** After a crash, in case cached data caused it. Not while offline, when it is all there is. */
+export const dropCache = () => (dispatch, getState) => {
+  if (selectOffline(getState())) return;
+  dispatch(cacheDropped());
+  dispatch(api.util.resetApiState());
+};
 
 const under = (rows, prefix) =>
   Object.entries(rows)

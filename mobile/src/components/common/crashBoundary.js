@@ -29,12 +29,17 @@ export class CrashBoundary extends Component {
   }
 
   componentDidCatch(error) {
-    this.props.onCrash?.(error);
+    this.props.onCrash(error);
   }
+
+  retry = () => {
+    this.props.onRetry();
+    this.setState({ crashed: false });
+  };
 
   render() {
     if (!this.state.crashed) return this.props.children;
-    return <CrashScreen onRetry={() => this.setState({ crashed: false })} />;
+    return <CrashScreen onRetry={this.retry} />;
   }
 }
 

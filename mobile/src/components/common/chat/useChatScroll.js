@@ -11,7 +11,7 @@ const NEAR_START = 240;
  */
 export function useChatScroll({ firstKey, onNearStart }) {
   const list = useRef(null);
-  const place = useRef({ following: true, offset: 0, toEnd: 0, firstKey });
+  const place = useRef({ following: true, offset: 0, toEnd: 0, height: 0, firstKey });
   const [away, setAway] = useState(false);
 
   function follow(following) {
@@ -25,7 +25,9 @@ export function useChatScroll({ firstKey, onNearStart }) {
     const offset = contentOffset.y;
     const toEnd = contentSize.height - offset;
     const movedUp = offset < place.current.offset;
-    Object.assign(place.current, { offset, toEnd });
+    place.current.offset = offset;
+    // The list can scroll after it has grown and before onContentSizeChange says so.
+    if (Math.abs(contentSize.height - place.current.height) < 2) place.current.toEnd = toEnd;
     // A new message also puts the end out of sight; only moving up means the reader left it.
     if (toEnd - layoutMeasurement.height < NEAR_END) follow(true);
     else if (movedUp) follow(false);
@@ -34,7 +36,7 @@ export function useChatScroll({ firstKey, onNearStart }) {
 
   function onContentSizeChange(_, height) {
     const grewAbove = firstKey !== place.current.firstKey;
-    place.current.firstKey = firstKey;
+    Object.assign(place.current, { firstKey, height });
     if (place.current.following) showEnd();
     // react-native-web has no maintainVisibleContentPosition.
     else if (grewAbove && Platform.OS === 'web') {

@@ -1,0 +1,202 @@
+import { CONSENT_NOTICE, DAY, FAREWELL_TEXT, MINUTE, PUSH_TEXTS } from '@left-leaning-dating/rules';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { fill, launchApp, openApp, spokenMessages, tap } from '../../../test/app';
+import { layLine, storedTexts, whenLive } from '../../../test/line';
+import { createPhone } from '../../../test/phone';
+import { serverForFile } from '../../../test/server';
+
+const world = serverForFile({ limits: { messagesAMinute: 1000 } });
+
+async function matchWith(ana, displayName, mode) {
+  const person = await world.member({ displayName });
+  const matchId = await world.match(ana, person, mode);
+  await ana.post(`/matches/${matchId}/read`, { seq: 0 });
+  return { ...person, target: { matchId }, write: (...texts) => person.say({ matchId }, ...texts) };
+}
+
+async function openConversation(...texts) {
+  const ana = await world.member();
+  const ben = await matchWith(ana, 'Ben');
+  if (texts.length) await ben.write(...texts);
+  const phone = createPhone(world.url, ana);
+  const line = layLine(phone);
+  await launchApp(phone, line.adapt);
+  await tap(/^Chats/);
+  await tap(/^Ben, Dating/);
+  await screen.findByText(CONSENT_NOTICE);
+  await whenLive(phone);
+  return { ana, ben, phone, line };
+}
+
+async function write(text) {
+  await fill('Message', text);
+  await tap('Send');
+}
+
+const expectSpoken = (...patterns) =>
+  waitFor(() => expect(spokenMessages()).toEqual(patterns.map((it) => expect.stringMatching(it))));
+
+test('with no matches, the list says how to get one', async () => {
+  await openApp(world, await world.member());
+  await tap('Chats');
+  expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+});
+
+test('the list has new matches first and closed ones last, and reading clears the badge', async () => {
+  const ana = await world.member();
+  const cleo = await matchWith(ana, 'Cleo', 'friendship');
+  const ben = await matchWith(ana, 'Ben');
+  await ben.write('Hello');
+  const dev = await matchWith(ana, 'Dev');
+  await ana.ask({ type: 'message.send', ...dev.target, kind: 'farewell' });
+  await openApp(world, ana);
+
+  await tap('Chats, 2 waiting');
+  const rows = await screen.findAllByRole('button', { name: /^(Ben|Cleo|Dev), / });
+  expect(rows.map((row) => row.props.accessibilityLabel)).toEqual([
+    expect.stringMatching(`^${cleo.displayName}, Friendship, Say hello`),
+    expect.stringMatching('^Ben, Dating, unread, Hello'),
+    expect.stringMatching('^Dev, Dating, closed, You said farewell'),
+  ]);
+
+  await tap(/^Ben, /);
+  await expectSpoken(/^Ben: Hello/);
+  await tap('Back');
+  expect(await screen.findByLabelText('Chats, 1 waiting')).toBeOnTheScreen();
+});
+
+test('a screen reader meets messages oldest first, each with sender and status', async () => {
+  const { ben, line } = await openConversation('First');
+  await write('Second');
+  await expectSpoken(/^Ben: First\. \d/, /^You: Second\. \d.*, Sent$/);
+  await ben.write('Third');
+  await waitFor(() =>
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'Ben: Third',
+      expect.anything(),
+    ),
+  );
+  line.cut();
+  await write('Fourth');
+
+  await expectSpoken(/First/, /Second/, /^Ben: Third/, /^You: Fourth\. Not sent, retry$/);
+  expect(screen.getByTestId('messages')).not.toHaveProp('inverted');
+  line.down = false;
+  await tap('Not sent, retry');
+  await expectSpoken(/First/, /Second/, /Third/, /^You: Fourth.*Sent$/);
+});
+
+test('history, the queue and a draft all open after a cold start offline', async () => {
+  const { ana, ben, phone, line } = await openConversation('Hello');
+  await expectSpoken(/Hello/);
+  line.cut();
+  await write('Queued');
+  await expectSpoken(/Hello/, /Queued/);
+  await fill('Message', 'Half a thought');
+  phone.setInFront(false);
+  await waitFor(() => expect([...phone.rows.keys()].join()).toMatch('thread'));
+
+  await launchApp(phone, line.adapt);
+  await tap(/^Chats/);
+  await tap(/^Ben, Dating, Not sent: Queued/);
+  await expectSpoken(/Hello/, /Queued\. Not sent, retry/);
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
+  line.mend();
+  await waitFor(async () =>
+    expect(await storedTexts(ana, ben.target)).toEqual(['Hello', 'Queued']),
+  );
+});
+
+test('blank and over-long messages cannot be sent, and an emoji counts as one', async () => {
+  const { ana, ben } = await openConversation();
+  await fill('Message', ' \n ');
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  await fill('Message', '🌹'.repeat(1001));
+  expect(screen.getByText('1001/1000')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+
+  await fill('Message', '🌹'.repeat(1000));
+  const send = screen.getByRole('button', { name: 'Send' });
+  fireEvent.press(send);
+  fireEvent.press(send);
+  await expectSpoken(/Sent$/);
+  expect(await storedTexts(ana, ben.target)).toEqual(['🌹'.repeat(1000)]);
+});
+
+test('a refused message and an overtaken draft stay until they are discarded', async () => {
+  const { ben, line } = await openConversation('Hello');
+  line.cut();
+  await write('Too late');
+  await expectSpoken(/Hello/, /Too late/);
+  await fill('Message', 'Never finished');
+  await ben.ask({ type: 'message.send', ...ben.target, kind: 'farewell' });
+  line.mend();
+
+  await screen.findByText(/^Not sent\. .*closed/);
+  await screen.findByText('Your unsent draft: Never finished');
+  await tap('Discard this message');
+  await expectSpoken(/Hello/, /^Ben: Thank you for your time/);
+});
+
+test('a farewell is shown before it goes, and closes the composer', async () => {
+  const { ana, ben } = await openConversation();
+  await tap('Conversation menu');
+  await tap(/^Send farewell/);
+  await screen.findByText(FAREWELL_TEXT);
+  expect(await storedTexts(ana, ben.target)).toEqual([]);
+  await tap('Send and close');
+  await screen.findByText('This conversation is closed.');
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});
+
+test('blocking from the menu closes the conversation and leaves it readable', async () => {
+  await openConversation('Hello');
+  await tap('Conversation menu');
+  await tap('Block');
+  await tap('Block Ben');
+  await screen.findByText('This conversation is closed.');
+  await expectSpoken(/^Ben: Hello/);
+});
+
+test('a banner is quiet for the open conversation, and opens another', async () => {
+  const { ana, ben, phone } = await openConversation('Hello');
+  const banners = new Set();
+  phone.store.subscribe(() => banners.add(phone.store.getState().banner?.matchId));
+  await ben.write('Again');
+  const cleo = await world.member({ displayName: 'Cleo' });
+  const matchId = await world.match(ana, cleo);
+  await tap('Later');
+  await cleo.say({ matchId }, 'Over here');
+
+  await tap(`${PUSH_TEXTS.message} Open`);
+  await expectSpoken(/^Cleo: Over here/);
+  expect(banners).not.toContain(ben.target.matchId);
+});
+
+test('scrolling up brings earlier messages', async () => {
+  await openConversation(...Array.from({ length: 55 }, (_, n) => `Line ${n}`));
+  await screen.findByText('Line 5');
+  expect(screen.queryByText('Line 4')).toBeNull();
+  const sizes = { contentSize: { height: 3000 }, layoutMeasurement: { height: 600 } };
+  for (const y of [2400, 100]) {
+    fireEvent.scroll(screen.getByTestId('messages'), {
+      nativeEvent: { ...sizes, contentOffset: { y } },
+    });
+  }
+  expect(await screen.findByText('Line 0')).toBeOnTheScreen();
+});
+
+test('a reminder tags the conversation, and a reply takes the tag away', async () => {
+  await openConversation('Hello');
+  await tap('Back');
+  await world.advance(3 * DAY + MINUTE);
+  await world.runJobs();
+  await screen.findByText('Waiting for your reply');
+  await tap(`${PUSH_TEXTS.reminder} Open`);
+  await write('Sorry!');
+  await expectSpoken(/Hello/, /Sent$/);
+  await tap('Back');
+  await screen.findByText('You: Sorry!');
+  expect(screen.queryByText('Waiting for your reply')).toBeNull();
+});

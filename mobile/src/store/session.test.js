@@ -1,0 +1,156 @@
+import { waitFor } from '@testing-library/react-native';
+import { launchOnLine, layLine, openThread, whenLive } from '../../test/line';
+import { createPhone } from '../../test/phone';
+import { serverForFile } from '../../test/server';
+import { selectAccount } from './answers';
+import { accountApi } from './endpoints/account';
+import { entryApi } from './endpoints/entry';
+import { queueMessage } from './outbox';
+import { setPreference } from './preferences';
+import { signOut } from './session';
+
+const world = serverForFile();
+
+const sessionOf = (phone) => phone.store.getState().session;
+
+async function signIn({ store }, email) {
+  await store.dispatch(entryApi.endpoints.requestCode.initiate({ email }));
+  const code = await world.codeFor(email);
+  await store.dispatch(entryApi.endpoints.verifyCode.initiate({ email, code }));
+}
+
+async function signedIn() {
+  const member = await world.member();
+  const phone = createPhone(world.url, member);
+  const line = await launchOnLine(phone);
+  await whenLive(phone);
+  return { member, phone, line };
+}
+
+test("after A signs out and B signs in, nothing of A's is left and nothing for A arrives", async () => {
+  const { member: ana, phone, line } = await signedIn();
+  const [ben, cleo, dev] = await Promise.all([world.member(), world.member(), world.member()]);
+  const target = { matchId: await world.match(ana, cleo) };
+  await cleo.say(target, 'secret history');
+  await openThread(phone, target);
+  phone.store.dispatch(setPreference('draft', 'secret draft'));
+  line.cut();
+  await phone.store.dispatch(queueMessage(target, 'secret queue'));
+  phone.setInFront(false);
+  await waitFor(() => expect([...phone.rows.values()].join()).toMatch('secret history'));
+  phone.setInFront(true);
+
+  await phone.store.dispatch(signOut());
+  expect([phone.token, phone.rows.size]).toEqual([null, 0]);
+  line.mend();
+  await signIn(phone, ben.email);
+  await whenLive(phone);
+
+  const banners = new Set();
+  phone.store.subscribe(() => banners.add(phone.store.getState().banner?.matchId));
+  const anasMatch = await world.match(ana, dev);
+  const bensMatch = await world.match(ben, await world.member());
+  await waitFor(() => expect(banners).toContain(bensMatch));
+  phone.setInFront(false);
+
+  const onPhone = JSON.stringify([phone.store.getState(), [...phone.rows], [...banners]]);
+  for (const trace of [ana.id, ana.email, ana.token, anasMatch, target.matchId, 'secret']) {
+    expect(onPhone).not.toContain(trace);
+  }
+});
+
+test('signing out ends the session on the server', async () => {
+  const { member, phone } = await signedIn();
+  await phone.store.dispatch(signOut());
+  expect(sessionOf(phone)).toEqual({ phase: 'visitor', token: null, expired: false });
+  expect((await member.get('/account')).status).toBe(401);
+});
+
+test("an answer that arrives after sign-out does not enter the next member's store", async () => {
+  const { member, phone, line } = await signedIn();
+  const release = line.holdAnswers(/^\/account$/);
+  const late = phone.store.dispatch(
+    accountApi.endpoints.account.initiate(undefined, { forceRefetch: true }),
+  );
+  await waitFor(() => expect(line.held).toBe(1));
+  await phone.store.dispatch(signOut());
+  await signIn(phone, (await world.member()).email);
+  release();
+  await late;
+  await whenLive(phone);
+  expect(JSON.stringify(phone.store.getState())).not.toContain(member.email);
+});
+
+test.each(['socket', 'request'])(
+  'a session that the server ended is wiped, heard by %s',
+  async (way) => {
+    const { member, phone, line } = await signedIn();
+    if (way === 'request') line.loses = (frameOrCall) => frameOrCall.type === 'auth';
+    if (way === 'request') line.cut();
+    await member.post('/auth/signout');
+    line.mend();
+    await waitFor(() =>
+      expect(sessionOf(phone)).toEqual({ phase: 'visitor', token: null, expired: true }),
+    );
+    await waitFor(() => expect([phone.token, phone.rows.size]).toEqual([null, 0]));
+  },
+);
+
+test('a token in the keychain with no app storage, as after a reinstall, is dropped', async () => {
+  const phone = createPhone(world.url, await world.member());
+  phone.rows.clear();
+  await phone.launch();
+  expect([sessionOf(phone).phase, phone.token]).toEqual(['visitor', null]);
+});
+
+test('a keychain that cannot be read for once does not cost the queue', async () => {
+  const { phone, line } = await signedIn();
+  line.cut();
+  await phone.store.dispatch(queueMessage({ matchId: 'any' }, 'Hello'));
+  await phone.launch(({ tokenVault }) => ({
+    tokenVault: {
+      ...tokenVault,
+      read: () => Promise.reject(new Error('User interaction is not allowed')),
+    },
+  }));
+  await launchOnLine(phone, Object.assign(layLine(phone), { down: true }));
+  expect(phone.store.getState().outbox.items).toMatchObject([{ text: 'Hello' }]);
+});
+
+test('a sign-up resumes at the age gate after a restart', async () => {
+  const phone = createPhone(world.url);
+  await phone.launch();
+  await signIn(phone, 'newcomer@example.org');
+  const store = await phone.launch();
+  expect(sessionOf(phone).phase).toBe('signUp');
+  await store.dispatch(entryApi.endpoints.declareBirthDate.initiate({ birthDate: '1990-05-05' }));
+  expect(sessionOf(phone).phase).toBe('member');
+});
+
+test('a suspension shows at once, and keeps the session', async () => {
+  const { member, phone } = await signedIn();
+  const [reporter, moderator] = await Promise.all([world.member(), world.member()]);
+  await world.promote(moderator);
+  await reporter.post('/reports', {
+    targetUserId: member.id,
+    context: 'card',
+    refId: null,
+    reason: 'fake',
+  });
+  const [{ id }] = (await moderator.get('/moderation/cases')).body.items;
+  await moderator.post(`/moderation/cases/${id}/decision`, { action: 'suspend', note: 'Scam' });
+
+  await waitFor(() => expect(selectAccount(phone.store.getState()).status).toBe('suspended'));
+  expect(phone.store.getState()).toMatchObject({
+    session: { phase: 'member' },
+    connection: { socket: 'idle' },
+  });
+});
+
+test('the device registers for pushes under the same token at every launch', async () => {
+  const { phone, line } = await signedIn();
+  const registered = ({ calls }) => calls.find(({ path }) => path === '/devices')?.body;
+  await waitFor(() => expect(registered(line)).toMatchObject({ platform: 'ios' }));
+  const again = await launchOnLine(phone);
+  await waitFor(() => expect(registered(again)).toEqual(registered(line)));
+});
