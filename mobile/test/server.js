@@ -52,7 +52,6 @@ export function serverForFile(options = {}) {
   beforeAll(async () => {
     child = fork(require.resolve('./serverProcess.mjs'), [JSON.stringify(options)], {
       execArgv: [],
-      serialization: 'advanced',
     });
     world.url = await new Promise((resolve, reject) => {
       child.once('message', ({ url }) => resolve(url));

@@ -12,7 +12,8 @@ const pictures = { ...pictureMakers };
 const members = new Map();
 let files = 0;
 
-const real = (value) => (value?.token && members.get(value.id)) || value;
+// On the way here, a member has lost its methods and an argument left out has become null.
+const real = (value) => members.get(value?.id) ?? value ?? undefined;
 
 const CALLS = {
   async member(fields) {
