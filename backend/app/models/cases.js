@@ -74,6 +74,10 @@ export async function merge(db, fromId, intoId) {
     select media_id, ${intoId} from case_media where case_id = ${fromId} on conflict do nothing`;
 }
 
+/** Gives whether it was dropped: a case that the log refers to stays. */
+export const dropUndecided = (db, id) => db.run`
+  delete from cases where id = ${id} and not exists (select 1 from decisions where case_id = ${id})`;
+
 export const dueForErasure = (db, now) =>
   db.all`select id, target_user_id from cases where erase_at <= ${now} limit 200`;
 

@@ -20,13 +20,17 @@ export function addReasons(ctx, file, added) {
 export const closeCase = (ctx, id, status) =>
   cases.update(ctx.db, id, { status, eraseAt: ctx.clock.now() + LIFETIMES.evidence });
 
+async function withdraw(ctx, id) {
+  if (!(await cases.dropUndecided(ctx.db, id))) await closeCase(ctx, id, 'withdrawn');
+}
+
 export const openCasesAbout = async (ctx, userId, kind) =>
   (await cases.about(ctx.db, userId, kind)).filter((file) => file.status === 'open');
 
 /** Takes cases that nothing is left to decide in off the queue. */
 export async function withdrawCases(ctx, userId, kind, which = () => true) {
   for (const file of (await openCasesAbout(ctx, userId, kind)).filter(which))
-    await closeCase(ctx, file.id, 'withdrawn');
+    await withdraw(ctx, file.id);
 }
 
 export const closePhotoCases = (ctx, photo) =>
@@ -38,7 +42,7 @@ export async function reopenCase(ctx, file) {
     file.kind === 'report' ? await openCasesAbout(ctx, file.targetUserId, 'report') : [];
   for (const other of newer) {
     await cases.merge(ctx.db, other.id, file.id);
-    await closeCase(ctx, other.id, 'withdrawn');
+    await withdraw(ctx, other.id);
   }
   if (newer.length)
     await addReasons(

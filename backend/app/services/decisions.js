@@ -51,11 +51,8 @@ async function log(ctx, moderatorId, file, entry) {
 async function onCase(ctx, moderatorId, caseId, work) {
   const { targetUserId } = notAbout(moderatorId, await cases.find(ctx.db, caseId));
   return withMembersLocked(ctx, [targetUserId], async (ctx) => {
-    const decisionId = await work(
-      ctx,
-      await cases.find(ctx.db, caseId),
-      await users.find(ctx.db, targetUserId),
-    );
+    const file = notAbout(moderatorId, await cases.find(ctx.db, caseId));
+    const decisionId = await work(ctx, file, await users.find(ctx.db, targetUserId));
     return decisionView(await decisions.find(ctx.db, decisionId));
   });
 }

@@ -83,7 +83,7 @@ export async function eraseOldEvidence(ctx) {
     if (!due.length) return;
     for (const { id, targetUserId } of due) {
       await withMembersLocked(ctx, [targetUserId], async ({ db }) => {
-        if ((await cases.find(db, id)).status === 'open') return;
+        if (!(await cases.find(db, id))?.eraseAt) return;
         await cases.eraseEvidence(db, id);
         const removedIds = (await decisions.forgetRemoved(db, id)).map((item) => item.id);
         await matches.eraseRemovedText(db, removedIds);

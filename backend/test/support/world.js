@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, before, describe } from 'node:test';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { readConfig } from '../../app/config.js';
 import { setRole } from '../../app/services/operator.js';
 import { startServer } from '../../app/wiring.js';
@@ -80,6 +81,8 @@ export async function startWorld({
     async halt() {
       await server?.close();
       server = null;
+      // Lets `fetch` see that its kept-alive connections have closed, before it is used again.
+      for (let turn = 0; turn < 3; turn++) await nextTurn();
     },
     restart: () => world.halt().then(world.start),
     async stop() {
