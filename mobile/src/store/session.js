@@ -43,10 +43,17 @@ export const beginSession =
     dispatch(sessionBegan({ phase, token }));
   };
 
+const isErasing = (state) =>
+  Object.values(state.api.mutations).some(
+    ({ endpointName, status }) => endpointName === 'eraseAccount' && status === 'pending',
+  );
+
 /** The one way out of a session: sign-out, deletion, a 401 and a refused socket all end here. */
 export const endSession =
   ({ expired = false } = {}) =>
-  async (dispatch, _, device) => {
+  async (dispatch, getState, device) => {
+    // Deleting an account closes its socket before the answer comes, and that answer must be heard.
+    if (expired && isErasing(getState())) return;
     dispatch(sessionEnded({ expired }));
     const chores = [wipeDevice(device), device.wipeFiles(), device.push.unregister()];
     await Promise.all(chores.map(ignoreFailure));

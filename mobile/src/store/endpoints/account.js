@@ -59,7 +59,7 @@ export const accountApi = api.injectEndpoints({
     exportAccount: build.mutation({ query: () => ({ path: '/account/export' }) }),
     eraseAccount: change(
       build,
-      [],
+      ['account'],
       (body) => ({ method: 'DELETE', path: '/account', body }),
       () => endSession(),
     ),
