@@ -39,7 +39,7 @@ export async function openPhone(browser, url, member, { path = '/', prepare, ...
     storageState: { cookies: [], origins: [{ origin: new URL(url).origin, localStorage }] },
     ...options,
   });
-  context.setDefaultTimeout(20_000);
+  context.setDefaultTimeout(Number(process.env.WAIT_MS ?? 20_000));
   const problems = watchForProblems(context, url);
   const page = await context.newPage();
   await prepare?.(page);
@@ -48,8 +48,14 @@ export async function openPhone(browser, url, member, { path = '/', prepare, ...
 }
 
 /** Resolves once every picture has loaded, and two frames in a row have the same layout. */
-export const settle = (page) =>
-  page.waitForFunction(async () => {
+export async function settle(page) {
+  // Not waitForFunction, which takes the promise of an async check for a yes.
+  const deadline = Date.now() + 5000;
+  while (!(await isStill(page)) && Date.now() < deadline);
+}
+
+const isStill = (page) =>
+  page.evaluate(async () => {
     const frame = () => new Promise((resolve) => requestAnimationFrame(resolve));
     const layout = () =>
       [...document.querySelectorAll('body [style]')].map((node) => node.style.cssText).join();
