@@ -1,8 +1,7 @@
 // Harmless test pictures and silent voice clips, made on the spot.
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import sharp from 'sharp';
+import { withQrCode } from '../../demo/qrCode.js';
 
 export { voiceClip } from './clips.js';
 
@@ -70,24 +69,8 @@ export function facePicture() {
   return sharp(Buffer.from(svg)).blur(2).jpeg().toBuffer();
 }
 
-let qrCode;
-
-async function drawQrCode() {
-  const { prepareZXingModule, writeBarcode } = await import('zxing-wasm/writer');
-  const wasm = createRequire(import.meta.url).resolve('zxing-wasm/writer/zxing_writer.wasm');
-  prepareZXingModule({ overrides: { wasmBinary: readFileSync(wasm) } });
-  const { svg } = await writeBarcode('https://example.org/pay', { format: 'QRCode' });
-  return sharp(Buffer.from(svg)).resize(180, 180, { kernel: 'nearest' }).png().toBuffer();
-}
-
 /** A distinct picture with a QR code on it, which the real checker holds for staff. */
-export async function qrPicture(seed = 1) {
-  const input = await (qrCode ??= drawQrCode());
-  return sharp(await distinctPicture(seed))
-    .composite([{ input, gravity: 'southeast' }])
-    .jpeg()
-    .toBuffer();
-}
+export const qrPicture = async (seed = 1) => withQrCode(await distinctPicture(seed));
 
 /** A small JPEG whose header claims 900 megapixels. */
 async function hugePicture() {
