@@ -33,9 +33,7 @@ export function smtpMail({ url, from }) {
         const facts = [error.code, error.command, error.responseCode].filter(Boolean);
         const message =
           'We could not send the email. Check the address, or try again in a few minutes.';
-        throw Object.assign(new AppError('mail_unavailable', message), {
-          cause: new Error(`SMTP failed: ${facts.join(' ')}`),
-        });
+        throw new AppError('mail_unavailable', message, { cause: { code: facts.join(' ') } });
       }
     },
   };

@@ -2,7 +2,7 @@ import { SECOND } from '@left-leaning-dating/rules';
 import { AppError } from '../errors.js';
 import { workerPool } from './workerPool.js';
 
-// A few damaged bytes can claim billions of samples. In a bounded thread that costs one refusal;
+// A small damaged file can claim millions of samples. In a bounded thread that costs one refusal;
 // in the main one it would stop the server. The thread leaves when idle, so nothing needs closing.
 const pool = workerPool({
   filename: new URL('./voiceWorker.js', import.meta.url).href,

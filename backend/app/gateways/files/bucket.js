@@ -25,7 +25,9 @@ export function bucketFiles({ url, accessKey, secretKey, region, timeoutMs = 10 
     // A missing bucket is a 404 too, but that is a fault and must not read as a deleted photo.
     const code = /<Code>(\w+)<\/Code>/.exec(answer.toString())?.[1];
     if (code === 'NoSuchKey' && method !== 'PUT') return null;
-    throw new Error(`The bucket answered ${method} with ${response.status} ${code ?? ''}`.trim());
+    throw Object.assign(new Error(`The bucket refused a ${method}.`), {
+      code: code ?? `HTTP ${response.status}`,
+    });
   }
 
   return fileStore({

@@ -11,7 +11,7 @@ export function fileStore({ put, get, remove }) {
       return await operation(key, bytes);
     } catch (cause) {
       const message = 'Photos and voice clips are unavailable right now. Try again in a moment.';
-      throw Object.assign(new AppError('unavailable', message), { cause });
+      throw new AppError('unavailable', message, { cause });
     }
   };
   return { put: guarded(put), get: guarded(get), remove: guarded(remove) };
