@@ -22,7 +22,7 @@
       <h2>What is erased</h2>
       <p>
         Your email address, birth date, profile, photos, voice clip, position, filters, likes and
-        passes, sessions and notification tokens. Your matches close.
+        passes, ideas and votes, sessions and notification tokens. Your matches close.
       </p>
       <h2>What stays</h2>
       <ul>

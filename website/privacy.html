@@ -99,7 +99,7 @@
       </p>
       <h2 id="keeping">How long we keep it</h2>
       <dl>
-        <dt>Your account and profile</dt>
+        <dt>Your account, profile, ideas and votes</dt>
         <dd>Until you delete your account. A session ends after 90 days without use.</dd>
         <dt>Messages that you sent</dt>
         <dd>
@@ -110,6 +110,11 @@
           A report copies the profile, photos, voice clip and nearby messages. The copy outlasts
           edits and deletion, and is erased 90 days after the case closes. The log of moderators’
           decisions stays.
+        </dd>
+        <dt>Pictures that were removed, and those of a suspended account</dt>
+        <dd>
+          Their fingerprints stay for as long as the decision stands, so that they are recognised if
+          uploaded again. A picture cannot be rebuilt from its fingerprint.
         </dd>
         <dt>Your email address, after deletion</dt>
         <dd>

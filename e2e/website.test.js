@@ -1,0 +1,169 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { assertAccessible, checkScreen, eventually, startStage } from './support/index.js';
+
+const OPERATOR = {
+  OPERATOR_NAME: 'Rose & <b>Bread</b> Co-op',
+  OPERATOR_CONTACT: 'hello@example.org',
+};
+const { world, open } = await startStage({ env: OPERATOR });
+
+const visit = (name, options) => open(null, { path: `/site/${name}`, ...options });
+const press = (scope, name) => scope.getByRole('button', { name }).click();
+const newMember = () => world.member({ photo: false });
+const row = (page, title) => page.getByRole('listitem').filter({ hasText: title });
+const titles = (page) => page.getByRole('listitem').getByRole('heading').allTextContents();
+
+async function enterCode(page, code) {
+  await page.getByLabel('Code').fill(code);
+  await press(page, 'Sign in');
+}
+
+async function askForCode(page, email) {
+  await page.getByLabel('Email').fill(email);
+  await press(page, 'Send code');
+  await page.getByLabel('Code').waitFor();
+}
+
+async function signIn(page, { email }) {
+  await askForCode(page, email);
+  await enterCode(page, world.codeFor(email));
+  return page;
+}
+
+const openBoard = async (member) => signIn(await visit('ideas.html'), member);
+
+test('every page is accessible, names the operator, and links only to what exists', async () => {
+  const page = await visit('');
+  const links = new Set();
+  for (const name of ['index', 'privacy', 'terms', 'child-safety', 'delete-account', 'ideas']) {
+    await page.goto(`/site/${name}.html`);
+    const footer = page.getByRole('contentinfo');
+    await footer.getByText(OPERATOR.OPERATOR_NAME).waitFor();
+    await footer.locator(`[href="mailto:${OPERATOR.OPERATOR_CONTACT}"]`).waitFor();
+    await checkScreen(page, `site-${name}`);
+    const addresses = await page
+      .locator('[href],[src]')
+      .evaluateAll((nodes) => nodes.map((node) => node.href ?? node.src));
+    for (const address of addresses) if (address.includes('/site/')) links.add(address);
+  }
+  assert.deepEqual(await page.evaluate(() => [...document.fonts].map((font) => font.status)), [
+    'loaded',
+  ]);
+  for (const link of links) assert.equal((await fetch(link)).status, 200, link);
+});
+
+test('a wrong email or code is explained, and signing in here makes no account', async () => {
+  const page = await visit('ideas.html');
+  await page.getByLabel('Email').fill('nobody');
+  await press(page, 'Send code');
+  await page.getByText('Enter an email address').waitFor();
+  await askForCode(page, 'nobody@example.org');
+  const code = world.codeFor('nobody@example.org');
+  await enterCode(page, code === '000000' ? '111111' : '000000');
+  await page.getByRole('alert').filter({ hasText: /code/ }).waitFor();
+  await assertAccessible(page);
+  await enterCode(page, code);
+  await page.getByText('There is no account with this email').waitFor();
+});
+
+test('a member suggests an idea, whose markup shows as text, and loses nothing to an error', async () => {
+  const page = await openBoard(await newMember());
+  await page.getByText('No ideas yet').waitFor();
+  const [title, text] = [
+    '<img src=x onerror=alert(1)> Picnics',
+    `<b>Bold</b> ${'long'.repeat(40)}`,
+  ];
+  await page.getByLabel('Details').fill(text);
+  await press(page, 'Add idea');
+  await page.getByText('Give your idea a title').waitFor();
+
+  await page.getByLabel('Title').fill(title);
+  await page.context().setOffline(true);
+  await press(page, 'Add idea');
+  await page.getByText('could not reach the server').waitFor();
+  await page.context().setOffline(false);
+  await press(page, 'Add idea');
+  await row(page, title).getByText(text).waitFor();
+
+  await page.reload();
+  await eventually(() => titles(page), [title]);
+  await checkScreen(page, 'site-board');
+});
+
+test('a vote can be given and taken back, and the most voted idea comes first', async () => {
+  const [author, voter] = await Promise.all([newMember(), newMember()]);
+  for (const title of ['Dark mode', 'Book club', 'Events']) await author.post('/ideas', { title });
+  const page = await openBoard(voter);
+  const vote = (name, pressed) => row(page, 'Book club').getByRole('button', { name, pressed });
+  await vote('0 votes', false).click();
+  await vote('1 vote', true).waitFor();
+  await page.reload();
+  await eventually(async () => (await titles(page))[0], 'Book club');
+  assert.equal(await page.getByRole('combobox').count(), 0);
+  await vote('1 vote', true).click();
+  await vote('0 votes', false).waitFor();
+
+  await press(page, 'Sign out');
+  await page.getByLabel('Email').waitFor();
+  assert.deepEqual(await titles(page), []);
+});
+
+test('a moderator marks one idea planned and hides another from members', async () => {
+  const [member, moderator] = await Promise.all([newMember(), newMember()]);
+  await world.promote(moderator);
+  const statuses = { 'Video calls': 'Planned', 'Buy my coins': 'Hidden' };
+  for (const title of Object.keys(statuses)) await member.post('/ideas', { title });
+  const staffPage = await openBoard(moderator);
+  for (const [title, label] of Object.entries(statuses)) {
+    await row(staffPage, title).getByRole('combobox').selectOption({ label });
+    await press(row(staffPage, title), 'Set status');
+    await row(staffPage, title).locator('.tag', { hasText: label }).waitFor();
+  }
+  await checkScreen(staffPage, 'site-board-staff');
+
+  const page = await openBoard(member);
+  await row(page, 'Video calls').locator('.tag', { hasText: 'Planned' }).waitFor();
+  assert.equal(await row(page, 'Buy my coins').count(), 0);
+});
+
+test('a long board loads page by page', async () => {
+  const authors = await Promise.all(Array.from({ length: 11 }, newMember));
+  for (let number = 0; number < 55; number += 1) {
+    await authors[number % authors.length].post('/ideas', { title: `Numbered ${number}` });
+  }
+  const page = await openBoard(authors[0]);
+  await press(page, 'Show more ideas');
+  await eventually(() => row(page, 'Numbered').count(), 55);
+});
+
+test('a session that ends asks for a new sign-in and keeps the typed idea', async () => {
+  const member = await newMember();
+  const page = await openBoard(member);
+  await page.getByLabel('Title').fill('Half a thought');
+  const token = await page.evaluate(() => sessionStorage.getItem('site-session'));
+  await fetch(`${world.url}/auth/signout`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}` },
+  });
+  await press(page, 'Add idea');
+  await page.getByText('Your session has ended').waitFor();
+  await signIn(page, member);
+  await press(page, 'Add idea');
+  await row(page, 'Half a thought').waitFor();
+});
+
+test('a member deletes their account on the website by typing DELETE', async () => {
+  const member = await world.member();
+  const page = await signIn(await visit('delete-account.html'), member);
+  await page.getByLabel('Type DELETE').fill('yes');
+  await press(page, 'Delete my account');
+  await page.getByRole('alert').filter({ hasText: 'Type DELETE' }).waitFor();
+  await checkScreen(page, 'site-deletion');
+  assert.equal((await member.get('/account')).status, 200);
+
+  await page.getByLabel('Type DELETE').fill('DELETE');
+  await press(page, 'Delete my account');
+  await page.getByText('Your account is deleted').waitFor();
+  assert.equal((await member.get('/account')).status, 401);
+});
