@@ -6,6 +6,8 @@ export const CONSENT_NOTICE =
 export const FAREWELL_TEXT =
   "Thank you for your time. I don't feel we're a match, so I'm closing our conversation. I wish you all the best.";
 
+export const TOO_MANY_TRIES = 'Too many wrong tries. Ask for a new code.';
+
 export const DELETED_NAME = 'Deleted user';
 
 /** Stands in for a name that a moderator took down, until its owner picks another. */

@@ -57,7 +57,8 @@ onBothEngines('signing in', {}, (world) => {
       const answers = await Promise.all(
         Array.from({ length: tries }, () => verify(email, otherThan(code))),
       );
-      assert.equal(answers.filter(({ body }) => body.error.triesLeft > 0).length, 4);
+      const unasked = await verify('never-asked@example.org', code);
+      for (const answer of answers) assert.deepEqual(answer, unasked);
       assert.equal(await outcome(verify(email, code)), expected);
     }
   });

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { LIFETIMES, LIMITS, MINUTE } from '@left-leaning-dating/rules';
+import { LIFETIMES, LIMITS, MINUTE, TOO_MANY_TRIES } from '@left-leaning-dating/rules';
 import { AppError } from '../errors.js';
 import * as entry from '../models/entry.js';
 import * as users from '../models/users.js';
@@ -37,25 +37,19 @@ export async function sendCode(ctx, email) {
   }
 }
 
-const wrongCode = (triesLeft) =>
-  new AppError(
-    'wrong_code',
-    triesLeft === 0
-      ? 'Too many wrong tries. Ask for a new code.'
-      : 'That code is not right. Check the latest email.',
-    { triesLeft },
-  );
+const wrongCode = () =>
+  new AppError('wrong_code', 'That code is not right. Check the latest email.');
 
+/** Every wrong guess gets one answer, or guessing would show who has just asked for a code. */
 async function checkCode(ctx, email, emailHash, code) {
+  const codeHash = keyedHash(ctx, 'code', email, code);
   const sent = await entry.countTry(ctx.db, emailHash);
-  if (!sent) throw wrongCode();
+  if (!sent || !sameHash(sent.codeHash, codeHash)) throw wrongCode();
   if (sent.expiresAt <= ctx.clock.now())
     throw new AppError('expired_code', 'That code has expired. Ask for a new one.');
-  const triesLeft = LIMITS.codeTries - sent.tries;
-  if (triesLeft < 0 || !sameHash(sent.codeHash, keyedHash(ctx, 'code', email, code))) {
-    throw wrongCode(Math.max(triesLeft, 0));
-  }
-  return sent.codeHash;
+  if (sent.tries > LIMITS.codeTries)
+    throw new AppError('wrong_code', TOO_MANY_TRIES, { triesLeft: 0 });
+  return codeHash;
 }
 
 export async function verifyCode(ctx, { email, code }) {

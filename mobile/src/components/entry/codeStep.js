@@ -1,8 +1,8 @@
-import { LIFETIMES, LIMITS, MINUTE, readCode } from '@left-leaning-dating/rules';
-import { useState } from 'react';
+import { LIFETIMES, LIMITS, MINUTE, TOO_MANY_TRIES, readCode } from '@left-leaning-dating/rules';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../store';
-import { DISPLAY_FONT } from '../../theme';
+import { DISPLAY_FONT, space } from '../../theme';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
 import { ErrorText, Field } from '../common/field';
@@ -27,6 +27,8 @@ export function CodeStep({ email, demo, onChangeEmail }) {
   const [requestCode, resending] = useRequestCodeMutation();
   const [secondsLeft, restartCountdown] = useCountdown(RESEND_AFTER_SECONDS);
   const [spent, setSpent] = useState(false);
+  // The server answers every wrong guess alike, so the tries are counted here too.
+  const wrongTries = useRef(0);
   const wait = spent ? 0 : secondsLeft;
 
   const form = useForm({
@@ -34,8 +36,10 @@ export function CodeStep({ email, demo, onChangeEmail }) {
     async onSubmit({ code }) {
       const { error } = await verifyCode({ email, code });
       if (!error) return {};
-      if (isSpent(error)) setSpent(true);
-      return { error: isAboutCode(error) ? { fields: { code: error.message } } : error };
+      if (!isAboutCode(error)) return { error };
+      const usedUp = error.code === 'wrong_code' && ++wrongTries.current >= LIMITS.codeTries;
+      if (usedUp || isSpent(error)) setSpent(true);
+      return { error: { fields: { code: usedUp ? TOO_MANY_TRIES : error.message } } };
     },
   });
 
@@ -51,6 +55,7 @@ export function CodeStep({ email, demo, onChangeEmail }) {
     if (!(await toastOutcome(requestCode({ email }), 'A new code is on its way.'))) return;
     restartCountdown();
     setSpent(false);
+    wrongTries.current = 0;
     form.set('code', '');
   }
 
@@ -77,13 +82,18 @@ export function CodeStep({ email, demo, onChangeEmail }) {
       <ErrorText>{form.problem}</ErrorText>
       <Button label="Continue" busy={form.busy} onPress={form.submit} />
       <View>
-        <Button
-          kind="ghost"
-          label={wait ? `Send a new code in ${wait} s` : 'Send a new code'}
-          disabled={wait > 0}
-          busy={resending.isLoading}
-          onPress={resend}
-        />
+        {wait > 0 ? (
+          <AppText tone="muted" center style={styles.wait}>
+            You can ask for a new code in {wait} s
+          </AppText>
+        ) : (
+          <Button
+            kind="ghost"
+            label="Send a new code"
+            busy={resending.isLoading}
+            onPress={resend}
+          />
+        )}
         <Button kind="ghost" label="Use a different email" onPress={onChangeEmail} />
       </View>
     </Screen>
@@ -91,5 +101,6 @@ export function CodeStep({ email, demo, onChangeEmail }) {
 }
 
 const styles = StyleSheet.create({
+  wait: { paddingVertical: space.md },
   code: { fontFamily: DISPLAY_FONT, fontSize: 26, letterSpacing: 8, textAlign: 'center' },
 });
