@@ -67,6 +67,18 @@ onBothEngines('matching', {}, (world) => {
     assert.equal((await deck()).shown, 0);
   });
 
+  test('a hidden member drops out of passes and cannot be opened, except by those they like', async () => {
+    const [hider, passer, admired] = await world.members(3);
+    await dealEarlier(world, passer, hider, 'dating');
+    await ok(swipeOn(passer, hider.id, 'pass'));
+    await world.like(hider, admired);
+    await ok(hider.patch('/profile', { hidden: true }));
+    assert.deepEqual((await ok(passer.get('/passes?mode=dating'))).items, []);
+    assert.equal(await outcome(passer.get(`/people/${hider.id}?mode=dating`)), 'not_found');
+    assert.deepEqual(await likerIds(admired), [hider.id]);
+    assert.ok((await ok(swipeOn(admired, hider.id, 'like'))).match);
+  });
+
   test('liking needs an approved photo', async () => {
     const [a, b] = await world.members(2);
     await world.like(a, b);

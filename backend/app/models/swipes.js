@@ -5,10 +5,12 @@ import { PAGE, mainPhotoOf, nameOf, noBlockBetween, past } from './fragments.js'
 
 const ADULT = sql`age >= ${sql.lit(LIMITS.ageMin)}`;
 
-/** Whether the person takes part in this mode and may be shown to the member. */
+/** Whether the person takes part in this mode and may be shown. A hidden one shows only to those they like. */
 const visibleTo = (memberId, mode, column) => sql`
   case when exists (select 1 from deck_rows
-    where user_id = ${sql.raw(column)} and mode = ${mode} and ${ADULT})
+    where user_id = ${sql.raw(column)} and mode = ${mode} and ${ADULT}
+      and (listed = 1 or exists (select 1 from swipes liking where liking.from_id = user_id
+        and liking.mode = ${mode} and liking.to_id = ${memberId} and liking.undone = 0 and liking.action = 'like')))
   then ${noBlockBetween(memberId, column)} else false end`;
 
 export const insert = (db, swipe) => db.insert('swipes', { ...swipe, undone: 0 });
