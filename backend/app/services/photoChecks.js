@@ -1,5 +1,6 @@
 // Pending photos are their own queue: a node leases one by moving its `checkAt` ahead, so a check
 // that dies with its node is taken up again when the lease ends.
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { SECOND } from '@left-leaning-dating/rules';
 import * as media from '../models/media.js';
 import { openCase } from './caseFiles.js';
@@ -11,21 +12,26 @@ import { logFailure, withMembersLocked } from './work.js';
 const LEASE = 15 * SECOND;
 const STORE_RETRY = 3 * SECOND;
 const MOST_ATTEMPTS = 3;
+// About a millisecond of work, so that a long list of removed pictures does not hold up chat.
+const COMPARED_AT_A_TIME = 300;
 const GAVE_UP = { outcome: 'held', flags: ['check_failed'], fingerprint: null };
 
-async function judge(ctx, bytes) {
-  const signals = await ctx.checker.inspect(bytes);
+/** How near the picture comes to one that staff removed, and to one of a suspended account. */
+async function likenessOf(ctx, fingerprint) {
   const nearest = { removed: Infinity, suspended: Infinity };
-  for (const { kind, fingerprint } of signals.fingerprint
-    ? await media.barredPictures(ctx.db)
-    : []) {
-    nearest[kind] = Math.min(nearest[kind], ctx.pictureDistance(signals.fingerprint, fingerprint));
+  const barred = fingerprint ? await media.barredPictures(ctx.db) : [];
+  for (const [index, { kind, fingerprint: other }] of barred.entries()) {
+    if (index % COMPARED_AT_A_TIME === 0) await letOthersRun();
+    nearest[kind] = Math.min(nearest[kind], ctx.pictureDistance(fingerprint, other));
   }
-  const likeness = { removedDistance: nearest.removed, suspendedDistance: nearest.suspended };
-  return {
-    ...photoVerdict({ ...signals, ...likeness }, ctx.config.thresholds),
-    fingerprint: signals.fingerprint,
-  };
+  return { removedDistance: nearest.removed, suspendedDistance: nearest.suspended };
+}
+
+async function judge(ctx, { id }) {
+  const signals = await ctx.checker.inspect(await ctx.files.get(fileKey(id, 'full')));
+  const { fingerprint } = signals;
+  const likeness = await likenessOf(ctx, fingerprint);
+  return { ...photoVerdict({ ...signals, ...likeness }, ctx.config.thresholds), fingerprint };
 }
 
 const applyVerdict = (ctx, { id, userId }, { outcome, flags, fingerprint }) =>
@@ -46,11 +52,7 @@ async function check(ctx, photo) {
     LEASE / 3,
   );
   try {
-    await applyVerdict(
-      ctx,
-      photo,
-      await judge(ctx, await ctx.files.get(fileKey(photo.id, 'full'))),
-    );
+    await applyVerdict(ctx, photo, await judge(ctx, photo));
   } catch (error) {
     logFailure(ctx, 'photo check')(error);
     // A store or a database that is down says nothing about the photo, so it costs no attempt.
