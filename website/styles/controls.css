@@ -124,11 +124,14 @@ member-gate {
 .sign-in {
   max-width: 30rem;
 }
+.signed-in .button {
+  padding-inline: 0;
+}
 .signed-in {
   display: flex;
   flex-wrap: wrap;
   align-items: center;
-  column-gap: 8px;
+  column-gap: 12px;
   margin-bottom: 12px;
   font-size: 0.875rem;
 }

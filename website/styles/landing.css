@@ -16,7 +16,7 @@ main {
 }
 .hero h1 {
   margin-bottom: 16px;
-  font-size: clamp(2.125rem, 6vw, 3.75rem);
+  font-size: clamp(1.875rem, 9vw, 2.75rem);
   line-height: 1.1;
   letter-spacing: -0.02em;
 }
@@ -155,6 +155,9 @@ main {
 }
 
 @media (min-width: 800px) {
+  .hero h1 {
+    font-size: clamp(2.75rem, 5.5vw, 3.75rem);
+  }
   .hero-row {
     grid-template-columns: 3fr 2fr;
     padding-block: 72px;
