@@ -19,7 +19,8 @@ export const systemClock = { now: () => Date.now() };
 // Addresses, ids and links all say who uses the app, so a request is logged by its route alone.
 const routeOf = (request) => `${request.method} ${request.routeOptions?.url ?? ''}`;
 
-function createServer({ logLevel, trustProxy }, logStream) {
+// Not the logger's own stream, which hangs the process for good once its disk is full.
+function createServer({ logLevel, trustProxy }, logStream = process.stdout) {
   const app = Fastify({
     logger: { level: logLevel, stream: logStream, serializers: { req: routeOf, err: loggable } },
     logController: new LogController({ disableRequestLogging: true }),
@@ -36,6 +37,13 @@ function createServer({ logLevel, trustProxy }, logStream) {
       { route: routeOf(request), status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
       'request',
     );
+    done();
+  });
+  // A connection kept alive after its last answer would hold up the shutdown.
+  let closing = false;
+  app.addHook('preClose', async () => void (closing = true));
+  app.addHook('onSend', (request, reply, payload, done) => {
+    if (closing) reply.header('connection', 'close');
     done();
   });
   app.setValidatorCompiler(

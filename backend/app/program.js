@@ -6,6 +6,8 @@ const SHUTDOWN_WAIT = 10 * SECOND;
 
 /** Runs `main`. A fault that the operator can mend ends it with one sentence instead of a stack. */
 export async function runProgram(main) {
+  // A log that cannot be written, as on a full disk, is no reason to stop serving.
+  process.stdout.on('error', () => {});
   try {
     await main();
   } catch (error) {
