@@ -48,6 +48,11 @@ const settings = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must be an address like postgres://user:password@host/name')
+    // The driver also takes a user with no host, for a Unix socket.
+    .refine(
+      (url) => URL.canParse(url.replace('@/', '@host/')),
+      'cannot be read; percent-encode any # / or ? in its password',
+    )
     .optional(),
   BUCKET_URL: webAddress,
   BUCKET_ACCESS_KEY: z.string().optional(),
