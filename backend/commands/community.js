@@ -1,0 +1,45 @@
+import { systemClock } from '../app/index.js';
+import * as operator from '../app/services/operator.js';
+import { closeGateways, openGateways } from '../app/wiring.js';
+
+const withContext =
+  (work) =>
+  async (config, ...words) => {
+    const gateways = await openGateways(config);
+    try {
+      return await work({ ...gateways, config, clock: systemClock }, ...words);
+    } finally {
+      await closeGateways(gateways);
+    }
+  };
+
+export const promote = withContext(async (ctx, email) => {
+  await operator.setRole(ctx, email, 'moderator');
+  return `${email} is now a moderator.`;
+});
+
+export const demote = withContext(async (ctx, email) => {
+  await operator.setRole(ctx, email, 'member');
+  return `${email} is now an ordinary member.`;
+});
+
+export const liftHold = withContext(async (ctx, email) => {
+  await operator.liftHold(ctx, email);
+  return `${email} can try the age gate again.`;
+});
+
+export const listRooms = withContext(async (ctx) => {
+  const rooms = await operator.allRooms(ctx);
+  const lines = rooms.map(({ id, theme, memberCount }) => `${id}\t${theme}\t${memberCount} joined`);
+  return lines.join('\n') || 'No room is open.';
+});
+
+export const addRoom = withContext(
+  async (ctx, theme, description) =>
+    `Opened "${theme}", with the id ${await operator.addRoom(ctx, theme, description)}.`,
+);
+
+export const retireRoom = withContext(async (ctx, idOrTheme) => {
+  await operator.retireRoom(ctx, idOrTheme);
+  return `Retired "${idOrTheme}".`;
+});

@@ -1,0 +1,109 @@
+import { readFileSync } from 'node:fs';
+import { environment, readConfig } from '../app/config.js';
+import { SetupError } from '../app/errors.js';
+
+/** The job is loaded only when it is asked for. It takes the settings and gives a line to print. */
+const job =
+  (load, name) =>
+  async (...words) =>
+    (await load())[name](readConfig(environment()), ...words);
+const community = (name) => job(() => import('./community.js'), name);
+const storage = (name) => job(() => import('./storage.js'), name);
+
+const COMMANDS = [
+  {
+    name: 'demo',
+    about: 'Run the app with sample members, on this machine only',
+    run: async () => (await import('./demo.js')).demo(),
+  },
+  {
+    name: 'serve',
+    about: 'Run the real server',
+    run: async () => void (await import('../serve.js')),
+  },
+  {
+    name: 'promote',
+    takes: ['EMAIL'],
+    about: 'Make a member a moderator',
+    run: community('promote'),
+  },
+  {
+    name: 'demote',
+    takes: ['EMAIL'],
+    about: 'Make a moderator a member',
+    run: community('demote'),
+  },
+  {
+    name: 'lift-hold',
+    takes: ['EMAIL'],
+    about: 'Let an email that failed the age gate try again',
+    run: community('liftHold'),
+  },
+  { name: 'room list', about: 'List the open rooms', run: community('listRooms') },
+  {
+    name: 'room add',
+    takes: ['THEME', '[DESCRIPTION]'],
+    about: 'Open a room',
+    run: community('addRoom'),
+  },
+  {
+    name: 'room retire',
+    takes: ['ID_OR_THEME'],
+    about: 'Close a room',
+    run: community('retireRoom'),
+  },
+  {
+    name: 'migrate',
+    about: 'Bring the database up to date, as the server does when it starts',
+    run: storage('migrate'),
+  },
+  {
+    name: 'backup',
+    takes: ['FOLDER'],
+    about: 'Copy the SQLite database, media and secret, also while the server runs',
+    run: storage('backUp'),
+  },
+  {
+    name: 'restore',
+    takes: ['FOLDER'],
+    about: 'Fill an empty installation from a backup',
+    run: storage('restore'),
+  },
+  {
+    name: 'move-to-postgres',
+    about: 'Copy the SQLite database into the empty one at DATABASE_URL',
+    run: storage('moveToPostgres'),
+  },
+  { name: 'version', about: 'Print the version', run: version },
+  { name: 'help', about: 'Print this list', run: help },
+];
+
+const usage = ({ name, takes = [] }) => [name, ...takes].join(' ');
+
+function version() {
+  return JSON.parse(readFileSync(new URL('../../package.json', import.meta.url))).version;
+}
+
+function help() {
+  const lines = COMMANDS.map((command) => `  ${usage(command).padEnd(30)}${command.about}`);
+  return ['Commands:', ...lines, '', 'Settings come from the environment or from .env.'].join('\n');
+}
+
+export async function runCommand(given) {
+  // So that `backup --help` makes no folder of that name.
+  if (!given.length || given.some((word) => ['--help', '-h'].includes(word))) given = ['help'];
+  if (given[0] === '--version') given = ['version'];
+  const command = COMMANDS.find(({ name }) =>
+    name.split(' ').every((word, at) => word === given[at]),
+  );
+  if (!command) throw new SetupError(`"${given.join(' ')}" is not a command.\n\n${help()}`);
+
+  const words = given.slice(command.name.split(' ').length);
+  const { takes = [] } = command;
+  const needed = takes.filter((name) => !name.startsWith('[')).length;
+  if (words.length < needed || words.length > takes.length) {
+    throw new SetupError(`Usage: ${usage(command)}`);
+  }
+  const result = await command.run(...words);
+  if (result) console.log(result);
+}
