@@ -3,27 +3,30 @@ import { Failure, Loading } from '../components/common/stateView';
 
 const UNREACHABLE = { code: 'offline', message: 'Check your connection and try again.' };
 
+let screens = null;
+
+export async function loadLaterScreens() {
+  screens ??= (await import('./laterScreens')).LATER_SCREENS;
+}
+
 /**
- * A screen whose code the web build fetches on first use. Unlike React.lazy it can try again after
- * a failed fetch, and once preloaded it draws in the first frame.
+ * A screen of ./laterScreens. Unlike React.lazy it can try again after a failed fetch, and once
+ * the file is here it draws in the first frame.
  */
-export function lazyScreen(load, { quiet } = {}) {
-  let loaded = null;
-  const preload = async () => {
-    loaded ??= await load();
-    return loaded;
-  };
-
-  function LazyScreen(props) {
-    const [module, setModule] = useState(loaded);
-    const [failed, setFailed] = useState(false);
+export function lazyScreen(name) {
+  return function LazyScreen(props) {
+    const [status, setStatus] = useState(screens ? 'loaded' : 'loading');
     useEffect(() => {
-      if (!module && !failed) preload().then(setModule, () => setFailed(true));
-    }, [module, failed]);
-    if (module) return <module.default {...props} />;
-    if (quiet) return null;
-    return failed ? <Failure error={UNREACHABLE} onRetry={() => setFailed(false)} /> : <Loading />;
-  }
-
-  return Object.assign(LazyScreen, { preload });
+      if (status !== 'loading') return;
+      loadLaterScreens().then(
+        () => setStatus('loaded'),
+        () => setStatus('failed'),
+      );
+    }, [status]);
+    if (status === 'loading') return <Loading />;
+    if (status === 'failed')
+      return <Failure error={UNREACHABLE} onRetry={() => setStatus('loading')} />;
+    const module = screens[name]();
+    return <module.default {...props} />;
+  };
 }

@@ -5,7 +5,8 @@ import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useAccount, useSession } from '../store';
 import { colors } from '../theme';
-import { entryScreens, memberScreens, overlays, tabScreens } from './screens';
+import { loadLaterScreens } from './lazyScreen';
+import { entryScreens, memberScreens, overlays } from './screens';
 import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator();
@@ -56,11 +57,7 @@ const PRELOAD_AFTER_MS = 1000;
 
 // In a browser, a screen whose code was never fetched could not open offline.
 function preloadScreens() {
-  const screens = Object.values({ ...tabScreens, ...memberScreens });
-  const timer = setTimeout(
-    () => Promise.allSettled(screens.map((screen) => screen.preload())),
-    PRELOAD_AFTER_MS,
-  );
+  const timer = setTimeout(() => loadLaterScreens().catch(() => {}), PRELOAD_AFTER_MS);
   return () => clearTimeout(timer);
 }
 

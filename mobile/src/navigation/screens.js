@@ -1,4 +1,9 @@
-// Every screen, by route name. Each is the default export of its file.
+// Every screen, by route name. Each is the default export of its file. What a launch can open on
+// is imported here, and the rest is listed in ./laterScreens.
+import PushBanner from '../components/chats/pushBanner';
+import DeckScreen from '../components/deck/deckScreen';
+import LocationWatch from '../components/deck/locationWatch';
+import MatchMoment from '../components/deck/matchMoment';
 import OpeningScreen from '../components/entry/openingScreen';
 import SignInScreen from '../components/entry/signInScreen';
 import WelcomeScreen from '../components/entry/welcomeScreen';
@@ -10,46 +15,45 @@ export const entryScreens = {
   Welcome: WelcomeScreen,
   SignIn: SignInScreen,
   Opening: OpeningScreen,
-  AgeGate: lazyScreen(() => import('../components/entry/ageGateScreen')),
-  Blocked: lazyScreen(() => import('../components/entry/blockedScreen')),
-  Setup: withAccount(lazyScreen(() => import('../components/profile/setupScreen'))),
-  Suspended: withAccount(lazyScreen(() => import('../components/settings/suspendedScreen'))),
+  AgeGate: lazyScreen('AgeGate'),
+  Blocked: lazyScreen('Blocked'),
+  Setup: withAccount(lazyScreen('Setup')),
+  Suspended: withAccount(lazyScreen('Suspended')),
 };
 
 /** Deck, Likes, Chats, Rooms and You. */
 export const tabScreens = {
-  Chats: lazyScreen(() => import('../components/chats/chatsScreen')),
-  Rooms: lazyScreen(() => import('../components/rooms/roomsScreen')),
+  Chats: lazyScreen('Chats'),
+  Rooms: lazyScreen('Rooms'),
 
-  Deck: lazyScreen(() => import('../components/deck/deckScreen')),
-  Likes: lazyScreen(() => import('../components/likes/likesScreen')),
-  You: withAccount(lazyScreen(() => import('../components/profile/youScreen'))),
+  Deck: DeckScreen,
+  Likes: lazyScreen('Likes'),
+  You: withAccount(lazyScreen('You')),
 };
 
 /** Stacked above the tabs. */
 export const memberScreens = {
-  Conversation: lazyScreen(() => import('../components/chats/conversationScreen')),
-  Room: lazyScreen(() => import('../components/rooms/roomScreen')),
+  Conversation: lazyScreen('Conversation'),
+  Room: lazyScreen('Room'),
 
-  Filters: lazyScreen(() => import('../components/deck/filtersScreen')),
-  Passes: lazyScreen(() => import('../components/deck/passesScreen')),
-  LocationPrompt: lazyScreen(() => import('../components/deck/locationPromptScreen')),
-  Person: lazyScreen(() => import('../components/likes/personScreen')),
-  Safety: lazyScreen(() => import('../components/safety/safetyScreen')),
-  Queue: lazyScreen(() => import('../components/moderation/queueScreen')),
-  Case: lazyScreen(() => import('../components/moderation/caseScreen')),
-  DecisionLog: lazyScreen(() => import('../components/moderation/decisionLogScreen')),
-  EditProfile: withAccount(lazyScreen(() => import('../components/profile/editProfileScreen'))),
-  OwnCard: lazyScreen(() => import('../components/profile/ownCardScreen')),
-  Settings: withAccount(lazyScreen(() => import('../components/settings/settingsScreen'))),
-  Blocks: lazyScreen(() => import('../components/settings/blocksScreen')),
-  DeleteAccount: lazyScreen(() => import('../components/settings/deleteAccountScreen')),
+  Filters: lazyScreen('Filters'),
+  Passes: lazyScreen('Passes'),
+  LocationPrompt: lazyScreen('LocationPrompt'),
+  Person: lazyScreen('Person'),
+  Safety: lazyScreen('Safety'),
+  Queue: lazyScreen('Queue'),
+  Case: lazyScreen('Case'),
+  DecisionLog: lazyScreen('DecisionLog'),
+  EditProfile: withAccount(lazyScreen('EditProfile')),
+  OwnCard: lazyScreen('OwnCard'),
+  Settings: withAccount(lazyScreen('Settings')),
+  Blocks: lazyScreen('Blocks'),
+  DeleteAccount: lazyScreen('DeleteAccount'),
 };
 
-/** Drawn over every member screen: `lazyScreen(() => import(...), { quiet: true })`. */
+/** Drawn over every member screen. */
 export const overlays = {
-  PushBanner: lazyScreen(() => import('../components/chats/pushBanner'), { quiet: true }),
-
-  MatchMoment: lazyScreen(() => import('../components/deck/matchMoment'), { quiet: true }),
-  LocationWatch: lazyScreen(() => import('../components/deck/locationWatch'), { quiet: true }),
+  PushBanner,
+  MatchMoment,
+  LocationWatch,
 };

@@ -2,9 +2,8 @@ import { useAccount } from '../store';
 
 /** Hands a screen the member's `account`, and takes the screen down the moment that it is gone. */
 export function withAccount(Screen) {
-  function WithAccount(props) {
+  return function WithAccount(props) {
     const account = useAccount().data;
     return account ? <Screen account={account} {...props} /> : null;
-  }
-  return Object.assign(WithAccount, { preload: Screen.preload });
+  };
 }

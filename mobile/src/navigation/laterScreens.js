@@ -1,0 +1,28 @@
+// The web build fetches these as one file, after the first screen. With an `import()` for each,
+// Metro would move whatever two of them share, such as zod, into the first download.
+// Each is a function so that a phone runs a screen's code only when it is opened.
+export const LATER_SCREENS = {
+  AgeGate: () => require('../components/entry/ageGateScreen'),
+  Blocked: () => require('../components/entry/blockedScreen'),
+  Setup: () => require('../components/profile/setupScreen'),
+  Suspended: () => require('../components/settings/suspendedScreen'),
+  Chats: () => require('../components/chats/chatsScreen'),
+  Rooms: () => require('../components/rooms/roomsScreen'),
+  Likes: () => require('../components/likes/likesScreen'),
+  You: () => require('../components/profile/youScreen'),
+  Conversation: () => require('../components/chats/conversationScreen'),
+  Room: () => require('../components/rooms/roomScreen'),
+  Filters: () => require('../components/deck/filtersScreen'),
+  Passes: () => require('../components/deck/passesScreen'),
+  LocationPrompt: () => require('../components/deck/locationPromptScreen'),
+  Person: () => require('../components/likes/personScreen'),
+  Safety: () => require('../components/safety/safetyScreen'),
+  Queue: () => require('../components/moderation/queueScreen'),
+  Case: () => require('../components/moderation/caseScreen'),
+  DecisionLog: () => require('../components/moderation/decisionLogScreen'),
+  EditProfile: () => require('../components/profile/editProfileScreen'),
+  OwnCard: () => require('../components/profile/ownCardScreen'),
+  Settings: () => require('../components/settings/settingsScreen'),
+  Blocks: () => require('../components/settings/blocksScreen'),
+  DeleteAccount: () => require('../components/settings/deleteAccountScreen'),
+};
