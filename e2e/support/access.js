@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { AxeBuilder } from '@axe-core/playwright';
 import { atEachSize } from './phone.js';
 
+const DIALOG = '[aria-modal=true]';
 const STANDARDS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 // Runs in the page.
@@ -46,6 +47,8 @@ export async function assertAccessible(page) {
     if (size !== 'usual') return;
     // Legacy mode skips the second window that axe opens for frames, and the app has none.
     const axe = new AxeBuilder({ page }).withTags(STANDARDS).setLegacyMode();
+    // What lies behind a dialog cannot be reached, and is checked without it.
+    if (await page.locator(DIALOG).count()) axe.include(DIALOG);
     for (const { id, nodes } of (await axe.analyze()).violations) {
       faults.push(
         ...nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),

@@ -10,15 +10,14 @@ export { assertAccessible };
 export { drag } from './drag.js';
 export { SIZES, settle } from './phone.js';
 
-const { WEB_DIR, SHOTS_DIR } = process.env;
+const { SHOTS_DIR } = process.env;
 
 /**
  * One server and one browser for a test file; `options` are those of `startWorld`. Windows close
  * after each test, which fails if one logged a warning or asked another host for anything.
  */
 export async function startStage(options = {}) {
-  const env = { ...(WEB_DIR && { WEB_DIR: path.resolve(WEB_DIR) }), ...options.env };
-  const [world, browser] = await Promise.all([startWorld({ ...options, env }), launchChromium()]);
+  const [world, browser] = await Promise.all([startWorld(options), launchChromium()]);
   const phones = [];
 
   afterEach(async () => {

@@ -47,27 +47,25 @@ export async function openPhone(browser, url, member, { path = '/', prepare, ...
   return { page, problems };
 }
 
-/** Resolves once every picture has loaded, and two frames in a row have the same layout. */
-export async function settle(page) {
-  // Not waitForFunction, which takes the promise of an async check for a yes.
-  const deadline = Date.now() + 5000;
-  while (!(await isStill(page)) && Date.now() < deadline);
-}
-
-const isStill = (page) =>
+/** Resolves once every picture has loaded and nothing has moved for two frames, or after 5 s. */
+export const settle = (page) =>
   page.evaluate(async () => {
     const frame = () => new Promise((resolve) => requestAnimationFrame(resolve));
     const layout = () =>
       [...document.querySelectorAll('body [style]')].map((node) => node.style.cssText).join();
-    const ends = (animation) => animation.effect.getComputedTiming().endTime !== Infinity;
+    const moving = (animation) =>
+      animation.playState === 'running' && animation.effect.getComputedTiming().endTime < Infinity;
+    const loading = (image) => !image.complete && image.checkVisibility();
+    const deadline = performance.now() + 5000;
     await document.fonts.ready;
     await frame();
-    const before = layout();
-    await frame();
-    await frame();
-    const moving = document.getAnimations().some((it) => it.playState === 'running' && ends(it));
-    const loading = [...document.images].some((it) => !it.complete && it.checkVisibility());
-    return !moving && !loading && before === layout();
+    while (performance.now() < deadline) {
+      const before = layout();
+      await frame();
+      await frame();
+      const busy = document.getAnimations().some(moving) || [...document.images].some(loading);
+      if (!busy && before === layout()) return;
+    }
   });
 
 /** Runs `job(sizeName)` at each phone size, then puts the window back. */

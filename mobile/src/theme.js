@@ -19,12 +19,13 @@ export const colors = {
   successTint: '#f0fdf4',
   onBrand: '#ffffff',
   scrim: 'rgba(26, 26, 46, 0.6)',
-  // Over photos: the foot of a card, and the marks of the photos not shown.
-  shade: 'rgba(16, 14, 34, 0.82)',
-  shadeEdge: 'rgba(16, 14, 34, 0)',
+  // Over a photo: the marks of those not on show.
   veil: 'rgba(255, 255, 255, 0.45)',
   clear: 'transparent',
 };
+
+/** The dark under white words on a photo. */
+export const shade = (opacity) => `rgba(16, 14, 34, ${opacity})`;
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32, gutter: 20 };
 

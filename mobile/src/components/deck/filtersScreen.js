@@ -139,7 +139,7 @@ export default function FiltersScreen({ route }) {
   const query = useFilters(mode);
   const title = `${MODE_LABELS[mode]} filters`;
   // The saved copy may be stale, so the form waits for the server unless it cannot be reached.
-  const current = query.query.currentData ?? (query.error && query.data);
+  const current = query.currentData ?? (query.error && query.data);
   if (current) return <FiltersForm title={title} mode={mode} filters={current} />;
   return (
     <Screen title={title}>

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useDispatch } from 'react-redux';
 import { haptics } from '../../gateways/haptics';
-import { markRead, useAccount, useUnseenMatch } from '../../store';
+import { hideBanner, markRead, useAccount, useUnseenMatch } from '../../store';
 import { colors, radius, shadow, space } from '../../theme';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
@@ -47,7 +47,11 @@ function Moment({ match: { id: matchId, mode, person } }) {
     haptics.cheer();
   }, []);
 
-  const later = () => dispatch(markRead(matchId));
+  const later = () => {
+    dispatch(markRead(matchId));
+    // The push for this match has nothing left to tell.
+    dispatch(hideBanner());
+  };
   const open = () => {
     later();
     navigation.navigate('Conversation', { matchId });

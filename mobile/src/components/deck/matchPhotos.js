@@ -44,8 +44,8 @@ function Spark({ angle, reach, size, backgroundColor }) {
     height: size,
     backgroundColor,
     transform: [
-      { translateX: Math.cos(angle) * reach * 138 },
-      { translateY: Math.sin(angle) * reach * 88 },
+      { translateX: Math.cos(angle) * reach * 134 },
+      { translateY: Math.sin(angle) * reach * 84 },
     ],
   };
   return <View style={[styles.spark, style]} />;

@@ -1,9 +1,8 @@
 import { Image } from 'expo-image';
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../theme';
 import { AppText } from '../common/appText';
-import { SHADE } from '../common/card/card';
+import { Shade } from '../common/card/shade';
 import { Tappable } from '../common/tappable';
 
 export function LikeTile({ person, onPress }) {
@@ -16,11 +15,11 @@ export function LikeTile({ person, onPress }) {
         draggable={false}
         style={StyleSheet.absoluteFill}
       />
-      <LinearGradient colors={SHADE} style={styles.caption}>
+      <Shade style={styles.caption}>
         <AppText tone="onBrand" bold numberOfLines={3}>
           {person.displayName}
         </AppText>
-      </LinearGradient>
+      </Shade>
     </Tappable>
   );
 }
@@ -34,5 +33,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.tint,
   },
-  caption: { padding: space.md, paddingTop: space.huge },
+  caption: { padding: space.md, paddingTop: 44 },
 });

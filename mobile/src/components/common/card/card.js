@@ -1,8 +1,7 @@
 import { INTENTION_LABELS } from '@left-leaning-dating/rules';
-import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radius, shadow, space, type } from '../../../theme';
+import { colors, radius, shadow, space } from '../../../theme';
 import { AppText } from '../appText';
 import { Tag, Tags } from '../chips';
 import { Icon } from '../icon';
@@ -11,6 +10,7 @@ import { VoiceButton } from '../voiceButton';
 import { CardDetails } from './cardDetails';
 import { CardPhotos } from './cardPhotos';
 import { placeInWords } from './cardWords';
+import { Shade } from './shade';
 
 // The photo stops short of the card's foot, and the words cut off there invite a scroll.
 const PEEK = 74;
@@ -18,11 +18,9 @@ const SHORT_PEEK = 28;
 const SHORT_CARD = 440;
 const LONG_NAME = 18;
 
-export const SHADE = [colors.shadeEdge, colors.shade];
-
 function Caption({ card, nameProps }) {
   return (
-    <LinearGradient colors={SHADE} locations={[0, 0.75]} style={styles.caption}>
+    <Shade style={styles.caption}>
       <AppText
         variant={card.displayName.length > LONG_NAME ? 'heading' : 'title'}
         tone="onBrand"
@@ -44,7 +42,7 @@ function Caption({ card, nameProps }) {
           ))}
         </Tags>
       )}
-    </LinearGradient>
+    </Shade>
   );
 }
 
@@ -105,7 +103,7 @@ const styles = StyleSheet.create({
   scroller: Platform.select({ web: { touchAction: 'pan-y' } }),
   cover: { justifyContent: 'space-between' },
   tools: {
-    minHeight: 140,
+    minHeight: 96,
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: space.sm,
@@ -115,8 +113,8 @@ const styles = StyleSheet.create({
   },
   tool: { flexShrink: 1, borderRadius: radius.round, backgroundColor: colors.card },
   flag: { marginLeft: 'auto', backgroundColor: colors.scrim },
-  caption: { gap: space.xs, padding: space.lg, paddingTop: 56, pointerEvents: 'none' },
+  caption: { gap: space.xs, padding: space.lg, paddingTop: 56 },
   place: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginBottom: space.xs },
-  placeText: { flex: 1, fontSize: type.body.fontSize - 1 },
+  placeText: { flex: 1 },
   intention: { backgroundColor: colors.card },
 });

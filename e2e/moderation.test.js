@@ -1,0 +1,94 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { ok } from '../backend/test/support/client.js';
+import { qrPicture } from '../backend/test/support/pictures.js';
+import { control, see, tap } from './support/controls.js';
+import { dealtName } from './support/deck.js';
+import { checkScreen, eventually, startStage } from './support/index.js';
+
+const { world, open } = await startStage();
+const moderator = await world.member({ displayName: 'Morgan' });
+await world.promote(moderator);
+
+async function openQueue() {
+  const page = await open(moderator);
+  await tap(page, /^You/, 'tab');
+  await tap(page, /^Moderation queue/);
+  return page;
+}
+
+test('a photo with a QR code is held, and approving it opens its owner’s deck', async () => {
+  const owner = await world.member({ displayName: 'Quinn', photo: false });
+  const phone = await open(owner);
+  await see(phone, 'Add a photo to start');
+  await ok(owner.upload(await qrPicture(1)));
+  await see(phone, 'Your photo is waiting for a moderator');
+  await checkScreen(phone, 'deck-photo-held');
+
+  const staff = await openQueue();
+  await tap(staff, /^Quinn, Photo.*Holds a QR code/);
+  const blur = () =>
+    staff
+      .getByTestId('evidence-photo')
+      .locator('img')
+      .evaluate((it) => getComputedStyle(it).filter);
+  await eventually(blur, 'blur(40px)');
+  await checkScreen(staff, 'case-photo');
+  await tap(staff, 'Show photo');
+  await eventually(blur, 'none');
+  await tap(staff, 'Approve');
+  await tap(staff, 'Yes, approve');
+  await see(staff, 'All clear');
+  assert.equal(await dealtName(phone, 1), 'Morgan');
+});
+
+test('a reported conversation ends in a suspension, which an appeal lifts', async () => {
+  const [rae, troy] = await Promise.all(
+    ['Rae', 'Troy'].map((displayName) => world.member({ displayName })),
+  );
+  const matchId = await world.match(rae, troy);
+  const socket = await troy.socket();
+  await socket.ask({ type: 'message.send', matchId, text: 'Send me money or else.' });
+  await socket.close();
+  await ok(troy.post(`/matches/${matchId}/read`, { seq: 1 }));
+
+  const reporter = await open(rae);
+  await tap(reporter, 'Open conversation');
+  await tap(reporter, 'Conversation menu');
+  await tap(reporter, /^Report/);
+  await tap(reporter, 'Harassment or hate', 'radio');
+  await reporter.getByLabel('Anything to add?').fill('He threatened me.');
+  await tap(reporter, 'Send report');
+  await tap(reporter, 'Done');
+
+  const [staff, accused] = await Promise.all([openQueue(), open(troy)]);
+  await control(staff, 'Reports 1', 'tab').waitFor();
+  await checkScreen(staff, 'queue');
+  await tap(staff, /^Troy, Report/);
+  await see(staff, 'Send me money or else.');
+  await see(staff, 'He threatened me.');
+  await checkScreen(staff, 'case-report');
+  await tap(staff, 'Suspend');
+  await staff.getByLabel('Reason, for the member').fill('Threats are not allowed.');
+  await checkScreen(staff, 'case-confirm');
+  await tap(staff, 'Yes, suspend');
+
+  await see(accused, 'Threats are not allowed.');
+  await accused.getByRole('textbox').fill('My account was stolen.');
+  await tap(accused, /appeal/i);
+  await eventually(async () => (await ok(moderator.get('/moderation/counts'))).appeal, 1);
+
+  await tap(staff, /^Appeals/, 'tab');
+  await tap(staff, /^Troy, Appeal/);
+  await see(staff, 'My account was stolen.');
+  await see(staff, 'Send me money or else.');
+  await tap(staff, 'Lift suspension');
+  await tap(staff, 'Yes, lift suspension');
+  await see(staff, 'All clear');
+  await tap(staff, 'Decision log');
+  await control(staff, 'See case: Decision reversed, Troy').waitFor();
+  await checkScreen(staff, 'decision-log');
+
+  await accused.reload();
+  await control(accused, 'Filters').waitFor();
+});

@@ -1,0 +1,14 @@
+import { afterEach } from 'node:test';
+import { ok } from '../../backend/test/support/client.js';
+
+/** Like `world.member`, but each is hidden after its test, so that no later deck deals them. */
+export function membersPerTest(world) {
+  const made = [];
+  afterEach(() => Promise.all(made.splice(0).map((it) => it.patch('/profile', { hidden: true }))));
+  return async (displayName, { dailyLimit, ...wishes } = {}) => {
+    const member = await world.member({ displayName, ...wishes });
+    if (dailyLimit) await ok(member.patch('/profile', { dailyLimit }));
+    made.push(member);
+    return member;
+  };
+}
