@@ -16,7 +16,7 @@ export function workerPool({ workers, timeoutMs, ...options }) {
       minThreads: 0,
       maxThreads: workers,
       // On Linux the threads give way to the one that serves chat.
-      niceIncrement: 10,
+      niceIncrement: 5,
       recordTiming: false,
       ...options,
     });

@@ -10,7 +10,14 @@ export function createPhotoChecker({
   timeoutMs = 30 * SECOND,
   workerUrl = WORKER_URL,
 } = {}) {
-  const pool = workerPool({ workers, timeoutMs, filename: workerUrl, idleTimeout: Infinity });
+  const pool = workerPool({
+    workers,
+    timeoutMs,
+    filename: workerUrl,
+    idleTimeout: Infinity,
+    // The models live outside the JavaScript heap. A small one is swept often, and frees pixels sooner.
+    resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 256 },
+  });
   return {
     // Decoding stays out of the workers: ending a thread inside native code can end the process.
     inspect: (jpeg) => pool.run(() => pixelsOf(jpeg)),

@@ -11,8 +11,8 @@ const ACCEPTED = ['JPEG', 'PNG', 'WebP', 'AVIF'];
 const FULL = { side: LIMITS.photoSide, leastSide: 1000, quality: 78, budget: 195_000 };
 const THUMB = { side: 420, leastSide: 280, quality: 72, budget: 24_000 };
 
-// Bounds the memory of big uploads, and leaves half of Node's four I/O threads to files and DNS.
-const inTurn = pLimit(2);
+// One at a time bounds the memory of big uploads, and is still several times faster than the checker.
+const inTurn = pLimit(1);
 
 function checkFormat(bytes) {
   if (bytes.length === 0) throw new AppError('invalid', 'That file is empty. Choose a photo.');
@@ -22,7 +22,23 @@ function checkFormat(bytes) {
   throw new AppError('unsupported_media', `${problem} Choose a JPEG, PNG, WebP or AVIF photo.`);
 }
 
-async function decode(sharp, bytes) {
+const encode = (picture, side, quality) =>
+  picture
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality, quantisationTable: 3 })
+    .toBuffer({ resolveWithObject: true });
+
+/** `source()` opens the picture anew for each pass: streaming it takes far less memory than holding it. */
+async function encodeWithin(source, { side, leastSide, quality, budget }) {
+  const { data, info } = await encode(source(), side, quality);
+  const longSide = Math.max(info.width, info.height);
+  if (data.length <= budget || longSide <= leastSide) return data;
+  // Bytes fall a little more slowly than area does.
+  const smaller = Math.floor(longSide * (budget / data.length) ** 0.62);
+  return (await encode(source(), Math.max(leastSide, smaller), quality)).data;
+}
+
+async function encodeUpload(sharp, bytes) {
   // The header alone gives the size, so a huge picture is refused before it takes any memory.
   const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
   if (width * height > LIMITS.photoPixels) {
@@ -30,40 +46,19 @@ async function decode(sharp, bytes) {
     throw new AppError('too_large', `That photo is over ${most} megapixels. Choose a smaller one.`);
   }
   // Some cameras write files that draw warnings, so only real damage fails.
-  return sharp(bytes, { failOn: 'error', limitInputPixels: LIMITS.photoPixels })
-    .autoOrient()
-    .resize(FULL.side, FULL.side, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .toColourspace('srgb')
-    .raw()
-    .toBuffer({ resolveWithObject: true });
+  const options = { autoOrient: true, failOn: 'error', limitInputPixels: LIMITS.photoPixels };
+  return encodeWithin(() => sharp(bytes, options).flatten({ background: 'white' }), FULL);
 }
 
-async function encode(sharp, { data, info }, { side, leastSide, quality, budget }) {
-  const { width, height, channels } = info;
-  const encodeAt = (longSide) =>
-    sharp(data, { raw: { width, height, channels } })
-      .resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true })
-      .jpeg({ quality, quantisationTable: 3 })
-      .toBuffer();
-
-  const firstSide = Math.min(side, Math.max(width, height));
-  const jpeg = await encodeAt(firstSide);
-  if (jpeg.length <= budget || firstSide <= leastSide) return jpeg;
-  // Bytes fall a little more slowly than area does.
-  return encodeAt(Math.max(leastSide, Math.floor(firstSide * (budget / jpeg.length) ** 0.62)));
-}
-
-/** A fresh upright JPEG and its thumbnail. Both are made from bare pixels, so no metadata is left. */
+/** A fresh upright JPEG in sRGB and its thumbnail, with none of the upload's metadata. */
 export async function cleanPhoto(bytes) {
   const format = checkFormat(bytes);
   const sharp = await loadSharp();
   return inTurn(async () => {
-    const pixels = await decode(sharp, bytes).catch((error) => {
+    const full = await encodeUpload(sharp, bytes).catch((error) => {
       if (error instanceof AppError) throw error;
       throw new AppError('invalid', `That ${format} file is damaged or incomplete. Try another.`);
     });
-    const [full, thumb] = await Promise.all([FULL, THUMB].map((to) => encode(sharp, pixels, to)));
-    return { full, thumb };
+    return { full, thumb: await encodeWithin(() => sharp(full), THUMB) };
   });
 }

@@ -26,7 +26,11 @@ function cosinesAcross(crop) {
   );
 }
 
-const dot = (weights, values) => weights.reduce((sum, weight, at) => sum + weight * values[at], 0);
+function dot(weights, values) {
+  let sum = 0;
+  for (let at = 0; at < weights.length; at++) sum += weights[at] * values[at];
+  return sum;
+}
 
 function spectrumOf(grey, crop) {
   const cosines = cosinesAcross(crop);

@@ -74,9 +74,12 @@ async function loadAgeEstimator() {
 }
 
 async function loadClassifier() {
+  // nsfwjs announces its model on the console, which would break up the server's JSON log.
+  const { info } = console;
+  console.info = () => {};
   const model = await loadNsfwModel(MobileNetV2MidModel.name, {
     modelDefinitions: [MobileNetV2MidModel],
-  });
+  }).finally(() => (console.info = info));
   return async (pixels) => {
     const classes = await withTensor(pixels, (tensor) => model.classify(tensor));
     const score = (name) => classes.find((one) => one.className === name).probability;

@@ -1,9 +1,6 @@
 import { fingerprintOf } from './fingerprint.js';
 import { loadModels } from './models.js';
 
-// nsfwjs announces its model here, which would break up the server's JSON log.
-console.info = () => {};
-
 let loading;
 
 /** One task of the checker's pool. Without pixels it only loads the models. */
