@@ -83,8 +83,8 @@ export default defineConfig([
     rules: { 'import/no-extraneous-dependencies': ['error', { devDependencies: false }] },
   },
   {
-    // The server's package bundles the rules, so it is the one to declare what they need.
-    files: ['rules/**'],
+    // The root package declares what the bundled rules need, and the tools that draw the assets.
+    files: ['rules/**', 'mobile/assets/**'],
     rules: { 'import/no-extraneous-dependencies': ['error', { packageDir: root }] },
   },
   {
