@@ -19,8 +19,8 @@ export const colors = {
   successTint: '#f0fdf4',
   onBrand: '#ffffff',
   scrim: 'rgba(26, 26, 46, 0.6)',
-  // Over a photo: the marks of those not on show.
-  veil: 'rgba(255, 255, 255, 0.45)',
+  // `transparent` is black, and a fade from it to white passes through grey.
+  clearCard: 'rgba(255, 255, 255, 0)',
   clear: 'transparent',
 };
 

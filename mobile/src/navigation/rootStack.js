@@ -36,7 +36,12 @@ const ROUTES = {
   member: ['Tabs', ...Object.keys(memberScreens)],
 };
 
+// From iOS 26 a drag to the right goes back from anywhere, which would take a pass or a slider.
+const OWN_DRAGS = { fullScreenGestureEnabled: false };
+
 const OPTIONS = {
+  Person: OWN_DRAGS,
+  Filters: OWN_DRAGS,
   Safety: {
     presentation: 'transparentModal',
     animation: 'fade',

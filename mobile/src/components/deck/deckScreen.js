@@ -19,7 +19,7 @@ function useDeckMode() {
   const [tapped, setTapped] = useState(null);
   const isOff = tapped !== null && !modesOn.includes(tapped);
   const choose = (next) => {
-    setTapped(next);
+    setTapped(modesOn.includes(next) ? null : next);
     setMode(next);
   };
   return [isOff ? tapped : mode, choose];
@@ -35,7 +35,7 @@ function ModeDeck({ mode }) {
       <QueryView query={query}>
         {(deck) =>
           deck.state === 'card' || (deck.state === 'waiting' && !stuck) ? (
-            <DealtCard deck={deck} onSwipe={swipes.swipe} />
+            <DealtCard deck={deck} swipes={swipes} />
           ) : (
             <DeckAtRest mode={mode} deck={deck} query={query} />
           )

@@ -39,6 +39,7 @@ export function RangeFilter({ label, names, error, onChange, ...range }) {
                 min={min}
                 max={max}
                 value={value}
+                isLowEnd={index === 0}
                 onChange={move}
               />
             </View>

@@ -2,8 +2,11 @@ import NativeSlider from '@react-native-community/slider';
 import { StyleSheet } from 'react-native';
 import { colors, TOUCH } from '../../theme';
 
-/** Whole numbers from `min` to `max`. `valueText` is what a screen reader says for the value. */
-export function Slider({ label, valueText, min, max, value, disabled, onChange }) {
+/**
+ * Whole numbers from `min` to `max`. `valueText` is what a screen reader says for the value.
+ * The track is coloured up to the thumb, or with `isLowEnd` from it.
+ */
+export function Slider({ label, valueText, min, max, value, disabled, isLowEnd, onChange }) {
   return (
     <NativeSlider
       accessibilityLabel={label}
@@ -15,8 +18,8 @@ export function Slider({ label, valueText, min, max, value, disabled, onChange }
       disabled={Boolean(disabled)}
       tapToSeek
       onValueChange={onChange}
-      minimumTrackTintColor={colors.brand}
-      maximumTrackTintColor={colors.border}
+      minimumTrackTintColor={isLowEnd ? colors.hairline : colors.brand}
+      maximumTrackTintColor={isLowEnd ? colors.brand : colors.hairline}
       thumbTintColor={colors.brand}
       style={styles.slider}
     />

@@ -13,7 +13,7 @@ export default function PersonScreen({ navigation, route }) {
   const { id, mode, canDecide } = route.params;
   const query = usePerson({ id, mode });
   const card = useDrawableCard(query.data);
-  const { swipe } = useSwipes(mode);
+  const { swipe, isFirst } = useSwipes(mode);
   const onFlag = () => navigation.navigate('Safety', flagParams(card));
 
   async function decide(action) {
@@ -24,7 +24,13 @@ export default function PersonScreen({ navigation, route }) {
 
   const draw = () =>
     canDecide ? (
-      <SwipeTable card={card} haptics={haptics} onDecide={decide} onFlag={onFlag} />
+      <SwipeTable
+        card={card}
+        haptics={haptics}
+        hinted={isFirst}
+        onDecide={decide}
+        onFlag={onFlag}
+      />
     ) : (
       <View style={styles.alone}>
         <Card card={card} onFlag={onFlag} />

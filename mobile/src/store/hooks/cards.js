@@ -1,7 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { discardQueued, queueSwipe, retryOutbox } from '../outbox';
 import { useLikes, useQueuedSwipes } from './deck';
-import { useMode } from './device';
+import { useMode, usePreference } from './device';
 import { useConfig } from './reads';
 
 /** Gives a function from a state's code to its full name. */
@@ -20,9 +20,14 @@ export function useDrawableCard(card) {
 export function useSwipes(mode) {
   const dispatch = useDispatch();
   const queued = useQueuedSwipes(mode);
+  const [hasSwiped, setHasSwiped] = usePreference('hasSwiped', false);
   return {
+    isFirst: !hasSwiped,
     unsent: queued.filter(({ status }) => status !== 'sending'),
-    swipe: (person, action) => dispatch(queueSwipe({ person, mode, action })),
+    swipe(person, action) {
+      setHasSwiped(true);
+      return dispatch(queueSwipe({ person, mode, action }));
+    },
     retry: () => dispatch(retryOutbox()),
     discard: (clientId) => dispatch(discardQueued(clientId)),
   };

@@ -1,4 +1,5 @@
 import { INTENTION_LABELS } from '@left-leaning-dating/rules';
+import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, shadow, space } from '../../../theme';
@@ -12,9 +13,9 @@ import { CardPhotos } from './cardPhotos';
 import { placeInWords } from './cardWords';
 import { Shade } from './shade';
 
-// The photo stops short of the card's foot, and the words cut off there invite a scroll.
-const PEEK = 74;
-const SHORT_PEEK = 28;
+// The photo stops short of the card's foot, and the words that fade out there invite a scroll.
+const PEEK = 80;
+const SHORT_PEEK = 44;
 const SHORT_CARD = 440;
 const LONG_NAME = 18;
 
@@ -85,6 +86,7 @@ export function Card({ card, own, onFlag, nameProps }) {
           </View>
           <CardDetails card={card} />
         </ScrollView>
+        <LinearGradient colors={[colors.clearCard, colors.card]} style={styles.fade} />
       </View>
     </View>
   );
@@ -101,6 +103,13 @@ const styles = StyleSheet.create({
   clip: { flex: 1, overflow: 'hidden', borderRadius: radius.dialog },
   // A browser would otherwise take a sideways touch for its own, and cancel the swipe.
   scroller: Platform.select({ web: { touchAction: 'pan-y' } }),
+  fade: {
+    position: 'absolute',
+    bottom: 0,
+    width: '100%',
+    height: space.xxl,
+    pointerEvents: 'none',
+  },
   cover: { justifyContent: 'space-between' },
   tools: {
     minHeight: 96,
@@ -108,7 +117,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: space.sm,
     padding: space.md,
-    paddingTop: space.xl,
+    paddingTop: space.xxl,
     pointerEvents: 'box-none',
   },
   tool: { flexShrink: 1, borderRadius: radius.round, backgroundColor: colors.card },

@@ -1,9 +1,16 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../../theme';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { colors, radius, shade, space } from '../../../theme';
 import { announce } from '../announce';
 import { Icon } from '../icon';
+
+function Half({ label, onTap }) {
+  const props = { role: 'button', 'aria-label': label, style: styles.half };
+  // The web's Pressable renders on hover and on press, and so at the start of every drag.
+  if (Platform.OS === 'web') return <View {...props} onClick={onTap} />;
+  return <Pressable {...props} onPress={onTap} />;
+}
 
 /** Fills its parent. A tap on either half turns to the photo on that side. */
 export function CardPhotos({ photos, name }) {
@@ -41,18 +48,8 @@ export function CardPhotos({ photos, name }) {
       ))}
       {count > 1 && (
         <View style={styles.halves}>
-          <Pressable
-            role="button"
-            aria-label="Previous photo"
-            onPress={() => turn(-1)}
-            style={styles.half}
-          />
-          <Pressable
-            role="button"
-            aria-label="Next photo"
-            onPress={() => turn(1)}
-            style={styles.half}
-          />
+          <Half label="Previous photo" onTap={() => turn(-1)} />
+          <Half label="Next photo" onTap={() => turn(1)} />
           <View style={styles.marks}>
             {photos.map((photo, index) => (
               <View key={photo.id} style={[styles.mark, index === shown && styles.markShown]} />
@@ -76,9 +73,9 @@ const styles = StyleSheet.create({
   half: { flex: 1 },
   marks: {
     position: 'absolute',
-    top: space.sm,
-    left: space.md,
-    right: space.md,
+    top: space.sm + 2,
+    left: space.xl,
+    right: space.xl,
     flexDirection: 'row',
     gap: space.xs,
     pointerEvents: 'none',
@@ -87,8 +84,7 @@ const styles = StyleSheet.create({
     flex: 1,
     height: 4,
     borderRadius: radius.round,
-    backgroundColor: colors.veil,
-    boxShadow: `0 0 1px ${colors.scrim}`,
+    backgroundColor: shade(0.3),
   },
-  markShown: { backgroundColor: colors.card },
+  markShown: { backgroundColor: colors.card, boxShadow: `0 0 2px ${shade(0.6)}` },
 });

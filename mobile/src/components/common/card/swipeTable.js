@@ -5,6 +5,7 @@ import { colors, radius, shadow, space } from '../../../theme';
 import { Button } from '../button';
 import { Logo } from '../logo';
 import { cardFrame } from './card';
+import { SideHint } from './sideHint';
 import { CARD_MARGIN, SwipeCard } from './swipeCard';
 
 // Longer than a double tap, whose second half would otherwise land on the next person.
@@ -14,7 +15,7 @@ const REST_MS = 600;
  * One card with its Like and Pass buttons, each on the side that its swipe goes to. While `card`
  * is null, the back of a card waits for the next. `between` goes between the buttons.
  */
-export function SwipeTable({ card, between, hint, ...swiping }) {
+export function SwipeTable({ card, between, hinted, ...swiping }) {
   const top = useRef(null);
   const [resting, setResting] = useState(false);
 
@@ -38,7 +39,7 @@ export function SwipeTable({ card, between, hint, ...swiping }) {
         </View>
         {card && <SwipeCard key={card.id} ref={top} card={card} {...swiping} />}
       </View>
-      {hint}
+      {hinted && <SideHint />}
       {/* Not `disabled`, which would take a keyboard's or a screen reader's focus away. */}
       <View style={[styles.buttons, (resting || !card) && styles.resting]}>
         <Button label="Like" icon="heart" onPress={() => press('like')} style={styles.button} />

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../../theme';
+import { AppText } from '../appText';
+import { Icon } from '../icon';
+
+/** Most people expect the opposite sides. */
+export function SideHint() {
+  return (
+    <View style={styles.hint}>
+      <Icon name="arrow-back" size={18} color={colors.brandDark} />
+      <AppText variant="label" tone="brandDark" bold center style={styles.hintText}>
+        Swipe left to like, right to pass
+      </AppText>
+      <Icon name="arrow-forward" size={18} color={colors.brandDark} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingTop: space.md,
+  },
+  hintText: { flexShrink: 1 },
+});
