@@ -55,7 +55,7 @@ export function PausedBanner({ deck: { unstarted } }) {
 const styles = StyleSheet.create({
   matches: { alignSelf: 'stretch', gap: space.md, marginTop: space.sm },
   match: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: space.md },
-  person: { flex: 99, minWidth: 150, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  person: { flex: 99, minWidth: 190, flexDirection: 'row', alignItems: 'center', gap: space.md },
   name: { flex: 1, minWidth: 0 },
   hello: { flexGrow: 1 },
 });

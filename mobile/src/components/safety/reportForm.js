@@ -1,5 +1,6 @@
 import { LIMITS, REPORT_REASON_LABELS } from '@left-leaning-dating/rules';
 import { reportForm } from '@left-leaning-dating/rules/schemas';
+import { StyleSheet } from 'react-native';
 import { useReportMutation } from '../../store';
 import { Button } from '../common/button';
 import { Chips, optionsOf } from '../common/chips';
@@ -36,6 +37,7 @@ export function ReportForm({ subject, onSent }) {
         label="Anything to add? (optional)"
         hint={EVIDENCE[subject.context]}
         max={LIMITS.note}
+        inputStyle={styles.note}
         {...form.field('note')}
       />
       <ErrorText>{form.problem}</ErrorText>
@@ -44,3 +46,7 @@ export function ReportForm({ subject, onSent }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { minHeight: 72 },
+});

@@ -1,13 +1,17 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { useBlockMutation } from '../../store';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
 import { ErrorText } from '../common/field';
 import { ListRow } from '../common/listRow';
-import { SheetFrame } from '../common/sheet';
+import { Sheet, SheetFrame } from '../common/sheet';
 import { showToast } from '../common/toast';
 import { ReportForm } from './reportForm';
+
+// A browser's transparent route neither keeps the focus nor closes on Escape; its Modal does both.
+const Frame = Platform.OS === 'web' ? Sheet : SheetFrame;
 
 const BLOCK_TEXT =
   "You won't see each other in decks, likes or rooms, and any conversation closes. They aren't told.";
@@ -77,7 +81,7 @@ export default function SafetyScreen({ navigation, route }) {
   const offer = { person, onBlocked, onClose };
 
   return (
-    <SheetFrame title={title} onClose={onClose}>
+    <Frame visible title={title} onClose={onClose}>
       {step === 'menu' && <Menu name={name} onChoose={setStep} />}
       {step === 'report' && (
         <ReportForm
@@ -98,6 +102,6 @@ export default function SafetyScreen({ navigation, route }) {
           <BlockOffer {...offer} closeLabel="Cancel" />
         </>
       )}
-    </SheetFrame>
+    </Frame>
   );
 }

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { colors, radius, shadow, space } from '../../../theme';
 import { Button } from '../button';
@@ -16,6 +16,8 @@ const REST_MS = 600;
  * is null, the back of a card waits for the next. `between` goes between the buttons.
  */
 export function SwipeTable({ card, between, hinted, ...swiping }) {
+  // With large text on a narrow phone, the words need the room of the icons.
+  const roomy = useWindowDimensions().fontScale < 1.5;
   const top = useRef(null);
   const [resting, setResting] = useState(false);
 
@@ -42,11 +44,16 @@ export function SwipeTable({ card, between, hinted, ...swiping }) {
       {hinted && <SideHint />}
       {/* Not `disabled`, which would take a keyboard's or a screen reader's focus away. */}
       <View style={[styles.buttons, (resting || !card) && styles.resting]}>
-        <Button label="Like" icon="heart" onPress={() => press('like')} style={styles.button} />
+        <Button
+          label="Like"
+          icon={roomy && 'heart'}
+          onPress={() => press('like')}
+          style={styles.button}
+        />
         {between}
         <Button
           label="Pass"
-          icon="close"
+          icon={roomy && 'close'}
           kind="secondary"
           onPress={() => press('pass')}
           style={[styles.button, styles.pass]}
