@@ -4,6 +4,7 @@ import { DAY } from '@left-leaning-dating/rules';
 import { ok } from '../backend/test/support/client.js';
 import { control, see, tap } from './support/controls.js';
 import { dealtName, topCard } from './support/deck.js';
+import { stroke } from './support/drag.js';
 import { checkScreen, drag, eventually, settle, startStage } from './support/index.js';
 import { membersPerTest } from './support/members.js';
 
@@ -232,23 +233,12 @@ test('a finger scrolls the card up and down, and swipes it sideways', async () =
   const viewer = await member('Viewer');
   const page = await open(viewer, { hasTouch: true, isMobile: true });
   await dealtName(page, 1);
-  const session = await page.context().newCDPSession(page);
-  async function stroke(x, y, dx, dy) {
-    await settle(page);
-    const touch = (type, ...touchPoints) =>
-      session.send('Input.dispatchTouchEvent', { type, touchPoints });
-    await touch('touchStart', { x, y });
-    for (let step = 1; step <= 10; step += 1) {
-      await touch('touchMove', { x: x + (dx * step) / 10, y: y + (dy * step) / 10 });
-    }
-    await touch('touchEnd');
-  }
   const nameTop = async () => (await control(page, /^Cleo/, 'heading').boundingBox()).y;
 
   const before = await nameTop();
-  await stroke(200, 500, 15, -250);
+  await stroke(page, 200, 500, 15, -250);
   await eventually(async () => (await nameTop()) < before - 150, true);
-  await stroke(60, 400, 260, 10);
+  await stroke(page, 60, 400, 260, 10);
   await eventually(() => namesIn(viewer, '/passes?mode=dating'), ['Cleo']);
 });
 

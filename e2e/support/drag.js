@@ -21,3 +21,16 @@ export async function drag(locator, share, { whileHeld } = {}) {
   await whileHeld?.();
   await page.mouse.up();
 }
+
+/** Moves one finger from `x, y` by `dx, dy`, in a window opened with `hasTouch`. */
+export async function stroke(page, x, y, dx, dy) {
+  await settle(page);
+  const session = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x, y });
+  for (let step = 1; step <= STEPS; step += 1) {
+    await touch('touchMove', { x: x + (dx * step) / STEPS, y: y + (dy * step) / STEPS });
+  }
+  await touch('touchEnd');
+}
