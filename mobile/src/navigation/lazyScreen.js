@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { Screen } from '../components/common/screen';
 import { Failure, Loading } from '../components/common/stateView';
 
 const UNREACHABLE = { code: 'offline', message: 'Check your connection and try again.' };
@@ -24,8 +25,13 @@ export function lazyScreen(name) {
       );
     }, [status]);
     if (status === 'loading') return <Loading />;
-    if (status === 'failed')
-      return <Failure error={UNREACHABLE} onRetry={() => setStatus('loading')} />;
+    if (status === 'failed') {
+      return (
+        <Screen back={props.navigation.canGoBack()}>
+          <Failure error={UNREACHABLE} onRetry={() => setStatus('loading')} />
+        </Screen>
+      );
+    }
     const module = screens[name]();
     return <module.default {...props} />;
   };

@@ -54,7 +54,7 @@ export function Tabs() {
         tabBarLabelPosition: 'below-icon',
         // Five labels cannot grow in 320 points; the system's own bars do not either.
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: type.caption,
+        tabBarLabelStyle: styles.label,
         tabBarBadgeStyle: styles.badge,
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       }}
@@ -74,5 +74,13 @@ export function Tabs() {
 }
 
 const styles = StyleSheet.create({
-  badge: { backgroundColor: colors.brand, color: colors.onBrand, fontWeight: '600' },
+  label: { ...type.caption, fontFamily: 'System' },
+  badge: {
+    end: -9,
+    fontFamily: 'System',
+    fontSize: 11,
+    backgroundColor: colors.brand,
+    color: colors.onBrand,
+    fontWeight: '600',
+  },
 });

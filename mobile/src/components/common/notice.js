@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     borderLeftWidth: 4,
     borderRadius: radius.control,
   },
-  words: { flex: 1, gap: space.xs },
+  words: { flex: 1, gap: space.xs + 2 },
 });

@@ -11,7 +11,8 @@ import { Sheet } from './sheet';
 function Options({ label, placeholder, options, value, onChange, style }) {
   return (
     <Picker
-      aria-label={label}
+      // The Android picker does not pass `aria-label` on.
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={value ?? ''}
       onValueChange={(chosen) => onChange(chosen)}

@@ -1,6 +1,6 @@
 import { birthdayAt, LIMITS } from '@left-leaning-dating/rules';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { deviceToday } from '../../gateways/calendar';
 import { signOut } from '../../store';
@@ -29,6 +29,11 @@ export default function AgeGateScreen() {
   function pick(date) {
     setPicking(false);
     change(dateInWords(date));
+  }
+
+  function choose(date) {
+    setTyped(dateInWords(date));
+    setReading({ date });
   }
 
   function openPicker() {
@@ -60,7 +65,7 @@ export default function AgeGateScreen() {
         label="Date of birth"
         hint="Type it in words or numbers, or choose it below."
         placeholder="Month, day and year"
-        autoComplete="birthdate-full"
+        autoComplete={Platform.OS === 'web' ? 'bday' : 'birthdate-full'}
         autoCorrect={false}
         enterKeyHint="next"
         value={typed}
@@ -69,7 +74,12 @@ export default function AgeGateScreen() {
         onSubmitEditing={proceed}
       />
       {reading.choices?.map((date) => (
-        <Button key={date} kind="secondary" label={dateInWords(date)} onPress={() => pick(date)} />
+        <Button
+          key={date}
+          kind="secondary"
+          label={dateInWords(date)}
+          onPress={() => choose(date)}
+        />
       ))}
       <Button
         kind={reading.choices ? 'ghost' : 'secondary'}

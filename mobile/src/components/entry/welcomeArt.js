@@ -4,16 +4,16 @@ import { Logo } from '../common/logo';
 
 /** A small deck whose top card leans left, as a liked card does. */
 export function WelcomeArt({ height }) {
-  const card = { height: height * 0.78, width: height * 0.6 };
+  const card = { height: height * 0.72, width: height * 0.54 };
   const lean = (degrees, across) => ({
     transform: [{ translateX: card.width * across }, { rotate: `${degrees}deg` }],
   });
   return (
     <View aria-hidden style={[styles.art, { height }]}>
       <View style={[styles.halo, { width: height, height }]} />
-      <View style={[styles.card, card, styles.last, lean(14, 0.36)]} />
-      <View style={[styles.card, card, styles.next, lean(3, 0.12)]} />
-      <View style={[styles.card, card, styles.top, lean(-10, -0.2)]}>
+      <View style={[styles.card, card, styles.last, lean(12, 0.22)]} />
+      <View style={[styles.card, card, styles.next, lean(1, 0.02)]} />
+      <View style={[styles.card, card, styles.top, lean(-11, -0.22)]}>
         <Logo size={card.width * 0.66} />
         <View style={styles.line} />
         <View style={[styles.line, styles.shortLine]} />

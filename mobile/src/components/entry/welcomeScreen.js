@@ -40,7 +40,7 @@ export default function WelcomeScreen({ navigation }) {
             {APP_NAME}
           </AppText>
           <AppText tone="soft" center>
-            Dating and friendship for people on the left. For adults only.
+            Dating and friendship on the left.{'\n'}For adults only.
           </AppText>
         </View>
         <View style={styles.promises}>

@@ -46,7 +46,7 @@ export function formTrouble({ problem, errors }) {
 function heightHint(typed) {
   const cm = readHeight(typed);
   const converted = cm >= LIMITS.heightMin && cm <= LIMITS.heightMax && String(cm) !== typed.trim();
-  return converted ? `That is ${cm} cm.` : `In centimetres, or in feet and inches like 5'8".`;
+  return converted ? `That is ${cm} cm.` : `In cm, or in feet and inches like 5'8".`;
 }
 
 function StateSelect({ form }) {

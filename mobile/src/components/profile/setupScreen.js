@@ -68,6 +68,12 @@ export default function SetupScreen({ account, navigation }) {
     return form.check(STEPS[step].fields) && setStep(step + 1);
   }
 
+  function stepBack() {
+    // The microphone must not stay on out of sight.
+    voice.stop();
+    setStep(step - 1);
+  }
+
   function openDeletion() {
     setMenuOpen(false);
     navigation.navigate('DeleteAccount');
@@ -79,7 +85,7 @@ export default function SetupScreen({ account, navigation }) {
       key={step}
       title="Your profile"
       back={step > 0}
-      onBack={step > 0 ? () => setStep(step - 1) : undefined}
+      onBack={step > 0 ? stepBack : undefined}
       actions={
         <IconButton
           icon="ellipsis-horizontal"

@@ -31,7 +31,6 @@ export function StaffNotice({ notice: { id, kind, content, note } }) {
       <ButtonRow>
         <Button
           compact
-          kind="secondary"
           label="Got it"
           busy={dismissing.isLoading}
           onPress={() => toastOutcome(dismissNotice(id))}

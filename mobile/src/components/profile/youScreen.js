@@ -55,10 +55,12 @@ export default function YouScreen({ account, navigation }) {
         <Avatar ring uri={main?.url} size={120} style={styles.centred} />
         <View>
           <AppText variant="heading" center>
-            {profile.displayName}, {account.age}
+            {profile.displayName}
           </AppText>
           <AppText variant="label" tone="muted" center>
-            {main ? stateName(profile.state) : 'You need an approved photo to meet people.'}
+            {main
+              ? `${account.age} · ${stateName(profile.state)}`
+              : 'You need an approved photo to meet people.'}
           </AppText>
         </View>
         <Button icon="create-outline" label="Edit profile" onPress={opener('EditProfile')} />

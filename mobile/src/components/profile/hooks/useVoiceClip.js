@@ -22,6 +22,7 @@ export function useVoiceClip(profile) {
   const [unsaved, setUnsaved] = useState(null);
   const [problem, setProblem] = useState(null);
   const startedAt = useRef(null);
+  const mounted = useRef(false);
 
   const own = profile?.voiceId && {
     id: profile.voiceId,
@@ -53,6 +54,8 @@ export function useVoiceClip(profile) {
     setPhase('opening');
     try {
       if (!(await microphone.start())) return setPhase('denied');
+      // The screen may have closed while the permission was being asked.
+      if (!mounted.current) return await microphone.stop();
     } catch {
       return fail(FAILED);
     }
@@ -97,10 +100,17 @@ export function useVoiceClip(profile) {
       clearInterval(ticker);
       clearTimeout(limit);
       leaving.remove();
-      // The screen closed mid-recording. On a phone the recorder is already released, and throws.
+    };
+  }, [phase]);
+
+  useEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
+      // On a phone the recorder is already released and throws, but recording mode still ends.
       if (startedAt.current !== null) microphone.stop().catch(() => {});
     };
-  }, [phase, microphone]);
+  }, [microphone]);
 
   const unfinished = ['opening', 'recording', 'saving'].includes(phase) || Boolean(unsaved);
   const retry = () => save(unsaved);

@@ -1,0 +1,121 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  createAudioPlayer,
+  requestRecordingPermissionsAsync,
+  setAudioModeAsync,
+  useAudioRecorder,
+} from 'expo-audio';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { AppState, BackHandler, Linking, Platform } from 'react-native';
+import { fill, launchApp, openApp, tap } from '../../../test/app';
+import { serverForFile } from '../../../test/server';
+
+const world = serverForFile();
+
+const accountOf = async (member) => (await member.get('/account')).body;
+
+async function openEditor(member) {
+  await openApp(world, member);
+  await tap(/^You/, /button|tab/);
+  await tap('Edit profile');
+}
+
+async function addPhoto(uri) {
+  launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri }] });
+  await tap('Add a photo');
+}
+
+async function chooseState(code) {
+  if (Platform.OS === 'ios') await tap(/^State/);
+  fireEvent((await screen.findAllByLabelText('State')).at(-1), 'valueChange', code);
+  if (Platform.OS === 'ios') await tap('Done');
+}
+
+test('set-up resumes after the app is closed, and ends with a checked photo', async () => {
+  const member = await world.member({ profile: false });
+  const phone = await openApp(world, member);
+  await fill('Name', 'Inês');
+  await tap('Woman', 'radio');
+  await fill('Height', `5'8"`);
+  await screen.findByText('That is 173 cm.');
+  await chooseState('OR');
+  await tap('Continue');
+  await fill('Bio', 'Half a thought');
+
+  const backKey = jest.spyOn(BackHandler, 'addEventListener');
+  await launchApp(phone);
+  await screen.findByDisplayValue('Half a thought');
+  if (Platform.OS === 'android') backKey.mock.lastCall[1]();
+  else await tap('Back');
+  await screen.findByDisplayValue('Inês');
+  await tap('Continue');
+  await tap('Continue');
+
+  await addPhoto(await world.file('distinctPicture', 1));
+  await screen.findByRole('button', { name: 'Photo 1, checking' });
+  await screen.findByRole('button', { name: 'Photo 1, approved, main photo' });
+  await tap('Finish');
+  await screen.findByLabelText('Rooms');
+  expect((await accountOf(member)).profile).toMatchObject({
+    displayName: 'Inês',
+    heightCm: 173,
+    state: 'OR',
+    bio: 'Half a thought',
+  });
+});
+
+test('a photo that cannot be re-encoded is never sent as it is, and the form is kept', async () => {
+  const member = await world.member();
+  await openEditor(member);
+  await fill('Bio', 'Typed before the photo');
+  const context = {
+    release: jest.fn(),
+    renderAsync: () => Promise.reject(new Error('10-bit HEIC')),
+  };
+  ImageManipulator.manipulate.mockReturnValueOnce(context);
+  await addPhoto(await world.file('gpsPicture', 2));
+
+  await screen.findByText(/We couldn't read that picture/);
+  expect(context.release).toHaveBeenCalled();
+  expect((await accountOf(member)).photos).toHaveLength(1);
+  await tap('Save');
+  await tap('Preview my card');
+  await screen.findByText('Typed before the photo');
+});
+
+test('a recording ends when the app is hidden, and recording mode is off before it plays', async () => {
+  const member = await world.member();
+  const recorder = useAudioRecorder();
+  recorder.uri = await world.file('voiceClip', 3);
+  await openEditor(member);
+
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await tap('Record');
+  await tap('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+  expect(recorder.record).not.toHaveBeenCalled();
+
+  AppState.addEventListener.mockClear();
+  await tap('Record');
+  await screen.findByRole('button', { name: 'Stop recording' });
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowsRecording: true }),
+  );
+  await waitFor(() => AppState.addEventListener.mock.lastCall[1]('background'));
+
+  const play = await screen.findByRole('button', { name: 'Play your voice clip, 3 seconds' });
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowsRecording: false }),
+  );
+  fireEvent.press(play);
+  await waitFor(() => expect(createAudioPlayer).toHaveBeenCalled());
+  const { voiceId } = (await accountOf(member)).profile;
+  expect(createAudioPlayer.mock.lastCall[0].uri).toMatch(new RegExp(`^${world.url}/.*${voiceId}`));
+  const player = createAudioPlayer.mock.results.at(-1).value;
+  expect(player.play).toHaveBeenCalled();
+
+  await tap('Back');
+  await waitFor(() => expect(player.release).toHaveBeenCalled());
+});

@@ -1,0 +1,67 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { openBrowserAsync } from 'expo-web-browser';
+import { fill, openApp, tap } from '../../../test/app';
+import { serverForFile } from '../../../test/server';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
+
+const world = serverForFile();
+
+test('settings save, unblock, open the ideas site, share the export and delete the account', async () => {
+  const member = await world.member();
+  const other = await world.member({ displayName: 'Pat' });
+  await member.post('/blocks', { userId: other.id });
+  const phone = await openApp(world, member);
+  await tap(/^You/, /button|tab/);
+  await tap('Settings');
+
+  await tap('Hide my profile', 'switch');
+  await waitFor(async () => expect((await member.get('/account')).body.profile.hidden).toBe(true));
+
+  await tap(/^Ideas/, 'link');
+  expect(openBrowserAsync).toHaveBeenCalledWith(`${world.url}/site/ideas.html`);
+
+  await tap(/^Export my data/);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  expect(await new File(shareAsync.mock.lastCall[0]).text()).toContain(member.email);
+
+  await tap('Blocked members');
+  await tap('Unblock Pat');
+  await tap('Yes, unblock');
+  await screen.findByText('No one is blocked');
+  await tap('Back');
+
+  await tap('Delete account');
+  await fill('Type DELETE to confirm', 'DELETE');
+  await tap('Delete my account');
+  await screen.findByText(/Your account is deleted/);
+  await waitFor(() => expect(phone.token).toBeNull());
+  expect((await member.get('/account')).status).toBe(401);
+});
+
+test('a suspended member reads the reason, appeals and signs out', async () => {
+  const member = await world.member();
+  const reporter = await world.member();
+  const moderator = await world.member();
+  await world.promote(moderator);
+  await reporter.post('/reports', {
+    targetUserId: member.id,
+    context: 'card',
+    refId: null,
+    reason: 'fake',
+  });
+  const [{ id }] = (await moderator.get('/moderation/cases')).body.items;
+  await moderator.post(`/moderation/cases/${id}/decision`, { action: 'suspend', note: 'A scam.' });
+
+  await openApp(world, member);
+  await screen.findByText('A scam.');
+  await fill('Why should we look again?', 'It was a misunderstanding.');
+  await tap('Send appeal');
+  await screen.findByText(/Your appeal is with our moderators/);
+  await tap('Sign out');
+  await tap('Yes, sign out');
+  await screen.findByRole('button', { name: 'Sign up' });
+});

@@ -1,0 +1,100 @@
+// What the phone projects ask of the system. `expo prebuild` writes them without any vendor SDK.
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import {
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after, before, test } from 'node:test';
+import { promisify } from 'node:util';
+
+const root = path.resolve(import.meta.dirname, '..');
+const modules = path.join(root, 'node_modules');
+// Prebuild rewrites package.json, so it works on a copy.
+const project = mkdtempSync(path.join(tmpdir(), 'lld-prebuild-'));
+const read = (...parts) => readFileSync(path.resolve(project, ...parts), 'utf8');
+
+before(async () => {
+  for (const name of ['app.json', 'package.json', 'assets']) {
+    cpSync(path.join(root, 'mobile', name), path.join(project, name), { recursive: true });
+  }
+  symlinkSync(modules, path.join(project, 'node_modules'));
+  await promisify(execFile)(
+    process.execPath,
+    [path.join(modules, 'expo/bin/cli'), 'prebuild', '--no-install'],
+    {
+      cwd: project,
+      env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
+  );
+});
+
+after(() => rmSync(project, { recursive: true, force: true }));
+
+const MANIFEST = 'src/main/AndroidManifest.xml';
+
+const permissionsIn = (manifest) =>
+  [...manifest.matchAll(/<uses-permission[^>]*android\.permission\.(\w+)[^>]*>/g)].map(
+    ([tag, name]) => ({
+      name,
+      removed: tag.includes('tools:node="remove"'),
+    }),
+  );
+
+test('Android gets only the permissions in use, with approximate location and no backup', () => {
+  const manifest = read('android/app', MANIFEST);
+  // Gradle merges in each library's manifest, less what the app's own removes.
+  const libraries = Object.keys(JSON.parse(read('package.json')).dependencies)
+    .map((name) => path.join(modules, name, 'android', MANIFEST))
+    .filter((file) => existsSync(file));
+  const all = [manifest, ...libraries.map((file) => read(file))].flatMap(permissionsIn);
+  const removed = all.filter((it) => it.removed).map(({ name }) => name);
+  const asked = new Set(all.map(({ name }) => name).filter((name) => !removed.includes(name)));
+
+  assert.deepEqual([...asked].sort(), [
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_WIFI_STATE',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'RECORD_AUDIO',
+    'VIBRATE',
+  ]);
+  assert.match(manifest, /android:allowBackup="false"/);
+  assert.doesNotMatch(manifest, /<service/);
+  assert.match(
+    read('android/app/src/main/res/values/strings.xml'),
+    /user_interface_style.*>light</,
+  );
+});
+
+test('iOS asks for photos, the microphone and a rough location, each with its true reason', () => {
+  const [plist] = readdirSync(path.join(project, 'ios'))
+    .map((name) => path.join(project, 'ios', name, 'Info.plist'))
+    .filter((file) => existsSync(file))
+    .map((file) => read(file));
+  const reasons = Object.fromEntries(
+    [...plist.matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>(.*?)</g)].map((found) =>
+      found.slice(1),
+    ),
+  );
+
+  assert.deepEqual(Object.keys(reasons).sort(), [
+    'LocationWhenInUse',
+    'Microphone',
+    'PhotoLibrary',
+  ]);
+  assert.match(reasons.LocationWhenInUse, /distance.*rounded/);
+  assert.match(reasons.Microphone, /voice clip/);
+  assert.match(reasons.PhotoLibrary, /photos for your profile/);
+  assert.match(plist, /NSLocationDefaultAccuracyReduced<\/key>\s*<true\/>/);
+  assert.match(plist, /UIUserInterfaceStyle<\/key>\s*<string>Light/);
+  assert.doesNotMatch(plist, /UIBackgroundModes/);
+});
