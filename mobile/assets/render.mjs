@@ -1,7 +1,6 @@
 // Renders the app's icons from logo.svg: `node mobile/assets/render.mjs`.
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-// eslint-disable-next-line import/no-extraneous-dependencies -- the server's, and no part of the app
 import sharp from 'sharp';
 
 const beside = (name) => fileURLToPath(new URL(name, import.meta.url));
