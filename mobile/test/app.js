@@ -12,8 +12,11 @@ export async function launchApp(phone, adapt) {
 /** The whole app on a new phone, signed in if `member` is given. Resolves to the phone. */
 export const openApp = (world, member) => launchApp(createPhone(world.url, member));
 
-/** Waits for a control, found as a screen reader would find it, and presses it. */
-export async function tap(name, role = 'button') {
+/**
+ * Waits for a control, found as a screen reader would find it, and presses it. The tab bar's
+ * items are buttons on iOS and tabs on Android.
+ */
+export async function tap(name, role = /^(button|tab)$/) {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
 

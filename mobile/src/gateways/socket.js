@@ -78,7 +78,10 @@ export function openSocket({ serverUrl, token, onStatus, onFrame, onRefused }) {
     release();
     expectAnswer();
     link = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/socket`);
-    link.onopen = () => send({ type: FRAMES.auth, token });
+    link.onopen = () => {
+      heard();
+      send({ type: FRAMES.auth, token });
+    };
     link.onmessage = ({ data }) => receive(readJson(data, serverUrl));
     link.onerror = () => {}; // A close always follows.
     link.onclose = ({ code }) => {

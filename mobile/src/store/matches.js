@@ -91,11 +91,21 @@ export const markRead =
     if (byId[matchId].unread || !byId[matchId].seen) await dispatch(postRead(matchId, seq));
   };
 
-/** Tells the server what was read while it could not be reached. */
-export const repeatReads = () => (dispatch, getState) => {
-  const { byId, readHere } = getState().matches;
-  for (const [matchId, seq] of Object.entries(readHere)) {
-    const match = byId[matchId];
-    if (!match.seen || (match.unread && seq >= lastSeq(match))) dispatch(postRead(matchId, seq));
+/** Tells the server what was read while it could not be reached. `listed` is the server's view. */
+export const repeatReads = (listed) => (dispatch, getState) => {
+  for (const match of listed) {
+    const seq = getState().matches.readHere[match.id];
+    if (seq === undefined) continue;
+    if (!match.seen || (match.unread && seq >= lastSeq(match))) dispatch(postRead(match.id, seq));
+  }
+};
+
+/** A match that moved down the list while the app was away may now be on a page not yet read. */
+export const recheckUnlisted = (listed) => (dispatch, getState) => {
+  const ids = new Set(listed.map(({ id }) => id));
+  const lastStage = listed.length ? stageOf(listed.at(-1)) : 0;
+  for (const match of Object.values(getState().matches.byId)) {
+    if (ids.has(match.id) || stageOf(match) >= lastStage) continue;
+    dispatch(chatsApi.endpoints.match.initiate(match.id, { subscribe: false, forceRefetch: true }));
   }
 };

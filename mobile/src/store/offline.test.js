@@ -151,6 +151,20 @@ test('a list that was read before an event does not undo it', async () => {
   await waitFor(() => expect([...states]).toEqual(['active Hello']));
 });
 
+test('a match that closed while offline shows closed, even where it fell off the first page', async () => {
+  const { ana, ben, target, phone, line } = await conversation();
+  line.cut();
+  await ben.post('/blocks', { userId: ana.id });
+  for (let count = 0; count < 50; count++) {
+    const other = await world.member();
+    await other.say({ matchId: await world.match(ana, other) }, 'Hello');
+  }
+  line.mend();
+  await waitFor(() =>
+    expect(selectMatch(phone.store.getState(), target.matchId).state).toBe('closed'),
+  );
+});
+
 test('reconnecting deals no card while no screen shows the deck', async () => {
   const { phone, line } = await conversation();
   const shown = phone.store.dispatch(deckApi.endpoints.deck.initiate('friendship'));

@@ -7,7 +7,7 @@ import { deviceTimeZone } from './endpoints/entry';
 import { safetyApi } from './endpoints/safety';
 import { outdateHistories } from './events';
 import { readAhead } from './history';
-import { repeatReads } from './matches';
+import { recheckUnlisted, repeatReads } from './matches';
 import { retryOutbox } from './outbox';
 import { setPreference } from './preferences';
 import { suspensionMet } from './request';
@@ -31,8 +31,10 @@ export function createReactions(device) {
     if (getState().connection.socket === 'down') device.link.wake();
   });
 
-  on(chatsApi.endpoints.matches.matchFulfilled, (_, { dispatch }) => {
-    dispatch(repeatReads());
+  on(chatsApi.endpoints.matches.matchFulfilled, ({ payload }, { dispatch }) => {
+    const listed = payload.pages.flatMap((page) => page.items);
+    dispatch(repeatReads(listed));
+    dispatch(recheckUnlisted(listed));
     return dispatch(readAhead());
   });
 

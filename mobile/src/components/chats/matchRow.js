@@ -6,7 +6,7 @@ import { AppText } from '../common/appText';
 import { Avatar } from '../common/avatar';
 import { shortWhen } from '../common/chat/times';
 import { STATUS_WORDS, textOf } from '../common/chat/words';
-import { Tag, Tags } from '../common/chips';
+import { Tag } from '../common/chips';
 import { Tappable } from '../common/tappable';
 
 const WAITING = 'Waiting for your reply';
@@ -20,7 +20,7 @@ function previewOf({ state, person, lastMessage, unread }, queued, draft) {
     return `${label}: ${queued.text ?? 'your farewell'}`;
   }
   if (draft && !unread && state !== 'closed') return `Draft: ${draft}`;
-  if (!lastMessage) return state === 'closed' ? 'Closed' : 'Say hello to resume your deck';
+  if (!lastMessage) return state === 'closed' ? 'Closed' : 'Say hello';
   const own = lastMessage.senderId !== person.id;
   if (lastMessage.kind === 'farewell') return own ? 'You said farewell' : 'Said farewell';
   return `${own ? 'You: ' : ''}${textOf(lastMessage)}`;
@@ -77,10 +77,10 @@ export function MatchRow({ match, queued, draft, onPress }) {
           {unread && <View style={styles.dot} />}
         </View>
         <View style={styles.tags}>
-          <Tags>
-            <Tag label={mode} tone="muted" />
-            {waitingForReply && <Tag label={WAITING} icon="time-outline" />}
-          </Tags>
+          <AppText variant="caption" tone="muted">
+            {mode}
+          </AppText>
+          {waitingForReply && <Tag label={WAITING} icon="time-outline" />}
         </View>
       </View>
     </Tappable>
@@ -101,5 +101,12 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   fill: { flex: 1 },
   dot: { width: 10, height: 10, borderRadius: radius.round, backgroundColor: colors.brand },
-  tags: { marginTop: space.xs },
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+    marginTop: 2,
+  },
 });

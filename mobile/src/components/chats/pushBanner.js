@@ -12,7 +12,7 @@ import { Icon } from '../common/icon';
 import { IconButton } from '../common/iconButton';
 import { Tappable } from '../common/tappable';
 
-const SHOWN_FOR = 8 * SECOND;
+const SHOWN_FOR = 6 * SECOND;
 
 const ICONS = { match: 'sparkles', message: 'chatbubble', reminder: 'time' };
 

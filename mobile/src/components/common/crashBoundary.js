@@ -13,7 +13,7 @@ function CrashScreen({ onRetry }) {
       <StateView
         icon="alert-circle-outline"
         title={TITLE}
-        text="That was our fault. Your conversations, and anything waiting to be sent, are safe."
+        text="That was our fault. Your conversations and unsent messages are safe."
         action={{ label: 'Try again', onPress: onRetry }}
       />
     </ScrollView>

@@ -109,13 +109,14 @@ const styles = StyleSheet.create({
   unsent: { borderColor: colors.brand, borderStyle: 'dashed', backgroundColor: colors.tint },
   removed: { fontStyle: 'italic', color: colors.muted },
   caption: { alignSelf: 'flex-end' },
-  problem: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  reason: { flexShrink: 1, textAlign: 'right' },
+  problem: { flexDirection: 'row', gap: space.md },
+  reason: { flexShrink: 1, paddingTop: space.xs, textAlign: 'right' },
   remedy: {
     minHeight: TOUCH,
     minWidth: TOUCH,
     flexDirection: 'row',
-    alignItems: 'center',
     gap: space.xs,
+    // At the top of its target, so that it belongs to the bubble above and not the one below.
+    paddingTop: space.xs,
   },
 });

@@ -5,6 +5,7 @@ import { useOnline } from '../offlineBanner';
 import { Failure, Loading, StateView } from '../stateView';
 import { Composer } from './composer';
 import { MessageList } from './messageList';
+import { useChatAnnouncements } from './useChatAnnouncements';
 
 function NoMessages({ thread, empty }) {
   if (thread.loaded) return <StateView icon="chatbubbles-outline" {...empty} />;
@@ -19,6 +20,7 @@ export function ChatView({ thread, empty, ending, ...list }) {
   const messages = useRef(null);
   const online = useOnline();
   const shown = thread.entries.length > 0;
+  useChatAnnouncements(thread, list.otherName);
 
   function send() {
     messages.current?.jumpToEnd();

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     color: colors.text,
     backgroundColor: colors.card,
     // A phone's multiline input grows by itself.
-    ...Platform.select({ web: { fieldSizing: 'content' } }),
+    ...Platform.select({ web: { fieldSizing: 'content', outlineColor: colors.brand } }),
   },
   tooLong: { borderColor: colors.danger },
   side: { alignItems: 'center', gap: space.xs },

@@ -1,14 +1,13 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, shadow, space } from '../../../theme';
-import { announce, useAnnounce } from '../announce';
 import { AppText } from '../appText';
 import { Button } from '../button';
 import { IconButton } from '../iconButton';
 import { Bubble } from './bubble';
 import { dayName, daysBetween } from './times';
 import { useChatScroll } from './useChatScroll';
-import { STATUS_WORDS, textOf } from './words';
+import { senderOf } from './words';
 
 // In a browser, a list must take the focus for the keyboard to scroll it.
 const LIST_ACCESS = Platform.OS === 'web' && {
@@ -31,31 +30,14 @@ function useOlderPages({ hasOlder, loadOlder }) {
   return { status, load };
 }
 
-/** Reads out what arrives while the list is shown, and what could not be sent. */
-function useAnnouncements(entries, senderOf) {
-  const latest = entries.filter((entry) => !entry.own).at(-1);
-  const heard = useRef(latest?.seq ?? 0);
-  useEffect(() => {
-    if (!(latest?.seq > heard.current)) return;
-    heard.current = latest.seq;
-    announce(`${senderOf(latest)}: ${textOf(latest)}`);
-  }, [latest, senderOf]);
-
-  const { status, error } = entries.at(-1) ?? {};
-  useAnnounce(status === 'failed' && STATUS_WORDS.failed);
-  useAnnounce(status === 'refused' && `${STATUS_WORDS.refused}. ${error.message}`);
-}
-
 export function MessageList({ thread, otherName, onOptions, ref }) {
   const { entries, hasOlder, retry, discard } = thread;
-  const senderOf = (entry) => (entry.own ? 'You' : (entry.senderName ?? otherName));
   const older = useOlderPages(thread);
   const { away, jumpToEnd, listProps } = useChatScroll({
     firstKey: entries[0]?.key,
     onNearStart: () => older.status === 'idle' && older.load(),
   });
   useImperativeHandle(ref, () => ({ jumpToEnd }));
-  useAnnouncements(entries, senderOf);
 
   return (
     <View style={styles.fill}>
@@ -94,7 +76,7 @@ export function MessageList({ thread, otherName, onOptions, ref }) {
               )}
               <Bubble
                 entry={entry}
-                sender={senderOf(entry)}
+                sender={senderOf(entry, otherName)}
                 continues={!newDay && (entry.own ? before.own : before.senderId === entry.senderId)}
                 onOptions={onOptions}
                 onRetry={retry}

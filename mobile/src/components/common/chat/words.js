@@ -6,3 +6,5 @@ export const STATUS_WORDS = {
 };
 
 export const textOf = (message) => (message.removed ? 'Removed by a moderator' : message.text);
+
+export const senderOf = (entry, otherName) => (entry.own ? 'You' : (entry.senderName ?? otherName));
