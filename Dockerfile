@@ -20,6 +20,8 @@ COPY --from=build /app/mobile/dist/web mobile/dist/web
 RUN ln -s /app/bin/left-leaning-dating.js /usr/local/bin/left-leaning-dating \
   && install -d -o node -g node -m 700 /data
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 DATA_DIR=/data
+# Makes glibc give the memory of large pictures back.
+ENV MALLOC_MMAP_THRESHOLD_=262144
 USER node
 VOLUME /data
 EXPOSE 3000
