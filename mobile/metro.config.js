@@ -15,6 +15,13 @@ const UNUSED_ON_WEB = [
 
 const config = getDefaultConfig(__dirname);
 
+// Settings are written into the code, and Metro's cache would keep those of an earlier build.
+config.cacheVersion = JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
+
 config.resolver.resolveRequest = (context, name, platform) => {
   const found = context.resolveRequest(context, name, platform);
   if (platform !== 'web' || context.dev || found.type !== 'sourceFile') return found;
