@@ -4,7 +4,6 @@ import { spawnSync } from 'node:child_process';
 import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { bucketFiles } from '../backend/app/gateways/files/bucket.js';
 import { clientOf, newClientId, ok } from '../backend/test/support/client.js';
 import { distinctPicture } from '../backend/test/support/pictures.js';
 import {
@@ -138,11 +137,6 @@ test(
 test('a media store that cannot be reached', { skip: NO_SEAWEED }, async (t) => {
   const { bucket, stop } = await startSeaweed();
   t.after(stop);
-  // SeaweedFS stalls writes for some seconds after it starts, which is not the outage under test.
-  const store = bucketFiles({ ...bucket, timeoutMs: 1000 });
-  await eventually('the store takes writes', () =>
-    Promise.all(['a', 'b', 'c'].map((key) => store.put(key, picture))),
-  );
   const link = await linkTo(bucket.url);
   t.after(link.cut);
   const env = {

@@ -66,10 +66,10 @@ export async function startSeaweed() {
       'SeaweedFS makes a bucket',
       async () => (await admin.fetch(bucket.url, { method: 'PUT' })).ok,
     );
-    await eventually('SeaweedFS stores a file', () =>
-      bucketFiles(bucket)
-        .put('probe', Buffer.alloc(9999))
-        .then(() => true),
+    // For some seconds after it starts, it takes one write and stalls the rest.
+    const files = bucketFiles({ ...bucket, timeoutMs: 1000 });
+    await eventually('SeaweedFS stores files', () =>
+      Promise.all(['a', 'b', 'c'].map((key) => files.put(`probe-${key}`, Buffer.alloc(9999)))),
     );
   } catch (error) {
     await stop();
