@@ -62,14 +62,20 @@ export function markRead(db, id, memberId, seq) {
 
 /**
  * Gives the next message its number under the match's row lock, so numbers follow the order of
- * commits and catching up never skips one. Undefined unless the match is the sender's and open.
+ * commits and catching up never skips one. Undefined unless the match is the sender's and open,
+ * and the clientId is new.
  */
-export const advance = (db, { matchId, senderId, sentAt }, { state, closedBy, remindAt }) => db.one`
+export const advance = (
+  db,
+  { matchId, senderId, clientId, sentAt },
+  { state, closedBy, remindAt },
+) => db.one`
   update matches set last_seq = last_seq + 1, state = ${state}, closed_by = ${closedBy},
     active_at = ${sentAt}, first_message_at = coalesce(first_message_at, ${sentAt}), remind_at = ${remindAt},
     low_read = case when low_id = ${senderId} then last_seq + 1 else low_read end,
     high_read = case when high_id = ${senderId} then last_seq + 1 else high_read end
   where id = ${matchId} and ${involving(senderId)} and state <> 'closed'
+    and not exists (select 1 from messages where sender_id = ${senderId} and client_id = ${clientId})
   returning last_seq, low_id, high_id`;
 
 /** Closes the member's open matches, or only those with one person. */
@@ -85,14 +91,9 @@ export const claimReminders = (db, now) => db.all`
   returning id, low_id, high_id,
     (select sender_id from messages where match_id = matches.id and seq = matches.last_seq) as sender_id`;
 
-/** False where the sender has used this clientId before. */
-export const insertMessage = async (
-  db,
-  { id, matchId, seq, senderId, clientId, kind, text, sentAt },
-) =>
-  (await db.run`insert into messages (id, match_id, seq, sender_id, client_id, kind, text, sent_at)
-    values (${id}, ${matchId}, ${seq}, ${senderId}, ${clientId}, ${kind}, ${text}, ${sentAt})
-    on conflict do nothing`) > 0;
+export const insertMessage = (db, { id, matchId, seq, senderId, clientId, kind, text, sentAt }) =>
+  db.send`insert into messages (id, match_id, seq, sender_id, client_id, kind, text, sent_at)
+    values (${id}, ${matchId}, ${seq}, ${senderId}, ${clientId}, ${kind}, ${text}, ${sentAt})`;
 
 export const findMessageByClientId = (db, senderId, clientId) =>
   db.one`select * from messages where sender_id = ${senderId} and client_id = ${clientId}`;

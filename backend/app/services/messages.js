@@ -5,7 +5,7 @@ import { spend } from './allowances.js';
 import { orderedId } from './keys.js';
 import { announceClosed, messageView } from './matches.js';
 import { messagePage } from './pages.js';
-import { alreadyStored, onceOnly } from './repeats.js';
+import { onceOnly } from './repeats.js';
 import { pushLater, tell, transact } from './work.js';
 
 async function refusal(ctx, matchId, senderId) {
@@ -14,6 +14,7 @@ async function refusal(ctx, matchId, senderId) {
 }
 
 async function store(ctx, senderId, { clientId, matchId, kind, text }) {
+  // This also locks the sender's counter, so two copies of one message are judged in turn.
   await spend(ctx, 'messagesAMinute', senderId);
   const sentAt = ctx.clock.now();
   const farewell = kind === 'farewell';
@@ -35,7 +36,7 @@ async function store(ctx, senderId, { clientId, matchId, kind, text }) {
   );
   if (!match) throw await refusal(ctx, matchId, senderId);
   const row = { ...draft, seq: match.lastSeq };
-  if (!(await matches.insertMessage(ctx.db, row))) throw alreadyStored();
+  await matches.insertMessage(ctx.db, row);
 
   const message = messageView(row);
   const recipientId = matches.otherIn(match, senderId);

@@ -28,6 +28,11 @@ class Handle {
     return Number((await sql(strings, ...values).execute(this.kysely)).numAffectedRows);
   }
 
+  /** For a statement whose answer nobody needs. In a transaction, the next one need not wait for it. */
+  async send([first, ...rest], ...values) {
+    await this.all([this.inTransaction ? `/* unread */ ${first}` : first, ...rest], ...values);
+  }
+
   /** The right-hand side of a test against a list: `id ${db.among(ids)}`. */
   among(values) {
     return this.engine.among(values);
@@ -67,7 +72,7 @@ class Handle {
 
   /** Holds the names until the transaction ends. Reads made afterwards see earlier holders' work. */
   async lock(...names) {
-    for (const name of names.sort()) await this.engine.lock(this.kysely, name);
+    for (const name of names.sort()) await this.engine.lock(this, name);
   }
 
   /** Runs `action` once the transaction is on disk, or at once outside a transaction. */

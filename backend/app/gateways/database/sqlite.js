@@ -3,6 +3,7 @@ import { SqliteAdapter, SqliteDialect, sql } from 'kysely';
 import { databaseOutage, diskFull } from './outage.js';
 
 const KEPT_STATEMENTS = 500;
+const CACHE_KB = 48 * 1024;
 
 // Kysely would run migrations outside a transaction, where a crash leaves half a schema.
 class TransactionalAdapter extends SqliteAdapter {
@@ -33,6 +34,7 @@ export function sqliteEngine(file) {
   database.pragma('synchronous = FULL');
   database.pragma('secure_delete = ON');
   database.pragma('foreign_keys = ON');
+  database.pragma(`cache_size = -${CACHE_KB}`);
 
   const statements = new Map();
   function prepare(text) {

@@ -14,6 +14,8 @@ export class PostgresEvents extends LocalEvents {
   #client;
   #timer;
   #closed = false;
+  #waiting = [];
+  #notified = Promise.resolve();
 
   constructor(url) {
     super();
@@ -22,10 +24,19 @@ export class PostgresEvents extends LocalEvents {
 
   async publish(db, event) {
     const payload = this.#node + JSON.stringify(event);
-    if (db.inTransaction) await db.all`select pg_notify(${CHANNEL}, ${payload}) as in_transaction`;
-    const local = super.publish(db, event);
-    if (!db.inTransaction) await db.all`select pg_notify(${CHANNEL}, ${payload})`;
-    return local;
+    super.publish(db, event);
+    if (db.inTransaction) await db.send`select pg_notify(${CHANNEL}, ${payload})`;
+    else await this.#notifyTogether(db, payload);
+  }
+
+  /** Notifying commits take turns across the whole database, so those that wait here share one. */
+  #notifyTogether(db, payload) {
+    if (this.#waiting.push(payload) === 1) {
+      const flush = () =>
+        db.send`select pg_notify(${CHANNEL}, unnest(cast(${this.#waiting.splice(0)} as text[])))`;
+      this.#notified = this.#notified.then(flush, flush);
+    }
+    return this.#notified;
   }
 
   async listen() {
