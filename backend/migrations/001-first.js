@@ -1,5 +1,9 @@
 import { sql } from 'kysely';
 
+// All that a deck search reads of a row, so that it can run along an index and leave the table alone.
+const SEARCHED = `listed, age, height_cm, gender, intentions, lifestyle, age_min, age_max, height_min,
+  height_max, want_genders, want_intentions, want_lifestyle, want_states, state, x, y, z, min_dot, user_id`;
+
 // Booleans are 0 or 1, times are epoch milliseconds and lists are JSON text, on both engines.
 // Rows of `users` are never deleted, so the busiest tables do without foreign keys to them.
 // A table comes after those it refers to.
@@ -108,7 +112,7 @@ create table media (
   erase_at bigint,
   created_at bigint not null
 );
-create index media_by_user on media (user_id, position);
+create index media_by_user on media (user_id, position, kind, status, id, seconds);
 create index media_to_check on media (check_at) where check_at is not null;
 create index media_to_erase on media (erase_at) where erase_at is not null;
 
@@ -141,8 +145,8 @@ create table deck_rows (
   dry_at bigint,
   primary key (user_id, mode)
 );
-create index deck_rows_by_turn on deck_rows (mode, turn);
-create index deck_rows_by_area on deck_rows (mode, area, turn);
+create index deck_rows_by_turn on deck_rows (mode, turn, ${SEARCHED});
+create index deck_rows_by_area on deck_rows (mode, area, turn, ${SEARCHED});
 create index deck_rows_by_state on deck_rows (mode, state, turn);
 create index deck_rows_by_change on deck_rows (mode, changed_at);
 create index deck_rows_by_birthday on deck_rows (age_until);

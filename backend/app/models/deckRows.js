@@ -33,12 +33,12 @@ const UNSWIPED = sql.raw(`not exists (select 1 from swipes
 
 const NO_BLOCK = noBlockBetween(sql.raw('v.user_id'), 'c.user_id');
 
-// Written as one CASE, so that no planner mistakes a filter for a way to look rows up, and the
+// Written as a CASE, so that no planner mistakes a filter for a way to look rows up, and the
 // look-ups that follow the filters run only for the few rows that pass them.
-const eligible = (also) =>
-  sql`case when ${FITS} then ${UNSWIPED} and ${NO_BLOCK} and ${also} else false end`;
-const ELIGIBLE = eligible(sql`true`);
-const ELIGIBLE_STRANGER = eligible(sql`not ${LIKES_VIEWER}`);
+const fitting = (also) => sql`case when ${FITS} then ${also} else false end`;
+const UNMET = sql`${UNSWIPED} and ${NO_BLOCK}`;
+const ELIGIBLE = fitting(UNMET);
+const FITTING = fitting(sql`true`);
 
 export const isEligible = async (db, { userId, mode }, personId) =>
   Boolean(
@@ -66,19 +66,27 @@ function within(db, { areas, states, turns, changedSince }) {
   return sql.join(conditions.filter(Boolean), sql` `);
 }
 
-/** Any one of the eligible people in `scope` who do not already like the viewer. */
+/**
+ * Any one of the eligible people in `scope` who do not already like the viewer. Those who fit are
+ * shuffled first, so the look-ups stop at the first who passes. The inner limit keeps that order of work.
+ */
 export const anyStranger = (db, { userId, mode }, scope) => db.one`
-  select c.user_id as person_id, 0 as liker from deck_rows v cross join deck_rows c
-  where v.user_id = ${userId} and v.mode = ${mode} and c.mode = ${mode} ${within(db, scope)}
-    and ${ELIGIBLE_STRANGER}
-  order by random() limit 1`;
+  select c.user_id as person_id, 0 as liker
+  from (
+    select c.user_id from deck_rows v cross join deck_rows c
+    where v.user_id = ${userId} and v.mode = ${mode} and c.mode = ${mode} ${within(db, scope)} and ${FITTING}
+    order by random() limit ${sql.lit(TURNS)}
+  ) c cross join deck_rows v
+  where v.user_id = ${userId} and v.mode = ${mode}
+    and case when ${UNMET} then not ${LIKES_VIEWER} else false end
+  limit 1`;
 
 export const countBelowTurn = async (db, mode, turn) =>
   (await db.one`select count(*) as found from deck_rows where mode = ${mode} and turn < ${turn}`)
     .found;
 
 export const setTurn = (db, userId, mode, turn) =>
-  db.run`update deck_rows set turn = ${turn} where user_id = ${userId} and mode = ${mode}`;
+  db.send`update deck_rows set turn = ${turn} where user_id = ${userId} and mode = ${mode}`;
 
 /** Skipped where the row has been rewritten since it was read, which always gives it a new turn. */
 export const markDry = (db, { userId, mode, turn }, dryAt) =>

@@ -10,7 +10,7 @@ import { stateMask } from './deckRows.js';
 import { stateCodes } from './regions.js';
 
 const FIRST_BAND_ROWS = 100;
-const BAND_GROWTH = 12;
+const BAND_GROWTH = 6;
 const WIDEST_BAND = deckRows.TURNS / 4;
 
 // Rough shares of all members in one state and in one area. They only size the first band.
