@@ -147,7 +147,7 @@ create table deck_rows (
 );
 create index deck_rows_by_turn on deck_rows (mode, turn, ${SEARCHED});
 create index deck_rows_by_area on deck_rows (mode, area, turn, ${SEARCHED});
-create index deck_rows_by_state on deck_rows (mode, state, turn);
+create index deck_rows_by_state on deck_rows (mode, state, turn, ${SEARCHED});
 create index deck_rows_by_change on deck_rows (mode, changed_at);
 create index deck_rows_by_birthday on deck_rows (age_until);
 

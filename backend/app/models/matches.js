@@ -76,7 +76,8 @@ export const advance = (
     high_read = case when high_id = ${senderId} then last_seq + 1 else high_read end
   where id = ${matchId} and ${involving(senderId)} and state <> 'closed'
     and not exists (select 1 from messages where sender_id = ${senderId} and client_id = ${clientId})
-  returning last_seq, low_id, high_id`;
+  returning last_seq, low_id, high_id, (select notifications from profiles
+    where user_id = case when low_id = ${senderId} then high_id else low_id end) as push_wanted`;
 
 /** Closes the member's open matches, or only those with one person. */
 export const close = (db, { memberId, personId, now }) => db.all`

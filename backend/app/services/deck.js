@@ -67,8 +67,11 @@ async function draw(ctx, viewer, today) {
   const person = inHand ?? (await nextPerson(ctx, viewer));
   if (!person) return { state: 'empty' };
 
-  const card = await cardOf(ctx, person.personId, viewer.mode, viewer);
-  if (!card || !(counted || (await record(ctx, viewer, today, person)))) return null;
+  const [card, recorded] = await Promise.all([
+    cardOf(ctx, person.personId, viewer.mode, viewer),
+    counted || record(ctx, viewer, today, person),
+  ]);
+  if (!card || !recorded) return null;
   return { state: 'card', card, shown: today.shown + (counted ? 0 : 1) };
 }
 

@@ -42,7 +42,7 @@ async function store(ctx, senderId, { clientId, matchId, kind, text }) {
   const recipientId = matches.otherIn(match, senderId);
   await tell(ctx, [recipientId, senderId], { type: FRAMES.messageNew, message });
   if (farewell) await announceClosed(ctx, { ...match, id: matchId });
-  pushLater(ctx, recipientId, { kind: 'message', matchId });
+  pushLater(ctx, recipientId, { kind: 'message', matchId }, match.pushWanted);
   return message;
 }
 

@@ -26,8 +26,9 @@ export const markStale = (ctx, to, ...topics) => tell(ctx, to, { type: FRAMES.st
 export const logFailure = (ctx, what) => (error) =>
   ctx.log.error({ error: loggable(error) }, `${what} failed`);
 
-export async function sendPush(ctx, userId, payload) {
-  if (!(await profiles.wantsPushes(ctx.db, userId))) return;
+/** `wanted` is the member's setting, where the caller has already read it. */
+export async function sendPush(ctx, userId, payload, wanted) {
+  if (!(wanted ?? (await profiles.wantsPushes(ctx.db, userId)))) return;
   await ctx.push.send(userId, payload, {
     devices: () => sessions.devicesOf(ctx.db, userId),
     log: ctx.log,
@@ -35,9 +36,9 @@ export async function sendPush(ctx, userId, payload) {
 }
 
 /** Pushes once the transaction has committed, and after its own answer has gone out. */
-export function pushLater(ctx, userId, payload) {
+export function pushLater(ctx, ...push) {
   const outside = ctx.outside ?? ctx;
   ctx.db.afterCommit(() =>
-    setImmediate(() => sendPush(outside, userId, payload).catch(logFailure(outside, 'push'))),
+    setImmediate(() => sendPush(outside, ...push).catch(logFailure(outside, 'push'))),
   );
 }

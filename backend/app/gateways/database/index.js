@@ -3,6 +3,13 @@ import { CamelCasePlugin, Kysely, sql } from 'kysely';
 const DEADLOCK = '40P01';
 const DEADLOCK_TRIES = 4;
 
+/** SQL text is in snake_case already, and copying its tree for each query costs more than some queries. */
+class Naming extends CamelCasePlugin {
+  transformQuery(query) {
+    return query.node.kind === 'RawNode' ? query.node : super.transformQuery(query);
+  }
+}
+
 /** What models run SQL on. Columns are snake_case in SQL text and camelCase everywhere else. */
 class Handle {
   constructor(kysely, engine, committed = null) {
@@ -107,8 +114,5 @@ export async function openDatabase({ databaseUrl, sqliteFile }) {
   const engine = databaseUrl
     ? (await import('./postgres.js')).postgresEngine(databaseUrl)
     : (await import('./sqlite.js')).sqliteEngine(sqliteFile);
-  return new Handle(
-    new Kysely({ dialect: engine.dialect, plugins: [new CamelCasePlugin()] }),
-    engine,
-  );
+  return new Handle(new Kysely({ dialect: engine.dialect, plugins: [new Naming()] }), engine);
 }
