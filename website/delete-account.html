@@ -27,11 +27,11 @@
       <h2>What stays</h2>
       <ul>
         <li>Messages that you sent, shown as from “Deleted user”.</li>
-        <li>The evidence in a report about you, until 90 days after its case closes.</li>
+        <li>The evidence in a report by or about you, until 90 days after its case closes.</li>
         <li>
-          A scrambled form (a keyed hash) of your email address, for 90 days, so that a late report
-          can still end in a ban. It does not stop you from signing up again. If you are suspended,
-          it stays for as long as the ban does.
+          A scrambled form (a keyed hash) of your email address, for 90 days or while a report is
+          open, so that a late report can still end in a ban. It does not stop you from signing up
+          again. If you are suspended, it stays for as long as the ban does.
         </li>
       </ul>
       <p>

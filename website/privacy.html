@@ -107,9 +107,9 @@
         </dd>
         <dt>Evidence in a report</dt>
         <dd>
-          A report copies the profile, photos, voice clip and nearby messages. The copy outlasts
-          edits and deletion, and is erased 90 days after the case closes. The log of moderators’
-          decisions stays.
+          Whether it is by you or about you, a report copies the reported profile, photos, voice
+          clip and nearby messages. The copy outlasts edits and deletion, and is erased 90 days
+          after the case closes. The log of moderators’ decisions stays.
         </dd>
         <dt>Pictures that were removed, and those of a suspended account</dt>
         <dd>
@@ -118,9 +118,9 @@
         </dd>
         <dt>Your email address, after deletion</dt>
         <dd>
-          Only a keyed hash, a scrambled form that cannot be read back. It stays for 90 days, so
-          that a late report can still end in a ban, and does not stop you from signing up again.
-          For a suspended account it stays for as long as the ban does.
+          Only a keyed hash, a scrambled form that cannot be read back. It stays for 90 days, or
+          while a report is open, so that a late report can still end in a ban, and does not stop
+          you from signing up again. For a suspended account it stays for as long as the ban does.
         </dd>
         <dt>A sign-up by someone under 18</dt>
         <dd>
