@@ -104,6 +104,7 @@ create table media (
   position integer not null default 0,
   seconds integer,
   reason text,
+  flags text,
   held integer not null default 0,
   review_asked integer not null default 0,
   fingerprint text,

@@ -52,6 +52,17 @@ onBothEngines('photo checks', { gateways: { checker } }, (world) => {
     return { moderator, links, decision: await moderator.ruleOn(owner, { action, contentIds }) };
   }
 
+  test("a second look at a rejected photo shows staff all of the checker's flags", async (t) => {
+    const signals = { ...HARMLESS_SIGNALS, explicit: 0.95, youngestAge: 15 };
+    t.mock.method(checker, 'inspect', async () => signals, { times: 1 });
+    const [member, moderator] = await Promise.all([newMember(), moderatorIn(world)]);
+    const photo = await uploadChecked(world, member, await plainPicture());
+    assert.equal(photo.reason, 'explicit');
+    await ok(member.post(`/photos/${photo.id}/review`));
+    const { reasons, underage } = await moderator.caseAbout(member);
+    assert.deepEqual([reasons, underage], [['explicit', 'looks_underage'], true]);
+  });
+
   test('a harmless photo is pending, then approved over the socket, and the deck opens', async () => {
     const member = await newMember();
     const socket = await member.socket();

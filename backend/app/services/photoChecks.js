@@ -37,7 +37,7 @@ async function judge(ctx, { id }) {
 const applyVerdict = (ctx, { id, userId }, { outcome, flags, fingerprint }) =>
   withMembersLocked(ctx, [userId], async (ctx) => {
     if (!(await media.find(ctx.db, id))?.checkAt) return;
-    const state = { approved: APPROVED, held: HELD, rejected: rejectedFor(flags[0]) }[outcome];
+    const state = { approved: APPROVED, held: HELD, rejected: rejectedFor(...flags) }[outcome];
     await settlePhoto(ctx, id, { ...state, fingerprint });
     if (state === HELD)
       await openCase(ctx, { kind: 'photo', targetUserId: userId, mediaId: id, reasons: flags });

@@ -26,9 +26,16 @@ function photoView(ctx, photo) {
 export const ownPhotos = async (ctx, memberId) =>
   (await media.ownedBy(ctx.db, memberId, 'photo')).map((photo) => photoView(ctx, photo));
 
-export const APPROVED = { status: 'approved', held: 0, reason: null };
-export const HELD = { status: 'pending', held: 1, reason: null };
-export const rejectedFor = (reason) => ({ status: 'rejected', held: 0, reason });
+export const APPROVED = { status: 'approved', held: 0, reason: null, flags: null };
+export const HELD = { status: 'pending', held: 1, reason: null, flags: null };
+
+/** The owner reads the reason. The other flags wait for staff, in case a second look is asked for. */
+export const rejectedFor = (reason, ...flags) => ({
+  status: 'rejected',
+  held: 0,
+  reason,
+  flags: JSON.stringify(flags),
+});
 
 /** The one way a photo's status changes. Its owner must be locked. A deleted photo stays deleted. */
 export async function settlePhoto(ctx, id, outcome) {
@@ -69,7 +76,10 @@ export const askReview = (ctx, memberId, id) =>
       kind: 'photo',
       targetUserId: memberId,
       mediaId: id,
-      reasons: [photo.reason === 'removed' ? 'removed_before' : photo.reason],
+      reasons: [
+        photo.reason === 'removed' ? 'removed_before' : photo.reason,
+        ...JSON.parse(photo.flags),
+      ],
       text: 'The member asks for a person to look at this rejected photo again.',
     });
     return settlePhoto(ctx, id, { ...HELD, reviewAsked: 1 });
