@@ -9,17 +9,13 @@ export function bucketFiles({ url, accessKey, secretKey, region, timeoutMs = 10 
     secretAccessKey: secretKey,
     region: region || 'us-east-1',
     service: 's3',
-    // The default of ten would keep a member waiting for most of a minute.
-    retries: 2,
   });
 
   /** The answer's body, or null where there is no such object. */
   async function call(method, key, body) {
-    const response = await client.fetch(`${url.replace(/\/+$/, '')}/${key}`, {
-      method,
-      body,
-      signal: AbortSignal.timeout(timeoutMs),
-    });
+    const request = await client.sign(`${url.replace(/\/+$/, '')}/${key}`, { method, body });
+    // The signal goes to `fetch` itself: on the signed request it is lost once that is collected.
+    const response = await fetch(request, { signal: AbortSignal.timeout(timeoutMs) });
     const answer = Buffer.from(await response.arrayBuffer());
     if (response.ok) return answer;
     // A missing bucket is a 404 too, but that is a fault and must not read as a deleted photo.
