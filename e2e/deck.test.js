@@ -225,7 +225,8 @@ test('a drag of a third shows LIKE and springs back; only a full drag sends anyt
 
   await drag(topCard(page), LEFT, { whileHeld });
   await eventually(() => namesIn(cleo, '/likes?mode=dating'), ['Viewer']);
-  assert.deepEqual(swipes, ['like']);
+  // The browser may report a request after the server has answered it.
+  await eventually(() => swipes, ['like']);
 });
 
 test('a finger scrolls the card up and down, and swipes it sideways', async () => {
