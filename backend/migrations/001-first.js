@@ -100,6 +100,7 @@ create table media (
   user_id ${key} not null references users (id),
   kind text not null,
   status text not null,
+  client_id text,
   content_type text not null,
   position integer not null default 0,
   seconds integer,

@@ -132,6 +132,24 @@ onBothEngines('uploads', { gateways: { checker } }, (world) => {
     assert.equal(photos.at(-1).id, added.id);
   });
 
+  test('an upload repeated under its clientId is stored once, also in the last free place', async () => {
+    const [member, other] = [await newMember(), await newMember()];
+    const send = (who, clientId) =>
+      ok(who.post(`/media?kind=photo&clientId=${clientId}`, formWith('file', picture, 'photo')));
+    const before = storedFiles(world).length;
+    const atOnce = await Promise.all([1, 2, 3].map(() => send(member, 'a')));
+    const { id } = atOnce[0];
+    assert.deepEqual(
+      atOnce.map((it) => it.id),
+      [id, id, id],
+    );
+    assert.equal(storedFiles(world).length, before + 2);
+    assert.notEqual((await send(other, 'a')).id, id);
+
+    for (const clientId of 'bcdef') await send(member, clientId);
+    assert.equal((await send(member, 'f')).id, (await photosOf(member))[5].id);
+  });
+
   test('reordering changes the main photo, and must name every photo', async () => {
     const member = await world.member();
     const ids = [(await uploadChecked(world, member, picture)).id, member.photoId];

@@ -2,6 +2,10 @@ export const insert = (db, item) => db.insert('media', item);
 
 export const find = (db, id) => db.one`select * from media where id = ${id}`;
 
+export const findByClientId = (db, userId, kind, clientId) => db.one`
+  select id, status from media
+  where user_id = ${userId} and kind = ${kind} and client_id = ${clientId} and status <> 'deleted'`;
+
 export const findWithOwner = (db, id) => db.one`
   select m.kind, m.status, m.content_type, u.status as owner_status
   from media m join users u on u.id = m.user_id where m.id = ${id}`;

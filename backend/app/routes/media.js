@@ -4,7 +4,7 @@ import { invalid } from '../errors.js';
 import { askReview, orderPhotos } from '../services/photos.js';
 import { deleteMedia, upload } from '../services/uploads.js';
 import { uploadTooLarge } from './failures.js';
-import { byId, id } from './inputs.js';
+import { byId, clientId, id } from './inputs.js';
 import * as shapes from './shapes.js';
 
 const FORM_OVERHEAD = 64 * 1024;
@@ -28,10 +28,13 @@ export function mediaRoutes(route, ctx) {
     'POST /media',
     {
       summary: 'Upload a photo or a voice clip, as the multipart field "file"',
-      query: z.object({ kind: z.enum(['photo', 'voice'], 'The kind is photo or voice.') }),
+      query: z.object({
+        kind: z.enum(['photo', 'voice'], 'The kind is photo or voice.'),
+        clientId: clientId.optional(),
+      }),
       gives: shapes.upload,
     },
-    (request) => upload(ctx, request.caller.id, request.query.kind, () => uploadedBytes(request)),
+    (request) => upload(ctx, request.caller.id, request.query, () => uploadedBytes(request)),
   );
 
   route(

@@ -99,7 +99,7 @@ export const photo = z.object({
   canAskReview: yesOrNo,
 });
 
-export const upload = z.object({ id: text, url: text, status: z.enum(['pending', 'approved']) });
+export const upload = z.object({ id: text, url: text, status: photo.shape.status });
 
 export const filters = z.object({
   genders: texts,
@@ -122,6 +122,7 @@ export const account = z.object({
   status: z.enum(['active', 'suspended']),
   profile: profile.nullable(),
   photos: z.array(photo),
+  voice: z.object({ id: text, url: text, seconds: whole }).nullable(),
   notices: z.array(z.object({ id: text, kind: text, content: text, note: text, createdAt: text })),
   suspension: z.object({ note: text, appeal: z.enum(['open', 'dismissed']).nullable() }).nullable(),
 });

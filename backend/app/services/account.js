@@ -12,7 +12,7 @@ import { isoTime } from './pages.js';
 import { ownPhotos } from './photos.js';
 import { filtersOf, ownProfile } from './profiles.js';
 import { cutOff, suspensionOf } from './suspensions.js';
-import { discardAll, tryErasing } from './uploads.js';
+import { discardAll, ownVoice, tryErasing } from './uploads.js';
 import { markStale, withMembersLocked } from './work.js';
 
 const withIsoTimes = (row) =>
@@ -31,9 +31,10 @@ async function livingUser(ctx, memberId) {
 
 export async function accountOf(ctx, memberId) {
   const user = await livingUser(ctx, memberId);
-  const [profile, photos, notices, suspension] = await Promise.all([
+  const [profile, photos, voice, notices, suspension] = await Promise.all([
     ownProfile(ctx, memberId),
     ownPhotos(ctx, memberId),
+    ownVoice(ctx, memberId),
     decisions.noticesFor(ctx.db, memberId),
     suspensionOf(ctx, user),
   ]);
@@ -44,6 +45,7 @@ export async function accountOf(ctx, memberId) {
     age: ageOf(user, ctx.clock.now()),
     profile,
     photos,
+    voice,
     notices: notices.map(withIsoTimes),
     suspension,
   };

@@ -1,23 +1,22 @@
 import { DEFAULT_DAILY_LIMIT, INTENTIONS, MODES, roundPosition } from '@left-leaning-dating/rules';
 import { invalid } from '../errors.js';
-import * as media from '../models/media.js';
 import * as profiles from '../models/profiles.js';
 import * as users from '../models/users.js';
 import { cardOf, positionOf } from './cards.js';
-import { mediaUrl } from './links.js';
 import { asActiveMember, memberChanged, requireProfile } from './members.js';
 import { stateCodes } from './regions.js';
+import { ownVoice } from './uploads.js';
 
 const FIRST_SETTINGS = { dailyLimit: DEFAULT_DAILY_LIMIT, hidden: false, notifications: true };
 
 export async function ownProfile(ctx, memberId) {
   const profile = await profiles.find(ctx.db, memberId);
   if (!profile) return null;
-  const [voice] = await media.ownedBy(ctx.db, memberId, 'voice');
+  const voice = await ownVoice(ctx, memberId);
   return {
     ...profile,
     voiceId: voice?.id ?? null,
-    voiceUrl: voice ? mediaUrl(ctx, voice.id, 'owner') : null,
+    voiceUrl: voice?.url ?? null,
     voiceSeconds: voice?.seconds ?? null,
   };
 }

@@ -1,8 +1,7 @@
 import { AppError } from '../errors.js';
 
-/** Thrown to roll a transaction back when its message turns out to be stored already. */
-export const alreadyStored = () =>
-  new AppError('already_decided', 'This message was already sent.');
+/** Thrown to roll a transaction back when what it writes turns out to be stored already. */
+export const alreadyStored = () => new AppError('already_decided', 'This was already sent.');
 
 /**
  * Runs `store`, and looks for an earlier result only if it is refused. So a first sending costs no

@@ -7,6 +7,7 @@ import { randomId } from './keys.js';
 import { fileKey, mediaUrl } from './links.js';
 import { asActiveMember, memberChanged } from './members.js';
 import { numberPhotos } from './photos.js';
+import { alreadyStored, onceOnly } from './repeats.js';
 import { logFailure } from './work.js';
 
 async function freeSlot(ctx, memberId) {
@@ -83,8 +84,14 @@ async function writeFiles(ctx, id, sizes, cleaned) {
   if (failed) throw failed.reason;
 }
 
-/** `readBytes` is called only once the member's allowance has been checked. */
-export async function upload(ctx, memberId, kind, readBytes) {
+const receipt = (ctx, { id, status }) => ({ id, url: mediaUrl(ctx, id, 'owner'), status });
+
+async function earlierUpload(ctx, memberId, { kind, clientId }) {
+  const item = clientId && (await media.findByClientId(ctx.db, memberId, kind, clientId));
+  return item && receipt(ctx, item);
+}
+
+async function store(ctx, memberId, { kind, clientId = null }, readBytes) {
   const { sizes, clean, place } = KINDS[kind];
   await spend(ctx, 'uploadsAnHour', memberId);
   const cleaned = await clean(ctx, memberId, await readBytes());
@@ -97,20 +104,37 @@ export async function upload(ctx, memberId, kind, readBytes) {
   try {
     await writeFiles(ctx, id, sizes, cleaned);
     const status = await asActiveMember(ctx, memberId, async (ctx) => {
+      if (await earlierUpload(ctx, memberId, { kind, clientId })) throw alreadyStored();
       const placed = await place(ctx, memberId);
-      await media.update(ctx.db, id, { ...placed, eraseAt: null });
+      await media.update(ctx.db, id, { ...placed, clientId, eraseAt: null });
       await memberChanged(ctx, memberId);
       return placed.status;
     });
     if (kind === 'photo') ctx.photoChecks.wake();
     else await tryErasing(ctx);
-    return { id, url: mediaUrl(ctx, id, 'owner'), status };
+    return receipt(ctx, { id, status });
   } catch (error) {
     await media
       .hastenErasure(ctx.db, id, createdAt)
       .then(() => tryErasing(ctx), logFailure(ctx, 'erasing media'));
     throw error;
   }
+}
+
+/**
+ * `readBytes` is called only once the member's allowance has been checked. A repeated `clientId`
+ * gives the item that it first stored.
+ */
+export const upload = (ctx, memberId, query, readBytes) =>
+  onceOnly(
+    () => store(ctx, memberId, query, readBytes),
+    () => earlierUpload(ctx, memberId, query),
+  );
+
+/** The member's clip, which can be recorded before there is a profile. */
+export async function ownVoice(ctx, memberId) {
+  const [clip] = await media.ownedBy(ctx.db, memberId, 'voice');
+  return clip ? { id: clip.id, url: mediaUrl(ctx, clip.id, 'owner'), seconds: clip.seconds } : null;
 }
 
 export async function deleteMedia(ctx, memberId, id) {
