@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../App';
+import { layLine } from './line';
 import { createPhone } from './phone';
 
 /** Starts, or starts again, the whole app on a phone. */
@@ -11,6 +12,14 @@ export async function launchApp(phone, adapt) {
 
 /** The whole app on a new phone, signed in if `member` is given. Resolves to the phone. */
 export const openApp = (world, member) => launchApp(createPhone(world.url, member));
+
+/** The same, on a line that the test can break. */
+export async function openAppOnLine(world, member) {
+  const phone = createPhone(world.url, member);
+  const line = layLine(phone);
+  await launchApp(phone, line.adapt);
+  return { phone, line };
+}
 
 /**
  * Waits for a control, found as a screen reader would find it, and presses it. The tab bar's

@@ -8,11 +8,17 @@ export const secureStore = {
   deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
 };
 
+// As strict as Android's, which cannot be prepared twice.
 const recorder = {
   uri: null,
-  prepareToRecordAsync: jest.fn(async () => {}),
-  record: jest.fn(),
-  stop: jest.fn(async () => {}),
+  isPrepared: false,
+  isRecording: false,
+  async prepareToRecordAsync() {
+    if (recorder.isPrepared) throw new Error('AudioRecorder has already been prepared.');
+    recorder.isPrepared = true;
+  },
+  record: jest.fn(() => (recorder.isRecording = true)),
+  stop: async () => void Object.assign(recorder, { isPrepared: false, isRecording: false }),
 };
 
 export const audio = {
@@ -44,4 +50,10 @@ export const imageManipulator = {
       }),
     })),
   },
+};
+
+export const datePicker = {
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
 };

@@ -26,7 +26,7 @@ jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => crypto.getRandomVa
 jest.mock('expo-audio', () => require('./phoneParts').audio);
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => require('./phoneParts').imageManipulator);
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => require('./phoneParts').datePicker);
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -30,7 +30,10 @@ export async function readPosition() {
   }
 }
 
-/** Only an outright no counts. A second phone, or one that was told "allow once", is undecided. */
+/**
+ * Only an outright no counts: a second phone is undecided, and so is an iPhone that was told "allow
+ * once". Android reports a lapsed "only this time" as a no.
+ */
 export const isPositionDenied = () =>
   getForegroundPermissionsAsync().then(
     ({ status }) => status === 'denied',

@@ -1,3 +1,4 @@
+import { LIMITS } from '@left-leaning-dating/rules';
 import {
   RecordingPresets,
   requestRecordingPermissionsAsync,
@@ -15,36 +16,49 @@ const CLIP =
     ? { name: 'voice.webm', type: 'audio/webm' }
     : { name: 'voice.m4a', type: 'audio/mp4' };
 
-// While recording is allowed, iOS plays through the earpiece.
+// On a slow phone a timer of ours could overshoot, and the server would refuse the whole clip. The
+// web recorder's own timer outlives `stop`, and then throws.
+const UNTIL_THE_LIMIT = Platform.OS === 'web' ? {} : { forDuration: LIMITS.voiceSeconds };
+
+// 100 ms after a player stops, expo-audio ends iOS's audio session, and any recording with it.
+const PLAYER_GONE = Platform.OS === 'ios' ? 200 : 0;
+
+// Left to its default, iOS keeps the member's music playing into the clip.
 const allowRecording = (allowsRecording) =>
-  setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+  setAudioModeAsync({
+    allowsRecording,
+    playsInSilentMode: true,
+    interruptionMode: allowsRecording ? 'doNotMix' : 'mixWithOthers',
+  });
 
 /** `start` resolves to false when the microphone is refused, and `stop` to the clip. */
 export function useMicrophone() {
   const recorder = useAudioRecorder(SPEECH);
-  return useMemo(
-    () => ({
-      async start() {
-        if (!(await requestRecordingPermissionsAsync()).granted) return false;
-        await allowRecording(true);
-        try {
-          await recorder.prepareToRecordAsync();
-          recorder.record();
-        } catch (error) {
-          await allowRecording(false);
-          throw error;
-        }
-        return true;
-      },
-      async stop() {
-        try {
-          await recorder.stop();
-          return { uri: recorder.uri, ...CLIP };
-        } finally {
-          await allowRecording(false);
-        }
-      },
-    }),
-    [recorder],
-  );
+  return useMemo(() => {
+    async function stop() {
+      try {
+        await recorder.stop();
+        return { uri: recorder.uri, ...CLIP };
+      } finally {
+        await allowRecording(false);
+      }
+    }
+
+    async function start() {
+      if (!(await requestRecordingPermissionsAsync()).granted) return false;
+      await new Promise((resolve) => setTimeout(resolve, PLAYER_GONE));
+      await allowRecording(true);
+      try {
+        await recorder.prepareToRecordAsync();
+        recorder.record(UNTIL_THE_LIMIT);
+      } catch (error) {
+        // Android refuses to prepare again a recorder that was not stopped.
+        await stop();
+        throw error;
+      }
+      return true;
+    }
+
+    return { start, stop, isOn: () => recorder.isRecording };
+  }, [recorder]);
 }

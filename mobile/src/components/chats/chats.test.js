@@ -1,9 +1,8 @@
 import { CONSENT_NOTICE, DAY, FAREWELL_TEXT, MINUTE, PUSH_TEXTS } from '@left-leaning-dating/rules';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { fill, launchApp, openApp, spokenMessages, tap } from '../../../test/app';
-import { layLine, storedTexts, whenLive } from '../../../test/line';
-import { createPhone } from '../../../test/phone';
+import { fill, launchApp, openApp, openAppOnLine, spokenMessages, tap } from '../../../test/app';
+import { storedTexts, whenLive } from '../../../test/line';
 import { serverForFile } from '../../../test/server';
 
 const world = serverForFile({ limits: { messagesAMinute: 1000 } });
@@ -19,9 +18,7 @@ async function openConversation(...texts) {
   const ana = await world.member();
   const ben = await matchWith(ana, 'Ben');
   if (texts.length) await ben.write(...texts);
-  const phone = createPhone(world.url, ana);
-  const line = layLine(phone);
-  await launchApp(phone, line.adapt);
+  const { phone, line } = await openAppOnLine(world, ana);
   await tap(/^Chats/);
   await tap(/^Ben, Dating/);
   await screen.findByText(CONSENT_NOTICE);

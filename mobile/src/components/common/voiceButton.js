@@ -47,8 +47,12 @@ export function VoiceButton({ url, seconds, name, style }) {
 
   async function start() {
     setElapsed(0);
-    // A tap on play is meant to be heard, whatever the ringer switch says.
-    await setAudioModeAsync({ playsInSilentMode: true, allowsRecording: false });
+    // A tap on play is meant to be heard, whatever the ringer switch says and over any music.
+    await setAudioModeAsync({
+      playsInSilentMode: true,
+      allowsRecording: false,
+      interruptionMode: 'doNotMix',
+    });
     setPlayingUrl(url);
   }
 

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { fill, launchApp, openApp, tap } from '../../../test/app';
 import { serverForFile } from '../../../test/server';
@@ -28,17 +29,26 @@ async function agree() {
   await tap('Confirm and continue');
 }
 
+async function openPicker() {
+  DateTimePickerAndroid.open.mockClear();
+  await tap('Choose the date');
+  if (Platform.OS === 'ios') return screen.UNSAFE_getByType('DateTimePicker').props;
+  // Opened a second time, as for this render, Android's dialog would lose what was turned to.
+  await fill('Date of birth', ' ');
+  expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+  return DateTimePickerAndroid.open.mock.lastCall[0];
+}
+
 test('the picker reaches back before 1970, keeps the day, and its date makes the account', async () => {
   await launchApp(await reachGate('elder@example.org'));
 
   for (const hour of ['00:30', '23:30']) {
     await fill('Date of birth', '');
-    await tap('Choose the date');
-    const picker = screen.UNSAFE_getByType('DateTimePicker');
-    expect(picker.props.timeZoneName).toBe('UTC');
-    expect(picker.props.minimumDate.getUTCFullYear()).toBeLessThan(1920);
-    expect(picker.props.value).toEqual(picker.props.maximumDate);
-    fireEvent(picker, 'valueChange', {}, new Date(`1958-03-09T${hour}:00Z`));
+    const picker = await openPicker();
+    expect(picker.timeZoneName).toBe('UTC');
+    expect(picker.minimumDate.getUTCFullYear()).toBeLessThan(1920);
+    expect(picker.value).toEqual(picker.maximumDate);
+    act(() => picker.onValueChange({}, new Date(`1958-03-09T${hour}:00Z`)));
     if (Platform.OS === 'ios') await tap('Use this date');
     await screen.findByDisplayValue('March 9, 1958');
   }

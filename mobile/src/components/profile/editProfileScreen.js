@@ -23,7 +23,7 @@ export default function EditProfileScreen({ account, navigation }) {
   const [saveProfile] = useSaveProfileMutation();
   const [saved, setSaved] = useState(false);
   const uploads = useUploads(account.photos.length);
-  const voice = useVoiceClip(account.profile);
+  const voice = useVoiceClip(account);
   const form = useForm({
     initial: formValues(account.profile),
     schema: profileForm,

@@ -1,3 +1,4 @@
+import { DAY } from '@left-leaning-dating/rules';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createAudioPlayer,
@@ -8,7 +9,9 @@ import {
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { AppState, BackHandler, Linking, Platform } from 'react-native';
-import { fill, launchApp, openApp, tap } from '../../../test/app';
+import { fill, launchApp, openApp, openAppOnLine, tap } from '../../../test/app';
+import { whenLive } from '../../../test/line';
+import { createPhone } from '../../../test/phone';
 import { serverForFile } from '../../../test/server';
 
 const world = serverForFile();
@@ -16,9 +19,10 @@ const world = serverForFile();
 const accountOf = async (member) => (await member.get('/account')).body;
 
 async function openEditor(member) {
-  await openApp(world, member);
-  await tap(/^You/, /button|tab/);
+  const { line } = await openAppOnLine(world, member);
+  await tap(/^You/);
   await tap('Edit profile');
+  return line;
 }
 
 async function addPhoto(uri) {
@@ -118,4 +122,55 @@ test('a recording ends when the app is hidden, and recording mode is off before 
 
   await tap('Back');
   await waitFor(() => expect(player.release).toHaveBeenCalled());
+});
+
+test('a busy microphone can be tried again, and a call ends the clip', async () => {
+  const recorder = useAudioRecorder();
+  recorder.uri = await world.file('voiceClip', 2);
+  await openEditor(await world.member());
+  recorder.record.mockImplementationOnce(() => {
+    throw new Error('start failed');
+  });
+  await tap('Record');
+  await screen.findByText(/no other app is using the microphone/);
+
+  await tap('Record');
+  await screen.findByRole('button', { name: 'Stop recording' });
+  expect(recorder.record).toHaveBeenLastCalledWith({ forDuration: 30 });
+  expect(setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ interruptionMode: 'doNotMix' }),
+  );
+  recorder.isRecording = false;
+  await screen.findByRole('button', { name: 'Play your voice clip, 2 seconds' });
+});
+
+test('a photo sent again after a lost answer is stored once', async () => {
+  const member = await world.member();
+  const line = await openEditor(member);
+  let crossings = 0;
+  line.loses = ({ path }) => path === '/media' && ++crossings === 2;
+  await addPhoto(await world.file('distinctPicture', 3));
+  await tap(/^Retry/);
+  await waitFor(() => expect(crossings).toBe(4));
+  expect((await accountOf(member)).photos).toHaveLength(2);
+});
+
+// Last, since it moves the server's clock.
+test('a set-up resumed after its links have expired can still play the clip', async () => {
+  const member = await world.member({ profile: false });
+  await member.uploadFile('voiceClip', 'voice', 3);
+  const phone = createPhone(world.url, member);
+  phone.rows.set('lld.preferences', '{"setupStep":2}');
+  await launchApp(phone);
+  await screen.findByRole('button', { name: /^Play your voice clip/ });
+  phone.setInFront(false);
+  await waitFor(() => expect([...phone.rows.values()].join()).toMatch('signature='));
+
+  await world.advance(3 * DAY);
+  await launchApp(phone);
+  await whenLive(phone);
+  createAudioPlayer.mockClear();
+  await tap(/^Play your voice clip/);
+  await waitFor(() => expect(createAudioPlayer).toHaveBeenCalled());
+  expect((await fetch(createAudioPlayer.mock.lastCall[0].uri)).status).toBe(200);
 });

@@ -44,7 +44,7 @@ export default function SetupScreen({ account, navigation }) {
   const [menuOpen, setMenuOpen] = useState(false);
   const [triedToFinish, setTriedToFinish] = useState(false);
   const uploads = useUploads(account.photos.length);
-  const voice = useVoiceClip(null);
+  const voice = useVoiceClip(account);
   const last = step === STEPS.length - 1;
   const waiting = last && reasonToWait(account.photos, uploads, voice);
 

@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fill, launchApp, spokenMessages, tap } from '../../../test/app';
-import { layLine, whenLive } from '../../../test/line';
-import { createPhone } from '../../../test/phone';
+import { fill, openAppOnLine, spokenMessages, tap } from '../../../test/app';
+import { whenLive } from '../../../test/line';
 import { serverForFile } from '../../../test/server';
 
 const world = serverForFile();
@@ -12,9 +11,7 @@ async function atTheDoor(index) {
   const target = { roomId: room.id };
   await ben.ask({ type: 'room.join', ...target });
   await ben.say(target, 'Earlier');
-  const phone = createPhone(world.url, ana);
-  const line = layLine(phone);
-  await launchApp(phone, line.adapt);
+  const { phone, line } = await openAppOnLine(world, ana);
   await tap('Rooms');
   await tap(new RegExp(`^${room.theme}, 1 member,`));
   await whenLive(phone);

@@ -15,8 +15,7 @@ const changeProfile = (build, method, path) =>
     (profile) => patchAccount((account) => ({ ...account, profile })),
   );
 
-const without = (list) => (_, id) =>
-  patchAccount((account) => ({ ...account, [list]: account[list].filter((it) => it.id !== id) }));
+const without = (list, id) => list.filter((it) => it.id !== id);
 
 export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -33,7 +32,12 @@ export const accountApi = api.injectEndpoints({
       build,
       ['account', 'deck'],
       (id) => ({ method: 'DELETE', path: `/media/${id}` }),
-      without('photos'),
+      (_, id) =>
+        patchAccount((account) => ({
+          ...account,
+          photos: without(account.photos, id),
+          voice: account.voice?.id === id ? null : account.voice,
+        })),
     ),
     orderPhotos: change(
       build,
@@ -49,7 +53,7 @@ export const accountApi = api.injectEndpoints({
       build,
       ['account'],
       (id) => ({ method: 'DELETE', path: `/notices/${id}` }),
-      without('notices'),
+      (_, id) => patchAccount((account) => ({ ...account, notices: without(account.notices, id) })),
     ),
     appeal: change(build, ['account'], (body) => ({
       method: 'POST',
@@ -66,11 +70,16 @@ export const accountApi = api.injectEndpoints({
   }),
 });
 
-/** Not a mutation: RTK Query holds back every refresh while one is under way, and this is slow. */
+/**
+ * Safe to repeat under one `clientId`. Not a mutation: RTK Query holds back every refresh while one
+ * is under way, and this is slow.
+ */
 export const uploadMedia =
-  ({ kind, file, onProgress }) =>
+  ({ kind, clientId, file, onProgress }) =>
   async (dispatch) => {
-    const answer = await dispatch(request({ path: '/media', params: { kind }, file, onProgress }));
+    const answer = await dispatch(
+      request({ path: '/media', params: { kind, clientId }, file, onProgress }),
+    );
     if (answer.error) return answer;
     await dispatch(api.util.getRunningQueryThunk('account'));
     await dispatch(

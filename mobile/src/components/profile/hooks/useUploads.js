@@ -1,6 +1,7 @@
 import { LIMITS } from '@left-leaning-dating/rules';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { newId } from '../../../gateways/ids';
 import { choosePhotos, reencodePhoto } from '../../../gateways/photos';
 import { uploadMedia } from '../../../store';
 
@@ -15,7 +16,6 @@ export function useUploads(photoCount) {
   const [items, setItems] = useState([]);
   const [problem, setProblem] = useState(null);
   const queue = useRef(Promise.resolve());
-  const nextKey = useRef(0);
   const room = LIMITS.photos - photoCount - items.length;
 
   const update = (key, change) =>
@@ -25,7 +25,9 @@ export function useUploads(photoCount) {
 
   async function send(key, file) {
     const onProgress = (progress) => update(key, { progress });
-    const { error } = await dispatch(uploadMedia({ kind: 'photo', file, onProgress }));
+    const { error } = await dispatch(
+      uploadMedia({ kind: 'photo', clientId: key, file, onProgress }),
+    );
     if (error) update(key, { error });
     else discard(key);
   }
@@ -49,7 +51,7 @@ export function useUploads(photoCount) {
       setProblem(`A profile holds ${LIMITS.photos} photos, so the rest were left out.`);
     }
     for (const uri of uris.slice(0, room)) {
-      const key = nextKey.current++;
+      const key = newId();
       setItems((all) => [...all, { key, progress: 0 }]);
       enqueue(() => prepareAndSend(key, uri));
     }

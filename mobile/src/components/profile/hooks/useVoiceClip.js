@@ -2,8 +2,9 @@ import { LIMITS, SECOND } from '@left-leaning-dating/rules';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { useDispatch } from 'react-redux';
+import { newId } from '../../../gateways/ids';
 import { useMicrophone } from '../../../gateways/voice';
-import { uploadMedia, usePreference, useRemoveMediaMutation } from '../../../store';
+import { uploadMedia, useRemoveMediaMutation } from '../../../store';
 import { announce } from '../../common/announce';
 
 const TICK = 250;
@@ -11,27 +12,16 @@ const TICK = 250;
 const FAILED = "The recording didn't work. Check that no other app is using the microphone.";
 
 /** The member's clip and its recorder. `phase` is idle, opening, recording, saving or denied. */
-export function useVoiceClip(profile) {
+export function useVoiceClip({ voice: clip }) {
   const dispatch = useDispatch();
   const microphone = useMicrophone();
   const [removeMedia] = useRemoveMediaMutation();
-  // Until set-up ends there is no profile to name the clip, so the device remembers it.
-  const [early, setEarly] = usePreference('setupVoice');
   const [phase, setPhase] = useState('idle');
   const [elapsed, setElapsed] = useState(0);
   const [unsaved, setUnsaved] = useState(null);
   const [problem, setProblem] = useState(null);
   const startedAt = useRef(null);
   const mounted = useRef(false);
-
-  const own = profile?.voiceId && {
-    id: profile.voiceId,
-    url: profile.voiceUrl,
-    seconds: profile.voiceSeconds,
-  };
-  const clip = profile ? own : early;
-  const secondsSoFar = () =>
-    Math.min(LIMITS.voiceSeconds, (Date.now() - startedAt.current) / SECOND);
 
   function fail(message) {
     setProblem(message);
@@ -41,10 +31,9 @@ export function useVoiceClip(profile) {
   async function save(take) {
     setProblem(null);
     setPhase('saving');
-    const { data, error } = await dispatch(uploadMedia({ kind: 'voice', file: take.file }));
+    const { error } = await dispatch(uploadMedia({ kind: 'voice', ...take }));
     setUnsaved(error ? take : null);
     if (error) return fail(error.message);
-    if (!profile) setEarly({ id: data.id, url: data.url, seconds: take.seconds });
     setPhase('idle');
     return announce('Your voice clip is saved.');
   }
@@ -66,17 +55,15 @@ export function useVoiceClip(profile) {
 
   async function stop() {
     if (startedAt.current === null) return undefined;
-    const seconds = Math.max(1, Math.round(secondsSoFar()));
     startedAt.current = null;
     setPhase('saving');
     const file = await microphone.stop().catch(() => null);
-    return file?.uri ? save({ file, seconds }) : fail(FAILED);
+    return file?.uri ? save({ file, clientId: newId() }) : fail(FAILED);
   }
 
   async function remove() {
     const { error } = await removeMedia(clip.id);
     setProblem(error?.message);
-    if (!error) setEarly(undefined);
   }
 
   function dropUnsaved() {
@@ -84,7 +71,12 @@ export function useVoiceClip(profile) {
     setProblem(null);
   }
 
-  const onTick = useEffectEvent(() => startedAt.current !== null && setElapsed(secondsSoFar()));
+  const onTick = useEffectEvent(() => {
+    if (startedAt.current === null) return;
+    // The recorder stops by itself at the limit, and on iOS for a call, with no event to say so.
+    if (!microphone.isOn()) return void stop();
+    setElapsed(Math.min(LIMITS.voiceSeconds, (Date.now() - startedAt.current) / SECOND));
+  });
   const onCutOff = useEffectEvent(stop);
 
   useEffect(() => {
