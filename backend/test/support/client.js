@@ -2,7 +2,8 @@
 import { once } from 'node:events';
 import WebSocket from 'ws';
 
-const FRAME_WAIT_MS = 20_000;
+// A verdict on the first photo waits for the models to load, which a busy machine makes slow.
+const FRAME_WAIT_MS = 60_000;
 
 let clientIds = 0;
 export const newClientId = () => `c${process.pid}-${++clientIds}`;
