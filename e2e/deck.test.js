@@ -6,14 +6,13 @@ import { control, see, tap } from './support/controls.js';
 import { dealtName, topCard } from './support/deck.js';
 import { stroke } from './support/drag.js';
 import { checkScreen, drag, eventually, settle, startStage } from './support/index.js';
-import { membersPerTest } from './support/members.js';
+import { LONG_NAME, membersPerTest, UNBROKEN_NAME } from './support/members.js';
 
 const { world, open } = await startStage();
 const member = membersPerTest(world);
 
 const LEFT = -0.8;
 const RIGHT = 0.8;
-const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausenberg';
 
 const crowd = (count, wishes) =>
   Promise.all(Array.from({ length: count }, (_, index) => member(`Person ${index}`, wishes)));
@@ -275,7 +274,7 @@ test('likes arrive live with a badge, and can be answered while the deck is paus
   const page = await open(viewer);
   await tap(page, 'Later');
   await see(page, 'Your deck is paused');
-  for (const name of ['Cleo', LONG_NAME, 'Dev']) await world.like(await member(name), viewer);
+  for (const name of ['Cleo', UNBROKEN_NAME, 'Dev']) await world.like(await member(name), viewer);
   await control(page, 'Likes, 3 waiting', 'tab').waitFor();
   await tap(page, /^Likes/, 'tab');
   await control(page, 'Dev likes you').waitFor();

@@ -5,6 +5,7 @@ import { qrPicture } from '../backend/test/support/pictures.js';
 import { control, see, tap } from './support/controls.js';
 import { dealtName } from './support/deck.js';
 import { checkScreen, eventually, startStage } from './support/index.js';
+import { UNBROKEN_NAME } from './support/members.js';
 
 const { world, open } = await startStage();
 const moderator = await world.member({ displayName: 'Morgan' });
@@ -44,7 +45,7 @@ test('a photo with a QR code is held, and approving it opens its owner’s deck'
 
 test('a reported conversation ends in a suspension, which an appeal lifts', async () => {
   const [rae, troy] = await Promise.all(
-    ['Rae', 'Troy'].map((displayName) => world.member({ displayName })),
+    ['Rae', UNBROKEN_NAME].map((displayName) => world.member({ displayName })),
   );
   const matchId = await world.match(rae, troy);
   const socket = await troy.socket();
@@ -53,18 +54,22 @@ test('a reported conversation ends in a suspension, which an appeal lifts', asyn
   await ok(troy.post(`/matches/${matchId}/read`, { seq: 1 }));
 
   const reporter = await open(rae);
+  await see(reporter, "Let's go");
+  await checkScreen(reporter, 'match-unbroken-name');
   await tap(reporter, 'Open conversation');
   await tap(reporter, 'Conversation menu');
   await tap(reporter, /^Report/);
   await tap(reporter, 'Harassment or hate', 'radio');
   await reporter.getByLabel('Anything to add?').fill('He threatened me.');
   await tap(reporter, 'Send report');
+  await see(reporter, 'Report sent');
+  await checkScreen(reporter, 'safety-unbroken-name');
   await tap(reporter, 'Done');
 
   const [staff, accused] = await Promise.all([openQueue(), open(troy)]);
   await control(staff, 'Reports 1', 'tab').waitFor();
   await checkScreen(staff, 'queue');
-  await tap(staff, /^Troy, Report/);
+  await tap(staff, new RegExp(`^${UNBROKEN_NAME}, Report`));
   await see(staff, 'Send me money or else.');
   await see(staff, 'He threatened me.');
   await checkScreen(staff, 'case-report');
@@ -79,14 +84,14 @@ test('a reported conversation ends in a suspension, which an appeal lifts', asyn
   await eventually(async () => (await ok(moderator.get('/moderation/counts'))).appeal, 1);
 
   await tap(staff, /^Appeals/, 'tab');
-  await tap(staff, /^Troy, Appeal/);
+  await tap(staff, new RegExp(`^${UNBROKEN_NAME}, Appeal`));
   await see(staff, 'My account was stolen.');
   await see(staff, 'Send me money or else.');
   await tap(staff, 'Lift suspension');
   await tap(staff, 'Yes, lift suspension');
   await see(staff, 'All clear');
   await tap(staff, 'Decision log');
-  await control(staff, 'See case: Decision reversed, Troy').waitFor();
+  await control(staff, `See case: Decision reversed, ${UNBROKEN_NAME}`).waitFor();
   await checkScreen(staff, 'decision-log');
 
   await accused.reload();

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { ok } from '../backend/test/support/client.js';
 import { control, fill, see, seeAlert, tap } from './support/controls.js';
 import { checkScreen, eventually, startStage } from './support/index.js';
+import { UNBROKEN_NAME } from './support/members.js';
 
 const { world, open } = await startStage();
 
@@ -46,7 +47,10 @@ test('each switch is saved, one mode stays on, and the time zone follows the dev
 });
 
 test('a blocked member is listed and unblocked, and the ideas link opens the website', async () => {
-  const [member, other] = await world.members(2);
+  const [member, other] = [
+    await world.member(),
+    await world.member({ displayName: UNBROKEN_NAME }),
+  ];
   await ok(member.post('/blocks', { userId: other.id }));
   const page = await openSettings(member);
   const opened = page.waitForEvent('popup');

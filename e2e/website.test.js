@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertAccessible, checkScreen, eventually, startStage } from './support/index.js';
+import { checkScreen, eventually, startStage } from './support/index.js';
 
 const OPERATOR = {
   OPERATOR_NAME: 'Rose & <b>Bread</b> Co-op',
@@ -62,7 +62,7 @@ test('a wrong email or code is explained, and signing in here makes no account',
   const code = world.codeFor('nobody@example.org');
   await enterCode(page, code === '000000' ? '111111' : '000000');
   await page.getByRole('alert').filter({ hasText: /code/ }).waitFor();
-  await assertAccessible(page);
+  await checkScreen(page, 'site-code');
   await enterCode(page, code);
   await page.getByText('There is no account with this email').waitFor();
 });

@@ -1,29 +1,26 @@
 import assert from 'node:assert/strict';
-import path from 'node:path';
 import { after, afterEach } from 'node:test';
 import { startWorld } from '../../backend/test/support/world.js';
-import { assertAccessible } from './access.js';
 import { launchChromium } from './chromium.js';
-import { atEachSize, openPhone } from './phone.js';
+import { openPhone, problemsOf } from './phone.js';
 
-export { assertAccessible };
+export { checkScreen } from './access.js';
 export { drag } from './drag.js';
 export { SIZES, settle } from './phone.js';
 
-const { SHOTS_DIR } = process.env;
-
 /**
  * One server and one browser for a test file; `options` are those of `startWorld`. Windows close
- * after each test, which fails if one logged a warning or asked another host for anything.
+ * after each test, which fails if one logged a warning, asked another host for anything or
+ * showed a faulty screen.
  */
 export async function startStage(options = {}) {
   const [world, browser] = await Promise.all([startWorld(options), launchChromium()]);
-  const phones = [];
+  const pages = [];
 
   afterEach(async () => {
-    const used = phones.splice(0);
-    const problems = used.flatMap((phone) => phone.problems);
-    await Promise.all(used.map(({ page }) => page.context().close()));
+    const used = pages.splice(0);
+    const problems = used.flatMap(problemsOf);
+    await Promise.all(used.map((page) => page.context().close()));
     assert.deepEqual(problems, []);
   });
 
@@ -33,25 +30,12 @@ export async function startStage(options = {}) {
   });
 
   async function open(member, phoneOptions) {
-    const phone = await openPhone(browser, world.url, member, phoneOptions);
-    phones.push(phone);
-    return phone.page;
+    const page = await openPhone(browser, world.url, member, phoneOptions);
+    pages.push(page);
+    return page;
   }
 
   return { world, open };
-}
-
-/** With SHOTS_DIR set, saves the screen there at both phone sizes. */
-export async function shoot(page, name) {
-  if (!SHOTS_DIR) return;
-  await atEachSize(page, (size) =>
-    page.screenshot({ path: path.join(SHOTS_DIR, `${name}-${size}.png`) }),
-  );
-}
-
-export async function checkScreen(page, name) {
-  await shoot(page, name);
-  await assertAccessible(page);
 }
 
 /** Waits until `read()` gives `expected`: for what the server holds a moment after a tap. */

@@ -12,3 +12,7 @@ export function membersPerTest(world) {
     return member;
   };
 }
+
+/** The longest names allowed: 40 characters, with spaces and without. */
+export const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausenberg';
+export const UNBROKEN_NAME = 'WolfeschlegelsteinhausenbergerdorffWWWMM';

@@ -1,13 +1,23 @@
+import { lendPhoneFont } from './fonts.js';
 import { signedInStorage } from './session.js';
 
-export const SIZES = { usual: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
+const SMALL = { width: 320, height: 568 };
+export const SIZES = { usual: { width: 390, height: 844 }, small: SMALL, large: SMALL };
+// The browser's own setting for the size of text, which the app follows as it does a phone's.
+const TEXT_SIZES = { usual: 16, small: 16, large: 32 };
 
 // Chromium itself logs each refused or unreachable request. The app's handling of those is what
 // the tests assert, so the line is no fault.
 const BROWSER_NOISE = /^Failed to load resource|^WebSocket connection to .* failed/;
 
+const problemsByContext = new WeakMap();
+
+/** What has gone wrong in this window so far, and will fail its test. */
+export const problemsOf = (page) => problemsByContext.get(page.context());
+
 function watchForProblems(context, url) {
   const problems = [];
+  problemsByContext.set(context, problems);
   const { host } = new URL(url);
   const checkHost = (address) => {
     if (/^(http|ws)/.test(address) && new URL(address).host !== host) {
@@ -22,7 +32,6 @@ function watchForProblems(context, url) {
       problems.push(`console ${line.type()}: ${line.text()}`);
     }
   });
-  return problems;
 }
 
 /**
@@ -40,11 +49,12 @@ export async function openPhone(browser, url, member, { path = '/', prepare, ...
     ...options,
   });
   context.setDefaultTimeout(Number(process.env.WAIT_MS ?? 20_000));
-  const problems = watchForProblems(context, url);
+  watchForProblems(context, url);
+  await lendPhoneFont(context);
   const page = await context.newPage();
   await prepare?.(page);
   await page.goto(path);
-  return { page, problems };
+  return page;
 }
 
 /** Resolves once every picture has loaded and nothing has moved for two frames, or after 5 s. */
@@ -68,13 +78,20 @@ export const settle = (page) =>
     }
   });
 
-/** Runs `job(sizeName)` at each phone size, then puts the window back. */
+/** Runs `job(sizeName)` on a usual phone, a small one, and that with text at 200%. */
 export async function atEachSize(page, job) {
   const original = page.viewportSize();
-  for (const [name, size] of Object.entries(SIZES)) {
-    await page.setViewportSize(size);
+  const session = await page.context().newCDPSession(page);
+  const resize = (viewport, standard) =>
+    Promise.all([
+      page.setViewportSize(viewport),
+      session.send('Page.setFontSizes', { fontSizes: { standard } }),
+    ]);
+  for (const [name, viewport] of Object.entries(SIZES)) {
+    await resize(viewport, TEXT_SIZES[name]);
     await settle(page);
     await job(name);
   }
-  await page.setViewportSize(original);
+  await resize(original, TEXT_SIZES.usual);
+  await settle(page);
 }

@@ -27,7 +27,7 @@ export async function withSampleMembers(job) {
   }
 
   const open = async (name, options) =>
-    (await openPhone(browser, server.url, name && (await signIn(name)), options)).page;
+    openPhone(browser, server.url, name && (await signIn(name)), options);
 
   try {
     server = await startDemo({ port: 0, dataDir, webDir, say: () => {} });

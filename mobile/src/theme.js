@@ -49,6 +49,9 @@ export const type = {
   caption: { fontSize: 12, lineHeight: 16 },
 };
 
+/** How far a name in display type grows with large text, so that a long one stays whole. */
+export const NAME_SCALE = 1.5;
+
 /** The least height and width of anything that can be tapped. */
 export const TOUCH = 44;
 

@@ -16,7 +16,7 @@ main {
 }
 .hero h1 {
   margin-bottom: 16px;
-  font-size: clamp(1.875rem, 9vw, 2.75rem);
+  font-size: min(clamp(1.875rem, 9vw, 2.75rem), 15vw);
   line-height: 1.1;
   letter-spacing: -0.02em;
 }
@@ -88,7 +88,7 @@ main {
 }
 .band h2 {
   margin-bottom: 24px;
-  font-size: 1.75rem;
+  font-size: min(1.75rem, 13vw);
 }
 .steps,
 .points {

@@ -61,7 +61,8 @@ h3,
   line-height: 1.25;
 }
 h1 {
-  font-size: clamp(1.75rem, 5vw, 2.5rem);
+  /* With large text on a narrow screen, a word must still fit its line. */
+  font-size: min(clamp(1.75rem, 5vw, 2.5rem), 14vw);
 }
 h2 {
   font-size: 1.25rem;

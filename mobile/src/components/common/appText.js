@@ -1,29 +1,34 @@
 import { StyleSheet, Text } from 'react-native';
 import { colors, type } from '../../theme';
+import { scaledText } from './textScale';
 
-const HEADING_LEVELS = { title: 1, heading: 2 };
-
-// Display type starts large, so it grows less than body text and long words still fit.
-const HEADING_SCALE = 1.5;
+// A title starts large and stops at 45 points, where one word still fits a small phone.
+const ROLES = {
+  title: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: 1.6 },
+  heading: { role: 'heading', 'aria-level': 2, maxFontSizeMultiplier: 2 },
+};
 
 export function AppText({ variant = 'body', tone = 'text', bold, center, style, ...rest }) {
-  const level = HEADING_LEVELS[variant];
+  const props = { ...ROLES[variant], ...rest };
   return (
     <Text
-      {...(level && { role: 'heading', 'aria-level': level, maxFontSizeMultiplier: HEADING_SCALE })}
+      {...props}
       style={[
         type[variant],
+        scaledText(type[variant], props),
         { color: colors[tone] },
-        bold && !level && styles.bold,
+        styles.fitting,
+        bold && !ROLES[variant] && styles.bold,
         center && styles.center,
         style,
       ]}
-      {...rest}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // A phone breaks a word that is wider than its line; a browser needs telling.
+  fitting: { maxWidth: '100%', minWidth: 0 },
   bold: { fontWeight: '600' },
   center: { textAlign: 'center' },
 });

@@ -5,6 +5,7 @@ import { colors, radius, space, type } from '../../theme';
 import { useAnnounce } from './announce';
 import { AppText } from './appText';
 import { Icon } from './icon';
+import { scaledText } from './textScale';
 
 export function ErrorText({ children }) {
   // A browser announces the alert role by itself; a phone does not.
@@ -70,6 +71,7 @@ export function Field({ label, hint, error, max, style, inputStyle, ...input }) 
           focused && styles.focused,
           error && styles.invalid,
           inputStyle,
+          scaledText({ fontSize: inputStyle?.fontSize ?? type.body.fontSize }, input),
         ]}
       />
     </Labelled>

@@ -2,14 +2,18 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../theme';
 import { AppText } from './appText';
 import { Icon } from './icon';
+import { useLargeText } from './largeText';
 import { Tappable } from './tappable';
 
 /** With `onPress` the whole row is one control, and ends in a chevron unless `right` is given. */
 export function ListRow({ title, text, icon, left, right, danger, spoken, style, ...control }) {
+  // Large words take the room of the ornaments, and push a wide button to the next line.
+  const large = useLargeText();
+  const frame = [styles.row, large && styles.wrapping, style];
   const content = (
     <>
-      {icon ? <Icon name={icon} color={danger ? colors.danger : colors.brand} /> : left}
-      <View style={styles.words}>
+      {icon && !large ? <Icon name={icon} color={danger ? colors.danger : colors.brand} /> : left}
+      <View style={[styles.words, large && styles.largeWords]}>
         <AppText tone={danger ? 'danger' : 'text'}>{title}</AppText>
         {text ? (
           <AppText variant="label" tone="muted">
@@ -17,18 +21,18 @@ export function ListRow({ title, text, icon, left, right, danger, spoken, style,
           </AppText>
         ) : null}
       </View>
-      {right === undefined && control.onPress ? (
+      {right === undefined && control.onPress && !large ? (
         <Icon name="chevron-forward" size={18} color={colors.border} />
       ) : (
         right
       )}
     </>
   );
-  if (!control.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  if (!control.onPress) return <View style={frame}>{content}</View>;
   return (
     <Tappable
       aria-label={spoken ?? [title, text].filter(Boolean).join(', ')}
-      style={[styles.row, style]}
+      style={frame}
       {...control}
     >
       {content}
@@ -44,5 +48,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.xs,
   },
+  wrapping: { flexWrap: 'wrap' },
   words: { flex: 1 },
+  largeWords: { minWidth: '60%' },
 });

@@ -2,14 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../theme';
 import { AppText } from './appText';
 import { Icon } from './icon';
+import { useLargeText } from './largeText';
 
 const GROUNDS = { brand: colors.tint, danger: colors.dangerTint, success: colors.successTint };
 
 export function Notice({ tone = 'brand', icon, title, style, children }) {
+  const large = useLargeText();
   const tones = { borderLeftColor: colors[tone], backgroundColor: GROUNDS[tone] };
   return (
     <View style={[styles.notice, tones, style]}>
-      {icon && <Icon name={icon} size={20} color={colors[tone]} />}
+      {icon && !large && <Icon name={icon} size={20} color={colors[tone]} />}
       <View style={styles.words}>
         {title && (
           <AppText variant="label" bold>

@@ -6,8 +6,12 @@ import { colors, space, TOUCH } from '../../theme';
 import { AppText } from './appText';
 import { IconButton } from './iconButton';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
+import { useLargeText } from './largeText';
 import { OfflineBanner } from './offlineBanner';
 import { useHardwareBack } from './useHardwareBack';
+
+// The bar never scrolls away, so its title leaves the room to the content, as the system's do.
+const BAR_SCALE = 1.5;
 
 function Header({ title, heading, tab, back, onBack, actions }) {
   const navigation = useNavigation();
@@ -25,7 +29,11 @@ function Header({ title, heading, tab, back, onBack, actions }) {
       <View style={styles.fill}>
         {heading ??
           (title && (
-            <AppText variant={tab ? 'title' : 'heading'} aria-level={1} numberOfLines={2}>
+            <AppText
+              variant={tab ? 'title' : 'heading'}
+              aria-level={1}
+              maxFontSizeMultiplier={BAR_SCALE}
+            >
               {title}
             </AppText>
           ))}
@@ -51,6 +59,8 @@ export function Screen({
 }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  // With large text a pinned footer could leave no room for the rest, so it ends the page.
+  const pinned = !useLargeText();
   // The tab bar already clears the home bar.
   const bottom = tab ? 0 : insets.bottom;
   const edges = {
@@ -75,13 +85,16 @@ export function Screen({
         <>
           <KeyboardAwareScrollView
             ref={scrollRef}
-            bottomOffset={footerHeight + space.huge}
+            bottomOffset={(pinned ? footerHeight : 0) + space.huge}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, padded && styles.padded]}
+            contentContainerStyle={styles.content}
           >
-            {children}
+            <View style={[styles.content, padded && styles.padded]}>{children}</View>
+            {!pinned && foot}
           </KeyboardAwareScrollView>
-          {foot && <KeyboardStickyView offset={{ opened: bottom }}>{foot}</KeyboardStickyView>}
+          {pinned && foot && (
+            <KeyboardStickyView offset={{ opened: bottom }}>{foot}</KeyboardStickyView>
+          )}
         </>
       ) : (
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>

@@ -3,7 +3,8 @@ import { colors, radius, space, TOUCH } from '../../theme';
 import { AppText } from './appText';
 import { Tappable } from './tappable';
 
-export function Segmented({ label, options, value, onChange, style }) {
+/** `maxScale` limits how far the labels grow, where the bar must keep to one line. */
+export function Segmented({ label, options, value, onChange, maxScale, style }) {
   return (
     <View role="tablist" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -17,7 +18,13 @@ export function Segmented({ label, options, value, onChange, style }) {
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
-            <AppText variant="label" tone={chosen ? 'onBrand' : 'brandDark'} bold center>
+            <AppText
+              variant="label"
+              tone={chosen ? 'onBrand' : 'brandDark'}
+              bold
+              center
+              maxFontSizeMultiplier={maxScale}
+            >
               {option.label}
             </AppText>
           </Tappable>

@@ -7,6 +7,7 @@ import { inputBox, Labelled } from './field';
 import { Icon } from './icon';
 import { ListRow } from './listRow';
 import { Sheet } from './sheet';
+import { scaledText } from './textScale';
 
 function Options({ label, placeholder, options, value, onChange, style }) {
   return (
@@ -71,6 +72,7 @@ const styles = StyleSheet.create({
     width: '100%',
     borderWidth: 0,
     fontSize: type.body.fontSize,
+    ...scaledText({ fontSize: type.body.fontSize }),
     color: colors.text,
     backgroundColor: colors.clear,
   },

@@ -6,10 +6,21 @@ import { Button } from './button';
 import { ErrorText } from './field';
 import { IconButton } from './iconButton';
 import { KeyboardAvoidingView } from './keyboard';
+import { useLargeText } from './largeText';
 
 /** A sheet's scrim and card, for a route that is already a transparent modal. */
 export function SheetFrame({ title, onClose, children }) {
   const insets = useSafeAreaInsets();
+  // A large title scrolls away with the rest.
+  const large = useLargeText();
+  const header = (
+    <View style={styles.header}>
+      <AppText variant="heading" style={styles.title}>
+        {title}
+      </AppText>
+      <IconButton icon="close" label="Close" color={colors.soft} onPress={onClose} />
+    </View>
+  );
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -27,14 +38,10 @@ export function SheetFrame({ title, onClose, children }) {
         onAccessibilityEscape={onClose}
         style={[styles.sheet, { paddingBottom: insets.bottom }]}
       >
-        <View style={styles.header}>
-          <AppText variant="heading" style={styles.title}>
-            {title}
-          </AppText>
-          <IconButton icon="close" label="Close" color={colors.soft} onPress={onClose} />
-        </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
+        {!large && header}
+        <ScrollView keyboardShouldPersistTaps="handled">
+          {large && header}
+          <View style={styles.content}>{children}</View>
         </ScrollView>
       </View>
     </KeyboardAvoidingView>

@@ -4,14 +4,18 @@ import { useAnnounce } from './announce';
 import { AppText } from './appText';
 import { Button } from './button';
 import { Icon } from './icon';
+import { useLargeText } from './largeText';
 
 /** An empty, finished or failed state: what happened, and what to do next. */
 export function StateView({ icon, title, text, action, children }) {
+  const large = useLargeText();
   return (
     <View style={styles.state}>
-      <View style={styles.badge}>
-        <Icon name={icon} size={36} color={colors.brand} />
-      </View>
+      {!large && (
+        <View style={styles.badge}>
+          <Icon name={icon} size={36} color={colors.brand} />
+        </View>
+      )}
       <AppText variant="heading" center>
         {title}
       </AppText>

@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   toast: {
+    maxWidth: '100%',
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.panel,

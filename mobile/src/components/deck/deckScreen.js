@@ -57,6 +57,7 @@ export default function DeckScreen({ navigation }) {
           options={optionsOf(MODE_LABELS)}
           value={mode}
           onChange={choose}
+          maxScale={1.3}
           style={styles.modes}
         />
       }

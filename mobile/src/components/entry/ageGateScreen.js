@@ -64,7 +64,7 @@ export default function AgeGateScreen() {
       <Field
         label="Date of birth"
         hint="Type it in words or numbers, or choose it below."
-        placeholder="Month, day and year"
+        placeholder="Month, day, year"
         autoComplete={Platform.OS === 'web' ? 'bday' : 'birthdate-full'}
         autoCorrect={false}
         enterKeyHint="next"

@@ -5,9 +5,13 @@ import { AppText } from '../common/appText';
 import { Shade } from '../common/card/shade';
 import { Tappable } from '../common/tappable';
 
-export function LikeTile({ person, onPress }) {
+export function LikeTile({ person, wide, onPress }) {
   return (
-    <Tappable aria-label={`${person.displayName} likes you`} onPress={onPress} style={styles.tile}>
+    <Tappable
+      aria-label={`${person.displayName} likes you`}
+      onPress={onPress}
+      style={[styles.tile, wide && styles.wide]}
+    >
       <Image
         source={person.photoUrl}
         accessibilityLabel=""
@@ -33,5 +37,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.tint,
   },
+  wide: { width: '100%', aspectRatio: 1 },
   caption: { padding: space.md, paddingTop: 44 },
 });

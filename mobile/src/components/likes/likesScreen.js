@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useLikeCounts, useLikes, useMode, useSwipes } from '../../store';
 import { space } from '../../theme';
 import { UnsentSwipes } from '../common/card/unsentSwipes';
+import { useLargeText } from '../common/largeText';
 import { PagedList } from '../common/pagedList';
 import { Screen } from '../common/screen';
 import { Segmented } from '../common/segmented';
@@ -18,6 +19,7 @@ export default function LikesScreen({ navigation }) {
   const likes = useLikes(mode);
   const counts = useLikeCounts();
   const swipes = useSwipes(mode);
+  const wide = useLargeText();
   const open = ({ id }) => navigation.navigate('Person', { id, mode, canDecide: true });
   return (
     <Screen tab title="Likes" scroll={false}>
@@ -32,10 +34,11 @@ export default function LikesScreen({ navigation }) {
       )}
       <UnsentSwipes swipes={swipes} />
       <PagedList
+        // A list cannot change its columns once it is drawn.
+        key={String(wide)}
         query={likes}
-        numColumns={2}
-        columnWrapperStyle={styles.columns}
-        renderItem={({ item }) => <LikeTile person={item} onPress={() => open(item)} />}
+        {...(!wide && { numColumns: 2, columnWrapperStyle: styles.columns })}
+        renderItem={({ item }) => <LikeTile person={item} wide={wide} onPress={() => open(item)} />}
         empty={{
           icon: 'heart-outline',
           title: 'No likes waiting',

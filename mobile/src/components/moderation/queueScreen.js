@@ -6,6 +6,7 @@ import { colors, space } from '../../theme';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
 import { Icon } from '../common/icon';
+import { useLargeText } from '../common/largeText';
 import { PagedList } from '../common/pagedList';
 import { Panel } from '../common/panel';
 import { Screen } from '../common/screen';
@@ -28,11 +29,14 @@ function kindOptions(counts = {}) {
 }
 
 function CaseRow({ file, onPress }) {
+  const large = useLargeText();
   const spoken = [file.targetName, caseLine(file), ...reasonsOf(file)].join(', ');
   return (
     <Tappable aria-label={spoken} onPress={onPress}>
       <Panel style={styles.row}>
-        <Icon name={KINDS[file.kind].icon} color={file.underage ? colors.danger : colors.brand} />
+        {!large && (
+          <Icon name={KINDS[file.kind].icon} color={file.underage ? colors.danger : colors.brand} />
+        )}
         <View style={styles.words}>
           <View>
             <AppText bold>{file.targetName}</AppText>
@@ -42,7 +46,7 @@ function CaseRow({ file, onPress }) {
           </View>
           <CaseTags file={file} />
         </View>
-        <Icon name="chevron-forward" size={18} color={colors.border} />
+        {!large && <Icon name="chevron-forward" size={18} color={colors.border} />}
       </Panel>
     </Tappable>
   );

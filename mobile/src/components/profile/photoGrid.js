@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { AppText } from '../common/appText';
 import { ErrorText } from '../common/field';
+import { useLargeText } from '../common/largeText';
 import { Panel } from '../common/panel';
 import { usePhotoChecks } from './hooks/usePhotoChecks';
 import { PhotoMenu } from './photoMenu';
@@ -11,13 +12,14 @@ import { PhotoNotice, UploadNotice } from './photoNotices';
 import { mainPhoto } from './photoState';
 import { EmptyTile, PhotoTile, UploadTile } from './photoTiles';
 
-const COLUMNS = 3;
-const ROW_STARTS = Array.from({ length: LIMITS.photos / COLUMNS }, (_, row) => row * COLUMNS);
+const TILE_SHAPE = 0.77;
 
 /** `uploads` comes from useUploads in the screen, which must know when it is safe to leave. */
 export function PhotoGrid({ photos, uploads }) {
   const [openId, setOpenId] = useState(null);
   const open = photos.find(({ id }) => id === openId);
+  const columns = useLargeText() ? 2 : 3;
+  const rowStarts = Array.from({ length: LIMITS.photos / columns }, (_, row) => row * columns);
   usePhotoChecks(photos);
 
   const tiles = [
@@ -43,9 +45,9 @@ export function PhotoGrid({ photos, uploads }) {
       <AppText variant="label" tone="muted">
         We remove location data, and check each photo before anyone sees it.
       </AppText>
-      {ROW_STARTS.map((start) => (
-        <View key={start} style={styles.row}>
-          {tiles.slice(start, start + COLUMNS)}
+      {rowStarts.map((start) => (
+        <View key={start} style={[styles.row, { aspectRatio: columns * TILE_SHAPE }]}>
+          {tiles.slice(start, start + columns)}
         </View>
       ))}
       <ErrorText>{uploads.problem}</ErrorText>
@@ -66,5 +68,5 @@ export function PhotoGrid({ photos, uploads }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm, width: '100%', aspectRatio: 2.3 },
+  row: { flexDirection: 'row', gap: space.sm, width: '100%' },
 });

@@ -24,13 +24,12 @@ function Face({ uri, icon, caption, tone = 'brand', children }) {
         )}
         {children}
       </View>
-      {/* A third of 320 points has no room for larger text; the spoken label says it all. */}
       <AppText
         variant="caption"
         tone={INKS[tone]}
         bold
         center
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={2}
         style={styles.caption}
       >
         {caption}
@@ -54,7 +53,7 @@ export function PhotoTile({ photo, number, main, onPress }) {
             variant="caption"
             tone="onBrand"
             bold
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={1.5}
             style={styles.main}
           >
             Main

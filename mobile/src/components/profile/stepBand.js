@@ -43,6 +43,7 @@ export function StepBand({ names, current }) {
 const styles = StyleSheet.create({
   band: {
     flexDirection: 'row',
+    gap: space.xs,
     padding: space.md,
     borderRadius: radius.card,
     backgroundColor: colors.tint,

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useCaseCounts, useStateName } from '../../store';
-import { space } from '../../theme';
+import { NAME_SCALE, space } from '../../theme';
 import { AppText } from '../common/appText';
 import { Avatar } from '../common/avatar';
 import { Button } from '../common/button';
@@ -54,7 +54,7 @@ export default function YouScreen({ account, navigation }) {
       <Panel style={styles.portrait}>
         <Avatar ring uri={main?.url} size={120} style={styles.centred} />
         <View>
-          <AppText variant="heading" center>
+          <AppText variant="heading" center maxFontSizeMultiplier={NAME_SCALE}>
             {profile.displayName}
           </AppText>
           <AppText variant="label" tone="muted" center>

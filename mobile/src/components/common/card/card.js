@@ -2,7 +2,7 @@ import { INTENTION_LABELS } from '@left-leaning-dating/rules';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radius, shadow, space } from '../../../theme';
+import { colors, NAME_SCALE, radius, shadow, space } from '../../../theme';
 import { AppText } from '../appText';
 import { Tag, Tags } from '../chips';
 import { Icon } from '../icon';
@@ -26,6 +26,7 @@ function Caption({ card, nameProps }) {
         variant={card.displayName.length > LONG_NAME ? 'heading' : 'title'}
         tone="onBrand"
         aria-level={2}
+        maxFontSizeMultiplier={NAME_SCALE}
         {...nameProps}
       >
         {card.displayName}, {card.age}

@@ -3,12 +3,19 @@ import { colors, space } from '../../../theme';
 import { AppText } from '../appText';
 import { Icon } from '../icon';
 
-/** Most people expect the opposite sides. */
+/** Most people expect the opposite sides. It keeps to one line, and leaves the room to the card. */
 export function SideHint() {
   return (
     <View style={styles.hint}>
       <Icon name="arrow-back" size={18} color={colors.brandDark} />
-      <AppText variant="label" tone="brandDark" bold center style={styles.hintText}>
+      <AppText
+        variant="label"
+        tone="brandDark"
+        bold
+        center
+        maxFontSizeMultiplier={1.3}
+        style={styles.hintText}
+      >
         Swipe left to like, right to pass
       </AppText>
       <Icon name="arrow-forward" size={18} color={colors.brandDark} />

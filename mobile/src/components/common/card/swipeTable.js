@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { colors, radius, shadow, space } from '../../../theme';
 import { Button } from '../button';
+import { useLargeText } from '../largeText';
 import { Logo } from '../logo';
 import { cardFrame } from './card';
 import { SideHint } from './sideHint';
@@ -17,7 +18,7 @@ const REST_MS = 600;
  */
 export function SwipeTable({ card, between, hinted, ...swiping }) {
   // With large text on a narrow phone, the words need the room of the icons.
-  const roomy = useWindowDimensions().fontScale < 1.5;
+  const roomy = !useLargeText();
   const top = useRef(null);
   const [resting, setResting] = useState(false);
 
