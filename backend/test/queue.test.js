@@ -150,16 +150,20 @@ onBothEngines('the staff queue', {}, (world) => {
 
   test('staff read only the reported room message and those around it, and removing hides it for all', async () => {
     const {
-      people: [a, b, c],
-    } = await gathering(world, 3);
-    for (let i = 0; i < 8; i++) await c.say(`Earlier ${i}`);
+      people: [a, b, c, d],
+    } = await gathering(world, 4);
+    for (const [i, who] of [c, c, c, d, c, a, d, c].entries()) await who.say(`Earlier ${i}`);
     const { message } = await b.say('Slur');
-    await reportCard(a, b, { context: 'room', refId: message.id });
-    const { messages } = (await first.caseAbout(b)).reports[0];
-    assert.deepEqual(
-      [messages.length, messages.at(-1).reported, messages[0].senderName],
-      [6, true, 'Another member'],
-    );
+    for (const who of [a, d]) await reportCard(who, b, { context: 'room', refId: message.id });
+    const { reports } = await first.caseAbout(b);
+    assert.ok(reports.every(({ messages }) => messages.at(-1).reported));
+    // The two reports may come in either order, and a pseudonym holds through both.
+    const speakers = reports.map(({ messages }) => messages.map((it) => it.senderName));
+    const [byA, byD] = speakers[0][2] === 'Reporter' ? speakers : speakers.reverse();
+    const [forD, forC, forA] = [byA[0], byA[1], byD[2]];
+    assert.deepEqual([forD, forC, forA].sort(), ['Member 1', 'Member 2', 'Member 3']);
+    assert.deepEqual(byA, [forD, forC, 'Reporter', forD, forC, b.displayName]);
+    assert.deepEqual(byD, ['Reporter', forC, forA, 'Reporter', forC, b.displayName]);
     await first.ruleOn(b, { action: 'remove' });
     assert.equal((await c.history()).at(-1), 'Earlier 7');
   });

@@ -44,10 +44,20 @@ export async function evidenceIn(ctx, file) {
   return { reports, content: erased ? [] : contentIn(file, reports) };
 }
 
-function reportView(file, { evidence, ...report }) {
+/** Numbers the people who speak in a case, so that staff can follow a room without learning who. */
+function pseudonyms(file, reports) {
+  const bystanders = reports.flatMap(({ evidence, reporterId }) =>
+    (evidence?.messages ?? [])
+      .map(({ senderId }) => senderId)
+      .filter((id) => id !== file.targetUserId && id !== reporterId),
+  );
+  return new Map([...new Set(bystanders)].map((id, index) => [id, `Member ${index + 1}`]));
+}
+
+function reportView(file, { evidence, ...report }, others) {
   const nameFor = (senderId) => {
     if (senderId === file.targetUserId) return evidence.profile?.displayName ?? 'Reported member';
-    return senderId === report.reporterId ? 'Reporter' : 'Another member';
+    return senderId === report.reporterId ? 'Reporter' : others.get(senderId);
   };
   return {
     ...report,
@@ -66,8 +76,9 @@ function reportView(file, { evidence, ...report }) {
 
 export async function evidenceView(ctx, file) {
   const { reports, content } = await evidenceIn(ctx, file);
+  const others = pseudonyms(file, reports);
   return {
-    reports: reports.map((report) => reportView(file, report)),
+    reports: reports.map((report) => reportView(file, report, others)),
     content: content.map(({ id, kind, text = null }) => ({
       id,
       kind,
