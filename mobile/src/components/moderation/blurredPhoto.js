@@ -3,32 +3,37 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../theme';
 import { Tag } from '../common/chips';
+import { useLargeText } from '../common/largeText';
 import { Tappable } from '../common/tappable';
 
 /** Nobody meets a reported picture unprepared. It is whole once shown, and never kept on disk. */
-export function BlurredPhoto({ url, name, small }) {
+export function BlurredPhoto({ url, name, small, children }) {
+  const large = useLargeText();
   const [shown, setShown] = useState(false);
   return (
-    <Tappable
-      aria-label={`${shown ? 'Blur' : 'Show'} ${name.toLowerCase()}`}
-      onPress={() => setShown(!shown)}
-      style={[styles.frame, small && !shown && styles.small]}
-    >
-      <Image
-        testID="evidence-photo"
-        source={url}
-        accessibilityLabel=""
-        blurRadius={shown ? 0 : 40}
-        contentFit={shown ? 'contain' : 'cover'}
-        cachePolicy="memory"
-        style={StyleSheet.absoluteFill}
-      />
-      {!shown && (
-        <View>
-          <Tag icon="eye-outline" label={small ? name : 'Tap to show'} />
-        </View>
-      )}
-    </Tappable>
+    <View style={small && !shown && !large ? styles.half : styles.whole}>
+      <Tappable
+        aria-label={`${shown ? 'Blur' : 'Show'} ${name.toLowerCase()}`}
+        onPress={() => setShown(!shown)}
+        style={styles.frame}
+      >
+        <Image
+          testID="evidence-photo"
+          source={url}
+          accessibilityLabel=""
+          blurRadius={shown ? 0 : 40}
+          contentFit={shown ? 'contain' : 'cover'}
+          cachePolicy="memory"
+          style={StyleSheet.absoluteFill}
+        />
+        {!shown && (
+          <View>
+            <Tag icon="eye-outline" label={small ? name : 'Tap to show'} />
+          </View>
+        )}
+      </Tappable>
+      {children}
+    </View>
   );
 }
 
@@ -37,11 +42,12 @@ const styles = StyleSheet.create({
     width: '100%',
     aspectRatio: 1,
     alignItems: 'center',
-    justifyContent: 'center',
+    justifyContent: 'flex-end',
     overflow: 'hidden',
-    padding: space.xs,
+    padding: space.md,
     borderRadius: radius.panel,
     backgroundColor: colors.hairline,
   },
-  small: { width: '48%' },
+  whole: { width: '100%' },
+  half: { width: '48%' },
 });

@@ -18,6 +18,9 @@ const remove = {
   told: true,
 };
 
+/** Removes one named item of a report's evidence. */
+export const removalOf = (contentId) => ({ ...remove, question: 'Remove this?', contentId });
+
 export const reversal = (decisionId) => ({
   action: 'reverse',
   decisionId,

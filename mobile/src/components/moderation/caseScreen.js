@@ -1,19 +1,20 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCase } from '../../store';
-import { space } from '../../theme';
+import { NAME_SCALE, space } from '../../theme';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
 import { Notice } from '../common/notice';
 import { Panel } from '../common/panel';
 import { Screen } from '../common/screen';
 import { QueryView } from '../common/stateView';
-import { actionsFor } from './caseActions';
+import { actionsFor, removalOf } from './caseActions';
 import { CaseTags } from './caseTags';
 import { caseLine } from './caseWords';
 import { ContentEvidence } from './contentEvidence';
 import { DecisionRow } from './decisionRow';
 import { DecisionSheet } from './decisionSheet';
+import { RemovalContext } from './removeButton';
 import { ReportEvidence } from './reportEvidence';
 
 const STANDING = {
@@ -26,6 +27,9 @@ function CaseFile({ file }) {
   return (
     <>
       <View style={styles.summary}>
+        <AppText variant="heading" maxFontSizeMultiplier={NAME_SCALE}>
+          {file.targetName}
+        </AppText>
         <AppText variant="label" tone="soft">
           {caseLine(file)}
         </AppText>
@@ -60,7 +64,9 @@ export default function CaseScreen({ navigation, route }) {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  const footer = file?.status === 'open' && (
+  const open = file?.status === 'open';
+  const removeOne = open && file.kind === 'report' ? (id) => setChoice(removalOf(id)) : null;
+  const footer = open && (
     <View style={styles.actions}>
       {actionsFor(file).map((it) => (
         <Button
@@ -76,8 +82,10 @@ export default function CaseScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title={file?.targetName ?? 'Case'} footer={footer}>
-      <QueryView query={query}>{() => <CaseFile file={file} />}</QueryView>
+    <Screen title="Case" footer={footer}>
+      <RemovalContext value={removeOne}>
+        <QueryView query={query}>{() => <CaseFile file={file} />}</QueryView>
+      </RemovalContext>
       {choice && (
         <DecisionSheet choice={choice} file={file} onClose={() => setChoice(null)} onDone={leave} />
       )}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useStateName } from '../../store';
-import { space } from '../../theme';
+import { colors, space } from '../../theme';
 import { AppText } from '../common/appText';
 import { genderInWords, heightInWords } from '../common/card/cardWords';
 import { Labelled } from '../common/field';
@@ -8,6 +8,7 @@ import { Panel } from '../common/panel';
 import { VoiceButton } from '../common/voiceButton';
 import { BlurredPhoto } from './blurredPhoto';
 import { namedContent } from './caseWords';
+import { RemoveButton } from './removeButton';
 
 function Facts({ profile }) {
   const stateName = useStateName();
@@ -36,16 +37,21 @@ export function ContentEvidence({ file }) {
       {photos.length > 0 && (
         <View style={styles.photos}>
           {photos.map(({ id, url, name }) => (
-            <BlurredPhoto key={id} url={url} name={name} small={Boolean(profile)} />
+            <BlurredPhoto key={id} url={url} name={name} small={Boolean(profile)}>
+              <RemoveButton id={id} name={name.toLowerCase()} style={styles.onPhoto} />
+            </BlurredPhoto>
           ))}
         </View>
       )}
       {items
         .filter(({ kind }) => kind !== 'photo')
         .map(({ id, name, text, url }) => (
-          <Labelled key={id} label={name}>
-            {url ? <VoiceButton url={url} name={file.targetName} /> : <AppText>{text}</AppText>}
-          </Labelled>
+          <View key={id} style={styles.item}>
+            <Labelled label={name} style={styles.words}>
+              {url ? <VoiceButton url={url} name={file.targetName} /> : <AppText>{text}</AppText>}
+            </Labelled>
+            <RemoveButton id={id} name={name.toLowerCase()} />
+          </View>
         ))}
     </Panel>
   );
@@ -53,5 +59,8 @@ export function ContentEvidence({ file }) {
 
 const styles = StyleSheet.create({
   panel: { gap: space.md },
+  item: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
+  words: { flex: 1 },
+  onPhoto: { position: 'absolute', top: space.xs, right: space.xs, backgroundColor: colors.card },
   photos: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

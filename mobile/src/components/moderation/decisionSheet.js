@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useDecideCaseMutation, useReverseDecisionMutation } from '../../store';
 import { CheckRow } from '../common/checkRow';
 import { Field, Labelled } from '../common/field';
+import { Notice } from '../common/notice';
 import { Confirm } from '../common/sheet';
 import { showToast } from '../common/toast';
 import { useForm } from '../common/useForm';
@@ -33,16 +34,21 @@ function ContentChoice({ content, value, onChange }) {
 export function DecisionSheet({ choice, file, onClose, onDone = onClose }) {
   const [decide] = useDecideCaseMutation();
   const [reverse] = useReverseDecisionMutation();
-  const { action, decisionId, told, choosesContent } = choice;
+  const { action, decisionId, told, choosesContent, contentId } = choice;
+  const single = contentId && namedContent(file.content).find(({ id }) => id === contentId);
   const form = useForm({
-    initial: { note: '', ...(choosesContent && { contentIds: reportedIds(file) }) },
+    initial: {
+      note: '',
+      ...(choosesContent && { contentIds: reportedIds(file) }),
+      ...(contentId && { contentIds: [contentId] }),
+    },
     async onSubmit(typed) {
       // With none named, the server would remove the very messages that were just unticked.
       if (typed.contentIds?.length === 0) return { error: { message: 'Choose what to remove.' } };
       const sent = decisionId
         ? reverse({ id: decisionId, ...typed })
         : decide({ id: file.id, action, ...typed });
-      showToast(outcomeOf(await sent.unwrap()));
+      showToast(`${outcomeOf(await sent.unwrap())}.`);
       onDone();
     },
   });
@@ -58,6 +64,7 @@ export function DecisionSheet({ choice, file, onClose, onDone = onClose }) {
       onConfirm={form.submit}
       onClose={onClose}
     >
+      {single && <Notice title={single.name}>{single.text}</Notice>}
       {choosesContent && <ContentChoice content={file.content} {...form.choice('contentIds')} />}
       <Field
         multiline

@@ -41,6 +41,17 @@ test('a moderator removes only what is ticked, and reverses it from the log', as
   expect((await account()).profile.bio).toBe(BIO);
 });
 
+test('a bio is removed with the third tap from the queue', async () => {
+  const { target } = await openCaseAbout('Vic');
+  await tap('Remove bio');
+  await tap('Yes, remove');
+  await screen.findByText('All clear');
+  expect((await target.get('/account')).body.profile).toMatchObject({
+    displayName: 'Vic',
+    bio: '',
+  });
+});
+
 test('a moderator who comes second to a case is told, and changes nothing', async () => {
   const { moderator, target } = await openCaseAbout('Uma');
   await tap('Suspend');

@@ -7,6 +7,7 @@ import { Button } from '../common/button';
 import { Notice } from '../common/notice';
 import { Panel } from '../common/panel';
 import { when } from './caseWords';
+import { RemoveButton } from './removeButton';
 
 const PLACES = {
   card: 'From their card',
@@ -15,16 +16,19 @@ const PLACES = {
 };
 const AT_A_TIME = 3;
 
-function Message({ message: { senderName, fromTarget, reported, text, sentAt } }) {
+function Message({ message: { id, senderName, fromTarget, reported, text, sentAt } }) {
   return (
-    <View
-      accessible
-      style={[styles.message, !fromTarget && styles.others, reported && styles.reported]}
-    >
-      <AppText variant="caption" tone={reported ? 'dangerDark' : 'soft'} bold>
-        {[senderName, when(sentAt), reported && 'reported'].filter(Boolean).join(' · ')}
-      </AppText>
-      <AppText selectable>{text}</AppText>
+    <View style={[styles.line, !fromTarget && styles.othersLine]}>
+      <View
+        accessible
+        style={[styles.message, !fromTarget && styles.others, reported && styles.reported]}
+      >
+        <AppText variant="caption" tone={reported ? 'dangerDark' : 'soft'} bold>
+          {[senderName, when(sentAt), reported && 'reported'].filter(Boolean).join(' · ')}
+        </AppText>
+        <AppText selectable>{text}</AppText>
+      </View>
+      {fromTarget && <RemoveButton id={id} name={`message: ${text}`} />}
     </View>
   );
 }
@@ -67,15 +71,16 @@ export function ReportEvidence({ reports }) {
 }
 
 const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  othersLine: { justifyContent: 'flex-end', paddingLeft: space.huge },
   message: {
-    alignSelf: 'flex-start',
-    maxWidth: '88%',
+    flexShrink: 1,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radius.card,
   },
-  others: { alignSelf: 'flex-end', borderColor: colors.tint, backgroundColor: colors.tint },
+  others: { borderColor: colors.tint, backgroundColor: colors.tint },
   reported: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
 });
