@@ -1,10 +1,15 @@
 import { APP_NAME } from '@left-leaning-dating/rules';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useAccount, useSession } from '../store';
 import { colors } from '../theme';
+import { followBrowserBack } from './browserBack';
 import { loadLaterScreens } from './lazyScreen';
 import { entryScreens, memberScreens, overlays } from './screens';
 import { Tabs } from './tabs';
@@ -68,14 +73,20 @@ function preloadScreens() {
 
 export function RootStack() {
   const stage = useStage();
+  const navigation = useNavigationContainerRef();
 
+  useEffect(() => followBrowserBack(navigation), [navigation]);
   useEffect(
     () => (stage === 'member' && Platform.OS === 'web' ? preloadScreens() : undefined),
     [stage],
   );
 
   return (
-    <NavigationContainer theme={THEME} documentTitle={{ formatter: () => APP_NAME }}>
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      documentTitle={{ formatter: () => APP_NAME }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {ROUTES[stage].map((name) => (
           <Stack.Screen

@@ -21,13 +21,12 @@ export const entryScreens = {
   Suspended: withAccount(lazyScreen('Suspended')),
 };
 
-/** Deck, Likes, Chats, Rooms and You. */
+/** In the order of the tab bar. */
 export const tabScreens = {
-  Chats: lazyScreen('Chats'),
-  Rooms: lazyScreen('Rooms'),
-
   Deck: DeckScreen,
   Likes: lazyScreen('Likes'),
+  Chats: lazyScreen('Chats'),
+  Rooms: lazyScreen('Rooms'),
   You: withAccount(lazyScreen('You')),
 };
 
@@ -35,7 +34,6 @@ export const tabScreens = {
 export const memberScreens = {
   Conversation: lazyScreen('Conversation'),
   Room: lazyScreen('Room'),
-
   Filters: lazyScreen('Filters'),
   Passes: lazyScreen('Passes'),
   LocationPrompt: lazyScreen('LocationPrompt'),

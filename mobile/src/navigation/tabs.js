@@ -59,16 +59,14 @@ export function Tabs() {
         tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
       }}
     >
-      {Object.keys(ICONS)
-        .filter((name) => name in tabScreens)
-        .map((name) => (
-          <Tab.Screen
-            key={name}
-            name={name}
-            component={tabScreens[name]}
-            options={tabOptions(name, badges[name])}
-          />
-        ))}
+      {Object.entries(tabScreens).map(([name, screen]) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={screen}
+          options={tabOptions(name, badges[name])}
+        />
+      ))}
     </Tab.Navigator>
   );
 }
