@@ -3,23 +3,20 @@ import { test } from 'node:test';
 import { DAY } from '@left-leaning-dating/rules';
 import { ok } from '../backend/test/support/client.js';
 import { control, see, tap } from './support/controls.js';
-import { dealtName, topCard } from './support/deck.js';
-import { stroke } from './support/drag.js';
-import { checkScreen, drag, eventually, settle, startStage } from './support/index.js';
-import { LONG_NAME, membersPerTest, UNBROKEN_NAME } from './support/members.js';
+import {
+  dealtName,
+  FAR_FROM_MIDNIGHT,
+  LEFT,
+  RIGHT,
+  stampOpacity,
+  topCard,
+} from './support/deck.js';
+import { checkScreen, drag, eventually, startStage } from './support/index.js';
+import { crowdOf, LONG_NAME, membersPerTest, UNBROKEN_NAME } from './support/members.js';
 
-const { world, open } = await startStage();
+const { world, open } = await startStage(FAR_FROM_MIDNIGHT);
 const member = membersPerTest(world);
-
-const LEFT = -0.8;
-const RIGHT = 0.8;
-
-const crowd = (count, wishes) =>
-  Promise.all(Array.from({ length: count }, (_, index) => member(`Person ${index}`, wishes)));
-const namesIn = async (who, path) =>
-  (await ok(who.get(path))).items.map((item) => (item.person ?? item).displayName);
-const opacityOf = (page, action) =>
-  page.getByTestId(`stamp-${action}`).evaluate((node) => getComputedStyle(node).opacity);
+const crowd = crowdOf(member);
 
 test('Acceptance check 3: with a limit of 3 and 10 candidates, "come back tomorrow" follows the third card', async () => {
   await crowd(10);
@@ -80,7 +77,7 @@ test('Acceptance check 6: a pass by a swipe to the right is undone, and the pers
   const page = await open(await member('Viewer'));
   assert.equal(await dealtName(page, 1), 'Cleo');
   await drag(topCard(page), RIGHT, {
-    whileHeld: () => eventually(() => opacityOf(page, 'pass'), '1'),
+    whileHeld: () => eventually(() => stampOpacity(page, 'pass'), '1'),
   });
   await see(page, 'No one new right now');
   await tap(page, 'Undo passes');
@@ -89,89 +86,6 @@ test('Acceptance check 6: a pass by a swipe to the right is undone, and the pers
   await tap(page, 'Undo pass on Cleo');
   await tap(page, 'Back to the deck');
   assert.equal(await dealtName(page, 2), 'Cleo');
-});
-
-test('Acceptance check 7: with one state chosen, no card comes from another', async () => {
-  await crowd(4, { state: 'OR' });
-  await Promise.all(['Vera', 'Vic'].map((name) => member(name, { state: 'VT' })));
-  const viewer = await member('Viewer');
-  // Someone who already likes the viewer is dealt first, so the first card is surely withdrawn.
-  await world.like(await member('Olive', { state: 'OR' }), viewer);
-  const page = await open(viewer);
-  assert.equal(await dealtName(page, 1), 'Olive');
-  await tap(page, 'Filters');
-  await tap(page, 'States, Any');
-  await page.getByLabel('Find a state').fill('verm');
-  await tap(page, 'Vermont', 'checkbox');
-  await checkScreen(page, 'filters-states');
-  await tap(page, 'Done');
-  await tap(page, 'Save');
-
-  for (const number of [2, 3]) {
-    assert.match(await dealtName(page, number), /^V/);
-    await topCard(page).getByText('Vermont').waitFor();
-    await drag(topCard(page), RIGHT);
-  }
-  await see(page, 'No one new right now');
-});
-
-test('Acceptance check 8: with location denied, the distance filter is off and no coordinates are stored', async () => {
-  const viewer = await member('Viewer');
-  const page = await open(viewer, { permissions: [] });
-  await tap(page, 'Filters');
-  await tap(page, 'Turn on location');
-  await tap(page, 'Allow location');
-  await see(page, 'Location is blocked for this app');
-  await checkScreen(page, 'location');
-  await tap(page, 'Not now');
-  assert.ok(await control(page, 'Greatest distance', 'slider').isDisabled());
-  await checkScreen(page, 'filters');
-  const { geoLat, geoLng } = (await ok(viewer.get('/account'))).profile;
-  assert.deepEqual([geoLat, geoLng], [null, null]);
-});
-
-test('a position leaves the device rounded, and is erased when its permission is taken away', async () => {
-  const viewer = await member('Viewer');
-  const geolocation = { latitude: 45.523064, longitude: -122.676483 };
-  const page = await open(viewer, { permissions: ['geolocation'], geolocation });
-  await tap(page, 'Filters');
-  await tap(page, 'Turn on location');
-  const [sent] = await Promise.all([
-    page.waitForRequest('**/location'),
-    tap(page, 'Allow location'),
-  ]);
-  assert.deepEqual(sent.postDataJSON(), { lat: 45.52, lng: -122.68 });
-  await control(page, 'Greatest distance', 'slider').press('Home');
-  await control(page, 'Youngest age', 'slider').fill('40');
-  await control(page, 'Oldest age', 'slider').fill('35');
-  await tap(page, 'Save');
-  const saved = async () => {
-    const { distanceKm, ageMin, ageMax } = await ok(viewer.get('/filters?mode=dating'));
-    return [distanceKm, ageMin, ageMax, (await ok(viewer.get('/account'))).profile.geoLat];
-  };
-  await eventually(saved, [5, 35, 35, 45.52]);
-
-  await page.context().clearPermissions();
-  await page.context().grantPermissions([]);
-  await page.reload();
-  await eventually(saved, [null, 35, 35, null]);
-});
-
-test('when every filter excludes the viewer, the deck is empty, leads to Filters and spends nothing', async () => {
-  for (const other of await crowd(10)) await ok(other.put('/filters?mode=dating', { ageMin: 60 }));
-  const viewer = await member('Viewer', { modes: { dating: true, friendship: false } });
-  const page = await open(viewer);
-  await see(page, 'No one new right now');
-  await checkScreen(page, 'deck-empty');
-  await tap(page, 'Change filters');
-  await see(page, 'Dating filters');
-  assert.equal((await ok(viewer.get('/deck?mode=dating'))).shown, 0);
-
-  await tap(page, 'Back');
-  await tap(page, 'Friendship', 'tab');
-  await tap(page, 'Turn on friendship');
-  await dealtName(page, 1);
-  await topCard(page).getByText('Close friends').waitFor();
 });
 
 test('a passed card and a reported, blocked card stay gone after a restart', async () => {
@@ -201,71 +115,6 @@ test('a passed card and a reported, blocked card stay gone after a restart', asy
   await world.restart();
   await page.reload();
   assert.equal(await dealtName(page, 3), third);
-});
-
-test('a drag of a third shows LIKE and springs back; only a full drag sends anything', async () => {
-  const cleo = await member('Cleo');
-  await world.addPhoto(cleo);
-  const page = await open(await member('Viewer'));
-  const swipes = [];
-  page.on('request', (it) => it.url().endsWith('/swipes') && swipes.push(it.postDataJSON().action));
-  const whileHeld = async () => {
-    await eventually(() => opacityOf(page, 'like'), '1');
-    assert.equal(await opacityOf(page, 'pass'), '0');
-  };
-
-  await drag(topCard(page), -1 / 3, { whileHeld });
-  await settle(page);
-  assert.equal(await opacityOf(page, 'like'), '0');
-  assert.deepEqual(swipes, []);
-  await control(page, 'Cleo, photo 1 of 2', 'img').waitFor();
-  await tap(page, 'Next photo');
-  await control(page, 'Cleo, photo 2 of 2', 'img').waitFor();
-
-  await drag(topCard(page), LEFT, { whileHeld });
-  await eventually(() => namesIn(cleo, '/likes?mode=dating'), ['Viewer']);
-  // The browser may report a request after the server has answered it.
-  await eventually(() => swipes, ['like']);
-});
-
-test('a finger scrolls the card up and down, and swipes it sideways', async () => {
-  await member('Cleo', { bio: 'A long story. '.repeat(30) });
-  const viewer = await member('Viewer');
-  const page = await open(viewer, { hasTouch: true, isMobile: true });
-  await dealtName(page, 1);
-  const nameTop = async () => (await control(page, /^Cleo/, 'heading').boundingBox()).y;
-
-  const before = await nameTop();
-  await stroke(page, 200, 500, 15, -250);
-  await eventually(async () => (await nameTop()) < before - 150, true);
-  await stroke(page, 60, 400, 260, 10);
-  await eventually(() => namesIn(viewer, '/passes?mode=dating'), ['Cleo']);
-});
-
-test('a double tap decides one card, also with reduced motion', async () => {
-  await crowd(3);
-  const viewer = await member('Viewer');
-  const page = await open(viewer, { reducedMotion: 'reduce' });
-  const first = await dealtName(page, 1);
-  const { x, y } = await control(page, 'Pass').boundingBox();
-  await page.mouse.dblclick(x + 40, y + 20, { delay: 60 });
-  await dealtName(page, 2);
-  await control(page, 'Pass').click({ trial: true });
-  assert.deepEqual(await namesIn(viewer, '/passes?mode=dating'), [first]);
-});
-
-test('offline, the cached card can be liked, and the like goes when the connection returns', async () => {
-  const cleo = await member('Cleo');
-  const page = await open(await member('Viewer'));
-  await dealtName(page, 1);
-  await page.context().setOffline(true);
-  await see(page, "You're offline");
-  await tap(page, 'Like');
-  await control(page, 'Not sent, retry').waitFor();
-  await checkScreen(page, 'deck-offline');
-  await page.context().setOffline(false);
-  await see(page, 'No one new right now');
-  assert.deepEqual(await namesIn(cleo, '/likes?mode=dating'), ['Viewer']);
 });
 
 test('likes arrive live with a badge, and can be answered while the deck is paused', async () => {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LIFETIMES, SECOND } from '@left-leaning-dating/rules';
-import { control, fill, see, seeAlert, tap } from './support/controls.js';
-import { checkScreen, startStage } from './support/index.js';
+import { choose, control, fill, see, seeAlert, tap } from './support/controls.js';
+import { checkScreen, hear, startStage } from './support/index.js';
 
 const NOW = '2027-06-15T12:00:00Z';
 
@@ -97,7 +97,7 @@ test('the picked day is the day that is sent, in any time zone and at any hour',
     'Pacific/Pago_Pago': '-11:00',
   };
   for (const [timezoneId, offset] of Object.entries(zones)) {
-    const page = await openAtNow({ timezoneId });
+    const page = await openAtNow({ timezoneId, colorScheme: 'dark' });
     await page.route('**/auth/birthdate', (route) => route.abort());
     await signUp(page, 'traveller@example.org');
     for (const hour of ['00:30', '23:30']) {
@@ -107,7 +107,7 @@ test('the picked day is the day that is sent, in any time zone and at any hour',
       assert.ok(await control(page, 'Use this date').isDisabled());
       if (offset === '-03:00' && hour === '00:30') await checkScreen(page, 'gate-picker');
       for (const [part, label] of Object.entries({ Month: 'November', Day: '2', Year: '2004' })) {
-        await control(page, part, 'combobox').selectOption({ label });
+        await choose(page, part, label);
       }
       await tap(page, 'Use this date');
       await tap(page, 'Continue');
@@ -139,7 +139,8 @@ test('a wrong, a spent and an expired code each say so, and a pasted code signs 
   await seeAlert(page, 'Too many wrong tries');
 
   await tap(page, 'Send a new code');
-  await see(page, 'A new code is on its way');
+  await hear(page, 'A new code is on its way');
+  await see(page, /a new code in \d+ s/);
   await page.clock.fastForward(31 * SECOND);
   await control(page, 'Send a new code').waitFor();
   world.clock.advance(LIFETIMES.code + SECOND);

@@ -1,22 +1,26 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { distinctPicture } from '../backend/test/support/pictures.js';
-import { addPhotos, control, fill, see, tap } from './support/controls.js';
-import { dealtName, topCard } from './support/deck.js';
-import { drag, startStage } from './support/index.js';
+import { choose, control, fill, offerPhotos, see, tap } from './support/controls.js';
+import { dealtName, FAR_FROM_MIDNIGHT, LEFT, topCard } from './support/deck.js';
+import { drag, hear, startStage } from './support/index.js';
+import { byKeyboard } from './support/keyboard.js';
+import { holdPhotoChecks } from './support/photoChecks.js';
 
-const { world, open } = await startStage();
+const { world, open } = await startStage(FAR_FROM_MIDNIGHT);
 
-async function join(name, pictureSeed) {
+async function join(name, pictureSeed, { tap, fill, choose }) {
   const email = `${name}@example.org`;
   const page = await open();
   await tap(page, 'Sign up');
   await fill(page, 'Email', email);
   await tap(page, 'Send code');
-  await see(page, 'Check your email');
+  await hear(page, 'Check your email');
   await fill(page, 'Code', world.codeFor(email));
   await fill(page, 'Date of birth', 'May 17, 1994');
   await tap(page, 'Continue');
+  await tap(page, 'Confirm and continue');
+  await hear(page, 'Tick both boxes');
   await tap(page, /^I accept the terms/, 'checkbox');
   await tap(page, /^I agree to the storing/, 'checkbox');
   await tap(page, 'Confirm and continue');
@@ -24,57 +28,61 @@ async function join(name, pictureSeed) {
   await fill(page, 'Name', name);
   await tap(page, 'Nonbinary', 'radio');
   await fill(page, 'Height', '170');
-  await control(page, 'State', 'combobox').selectOption('Oregon');
+  await choose(page, 'State', 'Oregon');
   await tap(page, 'Continue');
-  await fill(page, 'Bio', `I am ${name}.`);
+  await hear(page, 'Step 2 of 3');
   await tap(page, 'Continue');
-  await addPhotos(page, await distinctPicture(pictureSeed));
+  const picture = await distinctPicture(pictureSeed);
+  await Promise.all([offerPhotos(page, picture), tap(page, 'Add a photo')]);
   await control(page, 'Photo 1, checking').waitFor();
   await tap(page, 'Finish');
+  await tap(page, 'Not now');
   await see(page, 'Checking your photo');
   return page;
 }
 
-/** The real checker, kept waiting so that "checking" lasts until the returned function is called. */
-function delayChecks({ checker }) {
-  const { inspect } = checker;
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  checker.inspect = (picture) => released.then(() => inspect(picture));
-  return release;
-}
-
-test('two people go from Welcome to a match, a first message and a resumed deck', async (t) => {
-  const letChecksRun = delayChecks(world.ctx);
-  t.after(letChecksRun);
-  const [ana, ben] = await Promise.all([join('Ana', 1), join('Ben', 2)]);
+test('one person by touch and one by keyboard go from Welcome to a match, a message and a resumed deck', async (t) => {
+  const letChecksRun = holdPhotoChecks(t, world);
+  const [ana, ben] = await Promise.all([
+    join('Ana', 1, { tap, fill, choose }),
+    join('Ben', 2, byKeyboard),
+  ]);
   letChecksRun();
 
   // Whoever is approved first finds nobody yet, and looks again.
   for (const page of [ana, ben]) await topCard(page).or(control(page, 'Look again')).waitFor();
-  for (const page of [ana, ben]) {
-    if (await control(page, 'Look again').isVisible()) await tap(page, 'Look again');
+  for (const [page, press] of [
+    [ana, tap],
+    [ben, byKeyboard.tap],
+  ]) {
+    if (await control(page, 'Look again').isVisible()) await press(page, 'Look again');
   }
   assert.deepEqual([await dealtName(ana, 1), await dealtName(ben, 1)], ['Ben', 'Ana']);
+  await hear(ben, 'Card 1 of 5');
 
-  await drag(topCard(ana), -0.8);
+  await drag(topCard(ana), LEFT);
   await control(ben, 'Likes, 1 waiting', 'tab').waitFor();
-  await drag(topCard(ben), -0.8);
+  await byKeyboard.tap(ben, 'Like');
   for (const page of [ana, ben]) {
-    await see(page, "Let's go");
+    await hear(page, "Let's go. You and");
     await see(page, 'A like is not consent');
   }
   await world.member({ displayName: 'Cleo' });
 
-  await tap(ben, 'Later');
-  await see(ben, 'Your deck is paused');
-  await tap(ana, 'Open conversation');
-  await fill(ana, 'Message', 'Hello, Ben!');
-  await tap(ana, 'Send');
+  await tap(ana, 'Later');
+  await see(ana, 'Your deck is paused');
+  await hear(ana, 'Your deck is paused');
+  await byKeyboard.tap(ben, 'Open conversation');
+  await byKeyboard.fill(ben, 'Message', 'Hello, Ana!');
+  await byKeyboard.tap(ben, 'Send');
 
-  assert.equal(await dealtName(ben, 2), 'Cleo');
-  await tap(ben, /^Chats/, 'tab');
-  await see(ben, 'Hello, Ben!');
-  await tap(ana, 'Back');
-  await see(ana, /^Cleo, \d+$/);
+  assert.equal(await dealtName(ana, 2), 'Cleo');
+  await tap(ana, /^Chats/, 'tab');
+  await see(ana, 'Hello, Ana!');
+  await byKeyboard.tap(ben, 'Back');
+  await hear(ben, 'Cleo, ');
+  await byKeyboard.tap(ben, 'Pass');
+  await hear(ben, 'Passed Cleo');
+  await byKeyboard.tap(ben, /^Chats/, 'tab');
+  await see(ben, 'Hello, Ana!');
 });

@@ -11,8 +11,10 @@ import {
   qrPicture,
   voiceClip,
 } from '../backend/test/support/pictures.js';
-import { addPhotos, control, fill, see, seeAlert, tap } from './support/controls.js';
-import { checkScreen, eventually, startStage } from './support/index.js';
+import { addPhotos, choose, control, fill, see, seeAlert, tap } from './support/controls.js';
+import { checkScreen, eventually, hear, reloadOnceKept, startStage } from './support/index.js';
+import { LONG_NAME } from './support/members.js';
+import { holdPhotoChecks } from './support/photoChecks.js';
 
 const { world, open } = await startStage();
 
@@ -26,7 +28,7 @@ async function openEditor(member, options) {
   return page;
 }
 
-test('Acceptance check 2: set-up with one photo shows checking, then approved, and opens the deck', async () => {
+test('Acceptance check 2: set-up with one photo shows checking, then approved, and opens the deck', async (t) => {
   await world.member({ displayName: 'Robin' });
   const member = await world.member({ profile: false });
   const page = await open(member);
@@ -37,13 +39,13 @@ test('Acceptance check 2: set-up with one photo shows checking, then approved, a
   await checkScreen(page, 'setup-errors');
   await tap(page, 'Nonbinary', 'radio');
   await fill(page, 'Height', '1,72');
-  await control(page, 'State', 'combobox').selectOption('Oregon');
+  await choose(page, 'State', 'Oregon');
   await checkScreen(page, 'setup-about');
   await tap(page, 'Continue');
 
   await tap(page, 'Life partner', 'checkbox');
   await fill(page, 'Bio', 'Half a thought');
-  await page.reload();
+  await reloadOnceKept(page, 'Half a thought');
   assert.equal(await control(page, 'Bio', 'textbox').inputValue(), 'Half a thought');
   await checkScreen(page, 'setup-wishes');
   await tap(page, 'Continue');
@@ -51,11 +53,15 @@ test('Acceptance check 2: set-up with one photo shows checking, then approved, a
   await tap(page, 'Finish');
   await seeAlert(page, 'Add a photo to finish.');
   await checkScreen(page, 'setup-photos');
-  // This is the server's first photo, so its check lasts as long as the models take to load.
+  const letChecksRun = holdPhotoChecks(t, world);
   await addPhotos(page, await distinctPicture(1));
   await control(page, 'Photo 1, checking').waitFor();
+  letChecksRun();
   await control(page, 'Photo 1, approved, main photo').waitFor();
   await tap(page, 'Finish');
+  await see(page, 'Meet people nearby?');
+  await checkScreen(page, 'location-offer');
+  await tap(page, 'Not now');
   await see(page, /^Robin, \d+$/);
 
   const { displayName, gender, heightCm, state, intentions, bio } = (await accountOf(member))
@@ -165,7 +171,7 @@ test('a new name and gender keep the matches, move the decks, and leave the old 
   await tap(page, 'Later');
   await tap(page, /^You/, 'tab');
   await tap(page, 'Edit profile');
-  const name = 'Maximiliano Wolfeschlegelsteinhausenberg';
+  const name = LONG_NAME;
   await fill(page, 'Name', name);
   await tap(page, 'Man', 'radio');
   await tap(page, 'Back');
@@ -173,7 +179,7 @@ test('a new name and gender keep the matches, move the decks, and leave the old 
   await checkScreen(page, 'edit-profile');
   await tap(page, 'Save');
   await see(page, name);
-  await see(page, 'Profile saved.');
+  await hear(page, 'Profile saved.');
   await checkScreen(page, 'you');
   await tap(page, 'Preview my card');
   await page.getByTestId('card').getByText(name).waitFor();
@@ -213,13 +219,14 @@ test('a refused microphone is explained; a recording stops at 30 s, plays and is
   await tap(page, 'Record');
   await see(page, 'The microphone is off for this app');
   await tap(page, 'Record');
-  await see(page, /Recording 0:0[2-9] of 0:30/);
+  await see(page, /Recording 0:(?!0[01])\d\d of 0:30/);
   await checkScreen(page, 'voice-recording');
   await page.clock.fastForward(30 * SECOND);
 
-  await tap(page, /^Play your voice clip/);
-  await see(page, 'Stop · 0:01');
-  await control(page, /^Play your voice clip/).waitFor();
+  const play = control(page, /^Play your voice clip/);
+  await Promise.all([see(page, /^Stop · 0:(?!00)/), play.click()]);
+  // The clip is as long as the check above took.
+  await play.waitFor({ timeout: 60 * SECOND });
   await checkScreen(page, 'voice-saved');
   const { voiceId } = (await accountOf(member)).profile;
   for (const seconds of [45, 0]) {

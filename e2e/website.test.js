@@ -106,7 +106,7 @@ test('a vote can be given and taken back, and the most voted idea comes first', 
 
   await press(page, 'Sign out');
   await page.getByLabel('Email').waitFor();
-  assert.deepEqual(await titles(page), []);
+  await eventually(() => titles(page), []);
 });
 
 test('a moderator marks one idea planned and hides another from members', async () => {

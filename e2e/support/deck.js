@@ -1,3 +1,12 @@
+import { DAY } from '@left-leaning-dating/rules';
+
+/** For `startStage`: the server's clock starts at noon tomorrow, so no day ends during a test. */
+export const FAR_FROM_MIDNIGHT = { now: new Date(Date.now() + DAY).setUTCHours(12, 0, 0, 0) };
+
+/** Drags that decide a card, as shares of its width. */
+export const LEFT = -0.8;
+export const RIGHT = 0.8;
+
 /** The card on top of the screen in view. */
 export const topCard = (page) => page.getByTestId('card').filter({ visible: true }).last();
 
@@ -7,3 +16,6 @@ export async function dealtName(page, number) {
   const title = await topCard(page).getByRole('heading', { level: 2 }).textContent();
   return title.replace(/, \d+$/, '');
 }
+
+export const stampOpacity = (page, action) =>
+  page.getByTestId(`stamp-${action}`).evaluate((node) => getComputedStyle(node).opacity);

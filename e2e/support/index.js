@@ -3,10 +3,12 @@ import { after, afterEach } from 'node:test';
 import { startWorld } from '../../backend/test/support/world.js';
 import { launchChromium } from './chromium.js';
 import { openPhone, problemsOf } from './phone.js';
+import { listen } from './speech.js';
 
 export { checkScreen } from './access.js';
 export { drag } from './drag.js';
 export { SIZES, settle } from './phone.js';
+export { hear } from './speech.js';
 
 /**
  * One server and one browser for a test file; `options` are those of `startWorld`. Windows close
@@ -29,8 +31,11 @@ export async function startStage(options = {}) {
     await world.stop();
   });
 
-  async function open(member, phoneOptions) {
-    const page = await openPhone(browser, world.url, member, phoneOptions);
+  async function open(member, { prepare, ...phoneOptions } = {}) {
+    const page = await openPhone(browser, world.url, member, {
+      ...phoneOptions,
+      prepare: (fresh) => Promise.all([listen(fresh), prepare?.(fresh)]),
+    });
     pages.push(page);
     return page;
   }
@@ -50,4 +55,11 @@ export async function eventually(read, expected) {
       await new Promise((resolve) => setTimeout(resolve, 50));
     }
   }
+}
+
+/** Reloads the app once it has written `text` to the device, which it does a moment after typing. */
+export async function reloadOnceKept(page, text) {
+  const kept = () => page.evaluate(() => Object.values(localStorage).join());
+  await eventually(async () => (await kept()).includes(text), true);
+  await page.reload();
 }

@@ -13,6 +13,10 @@ export function membersPerTest(world) {
   };
 }
 
+/** Makes several at once with `member`: "Person 0", "Person 1" and so on. */
+export const crowdOf = (member) => (count, wishes) =>
+  Promise.all(Array.from({ length: count }, (_, index) => member(`Person ${index}`, wishes)));
+
 /** The longest names allowed: 40 characters, with spaces and without. */
 export const LONG_NAME = 'Maximiliana Wolfeschlegelsteinhausenberg';
 export const UNBROKEN_NAME = 'WolfeschlegelsteinhausenbergerdorffWWWMM';

@@ -42,6 +42,7 @@ async function setUpProfile() {
   await screen.findByText('Checking');
   await screen.findByText('Approved');
   await tap('Finish');
+  await tap('Not now');
 }
 
 function swipeLeft() {

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { speak } from './speak';
 
 /** Has the screen reader say something, without moving its focus. */
@@ -10,3 +11,6 @@ export function useAnnounce(text) {
     if (text) announce(text);
   }, [text]);
 }
+
+/** For a screen's title: a phone tells of a new screen by itself, and a browser does not. */
+export const useAnnounceInBrowser = (text) => useAnnounce(Platform.OS === 'web' && text);

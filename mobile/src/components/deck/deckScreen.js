@@ -1,8 +1,8 @@
 import { MODE_LABELS } from '@left-leaning-dating/rules';
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useDeck, useMode, useSwipes } from '../../store';
+import { useDeck, useMode, usePreference, useSwipes } from '../../store';
 import { space } from '../../theme';
 import { UnsentSwipes } from '../common/card/unsentSwipes';
 import { optionsOf } from '../common/chips';
@@ -23,6 +23,16 @@ function useDeckMode() {
     setMode(next);
   };
   return [isOff ? tapped : mode, choose];
+}
+
+/** Opens the Location prompt over a new member's first deck, once. */
+function useLocationOffer(navigation) {
+  const [due, setDue] = usePreference('offerLocation');
+  useEffect(() => {
+    if (!due) return;
+    setDue(undefined);
+    navigation.navigate('LocationPrompt');
+  }, [due, setDue, navigation]);
 }
 
 function ModeDeck({ mode }) {
@@ -47,6 +57,7 @@ function ModeDeck({ mode }) {
 
 export default function DeckScreen({ navigation }) {
   const [mode, choose] = useDeckMode();
+  useLocationOffer(navigation);
   return (
     <Screen
       tab

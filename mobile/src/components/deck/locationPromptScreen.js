@@ -1,12 +1,15 @@
 import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { useLocation } from '../../store';
 import { space } from '../../theme';
+import { useAnnounceInBrowser } from '../common/announce';
 import { Button } from '../common/button';
 import { ErrorText } from '../common/field';
 import { ListRow } from '../common/listRow';
 import { Screen } from '../common/screen';
 import { StateView } from '../common/stateView';
 import { showToast } from '../common/toast';
+
+const TITLE = 'Meet people nearby?';
 
 const PROMISES = [
   { icon: 'locate-outline', title: 'Read once', text: 'Only now. We never follow you.' },
@@ -27,9 +30,11 @@ export default function LocationPromptScreen({ navigation }) {
   // Once refused, a phone does not ask again, and only its settings can change the answer.
   const inSettings = problem?.code === 'denied' && Platform.OS !== 'web';
 
+  useAnnounceInBrowser(TITLE);
+
   async function allow() {
     if (!(await turnOn())) return;
-    showToast('Location saved');
+    showToast('Location saved.');
     if (navigation.isFocused()) navigation.goBack();
   }
 
@@ -49,7 +54,7 @@ export default function LocationPromptScreen({ navigation }) {
     >
       <StateView
         icon="location-outline"
-        title="Meet people nearby?"
+        title={TITLE}
         text="Location is optional, and used only for distance. You can turn it off in Settings."
       >
         <View style={styles.promises}>

@@ -12,7 +12,7 @@ import { toastOutcome } from '../common/toast';
 
 function PassRow({ pass: { id, person } }) {
   const [undo, { isLoading, isSuccess }] = useUndoPassMutation();
-  const bringBack = () => toastOutcome(undo(id), `${person.displayName} can appear again`);
+  const bringBack = () => toastOutcome(undo(id), `${person.displayName} can appear again.`);
   if (isSuccess) return null;
   return (
     <Panel style={styles.row}>

@@ -60,6 +60,7 @@ test('set-up resumes after the app is closed, and ends with a checked photo', as
   await screen.findByRole('button', { name: 'Photo 1, checking' });
   await screen.findByRole('button', { name: 'Photo 1, approved, main photo' });
   await tap('Finish');
+  await tap('Not now');
   await screen.findByLabelText('Rooms');
   expect((await accountOf(member)).profile).toMatchObject({
     displayName: 'Inês',

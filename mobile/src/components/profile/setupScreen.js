@@ -41,6 +41,7 @@ export default function SetupScreen({ account, navigation }) {
   const [saveProfile] = useSaveProfileMutation();
   const [draft, setDraft] = usePreference('setupDraft', BLANK_PROFILE);
   const [step, setStep] = usePreference('setupStep', 0);
+  const [, setOfferLocation] = usePreference('offerLocation');
   const [menuOpen, setMenuOpen] = useState(false);
   const [triedToFinish, setTriedToFinish] = useState(false);
   const uploads = useUploads(account.photos.length);
@@ -53,6 +54,8 @@ export default function SetupScreen({ account, navigation }) {
     schema: profileForm,
     onChange: setDraft,
     async onSubmit(profile) {
+      // First, since this screen is gone as soon as the profile is there.
+      setOfferLocation(true);
       const answer = await saveProfile(profile);
       const refused = STEPS.findIndex(({ fields }) =>
         fields.some((name) => answer.error?.fields?.[name]),
