@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { request } from 'node:http';
+import { connect } from 'node:net';
 import path from 'node:path';
 import { test } from 'node:test';
 import { CLOSE_CODES } from '@left-leaning-dating/rules';
@@ -79,6 +80,16 @@ test('.env is read, no setting fixes the code, and a second server is told that 
   const { region, demo } = await ok(clientOf(`http://127.0.0.1:${PORT}`).get('/config'));
   assert.deepEqual({ region, demo }, { region: 'BR', demo: null });
   await assertRefuses({ PORT }, /^Port \d+ is already in use/);
+});
+
+test('a connection that never sends a request does not hold up the stop', async () => {
+  const world = await startWorld();
+  const accepted = once(world.app.server, 'connection');
+  const silent = connect(new URL(world.url).port, '127.0.0.1').resume();
+  await accepted;
+  const stopped = world.stop();
+  await eventually('the server hangs up', () => silent.closed).finally(() => silent.destroy());
+  await stopped;
 });
 
 /** Sends the head of a request, and gives a function that sends its body and reads the answer. */

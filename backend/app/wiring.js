@@ -13,6 +13,7 @@ import { localPush, withOperatorPush } from './gateways/push.js';
 import { cleanVoice } from './gateways/voice.js';
 import { createApp } from './index.js';
 import { checkRegion } from './services/operator.js';
+import { closerFor } from './stopping.js';
 
 function databaseTrouble({ databaseUrl, sqliteFile }, error) {
   const cause = error.cause ?? error;
@@ -88,8 +89,9 @@ function listenTrouble({ host, port }, error) {
 export async function startServer(config, options = {}) {
   const gateways = await openGateways(config, options.gateways);
   const app = await createApp({ ...options, config, gateways });
+  const closeApp = closerFor(app);
   const close = async () => {
-    await app.close();
+    await closeApp();
     await closeGateways(gateways);
   };
   try {
