@@ -1,9 +1,11 @@
+const path = require('node:path');
 const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 
 // Expo's own fetch is native. With this set, tests keep Node's and can reach a real server.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
 const ES_MODULES = 'immer|react-redux|@reduxjs|@sentry';
+const PACKAGES = path.join(__dirname, '../node_modules');
 const SCRIPTS = '\\.[jt]sx?$';
 
 function project(displayName, { watchPlugins: _, ...preset }, testPathIgnorePatterns = []) {
@@ -11,6 +13,9 @@ function project(displayName, { watchPlugins: _, ...preset }, testPathIgnorePatt
   const [packages, ...otherIgnores] = preset.transformIgnorePatterns;
   const babel = {
     ...options,
+    // As Metro builds for phones. It is also less work than the default, which rewrites classes.
+    caller: { ...options.caller, engine: 'hermes' },
+    overrides: [{ test: PACKAGES, sourceMaps: false, inputSourceMap: false }],
     presets: [require.resolve('expo/internal/babel-preset')],
     // Jest cannot run `import()`, which the lazy screens use.
     plugins: ['dynamic-import-node'],

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, relative } from 'node:path';
-import { ROOT, step } from './steps.js';
+import { CORES, ROOT, step } from './steps.js';
 
 export const MOBILE = join(ROOT, 'mobile');
 export const WEB_BUILD = join(MOBILE, 'dist/web');
@@ -31,25 +31,28 @@ export function appFingerprint(root, env) {
   return hash.update(JSON.stringify(settings.sort())).digest('hex');
 }
 
-async function exportApp(title, folder, flags) {
+async function exportApp(title, folder, flags, options) {
   const stamp = `${folder}.stamp`;
   const fingerprint = appFingerprint(ROOT, process.env);
   const built = existsSync(join(folder, 'metadata.json')) && existsSync(stamp);
   if (built && readFileSync(stamp, 'utf8') === fingerprint) return;
   rmSync(stamp, { force: true });
-  await step(
-    title,
-    [process.execPath, mobileTool('expo/bin/cli'), 'export', '--output-dir', folder, ...flags],
-    { cwd: MOBILE, env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' } },
-  );
+  const expo = [process.execPath, mobileTool('expo/bin/cli')];
+  // Left to itself, Metro uses one core of two.
+  const workers = ['--max-workers', String(CORES)];
+  await step(title, [...expo, 'export', '--output-dir', folder, ...workers, ...flags], {
+    cwd: MOBILE,
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
+    ...options,
+  });
   writeFileSync(stamp, fingerprint);
 }
 
 export const buildWeb = () => exportApp('Building the web app', WEB_BUILD, ['-p', 'web']);
 
-export function buildPhones() {
+export function buildPhones(options) {
   const flags = ['-p', 'ios', '-p', 'android'];
   // Hermes ships no compiler for Linux on Arm.
   if (process.platform === 'linux' && process.arch !== 'x64') flags.push('--no-bytecode');
-  return exportApp('Bundling for iOS and Android', join(MOBILE, 'dist/phones'), flags);
+  return exportApp('Bundling for iOS and Android', join(MOBILE, 'dist/phones'), flags, options);
 }

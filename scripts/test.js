@@ -1,27 +1,29 @@
 // `npm test` runs every suite, and `npm test -- NAME...` the named ones.
-import { availableParallelism } from 'node:os';
 import { buildPhones, WEB_BUILD } from './build.js';
 import { runJest, runNodeTests } from './runners.js';
 import { setUp } from './setup.js';
-import { giveUp, secondsSince } from './steps.js';
-
-const cores = Math.min(availableParallelism(), 4);
+import { CORES, giveUp, secondsSince } from './steps.js';
 
 const SUITES = {
   server: {
     needs: ['postgres', 'seaweed'],
-    run: () => runNodeTests(['rules', 'backend', 'website', 'bench', 'scripts'], cores),
+    run: () => runNodeTests(['rules', 'backend', 'website', 'bench', 'scripts'], CORES),
   },
-  phone: { run: () => runJest(cores) },
-  bundles: { web: true, run: () => buildPhones().then(() => ({ passed: 1 })) },
+  phone: { run: () => runJest(CORES) },
+  bundles: {
+    web: true,
+    // It has no time limits, so it can take what the other suites leave while they wait.
+    background: true,
+    run: () => buildPhones({ background: true }).then(() => ({ passed: 1 })),
+  },
+  faults: { needs: ['postgres'], run: () => runNodeTests(['faults'], CORES) },
+  package: { web: true, run: () => runNodeTests(['bin'], 1) },
   browser: {
     web: true,
     needs: ['chromium'],
     // Each file keeps a browser and a server busy.
-    run: () => runNodeTests(['e2e'], Math.ceil(cores / 2)),
+    run: () => runNodeTests(['e2e'], Math.ceil(CORES / 2)),
   },
-  faults: { needs: ['postgres'], run: () => runNodeTests(['faults'], cores) },
-  package: { web: true, run: () => runNodeTests(['bin'], 1) },
 };
 
 const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
@@ -67,11 +69,15 @@ async function runSuite(name) {
 }
 
 const results = {};
-for (const name of names) {
+async function record(name) {
   const start = Date.now();
   const counts = await runSuite(name);
   results[name] = { passed: 0, failed: 0, skipped: 0, ...counts, seconds: secondsSince(start) };
 }
+
+const beside = names.filter((name) => SUITES[name].background).map(record);
+for (const name of names) if (!SUITES[name].background) await record(name);
+await Promise.all(beside);
 
 const total = (column) => Object.values(results).reduce((sum, row) => sum + row[column], 0);
 const skipsFail = Boolean(process.env.CI) && total('skipped') + advice.length > 0;
