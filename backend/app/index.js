@@ -12,6 +12,7 @@ import { apiRoutes } from './routes/index.js';
 import { pageRoutes } from './routes/pages.js';
 import { DEFAULT_LIMITS } from './services/allowances.js';
 import { createJobs } from './services/jobs.js';
+import { createMessageWriter } from './services/messages.js';
 import { createPhotoChecks } from './services/photoChecks.js';
 
 export const systemClock = { now: () => Date.now() };
@@ -104,6 +105,7 @@ export async function createApp({
     poolSizes: new Map(),
   };
   ctx.photoChecks = createPhotoChecks(ctx);
+  ctx.writeMessage = createMessageWriter(ctx);
   app.decorate('ctx', ctx).decorate('jobs', createJobs(ctx));
   app.addHook('onListen', async () => app.jobs.start());
   app.addHook('onClose', () => app.jobs.stop());

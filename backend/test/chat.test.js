@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, FAREWELL_TEXT, MINUTE } from '@left-leaning-dating/rules';
+import { postToMatch } from '../app/services/messages.js';
 import { clientOf, ok, outcome } from './support/client.js';
 import { couple } from './support/couple.js';
 import { onBothEngines } from './support/world.js';
@@ -76,6 +77,43 @@ onBothEngines('a conversation', {}, (world) => {
     );
     assert.deepEqual((await walk(`?after=${all[4].id}`)).flat(), all.slice(5));
     assert.deepEqual((await a.history(`?before=${all[3].id}`)).items, all.slice(0, 3));
+  });
+
+  test('messages that share a transaction each get their own answer', async () => {
+    const [open, quoted, closed, ending] = await Promise.all([1, 2, 3, 4].map(() => couple(world)));
+    await closed.b.say(undefined, { kind: 'farewell' });
+    const { message: earlier } = await ending.b.say('Earlier');
+    const post = (member, { matchId }, draft) =>
+      postToMatch(world.ctx, member.id, { clientId: 'same', matchId, ...draft }).then(
+        ({ seq, text }) => [seq, text],
+        ({ code }) => code,
+      );
+    const tricky = '{"a\\b", NULL} \' ';
+    const answers = await Promise.all([
+      post(open.a, open, { text: 'NULL' }),
+      post(closed.a, closed, { text: 'Too late' }),
+      post(quoted.a, quoted, { text: tricky }),
+      post(closed.b, { matchId: 'none' }, { text: 'Nowhere' }),
+      post(open.b, open, { text: '007' }),
+      post(ending.b, ending, { clientId: earlier.clientId, text: 'Again' }),
+      post(ending.a, ending, { kind: 'farewell' }),
+    ]);
+    assert.deepEqual(answers, [
+      [1, 'NULL'],
+      'match_closed',
+      [1, tricky],
+      'not_found',
+      [2, '007'],
+      [1, 'Earlier'],
+      [2, FAREWELL_TEXT],
+    ]);
+    assert.deepEqual(texts(await open.a.history()), ['NULL', '007']);
+    assert.deepEqual(texts(await quoted.b.history()), [tricky]);
+    assert.equal((await quoted.b.link.next('message.new')).message.text, tricky);
+    assert.deepEqual(
+      [(await quoted.a.match()).state, (await ending.a.match()).state],
+      ['active', 'closed'],
+    );
   });
 
   test('a farewell has fixed words, closes the conversation for both, and leaves it readable', async () => {

@@ -1,10 +1,18 @@
-/** Counts one use in a window that opens with its first use. Gives `{used, expiresAt}`. */
-export const count = (db, { subject, name, now, expiresAt }) => db.one`
-  insert into counters (subject, name, used, expires_at) values (${subject}, ${name}, 1, ${expiresAt})
+/**
+ * Counts one use for each subject, in a window that opens with its first use. Rows are locked in
+ * order, so two nodes cannot each hold one that the other needs. SQLite's parser needs the `where`.
+ */
+export const count = (db, subjects, { name, now, expiresAt }) => db.all`
+  insert into counters (subject, name, used, expires_at)
+  select subject, ${name}, 1, ${expiresAt}
+  from ${db.given(
+    { subject: 'text' },
+    subjects.toSorted().map((subject) => ({ subject })),
+  )} s where true
   on conflict (subject, name) do update set
     used = case when counters.expires_at > ${now} then counters.used + 1 else 1 end,
     expires_at = case when counters.expires_at > ${now} then counters.expires_at else excluded.expires_at end
-  returning used, expires_at`;
+  returning subject, used, expires_at`;
 
 export const uncount = (db, subject, name) =>
   db.run`update counters set used = used - 1 where subject = ${subject} and name = ${name}`;

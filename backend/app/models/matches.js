@@ -60,24 +60,44 @@ export function markRead(db, id, memberId, seq) {
   return db.run`update matches set ${advance('low')}, ${advance('high')} where id = ${id} and ${involving(memberId)}`;
 }
 
+const STEP = {
+  matchId: 'text',
+  senderId: 'text',
+  clientId: 'text',
+  sentAt: 'bigint',
+  state: 'text',
+  closedBy: 'text',
+  remindAt: 'bigint',
+};
+
+const wantsPushes = (side) =>
+  sql.raw(`(select notifications from profiles where user_id = ${side}_id) as ${side}_wants`);
+
 /**
- * Gives the next message its number under the match's row lock, so numbers follow the order of
- * commits and catching up never skips one. Undefined unless the match is the sender's and open,
- * and the clientId is new.
+ * Gives each draft its number under its match's row lock, so numbers follow the order of commits and
+ * catching up never skips one. The result, by match id, leaves a draft out unless its match is the
+ * sender's and open, and its clientId is new.
  */
-export const advance = (
-  db,
-  { matchId, senderId, clientId, sentAt },
-  { state, closedBy, remindAt },
-) => db.one`
-  update matches set last_seq = last_seq + 1, state = ${state}, closed_by = ${closedBy},
-    active_at = ${sentAt}, first_message_at = coalesce(first_message_at, ${sentAt}), remind_at = ${remindAt},
-    low_read = case when low_id = ${senderId} then last_seq + 1 else low_read end,
-    high_read = case when high_id = ${senderId} then last_seq + 1 else high_read end
-  where id = ${matchId} and ${involving(senderId)} and state <> 'closed'
-    and not exists (select 1 from messages where sender_id = ${senderId} and client_id = ${clientId})
-  returning last_seq, low_id, high_id, (select notifications from profiles
-    where user_id = case when low_id = ${senderId} then high_id else low_id end) as push_wanted`;
+export async function advance(db, drafts) {
+  const inLockOrder = drafts.toSorted((a, b) => (a.matchId < b.matchId ? -1 : 1));
+  const rows = await db.all`
+    update matches set last_seq = last_seq + 1, state = d.state, closed_by = d.closed_by,
+      active_at = d.sent_at, first_message_at = coalesce(first_message_at, d.sent_at), remind_at = d.remind_at,
+      low_read = case when low_id = d.sender_id then last_seq + 1 else low_read end,
+      high_read = case when high_id = d.sender_id then last_seq + 1 else high_read end
+    from ${db.given(STEP, inLockOrder)} d
+    where id = d.match_id and case when d.sender_id in (low_id, high_id) and matches.state <> 'closed'
+      then (select 1 from messages where sender_id = d.sender_id and client_id = d.client_id) is null else false end
+    returning id, last_seq, low_id, high_id, ${wantsPushes('low')}, ${wantsPushes('high')}`;
+  const senders = new Map(drafts.map(({ matchId, senderId }) => [matchId, senderId]));
+  return new Map(
+    rows.map((match) => {
+      const recipientId = otherIn(match, senders.get(match.id));
+      const pushWanted = recipientId === match.lowId ? match.lowWants : match.highWants;
+      return [match.id, { ...match, recipientId, pushWanted }];
+    }),
+  );
+}
 
 /** Closes the member's open matches, or only those with one person. */
 export const close = (db, { memberId, personId, now }) => db.all`
@@ -92,9 +112,20 @@ export const claimReminders = (db, now) => db.all`
   returning id, low_id, high_id,
     (select sender_id from messages where match_id = matches.id and seq = matches.last_seq) as sender_id`;
 
-export const insertMessage = (db, { id, matchId, seq, senderId, clientId, kind, text, sentAt }) =>
+const MESSAGE = {
+  id: 'text',
+  matchId: 'text',
+  seq: 'integer',
+  senderId: 'text',
+  clientId: 'text',
+  kind: 'text',
+  text: 'text',
+  sentAt: 'bigint',
+};
+
+export const insertMessages = (db, rows) =>
   db.send`insert into messages (id, match_id, seq, sender_id, client_id, kind, text, sent_at)
-    values (${id}, ${matchId}, ${seq}, ${senderId}, ${clientId}, ${kind}, ${text}, ${sentAt})`;
+    select * from ${db.given(MESSAGE, rows)} m`;
 
 export const findMessageByClientId = (db, senderId, clientId) =>
   db.one`select * from messages where sender_id = ${senderId} and client_id = ${clientId}`;

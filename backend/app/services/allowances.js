@@ -30,16 +30,21 @@ export function rateLimited(what, waitMs) {
   );
 }
 
-export async function spend(ctx, name, subject) {
+/** Counts one use for each subject. Gives the error for each who is past the limit. */
+export async function spendEach(ctx, name, subjects) {
   const { window, what } = ALLOWANCES[name];
   const now = ctx.clock.now();
-  const { used, expiresAt } = await counters.count(ctx.db, {
-    subject,
-    name,
-    now,
-    expiresAt: now + window,
-  });
-  if (used > ctx.limits[name]) throw rateLimited(what, expiresAt - now);
+  const counts = await counters.count(ctx.db, subjects, { name, now, expiresAt: now + window });
+  return new Map(
+    counts
+      .filter(({ used }) => used > ctx.limits[name])
+      .map(({ subject, expiresAt }) => [subject, rateLimited(what, expiresAt - now)]),
+  );
+}
+
+export async function spend(ctx, name, subject) {
+  const refusals = await spendEach(ctx, name, [subject]);
+  if (refusals.size) throw refusals.get(subject);
 }
 
 export const refund = (ctx, name, subject) => counters.uncount(ctx.db, subject, name);

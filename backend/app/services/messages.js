@@ -1,54 +1,86 @@
 import { FAREWELL_TEXT, FRAMES, LIFETIMES } from '@left-leaning-dating/rules';
 import { AppError, notFound } from '../errors.js';
 import * as matches from '../models/matches.js';
-import { spend } from './allowances.js';
+import { refund, spendEach } from './allowances.js';
+import { batching } from './batches.js';
 import { orderedId } from './keys.js';
 import { announceClosed, messageView } from './matches.js';
 import { messagePage } from './pages.js';
 import { onceOnly } from './repeats.js';
-import { pushLater, tell, transact } from './work.js';
+import { publish, pushLater, transact } from './work.js';
 
-async function refusal(ctx, matchId, senderId) {
+const ALLOWANCE = 'messagesAMinute';
+
+/** The message as it will be stored, with what it makes of its match. */
+const prepare = ({ senderId, matchId, clientId, kind = 'text', text }, sentAt) => ({
+  id: orderedId(sentAt),
+  matchId,
+  senderId,
+  clientId,
+  kind,
+  sentAt,
+  ...(kind === 'farewell'
+    ? { text: FAREWELL_TEXT, state: 'closed', closedBy: senderId, remindAt: null }
+    : { text, state: 'active', closedBy: null, remindAt: sentAt + LIFETIMES.replyReminder }),
+});
+
+async function refusal(ctx, { matchId, senderId }) {
+  await refund(ctx, ALLOWANCE, senderId);
   const exists = await matches.find(ctx.db, matchId, senderId);
   return exists ? new AppError('match_closed', 'This conversation is closed.') : notFound();
 }
 
-async function store(ctx, senderId, { clientId, matchId, kind, text }) {
-  // This also locks the sender's counter, so two copies of one message are judged in turn.
-  await spend(ctx, 'messagesAMinute', senderId);
-  const sentAt = ctx.clock.now();
-  const farewell = kind === 'farewell';
-  const draft = {
-    id: orderedId(sentAt),
-    matchId,
-    senderId,
-    clientId,
-    kind,
-    sentAt,
-    text: farewell ? FAREWELL_TEXT : text,
-  };
-  const match = await matches.advance(
-    ctx.db,
-    draft,
-    farewell
-      ? { state: 'closed', closedBy: senderId, remindAt: null }
-      : { state: 'active', closedBy: null, remindAt: sentAt + LIFETIMES.replyReminder },
-  );
-  if (!match) throw await refusal(ctx, matchId, senderId);
-  const row = { ...draft, seq: match.lastSeq };
-  await matches.insertMessage(ctx.db, row);
-
-  const message = messageView(row);
-  const recipientId = matches.otherIn(match, senderId);
-  await tell(ctx, [recipientId, senderId], { type: FRAMES.messageNew, message });
-  if (farewell) await announceClosed(ctx, { ...match, id: matchId });
-  pushLater(ctx, recipientId, { kind: 'message', matchId }, match.pushWanted);
-  return message;
+async function announce(ctx, stored) {
+  const arrivals = stored.map(({ match, message }) => ({
+    to: [match.recipientId, message.senderId],
+    frame: { type: FRAMES.messageNew, message },
+  }));
+  await publish(ctx, ...arrivals);
+  for (const { match, message } of stored) {
+    if (message.kind === 'farewell') await announceClosed(ctx, match);
+    pushLater(ctx, match.recipientId, { kind: 'message', matchId: match.id }, match.pushWanted);
+  }
 }
+
+/** Gives each draft's message, or the error that refuses it. No two share a sender or a match. */
+async function storeAll(ctx, drafts) {
+  const senderIds = drafts.map(({ senderId }) => senderId);
+  // This also locks each sender's counter, so two copies of one message are judged in turn.
+  const outcomes = await spendEach(ctx, ALLOWANCE, senderIds);
+  const now = ctx.clock.now();
+  const allowed = drafts.filter((it) => !outcomes.has(it.senderId)).map((it) => prepare(it, now));
+  const advanced = await matches.advance(ctx.db, allowed);
+
+  const stored = [];
+  for (const draft of allowed) {
+    const match = advanced.get(draft.matchId);
+    const row = match && { ...draft, seq: match.lastSeq };
+    const outcome = row ? messageView(row) : await refusal(ctx, draft);
+    outcomes.set(draft.senderId, outcome);
+    if (row) stored.push({ match, row, message: outcome });
+  }
+  await matches.insertMessages(
+    ctx.db,
+    stored.map(({ row }) => row),
+  );
+  await announce(ctx, stored);
+  return senderIds.map((id) => outcomes.get(id));
+}
+
+/** The node's one way in for messages to matches. Those that arrive together share a transaction. */
+export const createMessageWriter = (ctx) =>
+  batching({
+    keysOf: ({ senderId, matchId }) => [senderId, matchId],
+    run: (drafts) => transact(ctx, (ctx) => storeAll(ctx, drafts)),
+  });
 
 export const postToMatch = (ctx, senderId, draft) =>
   onceOnly(
-    () => transact(ctx, (ctx) => store(ctx, senderId, { kind: 'text', ...draft })),
+    async () => {
+      const outcome = await ctx.writeMessage({ ...draft, senderId });
+      if (outcome instanceof AppError) throw outcome;
+      return outcome;
+    },
     async () => {
       const earlier = await matches.findMessageByClientId(ctx.db, senderId, draft.clientId);
       return earlier && messageView(earlier);

@@ -15,7 +15,7 @@ export const withMembersLocked = (ctx, ids, work) =>
     return work(ctx);
   });
 
-export const publish = (ctx, event) => ctx.events.publish(ctx.db, event);
+export const publish = (ctx, ...events) => ctx.events.publish(ctx.db, ...events);
 
 export const tell = (ctx, to, frame) => publish(ctx, { to, frame });
 

@@ -10,6 +10,8 @@ class Naming extends CamelCasePlugin {
   }
 }
 
+const naming = new Naming();
+
 /** What models run SQL on. Columns are snake_case in SQL text and camelCase everywhere else. */
 class Handle {
   constructor(kysely, engine, committed = null) {
@@ -43,6 +45,16 @@ class Handle {
   /** The right-hand side of a test against a list: `id ${db.among(ids)}`. */
   among(values) {
     return this.engine.among(values);
+  }
+
+  /** `rows` as a table to select from, in one statement however many. `types` has each column's SQL type. */
+  given(types, rows) {
+    const columns = Object.entries(types).map(([key, type]) => ({
+      name: naming.snakeCase(key),
+      type,
+      values: rows.map((row) => row[key]),
+    }));
+    return this.engine.given(columns);
   }
 
   async insert(table, rows) {
@@ -114,5 +126,5 @@ export async function openDatabase({ databaseUrl, sqliteFile }) {
   const engine = databaseUrl
     ? (await import('./postgres.js')).postgresEngine(databaseUrl)
     : (await import('./sqlite.js')).sqliteEngine(sqliteFile);
-  return new Handle(new Kysely({ dialect: engine.dialect, plugins: [new Naming()] }), engine);
+  return new Handle(new Kysely({ dialect: engine.dialect, plugins: [naming] }), engine);
 }

@@ -97,6 +97,11 @@ export function postgresEngine(url) {
     name: 'postgres',
     dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }),
     among: (values) => sql`= any(${values})`,
+    given(columns) {
+      const lists = columns.map(({ type, values }) => sql`cast(${values} as ${sql.raw(type)}[])`);
+      const names = sql.raw(columns.map(({ name }) => name).join());
+      return sql`(select * from unnest(${sql.join(lists)}) as given (${names}))`;
+    },
     lock: (db, name) => db.send`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`,
   };
 }

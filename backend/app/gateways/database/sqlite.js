@@ -61,6 +61,11 @@ export function sqliteEngine(file) {
     name: 'sqlite',
     dialect: new Dialect({ database: { prepare, close: () => database.close() } }),
     among: (values) => sql`in (select value from json_each(${JSON.stringify(values)}))`,
+    given(columns) {
+      const rows = columns[0].values.map((_, row) => columns.map(({ values }) => values[row]));
+      const cells = sql.raw(columns.map(({ name }, at) => `value ->> ${at} as ${name}`).join());
+      return sql`(select ${cells} from json_each(${JSON.stringify(rows)}))`;
+    },
     // Transactions already run one at a time.
     lock: async () => {},
   };

@@ -5,8 +5,8 @@ import { EventEmitter } from 'node:events';
  * and `gap` when some may have been missed.
  */
 export class LocalEvents extends EventEmitter {
-  async publish(db, event) {
-    db.afterCommit(() => this.emit('event', event));
+  async publish(db, ...events) {
+    db.afterCommit(() => events.forEach((event) => this.emit('event', event)));
   }
 
   async close() {}

@@ -7,6 +7,9 @@ const CHANNEL = 'events';
 const RETRY_MS = 500;
 const PROBE_MS = 10_000;
 
+const notify = (db, payloads) =>
+  db.send`select count(pg_notify(${CHANNEL}, payload)) from unnest(cast(${payloads} as text[])) payload`;
+
 /** Also carries each event to the other nodes, in the transaction that caused it. */
 export class PostgresEvents extends LocalEvents {
   #node = `${randomBytes(6).toString('hex')} `;
@@ -22,18 +25,16 @@ export class PostgresEvents extends LocalEvents {
     this.#url = url;
   }
 
-  async publish(db, event) {
-    const payload = this.#node + JSON.stringify(event);
-    super.publish(db, event);
-    if (db.inTransaction) await db.send`select pg_notify(${CHANNEL}, ${payload})`;
-    else await this.#notifyTogether(db, payload);
+  async publish(db, ...events) {
+    const payloads = events.map((event) => this.#node + JSON.stringify(event));
+    super.publish(db, ...events);
+    await (db.inTransaction ? notify(db, payloads) : this.#notifyTogether(db, payloads));
   }
 
   /** Notifying commits take turns across the whole database, so those that wait here share one. */
-  #notifyTogether(db, payload) {
-    if (this.#waiting.push(payload) === 1) {
-      const flush = () =>
-        db.send`select pg_notify(${CHANNEL}, unnest(cast(${this.#waiting.splice(0)} as text[])))`;
+  #notifyTogether(db, payloads) {
+    if (this.#waiting.push(payloads) === 1) {
+      const flush = () => notify(db, this.#waiting.splice(0).flat());
       this.#notified = this.#notified.then(flush, flush);
     }
     return this.#notified;
