@@ -19,8 +19,9 @@ import {
 import { eventually, freePort } from '../backend/test/support/programs.js';
 import { ENGINES, startWorld } from '../backend/test/support/world.js';
 
-async function assertRefuses(settings, sentence) {
-  const { code, stderr } = await launch([process.execPath, SERVE], { PORT: 0, ...settings }).ended;
+async function assertRefuses(settings, sentence, folder) {
+  const run = launch([process.execPath, SERVE], { PORT: 0, ...settings }, folder);
+  const { code, stderr } = await run.ended;
   assert.match(stderr, sentence);
   assert.match(stderr, /^[^\n]+\.\n$/, 'one sentence and no stack');
   assert.equal(code, 1);
@@ -74,12 +75,18 @@ test('a database that does not answer is refused in one sentence, without its pa
 
 test('.env is read, no setting fixes the code, and a second server is told that the port is busy', async (t) => {
   const PORT = await freePort();
-  const folder = path.dirname(fileWith('.env', `PORT=${PORT}\nREGION=br\nDEMO=1\n`));
+  const untidy = `\uFEFFPORT = ${PORT}\r\n  \r\n  # Brazil\r\nREGION="br" \r\nDEMO=1`;
+  const folder = path.dirname(fileWith('.env', untidy));
   const node = await listening(launch([process.execPath, SERVE], {}, folder));
   t.after(() => node.stop());
   const { region, demo } = await ok(clientOf(`http://127.0.0.1:${PORT}`).get('/config'));
   assert.deepEqual({ region, demo }, { region: 'BR', demo: null });
   await assertRefuses({ PORT }, /^Port \d+ is already in use/);
+});
+
+test('a .env in UTF-16, as PowerShell writes it, is refused and not ignored', () => {
+  const file = fileWith('.env', Buffer.from('\uFEFFREGION=BR\r\n', 'utf16le'));
+  return assertRefuses({}, /^\.env must be saved as UTF-8/, path.dirname(file));
 });
 
 test('a connection that never sends a request does not hold up the stop', async () => {

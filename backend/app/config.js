@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
+import dotenv from 'dotenv';
 import { z } from 'zod';
 import { SetupError } from './errors.js';
 import { REGIONS } from './services/regions.js';
@@ -28,7 +29,7 @@ const proxyAddress = z.union([
 ]);
 
 const settings = z.object({
-  NODE_ENV: z.string().optional(),
+  NODE_ENV: z.string().toLowerCase().optional(),
   PORT: whole(0, 65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: webAddress,
@@ -136,9 +137,22 @@ function prepareDataDir({ dataDir, secretFile }, secret) {
   }
 }
 
+function envFileText() {
+  let text;
+  try {
+    text = readFileSync('.env', 'utf8');
+  } catch (error) {
+    if (error.code === 'ENOENT') return '';
+    throw new SetupError(`.env must be a file that this user can read (${error.code}).`);
+  }
+  if (text.includes('\0')) throw new SetupError('.env must be saved as UTF-8, not UTF-16.');
+  return text;
+}
+
 /** The environment, filled in from `.env` in the working folder. */
 export function environment() {
-  if (existsSync('.env')) process.loadEnvFile('.env');
+  // Node 20's own reader loses the setting that follows a line of spaces or an indented comment.
+  dotenv.populate(process.env, dotenv.parse(envFileText()));
   return process.env;
 }
 
