@@ -77,7 +77,8 @@ export async function auditPhotos({ photos }, url) {
         account.photos.every((photo) => photo.status !== 'pending' || photo.held) && account.photos
       );
     });
-    assert.equal(owned.filter((photo) => photo.id === id).length, 1, 'the photo is there once');
+    const uploaded = owned.map((photo) => photo.id).filter((own) => own !== member.photoId);
+    assert.deepEqual(uploaded, [id], 'the photo is there once');
     for (const photo of owned)
       for (const link of [photo.url, photo.thumbUrl]) await ok(client.get(link));
     held += owned.filter((photo) => photo.held).length;

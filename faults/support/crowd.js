@@ -108,9 +108,10 @@ export class Traffic {
   }
 
   async #upload(member, picture) {
+    const clientId = newClientId();
     const { id } = await this.#insist(
       member,
-      async (client) => (await client.upload(picture)).body,
+      async (client) => (await client.upload(picture, 'photo', { clientId })).body,
     );
     this.photos.push({ member, id });
   }

@@ -101,10 +101,10 @@ export function clientOf(url, token) {
     put: by('PUT'),
     patch: by('PATCH'),
     delete: by('DELETE'),
-    upload(bytes, kind = 'photo') {
+    upload(bytes, kind = 'photo', query = {}) {
       const form = new FormData();
       form.append('file', new Blob([bytes]), 'upload');
-      return call('POST', `/media?kind=${kind}`, form);
+      return call('POST', `/media?${new URLSearchParams({ kind, ...query })}`, form);
     },
     async socket() {
       const socket = await connect(url);
