@@ -1,10 +1,12 @@
 import { systemClock } from '../app/index.js';
 import * as operator from '../app/services/operator.js';
 import { closeGateways, openGateways } from '../app/wiring.js';
+import { needSqlite } from './needs.js';
 
 const withContext =
   (work) =>
   async (config, ...words) => {
+    if (!config.databaseUrl) needSqlite(config);
     const gateways = await openGateways(config);
     try {
       return await work({ ...gateways, config, clock: systemClock }, ...words);

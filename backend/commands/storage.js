@@ -9,6 +9,7 @@ import { migrate as migrateSchema } from '../app/gateways/database/migrate.js';
 import { folderFiles } from '../app/gateways/files/folder.js';
 import { openFiles, openMigrated } from '../app/wiring.js';
 import { copyFiles, filesOf } from './files.js';
+import { needSqlite } from './needs.js';
 import { copyRows, refuseIfInUse, tablesOf } from './rows.js';
 
 const MOST_SNAPSHOTS = 5;
@@ -30,12 +31,6 @@ const explained =
       if (error instanceof SetupError || !error.code) throw error;
       throw new SetupError(`The ${what} failed: ${(error.cause ?? error).message}.`);
     });
-
-function needSqlite({ sqliteFile }) {
-  if (!existsSync(sqliteFile)) {
-    throw new SetupError(`There is no database at ${sqliteFile}; check DATA_DIR.`);
-  }
-}
 
 const removeSqlite = (file) =>
   Promise.all(['', '-wal', '-shm'].map((end) => rm(file + end, { force: true })));

@@ -33,18 +33,24 @@ export async function liftHold(ctx, email) {
 
 export const allRooms = (ctx) => rooms.listFor(ctx.db, '');
 
+async function openRoom(ctx, idOrTheme) {
+  const wanted = idOrTheme.trim();
+  return (await allRooms(ctx)).find(
+    ({ id, theme }) => id === wanted || theme.toLowerCase() === wanted.toLowerCase(),
+  );
+}
+
 export async function addRoom(ctx, theme, description = '') {
   if (!theme.trim()) throw new SetupError('A room needs a theme.');
+  const twin = await openRoom(ctx, theme);
+  if (twin) throw new SetupError(`The room "${twin.theme}" is open already.`);
   const id = randomId();
   await rooms.insert(ctx.db, { id, theme: theme.trim(), description: description.trim() });
   return id;
 }
 
 export async function retireRoom(ctx, idOrTheme) {
-  const wanted = idOrTheme.trim().toLowerCase();
-  const room = (await allRooms(ctx)).find(
-    ({ id, theme }) => id === wanted || theme.toLowerCase() === wanted,
-  );
+  const room = await openRoom(ctx, idOrTheme);
   if (!room) throw new SetupError(`No open room has the id or theme "${idOrTheme}".`);
   await rooms.retire(ctx.db, room.id);
 }
