@@ -11,7 +11,7 @@ const hasInk = (text) => /[^\s\p{Cc}\p{Cf}\u115F\u1160\u2800\u3164\uFFA0]/u.test
 const oneLine = (text) => text.replace(/[\u202A-\u202E\u2066-\u2069]/g, '').replace(/\s+/g, ' ');
 
 /** Free text, trimmed. `missing` is the message for an empty value; without it, empty is fine. */
-export const text = ({ max, missing, tidy = (typed) => typed }) =>
+const text = ({ max, missing, tidy = (typed) => typed }) =>
   z.string(missing).check(
     z.overwrite((typed) => tidy(storable(typed)).trim()),
     z.refine((value) => !missing || hasInk(value), missing),

@@ -7,7 +7,7 @@ import path from 'node:path';
 import { eventually } from './programs.js';
 
 const ROOT = path.resolve(import.meta.dirname, '../../..');
-export const BIN = path.join(ROOT, 'bin/left-leaning-dating.js');
+const BIN = path.join(ROOT, 'bin/left-leaning-dating.js');
 export const SERVE = path.join(ROOT, 'backend/serve.js');
 
 const children = new Set();

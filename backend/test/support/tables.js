@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 /** Every row of every table, as JSON text by table name. */
-export async function dumpTables({ db }) {
+async function dumpTables({ db }) {
   const dump = {};
   for (const { name } of await db.kysely.introspection.getTables()) {
     dump[name] = JSON.stringify(await db.all`select * from ${sql.table(name)}`);
