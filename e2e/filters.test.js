@@ -94,6 +94,9 @@ test('when every filter excludes the viewer, the deck is empty, leads to Filters
   await tap(page, 'Turn on friendship');
   await dealtName(page, 1);
   await topCard(page).getByText('Close friends').waitFor();
+  await tap(page, 'Filters');
+  await see(page, 'Show me');
+  await checkScreen(page, 'filters-friendship');
 });
 
 test("the browser's Back button goes back a screen, asks about edits, and shows nothing in the address", async () => {

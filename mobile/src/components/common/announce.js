@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { speak } from './speak';
@@ -12,5 +13,8 @@ export function useAnnounce(text) {
   }, [text]);
 }
 
-/** For a screen's title: a phone tells of a new screen by itself, and a browser does not. */
-export const useAnnounceInBrowser = (text) => useAnnounce(Platform.OS === 'web' && text);
+/** Likewise, but only while its screen is in view, and again each time that it returns. */
+export const useAnnounceInView = (text) => useAnnounce(useIsFocused() && text);
+
+/** A phone tells of a new screen by itself, and a browser does not. */
+export const useAnnounceTitle = (title) => useAnnounceInView(Platform.OS === 'web' && title);

@@ -7,7 +7,16 @@ import { Tappable } from './tappable';
 const TONES = { primary: 'onBrand', secondary: 'brandDark', ghost: 'brandDark', danger: 'onBrand' };
 
 /** `spoken` replaces the label for screen readers, where the label alone would be unclear. */
-export function Button({ label, spoken, kind = 'primary', icon, busy, compact, ...rest }) {
+export function Button({
+  label,
+  spoken,
+  kind = 'primary',
+  icon,
+  busy,
+  compact,
+  maxScale,
+  ...rest
+}) {
   const tone = TONES[kind];
   return (
     <Tappable
@@ -20,7 +29,14 @@ export function Button({ label, spoken, kind = 'primary', icon, busy, compact, .
     >
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
       {icon && !busy && <Icon name={icon} size={20} color={colors[tone]} />}
-      <AppText variant={compact ? 'label' : 'body'} tone={tone} bold center style={styles.label}>
+      <AppText
+        variant={compact ? 'label' : 'body'}
+        tone={tone}
+        bold
+        center
+        maxFontSizeMultiplier={maxScale}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Tappable>

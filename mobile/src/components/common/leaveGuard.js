@@ -11,7 +11,7 @@ export function LeaveGuard({ when }) {
     <Confirm
       visible={Boolean(leaving)}
       title="Discard your changes?"
-      text="They have not been saved."
+      text="They haven't been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       danger

@@ -1,9 +1,9 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space, TOUCH } from '../../theme';
-import { useAnnounceInBrowser } from './announce';
+import { useAnnounceTitle } from './announce';
 import { AppText } from './appText';
 import { IconButton } from './iconButton';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
@@ -17,7 +17,7 @@ const BAR_SCALE = 1.5;
 function Header({ title, heading, tab, back, onBack, actions }) {
   const navigation = useNavigation();
   useHardwareBack(onBack);
-  useAnnounceInBrowser(useIsFocused() && title);
+  useAnnounceTitle(title);
   if (!title && !heading && !back && !actions) return null;
   return (
     <View style={[styles.header, !back && styles.headerWithoutBack]}>

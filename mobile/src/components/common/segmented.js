@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     minHeight: TOUCH,
     minWidth: TOUCH,
     justifyContent: 'center',
-    paddingHorizontal: space.sm,
+    paddingHorizontal: space.xs,
     borderWidth: 3,
     borderColor: colors.tint,
     borderRadius: radius.panel,

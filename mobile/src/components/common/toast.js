@@ -6,7 +6,8 @@ import { announce } from './announce';
 import { AppText } from './appText';
 
 const SHOWN_MS = 4000;
-const ABOVE_TAB_BAR = 84;
+// Clear of the tab bar, and of Like and Pass above it.
+const ABOVE_BUTTONS = 140;
 
 const hosts = new Set();
 
@@ -40,7 +41,7 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <View style={[styles.host, { bottom: insets.bottom + ABOVE_TAB_BAR }]}>
+    <View style={[styles.host, { bottom: insets.bottom + ABOVE_BUTTONS }]}>
       <View style={[styles.toast, toast.tone === 'danger' && styles.danger]}>
         <AppText variant="label" tone="onBrand" center>
           {toast.text}

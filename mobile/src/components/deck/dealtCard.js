@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { haptics } from '../../gateways/haptics';
 import { useDrawableCard } from '../../store';
-import { useAnnounce } from '../common/announce';
+import { useAnnounceInView } from '../common/announce';
 import { flagParams } from '../common/card/flagParams';
 import { SwipeTable } from '../common/card/swipeTable';
 import { DayCounter } from './dayCounter';
@@ -9,7 +9,9 @@ import { DayCounter } from './dayCounter';
 export function DealtCard({ deck, swipes }) {
   const navigation = useNavigation();
   const card = useDrawableCard(deck.card);
-  useAnnounce(card && `${card.displayName}, ${card.age}. Card ${deck.shown} of ${deck.limit}.`);
+  useAnnounceInView(
+    card && `${card.displayName}, ${card.age}. Card ${deck.shown} of ${deck.limit}.`,
+  );
   return (
     <SwipeTable
       card={card}

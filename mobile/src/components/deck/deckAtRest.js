@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { useAccount, useChangeProfileMutation, useLikeCounts } from '../../store';
 import { colors } from '../../theme';
-import { useAnnounce } from '../common/announce';
+import { useAnnounceInView } from '../common/announce';
 import { Button } from '../common/button';
 import { ErrorText } from '../common/field';
 import { Failure, StateView } from '../common/stateView';
@@ -12,7 +12,7 @@ import { DayCounter } from './dayCounter';
 import { PausedBanner } from './pausedBanner';
 
 function Resting(props) {
-  useAnnounce(props.title);
+  useAnnounceInView(props.title);
   return <StateView {...props} />;
 }
 
@@ -23,7 +23,7 @@ function ModeOff({ mode }) {
     <Resting
       icon={mode === 'dating' ? 'heart-outline' : 'people-outline'}
       title={`${MODE_LABELS[mode]} is off`}
-      text={`Nobody sees you in ${mode}. It has its own deck, filters and daily cards.`}
+      text={`No one sees you in ${mode}. It has its own deck, filters and daily cards.`}
       action={{
         label: `Turn on ${mode}`,
         busy: isLoading,
@@ -94,7 +94,7 @@ function Empty({ go, query }) {
     <Resting
       icon="search-outline"
       title="No one new right now"
-      text="Filters work both ways, and no one new fits. Widen yours, or look again later. This uses none of today's cards."
+      text="Filters work both ways. Widen yours, or look again later: it uses none of today's cards."
       action={{ label: 'Change filters', onPress: () => go('Filters') }}
     >
       <Button kind="ghost" label="Look again" busy={query.isFetching} onPress={query.refetch} />

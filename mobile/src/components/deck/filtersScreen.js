@@ -17,6 +17,7 @@ import {
 } from '../../store';
 import { space } from '../../theme';
 import { AppText } from '../common/appText';
+import { BarButton } from '../common/barButton';
 import { Button } from '../common/button';
 import { heightInWords } from '../common/card/cardWords';
 import { Chips, optionsOf } from '../common/chips';
@@ -87,7 +88,7 @@ function FiltersForm({ title, mode, filters }) {
   return (
     <Screen
       title={title}
-      actions={<Button compact kind="ghost" label="Reset" spoken="Reset filters" onPress={reset} />}
+      actions={<BarButton label="Reset" spoken="Reset filters" onPress={reset} />}
       footer={
         <>
           <ErrorText>{form.problem}</ErrorText>
@@ -115,7 +116,7 @@ function FiltersForm({ title, mode, filters }) {
         />
         <Chips
           label="Lifestyle"
-          hint="One in common with what you choose is enough."
+          hint="Sharing one is enough."
           options={optionsOf(LIFESTYLE_LABELS)}
           {...form.choice('lifestyle')}
         />
@@ -124,7 +125,7 @@ function FiltersForm({ title, mode, filters }) {
         <Chips
           single
           label="Daily limit"
-          hint="Profiles a day, in each of dating and friendship. It applies at once."
+          hint="Dating and friendship each get this many cards."
           options={LIMIT_OPTIONS}
           {...form.choice('dailyLimit')}
         />

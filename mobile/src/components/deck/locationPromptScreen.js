@@ -1,7 +1,7 @@
 import { Linking, Platform, StyleSheet, View } from 'react-native';
 import { useLocation } from '../../store';
 import { space } from '../../theme';
-import { useAnnounceInBrowser } from '../common/announce';
+import { useAnnounceTitle } from '../common/announce';
 import { Button } from '../common/button';
 import { ErrorText } from '../common/field';
 import { ListRow } from '../common/listRow';
@@ -16,7 +16,7 @@ const PROMISES = [
   {
     icon: 'phone-portrait-outline',
     title: 'Rounded on your phone',
-    text: 'To about a kilometre, before it is sent.',
+    text: 'To about 1 km, before it is sent.',
   },
   {
     icon: 'eye-off-outline',
@@ -30,7 +30,7 @@ export default function LocationPromptScreen({ navigation }) {
   // Once refused, a phone does not ask again, and only its settings can change the answer.
   const inSettings = problem?.code === 'denied' && Platform.OS !== 'web';
 
-  useAnnounceInBrowser(TITLE);
+  useAnnounceTitle(TITLE);
 
   async function allow() {
     if (!(await turnOn())) return;

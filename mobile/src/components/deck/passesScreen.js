@@ -45,7 +45,7 @@ export default function PassesScreen({ navigation, route }) {
         ListHeaderComponent={
           passes.items.length > 0 ? (
             <AppText variant="label" tone="soft">
-              Someone you bring back is dealt next, as one of that day&apos;s cards.
+              Whoever you bring back comes next in your deck, and counts as a daily card.
             </AppText>
           ) : null
         }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useMatch } from '../../store';
 import { space } from '../../theme';
-import { useAnnounce } from '../common/announce';
+import { useAnnounceInView } from '../common/announce';
 import { AppText } from '../common/appText';
 import { Avatar } from '../common/avatar';
 import { Button } from '../common/button';
@@ -35,7 +35,7 @@ function UnstartedMatch({ matchId }) {
 }
 
 export function PausedBanner({ deck: { unstarted } }) {
-  useAnnounce(TITLE);
+  useAnnounceInView(TITLE);
   const who = unstarted.length > 1 ? 'Each match comes' : 'Your match comes';
   return (
     <StateView

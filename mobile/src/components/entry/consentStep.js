@@ -25,7 +25,7 @@ export function ConsentStep({ birthDate, today, onChangeDate }) {
   const [declareBirthDate] = useDeclareBirthDateMutation();
   const age = ageOn(birthDate, today);
   const ageInWords = `That makes you ${age} ${age === 1 ? 'year' : 'years'} old.`;
-  useAnnounce(`Is this right? ${dateInWords(birthDate)}. ${ageInWords}`);
+  useAnnounce(`${dateInWords(birthDate)}. ${ageInWords}`);
 
   const form = useForm({
     initial: { terms: false, consent: false },
@@ -63,7 +63,7 @@ export function ConsentStep({ birthDate, today, onChangeDate }) {
           {dateInWords(birthDate)}
         </AppText>
         <AppText tone="soft" center>
-          {ageInWords} The date cannot be changed later.
+          {ageInWords} The date can&apos;t be changed later.
         </AppText>
         <Button compact kind="secondary" label="Change the date" onPress={() => onChangeDate()} />
       </Panel>

@@ -28,12 +28,11 @@ export default function SignInScreen({ route }) {
   return (
     <Screen>
       <Intro title={route.params?.isNew ? "Let's get started" : 'Welcome back'}>
-        We will email you a code, so there is no password to remember.
+        We&apos;ll email you a code, so there&apos;s no password to remember.
       </Intro>
       <Field
         label="Email"
         hint="No other member sees it, and our mail never mentions dating or politics."
-        placeholder="name@example.org"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -57,7 +57,7 @@ export function actionsFor({ kind, suspensionId }) {
         text: 'They can use the app again. Their old matches stay closed.',
       },
       {
-        ...dismiss('Keep suspension', 'Keep the suspension?', 'They cannot appeal it again.'),
+        ...dismiss('Keep suspension', 'Keep the suspension?', "They can't appeal it again."),
         kind: 'secondary',
       },
     ],

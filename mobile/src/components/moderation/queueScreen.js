@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCaseCounts, useCases } from '../../store';
 import { colors, space } from '../../theme';
 import { AppText } from '../common/appText';
-import { Button } from '../common/button';
+import { BarButton } from '../common/barButton';
 import { Icon } from '../common/icon';
 import { useLargeText } from '../common/largeText';
 import { PagedList } from '../common/pagedList';
@@ -63,9 +63,7 @@ export default function QueueScreen({ navigation }) {
       title="Moderation queue"
       scroll={false}
       actions={
-        <Button
-          compact
-          kind="ghost"
+        <BarButton
           label="Log"
           spoken="Decision log"
           onPress={() => navigation.navigate('DecisionLog')}
@@ -77,6 +75,7 @@ export default function QueueScreen({ navigation }) {
         options={kindOptions(counts.data)}
         value={kind}
         onChange={setKind}
+        maxScale={1.5}
         style={styles.kinds}
       />
       <PagedList

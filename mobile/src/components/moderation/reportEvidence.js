@@ -33,7 +33,14 @@ function Message({ message: { id, senderName, fromTarget, reported, text, sentAt
   );
 }
 
-function Report({ report }) {
+const wording = ({ messages }) => JSON.stringify(messages);
+
+/** Many people may report one room message, which needs reading only once. */
+const repeatsEarlier = (reports, at) =>
+  reports[at].messages.length > 0 &&
+  reports.slice(0, at).some((earlier) => wording(earlier) === wording(reports[at]));
+
+function Report({ report, repeated }) {
   return (
     <Panel>
       <View>
@@ -45,9 +52,11 @@ function Report({ report }) {
         </AppText>
       </View>
       {report.note ? <Notice title="The reporter wrote">{report.note}</Notice> : null}
-      {report.messages.map((message) => (
-        <Message key={message.id} message={message} />
-      ))}
+      {repeated ? (
+        <AppText tone="soft">The same messages as above.</AppText>
+      ) : (
+        report.messages.map((message) => <Message key={message.id} message={message} />)
+      )}
     </Panel>
   );
 }
@@ -56,8 +65,8 @@ export function ReportEvidence({ reports }) {
   const [shown, setShown] = useState(AT_A_TIME);
   return (
     <>
-      {reports.slice(0, shown).map((report) => (
-        <Report key={report.id} report={report} />
+      {reports.slice(0, shown).map((report, at) => (
+        <Report key={report.id} report={report} repeated={repeatsEarlier(reports, at)} />
       ))}
       {reports.length > shown && (
         <Button

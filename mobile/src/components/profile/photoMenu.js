@@ -47,7 +47,7 @@ export function PhotoMenu({ photos, photo, onClose }) {
         <AppText tone="soft">
           {approved && !mainPhoto(others)
             ? 'It is your only approved photo. Until you add another, you will get no cards and no one will get yours.'
-            : 'This cannot be undone.'}
+            : "This can't be undone."}
         </AppText>
         <ErrorText>{removing.error?.message}</ErrorText>
         <Button

@@ -8,12 +8,11 @@ import {
   MODES,
   readHeight,
 } from '@left-leaning-dating/rules';
-import { View } from 'react-native';
 import { useConfig } from '../../store';
 import { Button } from '../common/button';
 import { Chips, optionsOf } from '../common/chips';
 import { dateInWords } from '../common/dateWords';
-import { Field } from '../common/field';
+import { Field, Labelled } from '../common/field';
 import { ListRow } from '../common/listRow';
 import { ModeSwitches } from '../common/modeSwitches';
 import { Select } from '../common/select';
@@ -102,7 +101,7 @@ export function AboutFields({ form, birthDate }) {
       <ListRow
         icon="lock-closed-outline"
         title={`Born ${dateInWords(birthDate)}`}
-        text="This cannot be changed. Others see only your age."
+        text="This can't be changed. Others see only your age."
       />
     </>
   );
@@ -111,9 +110,9 @@ export function AboutFields({ form, birthDate }) {
 export function WishFields({ form }) {
   return (
     <>
-      <View>
+      <Labelled label="I'm here for">
         <ModeSwitches {...form.choice('modes')} />
-      </View>
+      </Labelled>
       {MODES.filter((mode) => form.values.modes[mode]).map((mode) => (
         <Chips
           key={mode}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { useCaseCounts, useStateName } from '../../store';
+import { useAccount, useCaseCounts, useStateName } from '../../store';
 import { NAME_SCALE, space } from '../../theme';
 import { AppText } from '../common/appText';
 import { Avatar } from '../common/avatar';
@@ -30,6 +30,8 @@ function QueueRow({ onPress }) {
 }
 
 export default function YouScreen({ account, navigation }) {
+  // No event tells of a role that the operator gave from another process.
+  useAccount({ skip: !useIsFocused(), refetchOnMountOrArgChange: true });
   const { profile, photos, notices } = account;
   const main = mainPhoto(photos);
   const stateName = useStateName();
@@ -48,7 +50,8 @@ export default function YouScreen({ account, navigation }) {
       )}
       {profile.hidden && (
         <Notice icon="eye-off-outline" title="Your profile is hidden">
-          It is in no deck. Your conversations go on, and you can show it again in Settings.
+          No one is dealt your card. Your conversations go on, and you can show it again in
+          Settings.
         </Notice>
       )}
       <Panel style={styles.portrait}>

@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { joinRoom, leaveRoom, useRooms, useThread } from '../../store';
 import { AppText } from '../common/appText';
+import { BarButton } from '../common/barButton';
 import { Button } from '../common/button';
 import { ChatView } from '../common/chat/chatView';
 import { ErrorText } from '../common/field';
@@ -46,7 +47,7 @@ function LeaveButton({ room }) {
   const { run, ...progress } = useChange(leaveRoom, room);
   return (
     <>
-      <Button compact kind="ghost" label="Leave" onPress={() => setAsking(true)} />
+      <BarButton label="Leave" onPress={() => setAsking(true)} />
       <Confirm
         visible={asking}
         title="Leave this room?"

@@ -30,7 +30,7 @@ export default function DeleteAccountScreen() {
 
   return (
     <Screen title="Delete account">
-      <Notice tone="danger" icon="warning-outline" title="This cannot be undone">
+      <Notice tone="danger" icon="warning-outline" title="This can't be undone">
         Your profile, photos, voice clip, likes, passes, email, birth date and location are erased,
         and your matches close.
       </Notice>

@@ -2,12 +2,15 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../../theme';
 import { AppText } from '../appText';
 import { Icon } from '../icon';
+import { useLargeText } from '../largeText';
 
 /** Most people expect the opposite sides. It keeps to one line, and leaves the room to the card. */
 export function SideHint() {
+  const large = useLargeText();
+  const arrow = (name) => !large && <Icon name={name} size={18} color={colors.brandDark} />;
   return (
     <View style={styles.hint}>
-      <Icon name="arrow-back" size={18} color={colors.brandDark} />
+      {arrow('arrow-back')}
       <AppText
         variant="label"
         tone="brandDark"
@@ -18,7 +21,7 @@ export function SideHint() {
       >
         Swipe left to like, right to pass
       </AppText>
-      <Icon name="arrow-forward" size={18} color={colors.brandDark} />
+      {arrow('arrow-forward')}
     </View>
   );
 }
