@@ -4,7 +4,6 @@ import { useDispatch } from 'react-redux';
 import { joinRoom, leaveRoom, useRooms, useThread } from '../../store';
 import { AppText } from '../common/appText';
 import { BarButton } from '../common/barButton';
-import { Button } from '../common/button';
 import { ChatView } from '../common/chat/chatView';
 import { ErrorText } from '../common/field';
 import { Screen } from '../common/screen';
