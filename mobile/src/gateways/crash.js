@@ -18,37 +18,46 @@ const EVENT_FIELDS = [
 ];
 const FRAME_FIELDS = ['filename', 'function', 'lineno', 'colno', 'in_app'];
 
-// A line of a message that looks like a stack frame is parsed as one, so frames are checked too.
-const isCode = ({ filename = '', lineno }) =>
-  lineno >= 0 && /^(app:|https?:|\/)[^\s]*$/.test(filename);
+/**
+ * A stack starts with the error's message, and any line of that which looks like a frame is parsed
+ * as one. Sentry lists those last, and on a phone gives them the bundle's name like all others.
+ */
+function trueFrames(frames = [], error, parseStack) {
+  if (!(error instanceof Error)) return [];
+  return frames.slice(0, Math.max(0, frames.length - parseStack(String(error)).length));
+}
 
 /**
  * Keeps only where the code failed, and on what system. An error's own message goes too, since it
  * may quote whatever was being handled: a message, an address, a token.
  */
-const scrub = (event) => ({
-  ...pick(event, EVENT_FIELDS),
-  contexts: {
-    os: pick(event.contexts?.os, ['name', 'version']),
-    device: pick(event.contexts?.device, ['family', 'model']),
-  },
-  exception: {
-    values: (event.exception?.values ?? []).map(({ type, mechanism, stacktrace }) => ({
-      type: /^\w*Error$/.test(type) ? type : 'Error',
-      value: 'Message withheld',
-      mechanism: mechanism && pick(mechanism, ['type', 'handled']),
-      stacktrace: {
-        frames: (stacktrace?.frames ?? []).filter(isCode).map((frame) => pick(frame, FRAME_FIELDS)),
-      },
-    })),
-  },
-});
+function scrub(event, error, parseStack) {
+  const { type, mechanism, stacktrace } = event.exception?.values?.[0] ?? {};
+  const frames = trueFrames(stacktrace?.frames, error, parseStack);
+  const failure = {
+    type: /^\w*Error$/.test(type) ? type : 'Error',
+    value: 'Message withheld',
+    mechanism: mechanism && pick(mechanism, ['type', 'handled']),
+    stacktrace: { frames: frames.map((frame) => pick(frame, FRAME_FIELDS)) },
+  };
+  return {
+    ...pick(event, EVENT_FIELDS),
+    contexts: {
+      os: pick(event.contexts?.os, ['name', 'version']),
+      device: pick(event.contexts?.device, ['family', 'model']),
+    },
+    exception: { values: [failure] },
+  };
+}
 
 async function initialise(loading, dsn) {
   const sdk = await loading;
   sdk.init({
     dsn,
-    beforeSend: scrub,
+    beforeSend: (event, { originalException }) =>
+      scrub(event, originalException, sdk.getClient().getOptions().stackParser),
+    // Each cause would add a message and a stack of its own.
+    integrations: (all) => all.filter(({ name }) => !name.endsWith('LinkedErrors')),
     sendDefaultPii: false,
     maxBreadcrumbs: 0,
     sendClientReports: false,

@@ -47,20 +47,30 @@ test('a crash in a conversation is reported without its text, and the app can tr
 
   // React itself logs what a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const broken = jest.spyOn(words, 'textOf').mockImplementation((message) => {
-    throw new TypeError(`Cannot draw for ${ana.email} ${ana.token}: ${message.text}`);
+  const broken = jest.spyOn(words, 'textOf').mockImplementation(function cannotDraw(message) {
+    throw new TypeError(`Cannot draw for ${ana.email} ${ana.token}: ${message.text}`, {
+      cause: new Error(message.text),
+    });
   });
-  await ben.say({ matchId }, 'Meet me\n    at the union hall (Main Street:7:30)');
+  // Its later lines pass for stack frames, V8's and Safari's.
+  await ben.say(
+    { matchId },
+    'Meet me\n    at the union hall (/Main:7:30)\nsoup@http://kitchen:8:15',
+  );
   await screen.findByText('Something went wrong');
 
   await waitFor(() => expect(received).not.toEqual([]));
+  await require('@sentry/react-native').flush();
+  expect(String(broken.mock.results.at(-1).value)).toContain(`${ana.email} ${ana.token}`);
   const { exception } = JSON.parse(received[0].split('\n')[2]);
-  expect(exception.values.at(-1).type).toBe('TypeError');
-  expect(exception.values.at(-1).stacktrace.frames).not.toEqual([]);
+  expect(exception.values).toMatchObject([{ type: 'TypeError' }]);
+  expect(exception.values[0].stacktrace.frames.at(-1).function).toMatch(/cannotDraw/);
   for (const secret of [
     'Hello',
     'Meet me',
     'union hall',
+    'soup',
+    'kitchen',
     'Benedict',
     ana.email,
     ana.token,
