@@ -8,6 +8,3 @@ const defaultServer = Platform.OS === 'web' && !__DEV__ ? globalThis.location.or
 export const env = {
   serverUrl: (process.env.EXPO_PUBLIC_SERVER_URL?.trim() || defaultServer).replace(/\/+$/, ''),
 };
-
-/** The server gives its own links as paths, which a phone has no page to resolve against. */
-export const absoluteUrl = (url) => (url?.startsWith('/') ? env.serverUrl + url : url);

@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import App from '../App';
 import { layLine } from './line';
 import { createPhone } from './phone';
@@ -28,6 +29,12 @@ export async function openAppOnLine(world, member) {
 export async function tap(name, role = /^(button|tab)$/) {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
+
+/** The system's back key on Android, and the header's button on iOS. */
+export const goBack = () =>
+  Platform.OS === 'android'
+    ? act(async () => DeviceEventEmitter.emit('hardwareBackPress'))
+    : tap('Back');
 
 export async function fill(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -17,8 +17,12 @@ class LineSocket extends RealSocket {
   }
 
   send(text) {
-    if (this.line?.down || this.line?.loses(JSON.parse(text))) this.terminate();
-    else super.send(text);
+    const frame = JSON.parse(text);
+    if (this.line?.down || this.line?.loses(frame)) return this.terminate();
+    const answer = this.line?.answer?.(frame);
+    if (!answer) return super.send(text);
+    const reply = JSON.stringify({ type: 'error', clientId: frame.clientId, ...answer });
+    this.emit('message', Buffer.from(reply), false);
   }
 
   emit(event, data, ...rest) {
@@ -34,8 +38,8 @@ class LineSocket extends RealSocket {
 globalThis.WebSocket = LineSocket;
 
 /**
- * `line.adapt` goes to `phone.launch`. Set `deaf` to lose what the socket hears, `answer(call)` to
- * answer in the server's place, and `loses(frameOrCall)` to break the link at that very point.
+ * `line.adapt` goes to `phone.launch`. Set `deaf` to lose what the socket hears, `answer(frameOrCall)`
+ * to fail in the server's place, and `loses(frameOrCall)` to break the link at that very point.
  */
 export function layLine(phone) {
   const name = `line${lines.size}`;

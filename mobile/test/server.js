@@ -44,8 +44,18 @@ export function serverForFile(options = {}) {
     };
   }
 
+  /** Has a new moderator suspend `target`, on a new member's report. */
+  async function suspend(target, note) {
+    const [reporter, moderator] = await Promise.all([member(), member()]);
+    await world.promote(moderator);
+    await reporter.post('/reports', { targetUserId: target.id, context: 'card', reason: 'fake' });
+    const [{ id }] = (await moderator.get('/moderation/cases')).body.items;
+    await moderator.post(`/moderation/cases/${id}/decision`, { action: 'suspend', note });
+  }
+
   const world = {
     member,
+    suspend,
     ...Object.fromEntries(WORLD_CALLS.map((name) => [name, (...args) => call(name, ...args)])),
   };
 

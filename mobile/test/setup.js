@@ -1,5 +1,6 @@
 // Stands in for what only a phone has. Everything else in a test is the real thing.
 import { configure } from '@testing-library/react-native';
+import { performance as nodePerformance } from 'node:perf_hooks';
 import { format } from 'node:util';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import { WebSocket } from 'ws';
@@ -27,6 +28,11 @@ jest.mock('expo-audio', () => require('./phoneParts').audio);
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => require('./phoneParts').imageManipulator);
 jest.mock('@react-native-community/datetimepicker', () => require('./phoneParts').datePicker);
+
+// Rendering costs twice as much where React takes a stack of 100 frames for every element, and each
+// reading of its clock is recorded by a mock.
+Error.stackTraceLimit = 12;
+performance.now = () => nodePerformance.now();
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -17,11 +17,12 @@ const UNREADABLE = {
 const TOO_LARGE = { code: 'too_large', message: 'That file is too large. Choose a smaller one.' };
 const FILE_GONE = { code: 'invalid', message: "We couldn't read that file. Choose it again." };
 
-/** Parses the server's JSON. It gives its own links as paths, which a phone cannot resolve. */
+/** The server gives its own links as paths, which a phone has no page to resolve against. */
+export const absoluteUrl = (url, serverUrl) => (url?.startsWith?.('/') ? serverUrl + url : url);
+
+/** Parses the server's JSON, with every link made absolute. */
 export const readJson = (text, serverUrl) =>
-  JSON.parse(text, (name, value) =>
-    /url$/i.test(name) && value?.startsWith?.('/') ? serverUrl + value : value,
-  );
+  JSON.parse(text, (name, value) => (/url$/i.test(name) ? absoluteUrl(value, serverUrl) : value));
 
 function readAnswer(status, text, serverUrl) {
   try {

@@ -1,6 +1,7 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
-import { absoluteUrl } from '../env';
+import { env } from '../env';
+import { absoluteUrl } from './http';
 
 export const SITE_PAGES = {
   terms: '/site/terms.html',
@@ -15,7 +16,7 @@ const outcome = (opening) =>
     () => ({ error: { message: 'No app on this device can open that.' } }),
   );
 
-export const openPage = (url) => outcome(openBrowserAsync(absoluteUrl(url)));
+export const openPage = (url) => outcome(openBrowserAsync(absoluteUrl(url, env.serverUrl)));
 
 /** The operator's contact is an email address or a web page. */
 export const openContact = (contact) =>

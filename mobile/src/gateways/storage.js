@@ -20,12 +20,11 @@ export function createStorage(disk = AsyncStorage) {
     return result;
   }
 
-  const ownKeys = async () => (await disk.getAllKeys()).filter((key) => key.startsWith(PREFIX));
-
   // The native module refuses an empty list of keys.
-  const withOwnKeys = (work) =>
+  const withOwnKeys = (work, spared) =>
     inTurn(async () => {
-      const keys = await ownKeys();
+      const all = await disk.getAllKeys();
+      const keys = all.filter((key) => key.startsWith(PREFIX) && key !== spared);
       return keys.length ? work(keys) : [];
     });
 
@@ -34,6 +33,6 @@ export function createStorage(disk = AsyncStorage) {
       Object.fromEntries((await withOwnKeys((keys) => disk.multiGet(keys))).flatMap(readRow)),
     write: (key, value) => inTurn(() => disk.setItem(PREFIX + key, JSON.stringify(value))),
     remove: (key) => inTurn(() => disk.removeItem(PREFIX + key)),
-    clear: () => withOwnKeys((keys) => disk.multiRemove(keys)),
+    clear: (except) => withOwnKeys((keys) => disk.multiRemove(keys), except && PREFIX + except),
   };
 }

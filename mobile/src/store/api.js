@@ -2,7 +2,7 @@ import { createApi } from '@reduxjs/toolkit/query/react';
 import { request } from './request';
 
 /** The topics of the server's `stale` frame, and those that only the app's own changes touch. */
-export const TOPICS = [
+const TOPICS = [
   ...['account', 'deck', 'likes', 'passes', 'matches', 'rooms', 'blocks'],
   ...['config', 'filters', 'people', 'moderation'],
 ];

@@ -5,10 +5,11 @@ import { backoff } from '../gateways/backoff';
 import { swipeStored } from './answers';
 import { refresh } from './api';
 import { receiveMatch, receiveMessage } from './events';
-import { discardQueued, outboxStalled, refuseQueued, retryOutbox } from './outbox';
+import { discardQueued, itemStuck, outboxStalled, refuseQueued, retryOutbox } from './outbox';
 import { request } from './request';
 
 const isFinal = ({ code }) => code in ERROR_STATUS && !mayPass(code);
+const isServerFault = ({ code }) => ERROR_STATUS[code] >= 500;
 
 const SWIPE_TOPICS = ['deck', 'likes', 'passes'];
 
@@ -43,13 +44,18 @@ export function startCourier({ dispatch, getState, subscribe }) {
   let failures = 0;
   let nextTry;
 
+  const nextItem = () => getState().outbox.items.find(({ refusal }) => !refusal);
+
   async function deliver(item) {
     const kind = KINDS[item.type];
     const { token } = getState().session;
     const { data, error } = await dispatch(kind.send(item));
     if (stopped || getState().session.token !== token) return;
+    // Skipped or discarded while it was under way.
+    if (error && nextItem()?.clientId !== item.clientId) return;
 
     if (error && !isFinal(error)) {
+      if (failures > 0 && isServerFault(error)) dispatch(itemStuck(item.clientId));
       dispatch(outboxStalled(error));
       nextTry = setTimeout(() => dispatch(retryOutbox()), backoff(failures++));
       return;
@@ -67,7 +73,7 @@ export function startCourier({ dispatch, getState, subscribe }) {
   async function sendNext() {
     const { outbox, connection } = getState();
     if (busy || stopped || outbox.stalled) return;
-    const item = outbox.items.find(({ refusal }) => !refusal);
+    const item = nextItem();
     if (!item || (item.type === 'message' && connection.socket !== 'live')) return;
     busy = true;
     clearTimeout(nextTry);

@@ -8,11 +8,11 @@ import { receivePush } from './events';
 import { createLink } from './link';
 import { matchesSlice } from './matches';
 import { outboxSlice } from './outbox';
-import { cacheDropped, startPersistence, stateFromRows } from './persistence';
+import { cacheDropped, readDevice, startPersistence } from './persistence';
 import { preferencesSlice } from './preferences';
 import { createReactions } from './reactions';
 import { request } from './request';
-import { readDevice, restored, sessionEnded, sessionSlice } from './session';
+import { restored, sessionEnded, sessionSlice } from './session';
 import { threadsSlice } from './threads';
 
 const slices = combineSlices(
@@ -73,9 +73,9 @@ export function createStore(gateways) {
   });
 
   let stops = [device.link.start(), startCourier(store)];
-  const ready = readDevice(device).then(({ session, rows }) => {
+  const ready = readDevice(device).then(({ state, rows }) => {
     if (!stops) return;
-    store.dispatch(restored({ session, ...stateFromRows(rows) }));
+    store.dispatch(restored(state));
     stops.push(startPersistence(store, device.storage, rows));
   });
 

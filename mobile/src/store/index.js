@@ -12,14 +12,12 @@ export {
   useAppealMutation,
   useAskPhotoReviewMutation,
   useChangeProfileMutation,
-  useClearLocationMutation,
   useDismissNoticeMutation,
   useEraseAccountMutation,
   useExportAccountMutation,
   useOrderPhotosMutation,
   useRemoveMediaMutation,
   useSaveProfileMutation,
-  useSetLocationMutation,
 } from './endpoints/account';
 export { useSaveFiltersMutation, useUndoPassMutation } from './endpoints/deck';
 export {
@@ -35,7 +33,7 @@ export {
   useUnblockMutation,
 } from './endpoints/safety';
 export { useDrawableCard, useLikeCounts, useStateName, useSwipes } from './hooks/cards';
-export { useDeck, useLikes, useQueuedSwipes } from './hooks/deck';
+export { useDeck, useLikes } from './hooks/deck';
 export { useBanner, useMode, useOffline, usePreference, useSession } from './hooks/device';
 export { useLocation, useLocationRevocation } from './hooks/location';
 export {
@@ -63,6 +61,6 @@ export { useThread } from './hooks/thread';
 export { joinRoom, leaveRoom } from './rooms';
 export { latestActivity, markRead } from './matches';
 export { hideBanner } from './banner';
-export { discardQueued, queueFarewell, queueSwipe, retryOutbox } from './outbox';
+export { queueFarewell } from './outbox';
 export { dropCache } from './persistence';
 export { signOut } from './session';

@@ -3,17 +3,21 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { selectOffline } from './connection';
 import { ignoreFailure, ROWS } from './rows';
-import { restored } from './session';
+import { restored, unsentSettled } from './session';
+import { unsentReturned } from './unsent';
 
 const NOT_SAVED = {
   code: 'storage',
   message: "We couldn't save that on this device. Free some space and try again.",
 };
 
+const SKIPPED = { code: 'skipped', message: 'You chose to skip it.' };
+
 export const outboxSlice = createSlice({
   name: 'outbox',
   // `stalled` is the passing error that holds up the queue. A final one is its item's `refusal`.
-  initialState: { items: [], stalled: null },
+  // `stuckId` names the item that the server has failed on more than once.
+  initialState: { items: [], stalled: null, stuckId: null },
   reducers: {
     itemQueued(state, { payload }) {
       state.items.push(payload);
@@ -29,16 +33,21 @@ export const outboxSlice = createSlice({
     outboxStalled(state, { payload: error }) {
       state.stalled = error;
     },
+    itemStuck(state, { payload: clientId }) {
+      state.stuckId = clientId;
+    },
     retryOutbox(state) {
       state.stalled = null;
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(restored, (state, { payload }) => ({ ...state, items: payload.outbox })),
+    builder
+      .addCase(restored, (state, { payload }) => ({ ...state, items: payload.outbox }))
+      .addCase(unsentReturned, (state, { payload }) => ({ ...state, items: payload.outbox })),
 });
 
-export const { itemQueued, outboxStalled, retryOutbox } = outboxSlice.actions;
-const { itemRefused, itemRemoved } = outboxSlice.actions;
+export const { itemStuck, outboxStalled, retryOutbox } = outboxSlice.actions;
+const { itemQueued, itemRefused, itemRemoved } = outboxSlice.actions;
 
 const rowOf = (clientId) => ROWS.outbox + clientId;
 
@@ -81,6 +90,29 @@ export const refuseQueued = (item, refusal) => (dispatch, _, device) => {
   const refused = { ...item, refusal };
   dispatch(itemRefused(refused));
   return ignoreFailure(device.storage.write(rowOf(item.clientId), refused));
+};
+
+/** The item that the server keeps failing on, and that holds up any behind it. */
+export const selectStuck = ({ outbox }) =>
+  outbox.items.find(({ clientId, refusal }) => clientId === outbox.stuckId && !refusal);
+
+/** Lets the rest go. The item stays, like a refused one, until it is discarded. */
+export const skipStuck = () => (dispatch, getState) => {
+  const item = selectStuck(getState());
+  if (item) dispatch(refuseQueued(item, SKIPPED));
+  dispatch(retryOutbox());
+};
+
+/** Gives `memberId` what their last session left unsent, and erases anyone else's. */
+export const settleUnsent = (memberId) => async (dispatch, getState, device) => {
+  const { unsent } = getState().session;
+  if (!unsent) return;
+  const own = unsent.ownerId === memberId;
+  const items = own ? unsent.outbox : [];
+  const writes = items.map((item) => device.storage.write(rowOf(item.clientId), item));
+  if (own) dispatch(unsentReturned(unsent));
+  dispatch(unsentSettled());
+  await ignoreFailure(Promise.all([...writes, device.storage.remove(ROWS.unsent)]));
 };
 
 /** The items, each with a `status` of `sending`, `failed` (for now) or `refused` (for good). */

@@ -4,8 +4,9 @@ import { api } from './api';
 import { selectOffline } from './connection';
 import { selectMatches } from './matches';
 import { ignoreFailure, ROWS } from './rows';
-import { selectIsMember } from './session';
+import { selectIsMember, wipeDevice } from './session';
 import { latestPageOf } from './threads';
+import { setAside, stillKept } from './unsent';
 
 const SAVE_DELAY = 250;
 
@@ -26,7 +27,7 @@ const under = (rows, prefix) =>
     .filter(([name, value]) => name.startsWith(prefix) && value)
     .map(([name, value]) => [name.slice(prefix.length), value]);
 
-export const stateFromRows = (rows) => ({
+const stateFromRows = (rows) => ({
   preferences: rows[ROWS.preferences],
   answers: rows[ROWS.answers],
   matches: rows[ROWS.matches],
@@ -35,6 +36,26 @@ export const stateFromRows = (rows) => ({
     .map(([, item]) => item)
     .sort((a, b) => a.queuedAt - b.queuedAt),
 });
+
+/** `{state, rows}` as the device has them. A token without rows, or the reverse, is no session. */
+export async function readDevice(device) {
+  const [token, rows] = await Promise.all([
+    ignoreFailure(device.tokenVault.read()),
+    ignoreFailure(device.storage.readAll()),
+  ]);
+  const state = stateFromRows(rows ?? {});
+  const phase = rows?.[ROWS.session];
+  const earlier = stillKept(rows?.[ROWS.unsent]);
+  if (token && ['member', 'signUp'].includes(phase))
+    return { state: { ...state, session: { phase, token, unsent: earlier } }, rows };
+
+  const unsent = earlier ?? setAside(state.outbox, state.preferences);
+  // The iOS keychain outlives an uninstall, so a token alone may be a former owner's. A read that
+  // failed proves nothing, and must not cost the session.
+  if (token !== undefined && rows) await wipeDevice(device, unsent);
+  const session = { phase: 'visitor', expired: Boolean(unsent), unsent };
+  return { state: { ...stateFromRows({}), session }, rows: {} };
+}
 
 function matchesRow(state) {
   const ids = selectMatches(state)

@@ -1,5 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { accountApi } from './endpoints/account';
 import { restored } from './session';
+import { unsentReturned } from './unsent';
 
 /** Small values that outlive a restart but not the session: the mode, hints seen, drafts. */
 export const preferencesSlice = createSlice({
@@ -12,7 +14,12 @@ export const preferencesSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(restored, (state, { payload }) => payload.preferences ?? state),
+    builder
+      .addCase(restored, (state, { payload }) => payload.preferences ?? state)
+      .addCase(unsentReturned, (state, { payload }) => ({ ...payload.drafts, ...state }))
+      .addMatcher(accountApi.endpoints.account.matchFulfilled, (state, { payload }) => {
+        state.ownerId = payload.id;
+      }),
 });
 
 /** `next` is the value, or a function of the value so far. */

@@ -8,7 +8,7 @@ import { safetyApi } from './endpoints/safety';
 import { outdateHistories } from './events';
 import { readAhead } from './history';
 import { recheckUnlisted, repeatReads } from './matches';
-import { retryOutbox } from './outbox';
+import { retryOutbox, settleUnsent } from './outbox';
 import { setPreference } from './preferences';
 import { suspensionMet } from './request';
 import { ignoreFailure } from './rows';
@@ -51,6 +51,10 @@ export function createReactions(device) {
       ({ roomId }) => roomId && dispatch(messageHidden({ roomId, messageId })),
     );
   });
+
+  on(accountApi.endpoints.account.matchFulfilled, ({ payload }, { dispatch }) =>
+    dispatch(settleUnsent(payload.id)),
+  );
 
   // Once a launch: two devices in different zones would otherwise correct each other for ever.
   on(accountApi.endpoints.account.matchFulfilled, async ({ payload }, { dispatch, getState }) => {

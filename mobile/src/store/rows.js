@@ -6,6 +6,7 @@ export const ROWS = {
   session: 'session',
   preferences: 'preferences',
   outbox: 'outbox.',
+  unsent: 'unsent',
   anyCache: 'cache.',
   answers: `cache.${CACHE_VERSION}.answers`,
   matches: `cache.${CACHE_VERSION}.matches`,

@@ -1,5 +1,6 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
 import { ignoreFailure, ROWS } from './rows';
+import { setAside } from './unsent';
 
 /** Empties the whole store: see createStore. */
 export const sessionEnded = createAction('session/ended');
@@ -9,9 +10,10 @@ export const restored = createAction('session/restored');
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { phase: 'starting', token: null, expired: false },
+  initialState: { phase: 'starting', token: null, expired: false, unsent: null },
   reducers: {
-    sessionBegan: (_, { payload: { phase, token } }) => ({ phase, token, expired: false }),
+    sessionBegan: (state, { payload }) => ({ ...state, ...payload, expired: false }),
+    unsentSettled: (state) => ({ ...state, unsent: null }),
   },
   extraReducers: (builder) =>
     builder
@@ -20,20 +22,25 @@ export const sessionSlice = createSlice({
 });
 
 const { sessionBegan } = sessionSlice.actions;
+export const { unsentSettled } = sessionSlice.actions;
 
 export const selectIsMember = (state) => state.session.phase === 'member';
 
 const PHASE_OF_STATUS = { member: 'member', new: 'signUp', blocked: 'blocked' };
 
-const wipeDevice = ({ tokenVault, storage }) =>
-  Promise.all([ignoreFailure(tokenVault.clear()), ignoreFailure(storage.clear())]);
+/** Removes all but `unsent`. The token goes last: rows without one are read as an expired session. */
+export async function wipeDevice({ tokenVault, storage }, unsent) {
+  if (unsent) await ignoreFailure(storage.write(ROWS.unsent, unsent));
+  await ignoreFailure(storage.clear(unsent && ROWS.unsent));
+  await ignoreFailure(tokenVault.clear());
+}
 
 /** Takes the answer of a sign-in route. */
 export const beginSession =
   ({ status, token = null }) =>
-  async (dispatch, _, device) => {
+  async (dispatch, getState, device) => {
     const phase = PHASE_OF_STATUS[status];
-    await wipeDevice(device);
+    await wipeDevice(device, getState().session.unsent);
     // Where the device cannot store it, the session still lasts until the app closes.
     if (token) {
       await ignoreFailure(
@@ -54,8 +61,16 @@ export const endSession =
   async (dispatch, getState, device) => {
     // Deleting an account closes its socket before the answer comes, and that answer must be heard.
     if (expired && isErasing(getState())) return;
-    dispatch(sessionEnded({ expired }));
-    const chores = [wipeDevice(device), device.wipeFiles(), device.push.unregister()];
+    const { session, outbox, preferences } = getState();
+    const unsent = expired ? (session.unsent ?? setAside(outbox.items, preferences)) : null;
+    dispatch(sessionEnded({ expired, unsent }));
+    // With the token gone already, another tab has signed out, and that must leave nothing.
+    const signedOut = unsent && (await ignoreFailure(device.tokenVault.read())) === null;
+    const chores = [
+      wipeDevice(device, !signedOut && unsent),
+      device.wipeFiles(),
+      device.push.unregister(),
+    ];
     await Promise.all(chores.map(ignoreFailure));
   };
 
@@ -66,17 +81,3 @@ export const signOut = () => async (dispatch, getState, device) => {
     phase === 'member' && device.http.request({ method: 'POST', path: '/auth/signout', token });
   await Promise.all([dispatch(endSession()), told]);
 };
-
-/** The stored session and its rows. One half without the other is dropped. */
-export async function readDevice(device) {
-  const [token, rows] = await Promise.all([
-    ignoreFailure(device.tokenVault.read()),
-    ignoreFailure(device.storage.readAll()),
-  ]);
-  const phase = rows?.[ROWS.session];
-  if (token && ['member', 'signUp'].includes(phase)) return { session: { phase, token }, rows };
-  // The iOS keychain outlives an uninstall, so a token alone may be a former owner's. A read that
-  // failed proves nothing, and must not cost the queue.
-  if (token !== undefined && rows) await wipeDevice(device);
-  return { session: { phase: 'visitor' }, rows: {} };
-}

@@ -1,5 +1,6 @@
+import { DAY } from '@left-leaning-dating/rules';
 import { waitFor } from '@testing-library/react-native';
-import { launchOnLine, layLine, openThread, whenLive } from '../../test/line';
+import { launchOnLine, layLine, openThread, storedTexts, whenLive } from '../../test/line';
 import { createPhone } from '../../test/phone';
 import { serverForFile } from '../../test/server';
 import { selectAccount } from './answers';
@@ -62,7 +63,7 @@ test("after A signs out and B signs in, nothing of A's is left and nothing for A
 test('signing out ends the session on the server', async () => {
   const { member, phone } = await signedIn();
   await phone.store.dispatch(signOut());
-  expect(sessionOf(phone)).toEqual({ phase: 'visitor', token: null, expired: false });
+  expect(sessionOf(phone)).toEqual({ phase: 'visitor', token: null, expired: false, unsent: null });
   expect((await member.get('/account')).status).toBe(401);
 });
 
@@ -90,11 +91,77 @@ test.each(['socket', 'request'])(
     await member.post('/auth/signout');
     line.mend();
     await waitFor(() =>
-      expect(sessionOf(phone)).toEqual({ phase: 'visitor', token: null, expired: true }),
+      expect(sessionOf(phone)).toEqual({
+        phase: 'visitor',
+        token: null,
+        expired: true,
+        unsent: null,
+      }),
     );
     await waitFor(() => expect([phone.token, phone.rows.size]).toEqual([null, 0]));
   },
 );
+
+describe('what was unsent when the server ended the session', () => {
+  const onDevice = (phone) => JSON.stringify([phone.store.getState(), [...phone.rows]]);
+  const readAccount = ({ store }) => store.dispatch(accountApi.endpoints.account.initiate());
+
+  async function cutShort(endIt) {
+    const { member, phone, line } = await signedIn();
+    const ben = await world.member();
+    const target = { matchId: await world.match(member, ben) };
+    line.cut();
+    await phone.store.dispatch(queueMessage(target, 'secret queue'));
+    phone.store.dispatch(setPreference('draft:any', 'secret draft'));
+    await waitFor(() => expect(phone.rows.get('lld.preferences')).toMatch('secret'));
+    await endIt({ member, phone, line });
+    await phone.launch();
+    expect([...phone.rows.keys()]).toEqual(['lld.unsent']);
+    expect(sessionOf(phone)).toMatchObject({ phase: 'visitor', expired: true });
+    return { member, ben, phone, target };
+  }
+
+  async function onServer({ member, phone, line }) {
+    await member.post('/auth/signout');
+    line.mend();
+    await waitFor(() => expect(phone.token).toBeNull());
+  }
+
+  test.each([
+    ['by a 401', onServer],
+    ['by a keystore that lost its key', ({ phone }) => (phone.token = null)],
+  ])('is sent once its author is back: %s', async (_, endIt) => {
+    const { member, ben, phone, target } = await cutShort(endIt);
+    await signIn(phone, member.email);
+    await readAccount(phone);
+    expect(phone.store.getState().preferences['draft:any']).toBe('secret draft');
+    await waitFor(async () => expect(await storedTexts(ben, target)).toEqual(['secret queue']));
+    await waitFor(() => expect([...phone.rows.keys()].join()).not.toMatch(/outbox|unsent/));
+  });
+
+  test('is erased, unsent and unseen, when someone else signs in', async () => {
+    const { ben, phone, target } = await cutShort(onServer);
+    const shown = new Set();
+    phone.store.subscribe(() => {
+      const { outbox, preferences } = phone.store.getState();
+      shown.add(JSON.stringify([outbox, preferences]));
+    });
+    await signIn(phone, ben.email);
+    await readAccount(phone);
+    await whenLive(phone);
+    await waitFor(() => expect(onDevice(phone)).not.toContain('secret'));
+    expect([...shown].join()).not.toContain('secret');
+    expect(await storedTexts(ben, target)).toEqual([]);
+  });
+
+  test('is erased after thirty days', async () => {
+    const { phone } = await cutShort(onServer);
+    const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30 * DAY);
+    await phone.launch();
+    later.mockRestore();
+    expect(phone.rows.size).toBe(0);
+  });
+});
 
 test('a token in the keychain with no app storage, as after a reinstall, is dropped', async () => {
   const phone = createPhone(world.url, await world.member());
@@ -129,16 +196,7 @@ test('a sign-up resumes at the age gate after a restart', async () => {
 
 test('a suspension shows at once, and keeps the session', async () => {
   const { member, phone } = await signedIn();
-  const [reporter, moderator] = await Promise.all([world.member(), world.member()]);
-  await world.promote(moderator);
-  await reporter.post('/reports', {
-    targetUserId: member.id,
-    context: 'card',
-    refId: null,
-    reason: 'fake',
-  });
-  const [{ id }] = (await moderator.get('/moderation/cases')).body.items;
-  await moderator.post(`/moderation/cases/${id}/decision`, { action: 'suspend', note: 'Scam' });
+  await world.suspend(member, 'Scam');
 
   await waitFor(() => expect(selectAccount(phone.store.getState()).status).toBe('suspended'));
   expect(phone.store.getState()).toMatchObject({

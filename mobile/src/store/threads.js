@@ -1,5 +1,5 @@
 // A thread is the history of one conversation or room, named by `{matchId}` or `{roomId}`.
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, current, isDraft } from '@reduxjs/toolkit';
 import { LIMITS } from '@left-leaning-dating/rules';
 import { restored } from './session';
 
@@ -8,7 +8,7 @@ export const threadKey = ({ matchId, roomId }) =>
 
 export const draftKey = (target) => `draft:${threadKey(target)}`;
 
-export const EMPTY_THREAD = {
+const EMPTY_THREAD = {
   messages: [],
   // The last message before which none is missing. Catching up starts here and not at the newest,
   // which may have come live across a gap.
@@ -25,7 +25,9 @@ const threadIn = (state, target) => (state.byKey[threadKey(target)] ??= { ...EMP
 const syncPoint = ({ id, seq }) => ({ id, seq });
 
 function insert(thread, messages, syncedTo) {
-  const bySeq = new Map([...thread.messages, ...messages].map((it) => [it.seq, it]));
+  // Read through the draft, each of thousands of messages would get a proxy.
+  const known = isDraft(thread.messages) ? current(thread.messages) : thread.messages;
+  const bySeq = new Map([...known, ...messages].map((it) => [it.seq, it]));
   thread.messages = [...bySeq.values()].sort((a, b) => a.seq - b.seq);
   if (syncedTo?.seq > thread.synced.seq) thread.synced = syncPoint(syncedTo);
   while (bySeq.has(thread.synced.seq + 1))

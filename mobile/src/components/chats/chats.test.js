@@ -37,7 +37,7 @@ const expectSpoken = (...patterns) =>
 test('with no matches, the list says how to get one', async () => {
   await openApp(world, await world.member());
   await tap('Chats');
-  expect(await screen.findByText('No conversations yet')).toBeOnTheScreen();
+  expect(await screen.findByText('No chats yet')).toBeOnTheScreen();
 });
 
 test('the list has new matches first and closed ones last, and reading clears the badge', async () => {
@@ -137,6 +137,21 @@ test('a refused message and an overtaken draft stay until they are discarded', a
   await expectSpoken(/Hello/, /^Ben: Thank you for your time/);
 });
 
+test('a message that the server keeps failing on can be skipped, and keeps its text', async () => {
+  const { ana, ben, line } = await openConversation();
+  line.answer = ({ text }) => text === 'Cursed' && { error: { code: 'internal', message: 'Oops' } };
+  await write('Cursed');
+  await expectSpoken(/Cursed/);
+  await write('Behind it');
+  await screen.findByText(/^“Cursed” isn't getting through/);
+  expect(await storedTexts(ana, ben.target)).toEqual([]);
+
+  await tap('Skip it');
+  await expectSpoken(/Behind it.*Sent$/, /Cursed\. Not sent$/);
+  await tap('Discard this message');
+  await expectSpoken(/Behind it/);
+});
+
 test('a farewell is shown before it goes, and closes the composer', async () => {
   const { ana, ben } = await openConversation();
   await tap('Conversation menu');
@@ -165,10 +180,14 @@ test('a banner is quiet for the open conversation, and opens another', async () 
   const cleo = await world.member({ displayName: 'Cleo' });
   const matchId = await world.match(ana, cleo);
   await tap('Later');
+  await cleo.say({ matchId }, 'Psst');
+  await screen.findByText(PUSH_TEXTS.message);
+  await tap('Dismiss');
+  expect(screen.queryByText(PUSH_TEXTS.message)).toBeNull();
   await cleo.say({ matchId }, 'Over here');
 
   await tap(`${PUSH_TEXTS.message} Open`);
-  await expectSpoken(/^Cleo: Over here/);
+  await expectSpoken(/^Cleo: Psst/, /^Cleo: Over here/);
   expect(banners).not.toContain(ben.target.matchId);
 });
 
@@ -190,8 +209,9 @@ test('a reminder tags the conversation, and a reply takes the tag away', async (
   await tap('Back');
   await world.advance(3 * DAY + MINUTE);
   await world.runJobs();
-  await screen.findByText('Waiting for your reply');
   await tap(`${PUSH_TEXTS.reminder} Open`);
+  await tap('Back');
+  await tap(/^Ben, .*Waiting for your reply/);
   await write('Sorry!');
   await expectSpoken(/Hello/, /Sent$/);
   await tap('Back');

@@ -42,7 +42,7 @@ export default function ChatsScreen({ navigation }) {
         contentContainerStyle={styles.list}
         empty={{
           icon: 'chatbubbles-outline',
-          title: 'No conversations yet',
+          title: 'No chats yet',
           text: 'When you and someone else like each other, you can talk here.',
           action: { label: 'Go to the deck', onPress: () => navigation.navigate('Deck') },
         }}

@@ -14,10 +14,11 @@ export function ConversationHeading({ match: { person, mode, state } }) {
     <>
       <Avatar uri={closed ? null : person.photoUrl} size={40} />
       <View style={styles.words}>
-        <AppText bold numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        {/* Closed, there is no card on which to read the rest of a long name. */}
+        <AppText bold numberOfLines={closed ? undefined : 1} maxFontSizeMultiplier={1.3}>
           {person.displayName}
         </AppText>
-        <AppText variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        <AppText variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {`${MODE_LABELS[mode]} · ${closed ? 'Closed' : 'View profile'}`}
         </AppText>
       </View>

@@ -7,6 +7,7 @@ import { Avatar } from '../common/avatar';
 import { shortWhen } from '../common/chat/times';
 import { STATUS_WORDS, textOf } from '../common/chat/words';
 import { Tag } from '../common/chips';
+import { useLargeText } from '../common/largeText';
 import { Tappable } from '../common/tappable';
 
 const WAITING = 'Waiting for your reply';
@@ -34,6 +35,8 @@ export function MatchRow({ match, queued, draft, onPress }) {
   const when = shortWhen(latestActivity(match));
   const mode = MODE_LABELS[match.mode];
   const closed = state === 'closed';
+  const largeText = useLargeText();
+  const lines = largeText ? 2 : 1;
   const spoken = [
     person.displayName,
     mode,
@@ -49,10 +52,10 @@ export function MatchRow({ match, queued, draft, onPress }) {
       onPress={onPress}
       style={[styles.row, closed ? styles.closed : styles.open]}
     >
-      <Avatar uri={person.photoUrl} size={56} ring={state === 'unstarted'} />
+      {!largeText && <Avatar uri={person.photoUrl} size={56} ring={state === 'unstarted'} />}
       <View style={styles.words}>
         <View style={styles.line}>
-          <AppText bold numberOfLines={1} tone={closed ? 'soft' : 'text'} style={styles.fill}>
+          <AppText bold numberOfLines={lines} tone={closed ? 'soft' : 'text'} style={styles.fill}>
             {person.displayName}
           </AppText>
           <AppText
@@ -69,7 +72,7 @@ export function MatchRow({ match, queued, draft, onPress }) {
             variant="label"
             tone={unread ? 'text' : 'muted'}
             bold={unread}
-            numberOfLines={1}
+            numberOfLines={lines}
             style={styles.fill}
           >
             {preview}

@@ -1,6 +1,6 @@
 import { PUSH_TEXTS, SECOND } from '@left-leaning-dating/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
@@ -16,10 +16,17 @@ const SHOWN_FOR = 6 * SECOND;
 
 const ICONS = { match: 'sparkles', message: 'chatbubble', reminder: 'time' };
 
+/** Whether a screen is stacked on the tabs. Outside the navigator, only its events tell. */
+function useHasBack(navigation) {
+  const subscribe = useCallback((told) => navigation.addListener('state', told), [navigation]);
+  return useSyncExternalStore(subscribe, () => navigation.getState()?.index > 0);
+}
+
 export default function PushBanner() {
   const banner = useBanner();
   const dispatch = useDispatch();
   const navigation = useNavigation();
+  const hasBack = useHasBack(navigation);
   const insets = useSafeAreaInsets();
   const text = PUSH_TEXTS[banner?.kind];
   const hide = () => dispatch(hideBanner());
@@ -39,7 +46,7 @@ export default function PushBanner() {
   }
 
   return (
-    <View style={[styles.banner, { top: insets.top + space.sm }]}>
+    <View style={[styles.banner, hasBack && styles.besideBack, { top: insets.top + space.xs }]}>
       <Tappable aria-label={`${text} Open`} onPress={open} style={styles.open}>
         <Icon name={ICONS[banner.kind]} size={20} color={colors.onBrand} />
         <AppText variant="label" tone="onBrand" bold style={styles.text}>
@@ -63,6 +70,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.text,
     ...shadow.dialog,
   },
+  besideBack: { left: TOUCH + space.md },
   open: {
     flex: 1,
     minHeight: TOUCH,

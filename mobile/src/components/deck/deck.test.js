@@ -5,7 +5,7 @@ import * as Location from 'expo-location';
 import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { fill, openApp, tap } from '../../../test/app';
+import { fill, openApp, openAppOnLine, tap } from '../../../test/app';
 import { serverForFile } from '../../../test/server';
 import { actionOnRelease } from '../common/card/swipeRules';
 
@@ -97,6 +97,18 @@ test('a swipe that the phone cannot store says so, and the card can be decided a
   await dragBy(0.8);
   await screen.findByText('No one new right now');
   expect(await namesIn(viewer, '/passes?mode=dating')).toEqual(['Cleo']);
+});
+
+test('a swipe that the server keeps failing on can be skipped, and its card returns', async () => {
+  await member('Cleo');
+  const { line } = await openAppOnLine(world, await member('Viewer'));
+  line.answer = ({ path }) =>
+    path === '/swipes' && { error: { code: 'internal', message: 'Oops' } };
+  await cardOf('Cleo');
+  await dragBy(-0.8);
+  await tap('Skip it');
+  await screen.findByText('Your like for Cleo was not sent. You chose to skip it.');
+  await cardOf('Cleo');
 });
 
 test('filters are saved for their mode; the position is rounded, and erased once revoked', async () => {

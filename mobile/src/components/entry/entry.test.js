@@ -2,6 +2,8 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { fill, launchApp, openApp, tap } from '../../../test/app';
+import { layLine } from '../../../test/line';
+import { createPhone } from '../../../test/phone';
 import { serverForFile } from '../../../test/server';
 import { readBirthDate } from './typedDate';
 
@@ -73,6 +75,15 @@ test('a ready account of the demo signs in with one tap', async () => {
   await tap('Sign in');
   await tap(/^Sample Sam/);
   await screen.findByText('When were you born?');
+});
+
+test('with no account on the device and no server, the app says so and opens when it can', async () => {
+  const phone = createPhone(world.url, await world.member());
+  const line = Object.assign(layLine(phone), { down: true });
+  await launchApp(phone, line.adapt);
+  await screen.findByRole('button', { name: 'Sign out' });
+  line.mend();
+  await screen.findByLabelText('Rooms');
 });
 
 describe('a typed date', () => {

@@ -17,17 +17,19 @@ const PROMISES = [
 ];
 
 const SESSION_ENDED = 'Your session has ended. Sign in again to carry on.';
+const UNSENT_KEPT = 'Your session has ended. Sign in again to get back what you had not sent.';
 
 export default function WelcomeScreen({ navigation }) {
-  const { expired } = useSession();
+  const { expired, hasUnsent } = useSession();
+  const ended = hasUnsent ? UNSENT_KEPT : SESSION_ENDED;
   const { height } = useWindowDimensions();
-  useAnnounce(expired ? SESSION_ENDED : null);
+  useAnnounce(expired ? ended : null);
   return (
     <Screen
       back={false}
       footer={
         <>
-          {expired && <Notice icon="time-outline">{SESSION_ENDED}</Notice>}
+          {expired && <Notice icon="time-outline">{ended}</Notice>}
           <Button label="Sign up" onPress={() => navigation.navigate('SignIn', { isNew: true })} />
           <Button label="Sign in" kind="secondary" onPress={() => navigation.navigate('SignIn')} />
         </>

@@ -8,8 +8,8 @@ import {
 } from 'expo-audio';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { AppState, BackHandler, Linking, Platform } from 'react-native';
-import { fill, launchApp, openApp, openAppOnLine, tap } from '../../../test/app';
+import { AppState, Linking, Modal, Platform } from 'react-native';
+import { fill, goBack, launchApp, openApp, openAppOnLine, tap } from '../../../test/app';
 import { whenLive } from '../../../test/line';
 import { createPhone } from '../../../test/phone';
 import { serverForFile } from '../../../test/server';
@@ -47,11 +47,9 @@ test('set-up resumes after the app is closed, and ends with a checked photo', as
   await tap('Continue');
   await fill('Bio', 'Half a thought');
 
-  const backKey = jest.spyOn(BackHandler, 'addEventListener');
   await launchApp(phone);
   await screen.findByDisplayValue('Half a thought');
-  if (Platform.OS === 'android') backKey.mock.lastCall[1]();
-  else await tap('Back');
+  await goBack();
   await screen.findByDisplayValue('Inês');
   await tap('Continue');
   await tap('Continue');
@@ -84,6 +82,11 @@ test('a photo that cannot be re-encoded is never sent as it is, and the form is 
   await screen.findByText(/We couldn't read that picture/);
   expect(context.release).toHaveBeenCalled();
   expect((await accountOf(member)).photos).toHaveLength(1);
+  await goBack();
+  await screen.findByText('Discard your changes?');
+  // With a sheet up, Android gives its back key to the sheet.
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
   await tap('Save');
   await tap('Preview my card');
   await screen.findByText('Typed before the photo');

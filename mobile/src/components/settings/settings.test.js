@@ -44,17 +44,7 @@ test('settings save, unblock, open the ideas site, share the export and delete t
 
 test('a suspended member reads the reason, appeals and signs out', async () => {
   const member = await world.member();
-  const reporter = await world.member();
-  const moderator = await world.member();
-  await world.promote(moderator);
-  await reporter.post('/reports', {
-    targetUserId: member.id,
-    context: 'card',
-    refId: null,
-    reason: 'fake',
-  });
-  const [{ id }] = (await moderator.get('/moderation/cases')).body.items;
-  await moderator.post(`/moderation/cases/${id}/decision`, { action: 'suspend', note: 'A scam.' });
+  await world.suspend(member, 'A scam.');
 
   await openApp(world, member);
   await screen.findByText('A scam.');

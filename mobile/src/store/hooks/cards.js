@@ -1,7 +1,8 @@
 import { useDispatch } from 'react-redux';
-import { discardQueued, queueSwipe, retryOutbox } from '../outbox';
+import { queueSwipe } from '../outbox';
 import { useLikes, useQueuedSwipes } from './deck';
 import { useMode, usePreference } from './device';
+import { useRemedies } from './outbox';
 import { useConfig } from './reads';
 
 /** Gives a function from a state's code to its full name. */
@@ -28,8 +29,7 @@ export function useSwipes(mode) {
       setHasSwiped(true);
       return dispatch(queueSwipe({ person, mode, action }));
     },
-    retry: () => dispatch(retryOutbox()),
-    discard: (clientId) => dispatch(discardQueued(clientId)),
+    ...useRemedies(),
   };
 }
 

@@ -8,7 +8,8 @@ import { useAccount } from './reads';
 export function useSession() {
   const phase = useSelector((state) => state.session.phase);
   const expired = useSelector((state) => state.session.expired);
-  return { phase, expired };
+  const hasUnsent = useSelector((state) => Boolean(state.session.unsent));
+  return { phase, expired, hasUnsent };
 }
 
 export const useOffline = () => useSelector(selectOffline);

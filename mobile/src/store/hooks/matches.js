@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { chatsApi } from '../endpoints/chats';
 import { selectMatch, selectMatches } from '../matches';
 import { selectQueued } from '../outbox';
-import { draftKey } from '../threads';
+import { draftKey, threadKey } from '../threads';
 import { useList, useRead } from './reads';
 
 export function useMatchList() {
@@ -24,9 +24,20 @@ export function useMatch(id, options) {
 export const useUnseenMatch = () =>
   useMatchList().items.find((match) => !match.seen && match.state !== 'closed');
 
-/** How many conversations hold something unread, or wait to be started. */
-export const useChatsBadge = () =>
-  useMatchList().items.filter((match) => match.unread || match.state === 'unstarted').length;
+function countWaiting(state) {
+  const isWatched = ({ id }) => threadKey({ matchId: id }) === state.threads.focused;
+  const waits = (match) => match.state === 'unstarted' || (match.unread && !isWatched(match));
+  return selectMatches(state).filter(waits).length;
+}
+
+/**
+ * How many conversations hold something unread, or wait to be started. It must not change with
+ * every message: a navigator sets state after each render, and React takes fifty in a row for a loop.
+ */
+export function useChatsBadge() {
+  useList(chatsApi.endpoints.matches);
+  return useSelector(countWaiting);
+}
 
 /** A function from a match's id to `{queued, draft}`: its last item in the outbox, and its draft. */
 export function useUnsentByMatch() {

@@ -1,10 +1,10 @@
-import { useCallback, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { FAREWELL_TEXT } from '@left-leaning-dating/rules';
 import { selectAccount } from '../answers';
 import { catchUp, readOlder } from '../history';
 import { markRead } from '../matches';
-import { discardQueued, queueMessage, retryOutbox, selectQueued } from '../outbox';
+import { queueMessage, selectQueued } from '../outbox';
 import {
   draftKey,
   selectThread,
@@ -15,12 +15,19 @@ import {
   threadOpened,
 } from '../threads';
 import { usePreference } from './device';
+import { useRemedies } from './outbox';
 
-// A message keeps its key on the way from the outbox to the history, so its bubble is not remade.
-const asStored = (message, ownId) => {
+// An entry is made once, and keeps its key on the way from the outbox to the history, so that one
+// new message redraws one bubble.
+const entries = new WeakMap();
+
+function asStored(message, ownId) {
   const own = message.senderId === ownId;
-  return { ...message, own, key: own ? message.clientId : message.id, status: 'sent' };
-};
+  const key = own ? message.clientId : message.id;
+  if (entries.get(message)?.key !== key)
+    entries.set(message, { ...message, own, key, status: 'sent' });
+  return entries.get(message);
+}
 
 const asQueued = ({ clientId, kind, text = FAREWELL_TEXT, queuedAt, status, error }) => ({
   ...{ clientId, kind, text, status, error },
@@ -30,16 +37,23 @@ const asQueued = ({ clientId, kind, text = FAREWELL_TEXT, queuedAt, status, erro
 });
 
 /** The stored messages, oldest first, then those still in the outbox. */
-function useEntries(target, messages) {
+function useEntries(target, messages, discard) {
   const ownId = useSelector((state) => selectAccount(state)?.id);
   const queued = useSelector(selectQueued);
   const stored = useMemo(() => messages.map((it) => asStored(it, ownId)), [messages, ownId]);
-  return useMemo(() => {
+  const [arrived, waiting] = useMemo(() => {
+    const here = queued.filter((it) => it.target && threadKey(it.target) === threadKey(target));
     // The server's copy can arrive before its ack does, or without it.
-    const isStored = (item) => stored.some(({ key }) => key === item.clientId);
-    const isHere = (item) => item.target && threadKey(item.target) === threadKey(target);
-    return [...stored, ...queued.filter((it) => isHere(it) && !isStored(it)).map(asQueued)];
+    const arrived = here.filter((item) => stored.some(({ key }) => key === item.clientId));
+    return [arrived, here.filter((item) => !arrived.includes(item))];
   }, [stored, queued, target]);
+
+  // A skipped message may have been stored after all.
+  useEffect(() => {
+    for (const item of arrived) if (item.refusal) discard(item.clientId);
+  }, [arrived, discard]);
+
+  return useMemo(() => [...stored, ...waiting.map(asQueued)], [stored, waiting]);
 }
 
 /** Everything that a chat screen shows and does. `focused` is whether the screen is on top. */
@@ -48,6 +62,7 @@ export function useThread({ matchId, roomId }, focused) {
   const target = useMemo(() => (matchId ? { matchId } : { roomId }), [matchId, roomId]);
   const { messages, hasOlder, loaded, error } = useSelector((state) => selectThread(state, target));
   const inFront = useSelector((state) => state.connection.inFront);
+  const remedies = useRemedies();
   const [draft, setDraft] = usePreference(draftKey(target), '');
 
   useEffect(() => {
@@ -77,7 +92,7 @@ export function useThread({ matchId, roomId }, focused) {
   }
 
   return {
-    entries: useEntries(target, messages),
+    entries: useEntries(target, messages, remedies.discard),
     loaded,
     error,
     hasOlder,
@@ -86,7 +101,6 @@ export function useThread({ matchId, roomId }, focused) {
     send,
     reload: () => dispatch(catchUp(target)),
     loadOlder: () => dispatch(readOlder(target)),
-    retry: useCallback(() => dispatch(retryOutbox()), [dispatch]),
-    discard: useCallback((clientId) => dispatch(discardQueued(clientId)), [dispatch]),
+    ...remedies,
   };
 }

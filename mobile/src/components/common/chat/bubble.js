@@ -1,14 +1,16 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space, TOUCH } from '../../../theme';
 import { AppText } from '../appText';
 import { Icon } from '../icon';
 import { IconButton } from '../iconButton';
+import { useLargeText } from '../largeText';
 import { Tappable } from '../tappable';
+import { useTextScale } from '../textScale';
 import { clockTime } from './times';
 import { STATUS_WORDS, textOf } from './words';
 
 function Problem({ entry, onRetry, onDiscard }) {
+  const scale = useTextScale();
   const refused = entry.status === 'refused';
   return (
     <View style={styles.problem}>
@@ -22,7 +24,7 @@ function Problem({ entry, onRetry, onDiscard }) {
         onPress={() => (refused ? onDiscard(entry.clientId) : onRetry())}
         style={styles.remedy}
       >
-        {!refused && <Icon name="refresh" size={14} color={colors.danger} />}
+        {!refused && <Icon name="refresh" size={14 * scale} color={colors.danger} />}
         <AppText variant="caption" tone={refused ? 'brandDark' : 'danger'} bold>
           {refused ? 'Discard' : STATUS_WORDS.failed}
         </AppText>
@@ -35,8 +37,9 @@ function Problem({ entry, onRetry, onDiscard }) {
  * One message, which a screen reader hears as one stop. `continues` means that the same person
  * wrote the one before it. With `onOptions`, other people's messages get their name and a button.
  */
-function BubbleView({ entry, sender, continues, onOptions, ...remedies }) {
+export function Bubble({ entry, sender, continues, onOptions, ...remedies }) {
   const { own, status, removed } = entry;
+  const largeText = useLargeText();
   const unsent = status === 'failed' || status === 'refused';
   const filled = own && !unsent && !removed;
   const inGroup = Boolean(onOptions) && !own;
@@ -52,6 +55,7 @@ function BubbleView({ entry, sender, continues, onOptions, ...remedies }) {
           aria-label={`${sender}: ${textOf(entry)}. ${caption.join(', ')}`}
           style={[
             styles.bubble,
+            largeText && styles.wide,
             own ? styles.own : styles.theirs,
             filled && styles.filled,
             unsent && styles.unsent,
@@ -86,8 +90,6 @@ function BubbleView({ entry, sender, continues, onOptions, ...remedies }) {
   );
 }
 
-export const Bubble = memo(BubbleView);
-
 const styles = StyleSheet.create({
   apart: { marginTop: space.md },
   close: { marginTop: space.xs },
@@ -103,6 +105,7 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  wide: { maxWidth: '95%', flexShrink: 1 },
   own: { borderBottomRightRadius: space.xs },
   theirs: { borderBottomLeftRadius: space.xs },
   filled: { borderColor: colors.brand, backgroundColor: colors.brand },

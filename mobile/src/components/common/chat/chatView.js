@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../button';
 import { useOnline } from '../offlineBanner';
 import { Failure, Loading, StateView } from '../stateView';
+import { StuckNotice } from '../stuckNotice';
 import { Composer } from './composer';
 import { MessageList } from './messageList';
 import { useChatAnnouncements } from './useChatAnnouncements';
@@ -20,6 +21,7 @@ export function ChatView({ thread, empty, ending, ...list }) {
   const messages = useRef(null);
   const online = useOnline();
   const shown = thread.entries.length > 0;
+  const heldUp = Boolean(thread.stuck) && shown && thread.entries.at(-1).status !== 'sent';
   useChatAnnouncements(thread, list.otherName);
 
   function send() {
@@ -44,6 +46,7 @@ export function ChatView({ thread, empty, ending, ...list }) {
           onPress={thread.reload}
         />
       )}
+      {heldUp && <StuckNotice {...thread} />}
       {ending || <Composer value={thread.draft} onChange={thread.setDraft} onSend={send} />}
     </>
   );

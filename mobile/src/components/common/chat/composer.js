@@ -5,6 +5,7 @@ import { colors, space, TOUCH, type } from '../../../theme';
 import { AppText } from '../appText';
 import { ErrorText } from '../field';
 import { IconButton } from '../iconButton';
+import { scaledText } from '../textScale';
 
 const COUNT_FROM = LIMITS.message - 100;
 
@@ -42,16 +43,20 @@ export function Composer({ value, onChange, onSend }) {
         <TextInput
           multiline
           aria-label="Message"
-          placeholder="Write a message"
+          placeholder="Message"
           placeholderTextColor={colors.muted}
           value={value}
           onChangeText={onChange}
           {...(Platform.OS === 'web' && { rows: 1, onKeyPress: sendOnEnter })}
-          style={[styles.input, tooLong && styles.tooLong]}
+          style={[styles.input, scaledText(type.body), tooLong && styles.tooLong]}
         />
         <View style={styles.side}>
           {length >= COUNT_FROM && (
-            <AppText variant="caption" tone={tooLong ? 'danger' : 'muted'}>
+            <AppText
+              variant="caption"
+              tone={tooLong ? 'danger' : 'muted'}
+              maxFontSizeMultiplier={1.2}
+            >
               {`${length}/${LIMITS.message}`}
             </AppText>
           )}

@@ -1,20 +1,15 @@
-import { useImperativeHandle, useRef, useState } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { memo, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { colors, shadow, space } from '../../../theme';
 import { AppText } from '../appText';
 import { Button } from '../button';
 import { IconButton } from '../iconButton';
 import { Bubble } from './bubble';
+import { SteadyScrollView } from './steadyScrollView';
 import { dayName, daysBetween } from './times';
 import { useChatScroll } from './useChatScroll';
+import { useWindow } from './useWindow';
 import { senderOf } from './words';
-
-// In a browser, a list must take the focus for the keyboard to scroll it.
-const LIST_ACCESS = Platform.OS === 'web' && {
-  role: 'region',
-  'aria-label': 'Messages',
-  tabIndex: 0,
-};
 
 function useOlderPages({ hasOlder, loadOlder }) {
   const [status, setStatus] = useState('idle');
@@ -30,27 +25,54 @@ function useOlderPages({ hasOlder, loadOlder }) {
   return { status, load };
 }
 
+/** `before` is the entry above: null at the very start, and undefined where it is not loaded. */
+const Row = memo(function Row({ entry, before, otherName, ...handlers }) {
+  const newDay = before ? daysBetween(before.sentAt, entry.sentAt) > 0 : before === null;
+  const sameSender = entry.own ? before?.own : before?.senderId === entry.senderId;
+  return (
+    <View collapsable={false}>
+      {newDay && (
+        <AppText variant="caption" tone="muted" bold center style={styles.day}>
+          {dayName(entry.sentAt)}
+        </AppText>
+      )}
+      <Bubble
+        entry={entry}
+        sender={senderOf(entry, otherName)}
+        continues={!newDay && sameSender}
+        {...handlers}
+      />
+    </View>
+  );
+});
+
 export function MessageList({ thread, otherName, onOptions, ref }) {
   const { entries, hasOlder, retry, discard } = thread;
   const older = useOlderPages(thread);
-  const { away, jumpToEnd, listProps } = useChatScroll({
-    firstKey: entries[0]?.key,
-    onNearStart: () => older.status === 'idle' && older.load(),
-  });
+  const span = useWindow(entries);
+  const { start, end } = span;
+
+  function showEarlier() {
+    span.moveUp();
+    if (start === 0) older.load();
+  }
+
+  const hasEarlier = start > 0 || hasOlder;
+  const { jumpToEnd, listProps } = useChatScroll(span, hasEarlier && showEarlier);
   useImperativeHandle(ref, () => ({ jumpToEnd }));
 
   return (
     <View style={styles.fill}>
-      <ScrollView
+      <SteadyScrollView
         testID="messages"
+        firstKey={entries[start].key}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
         contentContainerStyle={styles.content}
-        {...LIST_ACCESS}
         {...listProps}
       >
         <View collapsable={false}>
-          {hasOlder && (
+          {hasEarlier && (
             <Button
               compact
               kind="ghost"
@@ -60,33 +82,26 @@ export function MessageList({ thread, otherName, onOptions, ref }) {
                   : 'Show earlier messages'
               }
               busy={older.status === 'loading'}
-              onPress={older.load}
+              onPress={showEarlier}
             />
           )}
         </View>
-        {entries.map((entry, index) => {
-          const before = entries[index - 1];
-          const newDay = !before || daysBetween(before.sentAt, entry.sentAt) > 0;
-          return (
-            <View key={entry.key} collapsable={false}>
-              {newDay && (
-                <AppText variant="caption" tone="muted" bold center style={styles.day}>
-                  {dayName(entry.sentAt)}
-                </AppText>
-              )}
-              <Bubble
-                entry={entry}
-                sender={senderOf(entry, otherName)}
-                continues={!newDay && (entry.own ? before.own : before.senderId === entry.senderId)}
-                onOptions={onOptions}
-                onRetry={retry}
-                onDiscard={discard}
-              />
-            </View>
-          );
-        })}
-      </ScrollView>
-      {away && (
+        {entries.slice(start, end).map((entry, index) => (
+          <Row
+            key={entry.key}
+            entry={entry}
+            before={entries[start + index - 1] ?? (hasOlder ? undefined : null)}
+            otherName={otherName}
+            onOptions={onOptions}
+            onRetry={retry}
+            onDiscard={discard}
+          />
+        ))}
+        {span.hasLater && (
+          <Button compact kind="ghost" label="Show later messages" onPress={span.moveDown} />
+        )}
+      </SteadyScrollView>
+      {!span.following && (
         <IconButton
           icon="chevron-down"
           label="Go to the latest message"

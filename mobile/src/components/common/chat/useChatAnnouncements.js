@@ -4,7 +4,7 @@ import { senderOf, STATUS_WORDS, textOf } from './words';
 
 /** Reads out what arrives after the history has loaded, and what could not be sent. */
 export function useChatAnnouncements({ entries, loaded }, otherName) {
-  const latest = entries.filter((entry) => !entry.own).at(-1);
+  const latest = entries.findLast((entry) => !entry.own);
   const heard = useRef(null);
   useEffect(() => {
     if (!loaded && heard.current === null) return;

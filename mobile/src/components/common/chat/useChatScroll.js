@@ -1,63 +1,50 @@
-import { useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { useRef } from 'react';
 
-const NEAR_END = 48;
-const NEAR_START = 240;
+const AT_END = 48;
+const NEAR_EDGE = 400;
 
 /**
- * Keeps an upright list at its end while the reader is there, and keeps their place when older
- * messages are put in above. An inverted list does both for free, but a screen reader then reads
+ * Keeps an upright list at its end while the reader is there, and moves `span` (from useWindow) as
+ * they near its edges. An inverted list starts at its end for free, but a screen reader then reads
  * it backwards.
  */
-export function useChatScroll({ firstKey, onNearStart }) {
+export function useChatScroll(span, onNearStart) {
   const list = useRef(null);
-  const place = useRef({ following: true, offset: 0, toEnd: 0, height: 0, firstKey });
-  const [away, setAway] = useState(false);
-
-  function follow(following) {
-    place.current.following = following;
-    setAway(!following);
-  }
+  const last = useRef({ offset: 0, height: 0, turned: false });
 
   const showEnd = () => list.current?.scrollToEnd({ animated: false });
+  const keepAtEnd = () => span.following && showEnd();
 
   function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    const offset = contentOffset.y;
-    const toEnd = contentSize.height - offset;
-    const movedUp = offset < place.current.offset;
-    place.current.offset = offset;
-    // The list can scroll after it has grown and before onContentSizeChange says so.
-    if (Math.abs(contentSize.height - place.current.height) < 2) place.current.toEnd = toEnd;
-    // A new message also puts the end out of sight; only moving up means the reader left it.
-    if (toEnd - layoutMeasurement.height < NEAR_END) follow(true);
-    else if (movedUp) follow(false);
-    if (movedUp && offset < NEAR_START) onNearStart();
-  }
+    const [offset, height] = [contentOffset.y, contentSize.height];
+    const toEnd = height - offset - layoutMeasurement.height;
+    // Rows that leave above also lower the offset.
+    const movedUp = offset < last.current.offset && height > last.current.height - 1;
+    const nearStart = offset < NEAR_EDGE;
+    const nearLater = span.hasLater && toEnd < NEAR_EDGE;
+    // Once for each approach, since events from before the window moved may still be on their way.
+    const turned = last.current.turned && (nearStart || nearLater);
+    const turn = !turned && (nearLater ? span.moveDown : nearStart && movedUp && onNearStart);
+    last.current = { offset, height, turned: turned || Boolean(turn) };
 
-  function onContentSizeChange(_, height) {
-    const grewAbove = firstKey !== place.current.firstKey;
-    Object.assign(place.current, { firstKey, height });
-    if (place.current.following) showEnd();
-    // react-native-web has no maintainVisibleContentPosition.
-    else if (grewAbove && Platform.OS === 'web') {
-      list.current.scrollTo({ y: height - place.current.toEnd, animated: false });
-    }
+    // A new message also puts the end out of sight; only moving up means the reader left it.
+    if (toEnd < AT_END && !span.hasLater) span.follow();
+    else if (movedUp) span.hold();
+    if (turn) turn();
   }
 
   return {
-    away,
     jumpToEnd() {
-      follow(true);
+      span.follow();
       showEnd();
     },
     listProps: {
       ref: list,
       onScroll,
-      onContentSizeChange,
+      onContentSizeChange: keepAtEnd,
       // The keyboard and a growing composer both shrink the list.
-      onLayout: () => place.current.following && showEnd(),
+      onLayout: keepAtEnd,
       scrollEventThrottle: 16,
-      maintainVisibleContentPosition: { minIndexForVisible: 1 },
     },
   };
 }

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+const STEP = 50;
+const MOST = 3 * STEP;
+
+/** The index of the first entry at or after `seq`. Entries of the outbox have none, and come last. */
+const indexAt = (entries, seq) => entries.findIndex((entry) => !(entry.seq < seq));
+
+/**
+ * The entries to draw, from `start` up to `end`: at most 150, however many are loaded. It follows
+ * the latest until it is held. Rows are plain views in reading order, which a recycling list's are not.
+ */
+export function useWindow(entries) {
+  const [heldAt, setHeldAt] = useState(null);
+  // In whole steps, so that most new messages only add a row.
+  const latest = Math.max(0, Math.floor(entries.length / STEP) - 1) * STEP;
+  const held = heldAt === null ? -1 : indexAt(entries, heldAt);
+  const start = held < 0 ? latest : held;
+  const end = Math.min(entries.length, start + MOST);
+  // From the very first, the window takes in each older page as it comes.
+  const seqAt = (index) => (index <= 0 ? 0 : (entries[index].seq ?? Infinity));
+
+  return {
+    start,
+    end,
+    hasLater: end < entries.length,
+    following: heldAt === null,
+    follow: () => setHeldAt(null),
+    hold: () => setHeldAt((seq) => seq ?? seqAt(start)),
+    moveUp: () => setHeldAt(seqAt(start - STEP)),
+    moveDown: () => setHeldAt(seqAt(start + STEP)),
+  };
+}

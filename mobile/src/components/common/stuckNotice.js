@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
+import { useAnnounce } from './announce';
+import { AppText } from './appText';
+import { Button } from './button';
+import { Notice } from './notice';
+
+const QUOTED = 24;
+
+/** Names an item of the outbox. */
+export function describeQueued({ type, action, person, text }) {
+  if (type === 'swipe')
+    return `Your ${action === 'like' ? 'like for' : 'pass on'} ${person.displayName}`;
+  if (!text) return 'Your farewell';
+  const letters = [...text.replace(/\s+/g, ' ')];
+  return `“${letters.slice(0, QUOTED).join('')}${letters.length > QUOTED ? '…' : ''}”`;
+}
+
+/** The item may belong to another screen than the one that it holds up, so it is named. */
+export function StuckNotice({ stuck, skip }) {
+  const text = `${describeQueued(stuck)} isn't getting through, and holds up what follows.`;
+  useAnnounce(text);
+  return (
+    <Notice tone="danger" style={styles.notice}>
+      <AppText variant="label" maxFontSizeMultiplier={1.4}>
+        {text}
+      </AppText>
+      <Button compact kind="ghost" label="Skip it" onPress={skip} style={styles.skip} />
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: space.md, marginBottom: space.sm, paddingBottom: 0 },
+  skip: { alignSelf: 'flex-end', marginTop: -space.sm },
+});
