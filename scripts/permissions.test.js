@@ -68,11 +68,26 @@ test('Android gets only the permissions in use, with approximate location and no
     'VIBRATE',
   ]);
   assert.match(manifest, /android:allowBackup="false"/);
+  // From Android 12, that leaves on the transfer to a new phone, which these rules must narrow.
+  const [, rules] = /dataExtractionRules="@xml\/(\w+)"/.exec(manifest);
+  const [, transfer] = read(
+    modules,
+    `expo-secure-store/android/src/main/res/xml/${rules}.xml`,
+  ).split('<device-transfer>');
+  assert.deepEqual(transfer.match(/(?<=<include domain=")\w+/g), ['sharedpref']);
+  assert.match(transfer, /<exclude domain="sharedpref" path="SecureStore"/);
   assert.doesNotMatch(manifest, /<service/);
   assert.match(
     read('android/app/src/main/res/values/strings.xml'),
     /user_interface_style.*>light</,
   );
+});
+
+test('on Android, only a debug build speaks plain HTTP, and Back reaches the app', () => {
+  const manifest = read('android/app', MANIFEST);
+  assert.doesNotMatch(manifest, /usesCleartextTraffic/);
+  assert.match(read('android/app/src/debug/AndroidManifest.xml'), /usesCleartextTraffic="true"/);
+  assert.match(manifest, /enableOnBackInvokedCallback="false"/);
 });
 
 test('iOS asks for photos, the microphone and a rough location, each with its true reason', () => {
@@ -97,4 +112,7 @@ test('iOS asks for photos, the microphone and a rough location, each with its tr
   assert.match(plist, /NSLocationDefaultAccuracyReduced<\/key>\s*<true\/>/);
   assert.match(plist, /UIUserInterfaceStyle<\/key>\s*<string>Light/);
   assert.doesNotMatch(plist, /UIBackgroundModes/);
+  assert.match(plist, /RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
+  assert.match(plist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+  assert.match(plist, /NSAllowsLocalNetworking<\/key>\s*<true\/>/);
 });
