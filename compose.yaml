@@ -3,7 +3,7 @@
 services:
   proxy:
     image: caddy:2
-    command: caddy reverse-proxy --from ${DOMAIN:?Set DOMAIN in .env} --to server:3000
+    configs: [{ source: caddyfile, target: /etc/caddy/Caddyfile }]
     ports: ['80:80', '443:443']
     volumes: [certificates:/data]
     depends_on: [server]
@@ -39,6 +39,21 @@ services:
       interval: 5s
       retries: 12
     restart: unless-stopped
+
+configs:
+  caddyfile:
+    content: |
+      {
+        # A failed request is otherwise logged with the visitor's address.
+        log {
+          format filter {
+            request delete
+          }
+        }
+      }
+      ${DOMAIN:?Set DOMAIN in .env} {
+        reverse_proxy server:3000
+      }
 
 volumes:
   certificates:

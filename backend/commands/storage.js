@@ -29,7 +29,9 @@ const explained =
   (...given) =>
     work(...given).catch((error) => {
       if (error instanceof SetupError || !error.code) throw error;
-      throw new SetupError(`The ${what} failed: ${(error.cause ?? error).message}.`);
+      const { message, code } = error.cause ?? error;
+      const hint = code && !message.includes(code) ? ` (${code})` : '';
+      throw new SetupError(`The ${what} failed: ${message.replace(/\.$/, '')}${hint}.`);
     });
 
 const removeSqlite = (file) =>
