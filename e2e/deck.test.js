@@ -11,7 +11,7 @@ import {
   stampOpacity,
   topCard,
 } from './support/deck.js';
-import { checkScreen, drag, eventually, startStage } from './support/index.js';
+import { checkScreen, drag, eventually, hear, startStage } from './support/index.js';
 import { crowdOf, LONG_NAME, membersPerTest, UNBROKEN_NAME } from './support/members.js';
 
 const { world, open } = await startStage(FAR_FROM_MIDNIGHT);
@@ -84,6 +84,8 @@ test('Acceptance check 6: a pass by a swipe to the right is undone, and the pers
   await control(page, 'Undo pass on Cleo').waitFor();
   await checkScreen(page, 'passes');
   await tap(page, 'Undo pass on Cleo');
+  await see(page, 'No passes to undo');
+  await checkScreen(page, 'passes-empty');
   await tap(page, 'Back to the deck');
   assert.equal(await dealtName(page, 2), 'Cleo');
 });
@@ -129,7 +131,7 @@ test('likes arrive live with a badge, and can be answered while the deck is paus
   await control(page, 'Dev likes you').waitFor();
   await checkScreen(page, 'likes');
 
-  await tap(page, 'Dev likes you');
+  await tap(page, `${UNBROKEN_NAME} likes you`);
   await topCard(page).waitFor();
   await checkScreen(page, 'person');
   await drag(topCard(page), RIGHT);
@@ -138,4 +140,19 @@ test('likes arrive live with a badge, and can be answered while the deck is paus
   await see(page, 'You and Cleo like each other');
   await tap(page, 'Later');
   await control(page, 'Likes, 1 waiting', 'tab').waitFor();
+});
+
+test('a list that fails to load says so aloud, and loads on a second try', async () => {
+  const error = { code: 'internal', message: 'Something went wrong on our side. Try again.' };
+  const prepare = (page) =>
+    page.route('**/likes?*', (route) => route.fulfill({ status: 500, json: { error } }));
+  const page = await open(await member('Viewer'), { prepare });
+  await tap(page, /^Likes/, 'tab');
+  await see(page, "That didn't load");
+  await hear(page, error.message);
+  await checkScreen(page, 'likes-failed');
+  await page.unroute('**/likes?*');
+  await tap(page, 'Try again');
+  await see(page, 'No likes waiting');
+  await checkScreen(page, 'likes-empty');
 });

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ok } from '../backend/test/support/client.js';
 import { qrPicture } from '../backend/test/support/pictures.js';
-import { control, see, tap } from './support/controls.js';
+import { control, fill, see, tap } from './support/controls.js';
 import { dealtName } from './support/deck.js';
 import { checkScreen, eventually, startStage } from './support/index.js';
 import { UNBROKEN_NAME } from './support/members.js';
@@ -60,7 +60,7 @@ test('a reported conversation ends in a suspension, which an appeal lifts', asyn
   await tap(reporter, 'Conversation menu');
   await tap(reporter, /^Report/);
   await tap(reporter, 'Harassment or hate', 'radio');
-  await reporter.getByLabel('Anything to add?').fill('He threatened me.');
+  await fill(reporter, /^Anything to add/, 'He threatened me.');
   await tap(reporter, 'Send report');
   await see(reporter, 'Report sent');
   await checkScreen(reporter, 'safety-unbroken-name');
@@ -73,8 +73,12 @@ test('a reported conversation ends in a suspension, which an appeal lifts', asyn
   await see(staff, 'Send me money or else.');
   await see(staff, 'He threatened me.');
   await checkScreen(staff, 'case-report');
+  await tap(staff, /^Remove message: Send me money/);
+  await control(staff, 'Yes, remove').waitFor();
+  await checkScreen(staff, 'case-remove');
+  await tap(staff, 'Cancel');
   await tap(staff, 'Suspend');
-  await staff.getByLabel('Reason, for the member').fill('Threats are not allowed.');
+  await fill(staff, /^Reason, for the member/, 'Threats are not allowed.');
   await checkScreen(staff, 'case-confirm');
   await tap(staff, 'Yes, suspend');
 
@@ -87,6 +91,7 @@ test('a reported conversation ends in a suspension, which an appeal lifts', asyn
   await tap(staff, new RegExp(`^${UNBROKEN_NAME}, Appeal`));
   await see(staff, 'My account was stolen.');
   await see(staff, 'Send me money or else.');
+  await checkScreen(staff, 'case-appeal');
   await tap(staff, 'Lift suspension');
   await tap(staff, 'Yes, lift suspension');
   await see(staff, 'All clear');

@@ -35,7 +35,7 @@ test('Acceptance check 2: set-up with one photo shows checking, then approved, a
   await fill(page, 'Name', 'Zoë 李 🌹');
   await fill(page, 'Height', '17');
   await tap(page, 'Continue');
-  await seeAlert(page, 'Please check your gender, height, state.');
+  await seeAlert(page, 'Please check your gender, height and state.');
   await checkScreen(page, 'setup-errors');
   await tap(page, 'Nonbinary', 'radio');
   await fill(page, 'Height', '1,72');
@@ -122,6 +122,8 @@ test('photos are retried, reordered and deleted, with verdicts polled while the 
 
   await tap(page, 'Photo 2, approved');
   await tap(page, 'Delete photo');
+  await control(page, 'Keep it').waitFor();
+  await checkScreen(page, 'photo-delete');
   await tap(page, 'Delete');
   await eventually(() => photoIds(member), [second]);
 });

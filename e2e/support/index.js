@@ -7,7 +7,7 @@ import { listen } from './speech.js';
 
 export { checkScreen } from './access.js';
 export { drag } from './drag.js';
-export { SIZES, settle } from './phone.js';
+export { settle } from './phone.js';
 export { hear } from './speech.js';
 
 /**

@@ -1,10 +1,14 @@
 import { lendPhoneFont } from './fonts.js';
 import { signedInStorage } from './session.js';
 
-const SMALL = { width: 320, height: 568 };
-export const SIZES = { usual: { width: 390, height: 844 }, small: SMALL, large: SMALL };
-// The browser's own setting for the size of text, which the app follows as it does a phone's.
-const TEXT_SIZES = { usual: 16, small: 16, large: 32 };
+export const SIZES = { usual: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
+
+// The number is the browser's own setting for text, which the app follows as it does a phone's.
+const VIEWS = [
+  ['small', SIZES.small, 16],
+  ['large', SIZES.small, 32],
+  ['usual', SIZES.usual, 16],
+];
 
 // Chromium itself logs each refused or unreachable request. The app's handling of those is what
 // the tests assert, so the line is no fault.
@@ -78,20 +82,15 @@ export const settle = (page) =>
     }
   });
 
-/** Runs `job(sizeName)` on a usual phone, a small one, and that with text at 200%. */
+/** Runs `job(name)` on a small phone, on that with text at 200%, and last on the usual one. */
 export async function atEachSize(page, job) {
-  const original = page.viewportSize();
   const session = await page.context().newCDPSession(page);
-  const resize = (viewport, standard) =>
-    Promise.all([
+  for (const [name, viewport, standard] of VIEWS) {
+    await Promise.all([
       page.setViewportSize(viewport),
       session.send('Page.setFontSizes', { fontSizes: { standard } }),
     ]);
-  for (const [name, viewport] of Object.entries(SIZES)) {
-    await resize(viewport, TEXT_SIZES[name]);
     await settle(page);
     await job(name);
   }
-  await resize(original, TEXT_SIZES.usual);
-  await settle(page);
 }

@@ -64,7 +64,8 @@ export function Sheet({ visible, ...frame }) {
   );
 }
 
-export function Confirm({
+/** What a sheet holds when it asks before an action. */
+export function Question({
   text,
   confirmLabel,
   cancelLabel = 'Cancel',
@@ -72,11 +73,11 @@ export function Confirm({
   busy,
   error,
   onConfirm,
+  onClose,
   children,
-  ...sheet
 }) {
   return (
-    <Sheet {...sheet}>
+    <>
       {text ? <AppText tone="soft">{text}</AppText> : null}
       {children}
       <ErrorText>{error}</ErrorText>
@@ -86,10 +87,16 @@ export function Confirm({
         busy={busy}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel} kind="ghost" onPress={sheet.onClose} />
-    </Sheet>
+      <Button label={cancelLabel} kind="ghost" onPress={onClose} />
+    </>
   );
 }
+
+export const Confirm = ({ visible, title, ...question }) => (
+  <Sheet visible={visible} title={title} onClose={question.onClose}>
+    <Question {...question} />
+  </Sheet>
+);
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },

@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../theme';
 import { useAnnounce } from './announce';
 import { AppText } from './appText';
@@ -55,7 +55,11 @@ export function Failure({ error, onRetry }) {
 export function QueryView({ query, children }) {
   if (query.data !== undefined) return children(query.data);
   if (query.error && !query.isFetching) {
-    return <Failure error={query.error} onRetry={() => query.refetch()} />;
+    return (
+      <ScrollView contentContainerStyle={styles.scrolling}>
+        <Failure error={query.error} onRetry={() => query.refetch()} />
+      </ScrollView>
+    );
   }
   return <Loading />;
 }
@@ -68,6 +72,7 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.gutter,
   },
+  scrolling: { flexGrow: 1 },
   badge: {
     width: 80,
     height: 80,

@@ -55,7 +55,6 @@ function Spark({ angle, reach, size, backgroundColor }) {
 export function MatchPhotos({ mine, theirs, icon }) {
   const burst = useArrival(180);
   const growing = useAnimatedStyle(() => ({ transform: [{ scale: burst.get() }] }));
-  const popping = useAnimatedStyle(() => ({ transform: [{ scale: burst.get() }] }));
   return (
     <View aria-hidden style={styles.stage}>
       <Animated.View style={[styles.sparks, growing]}>
@@ -67,7 +66,7 @@ export function MatchPhotos({ mine, theirs, icon }) {
         <Photo uri={mine} side={-1} />
         <Photo uri={theirs} side={1} />
       </View>
-      <Animated.View style={[styles.badge, popping]}>
+      <Animated.View style={[styles.badge, growing]}>
         <Icon name={icon} size={24} color={colors.onBrand} />
       </Animated.View>
     </View>

@@ -6,6 +6,7 @@ import { space } from '../../theme';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
+import { ButtonRow } from '../common/buttonRow';
 import { CheckRow } from '../common/checkRow';
 import { dateInWords } from '../common/dateWords';
 import { ErrorText } from '../common/field';
@@ -74,10 +75,10 @@ export function ConsentStep({ birthDate, today, onChangeDate }) {
           label="I agree to the storing of my data, which reveals my political views and may reveal my orientation."
           {...form.choice('consent')}
         />
-        <View style={styles.pages}>
+        <ButtonRow style={styles.pages}>
           {pageButton('Read the terms', SITE_PAGES.terms)}
           {pageButton('Read about privacy', SITE_PAGES.privacy)}
-        </View>
+        </ButtonRow>
       </View>
     </Screen>
   );
@@ -85,5 +86,5 @@ export function ConsentStep({ birthDate, today, onChangeDate }) {
 
 const styles = StyleSheet.create({
   boxes: { gap: space.sm },
-  pages: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  pages: { justifyContent: 'center' },
 });

@@ -4,6 +4,7 @@ import { useCase } from '../../store';
 import { NAME_SCALE, space } from '../../theme';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
+import { ButtonRow } from '../common/buttonRow';
 import { Notice } from '../common/notice';
 import { Panel } from '../common/panel';
 import { Screen } from '../common/screen';
@@ -67,7 +68,7 @@ export default function CaseScreen({ navigation, route }) {
   const open = file?.status === 'open';
   const removeOne = open && file.kind === 'report' ? (id) => setChoice(removalOf(id)) : null;
   const footer = open && (
-    <View style={styles.actions}>
+    <ButtonRow>
       {actionsFor(file).map((it) => (
         <Button
           key={it.action}
@@ -78,7 +79,7 @@ export default function CaseScreen({ navigation, route }) {
           style={styles.action}
         />
       ))}
-    </View>
+    </ButtonRow>
   );
 
   return (
@@ -95,6 +96,5 @@ export default function CaseScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   summary: { gap: space.sm },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   action: { flexGrow: 1 },
 });

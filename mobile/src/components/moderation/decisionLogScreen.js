@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDecisions } from '../../store';
 import { space } from '../../theme';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
+import { ButtonRow } from '../common/buttonRow';
 import { PagedList } from '../common/pagedList';
 import { Panel } from '../common/panel';
 import { Screen } from '../common/screen';
@@ -18,7 +19,7 @@ function Entry({ decision, onOpen, onReverse }) {
     <Panel style={styles.entry}>
       <AppText bold>{decision.targetName}</AppText>
       <DecisionRow decision={decision} />
-      <View style={styles.buttons}>
+      <ButtonRow style={styles.buttons}>
         <Button
           compact
           kind="ghost"
@@ -35,7 +36,7 @@ function Entry({ decision, onOpen, onReverse }) {
             onPress={onReverse}
           />
         )}
-      </View>
+      </ButtonRow>
     </Panel>
   );
 }
@@ -68,5 +69,5 @@ export default function DecisionLogScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   entry: { gap: space.xs, paddingBottom: space.md },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: space.sm },
+  buttons: { justifyContent: 'flex-end' },
 });

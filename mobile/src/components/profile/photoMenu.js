@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { useOrderPhotosMutation, useRemoveMediaMutation } from '../../store';
 import { announce } from '../common/announce';
-import { AppText } from '../common/appText';
-import { Button } from '../common/button';
 import { ErrorText } from '../common/field';
 import { ListRow } from '../common/listRow';
-import { Sheet } from '../common/sheet';
+import { Question, Sheet } from '../common/sheet';
 import { mainPhoto } from './photoState';
+
+const ONLY_PHOTO =
+  "It's your only approved photo. Your deck stops, and no one sees your card, until you add another.";
 
 /** What can be done with one photo. Moving takes taps, so it needs no gesture. */
 export function PhotoMenu({ photos, photo, onClose }) {
@@ -44,19 +45,16 @@ export function PhotoMenu({ photos, photo, onClose }) {
   if (deleting) {
     return (
       <Sheet visible title="Delete this photo?" onClose={onClose}>
-        <AppText tone="soft">
-          {approved && !mainPhoto(others)
-            ? 'It is your only approved photo. Until you add another, you will get no cards and no one will get yours.'
-            : "This can't be undone."}
-        </AppText>
-        <ErrorText>{removing.error?.message}</ErrorText>
-        <Button
-          kind="danger"
-          label="Delete"
+        <Question
+          text={approved && !mainPhoto(others) ? ONLY_PHOTO : "This can't be undone."}
+          confirmLabel="Delete"
+          cancelLabel="Keep it"
+          danger
           busy={removing.isLoading}
-          onPress={() => run(removeMedia(photo.id), 'Photo deleted.')}
+          error={removing.error?.message}
+          onConfirm={() => run(removeMedia(photo.id), 'Photo deleted.')}
+          onClose={onClose}
         />
-        <Button kind="ghost" label="Keep it" onPress={onClose} />
       </Sheet>
     );
   }

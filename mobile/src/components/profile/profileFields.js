@@ -39,7 +39,8 @@ export function formTrouble({ problem, errors }) {
   const names = Object.keys(BLANK_PROFILE)
     .filter((name) => errors[name])
     .map((name) => FIELD_NAMES[name] ?? name);
-  return problem ?? (names.length ? `Please check your ${[...new Set(names)].join(', ')}.` : null);
+  const listed = [...new Set(names)].join(', ').replace(/, (?=\w+$)/, ' and ');
+  return problem ?? (listed ? `Please check your ${listed}.` : null);
 }
 
 function heightHint(typed) {

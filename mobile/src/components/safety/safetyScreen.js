@@ -3,10 +3,8 @@ import { Platform } from 'react-native';
 import { useBlockMutation } from '../../store';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
-import { Button } from '../common/button';
-import { ErrorText } from '../common/field';
 import { ListRow } from '../common/listRow';
-import { Sheet, SheetFrame } from '../common/sheet';
+import { Question, Sheet, SheetFrame } from '../common/sheet';
 import { showToast } from '../common/toast';
 import { ReportForm } from './reportForm';
 
@@ -38,7 +36,7 @@ function Menu({ name, onChoose }) {
   );
 }
 
-function BlockOffer({ person, closeLabel, onBlocked, onClose }) {
+function BlockOffer({ person, onBlocked, ...question }) {
   const [block, { isLoading, error }] = useBlockMutation();
 
   async function confirm() {
@@ -48,16 +46,14 @@ function BlockOffer({ person, closeLabel, onBlocked, onClose }) {
   }
 
   return (
-    <>
-      <ErrorText>{error?.message}</ErrorText>
-      <Button
-        kind="danger"
-        label={`Block ${person.displayName}`}
-        busy={isLoading}
-        onPress={confirm}
-      />
-      <Button kind="ghost" label={closeLabel} onPress={onClose} />
-    </>
+    <Question
+      danger
+      confirmLabel={`Block ${person.displayName}`}
+      busy={isLoading}
+      error={error?.message}
+      onConfirm={confirm}
+      {...question}
+    />
   );
 }
 
@@ -92,16 +88,14 @@ export default function SafetyScreen({ navigation, route }) {
       {step === 'reported' && (
         <>
           <AppText>Thank you. A moderator will look, and won&apos;t say who reported.</AppText>
-          <AppText tone="soft">You can also block them. {BLOCK_TEXT}</AppText>
-          <BlockOffer {...offer} closeLabel="Done" />
+          <BlockOffer
+            {...offer}
+            text={`You can also block them. ${BLOCK_TEXT}`}
+            cancelLabel="Done"
+          />
         </>
       )}
-      {step === 'block' && (
-        <>
-          <AppText tone="soft">{BLOCK_TEXT}</AppText>
-          <BlockOffer {...offer} closeLabel="Cancel" />
-        </>
-      )}
+      {step === 'block' && <BlockOffer {...offer} text={BLOCK_TEXT} />}
     </Frame>
   );
 }
