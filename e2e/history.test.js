@@ -47,6 +47,7 @@ test('a long history is drawn 150 at a time, and the place holds as pages come a
     const place = await reach('earlier', first + 1, first < 200);
     await eventually(drawn, lines(first - 50, Math.min(250, first + 100)));
     await eventually(() => heightOf(first + 1), place);
+    await page.locator('[role=region] [aria-busy=true]').waitFor({ state: 'detached' });
   }
 
   const place = await reach('later', 149);

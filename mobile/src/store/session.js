@@ -29,8 +29,8 @@ export const selectIsMember = (state) => state.session.phase === 'member';
 const PHASE_OF_STATUS = { member: 'member', new: 'signUp', blocked: 'blocked' };
 
 /** Removes all but `unsent`. The token goes last: rows without one are read as an expired session. */
-export async function wipeDevice({ tokenVault, storage }, unsent) {
-  if (unsent) await ignoreFailure(storage.write(ROWS.unsent, unsent));
+export async function wipeDevice({ tokenVault, storage }, unsent, { save = true } = {}) {
+  if (unsent && save) await ignoreFailure(storage.write(ROWS.unsent, unsent));
   await ignoreFailure(storage.clear(unsent && ROWS.unsent));
   await ignoreFailure(tokenVault.clear());
 }
@@ -64,10 +64,10 @@ export const endSession =
     const { session, outbox, preferences } = getState();
     const unsent = expired ? (session.unsent ?? setAside(outbox.items, preferences)) : null;
     dispatch(sessionEnded({ expired, unsent }));
-    // With the token gone already, another tab has signed out, and that must leave nothing.
-    const signedOut = unsent && (await ignoreFailure(device.tokenVault.read())) === null;
+    // With the token gone already, another tab has ended the session and chosen what stays.
+    const save = unsent && (await ignoreFailure(device.tokenVault.read())) !== null;
     const chores = [
-      wipeDevice(device, !signedOut && unsent),
+      wipeDevice(device, unsent, { save }),
       device.wipeFiles(),
       device.push.unregister(),
     ];

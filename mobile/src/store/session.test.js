@@ -154,6 +154,14 @@ describe('what was unsent when the server ended the session', () => {
     expect(await storedTexts(ben, target)).toEqual([]);
   });
 
+  test('is not written back after a sign-out in another tab', async () => {
+    const { member, phone } = await signedIn();
+    phone.store.dispatch(setPreference('draft:any', 'secret draft'));
+    phone.token = null;
+    await member.post('/auth/signout');
+    await waitFor(() => expect(phone.rows.size).toBe(0));
+  });
+
   test('is erased after thirty days', async () => {
     const { phone } = await cutShort(onServer);
     const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30 * DAY);
