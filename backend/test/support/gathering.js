@@ -1,9 +1,9 @@
 import { addRoom } from '../../app/services/operator.js';
-import { ok } from './client.js';
+import { newClientId, ok } from './client.js';
 
 /** A new room with `count` members in it, each with an open `link`. */
 export async function gathering(world, count) {
-  const roomId = await addRoom(world.ctx, 'Test room');
+  const roomId = await addRoom(world.ctx, `Test room ${newClientId()}`);
   const join = async (member) => {
     const link = await member.socket();
     await link.ask({ type: 'room.join', roomId });
