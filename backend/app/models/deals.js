@@ -1,15 +1,17 @@
 // One row for each card dealt. A viewer's latest row holds the day's count and the card in hand.
 import { sql } from 'kysely';
+import { some } from './fragments.js';
 import { filtersFrom } from './profiles.js';
 
 const hasLead = (kind) =>
-  sql.raw(`cast(exists (select 1 from leads
-    where viewer_id = p.user_id and mode = r.mode and kind = '${kind}') as integer)`);
+  some`leads where viewer_id = p.user_id and mode = r.mode and kind = ${sql.lit(kind)}`;
 
-const paused = (side) =>
-  sql.raw(
-    `exists (select 1 from matches where ${side} = p.user_id and mode = r.mode and state = 'unstarted')`,
-  );
+const unstartedAs = (side) =>
+  some`matches where ${sql.raw(side)} = p.user_id and mode = r.mode and state = 'unstarted'`;
+
+const STANDING = sql`cast(${hasLead('undone')} as integer) as has_undone,
+  cast(${hasLead('liker')} as integer) as has_likers,
+  cast(${unstartedAs('low_id')} or ${unstartedAs('high_id')} as integer) as paused`;
 
 /** All that a deck request needs to know of its viewer, in one query. Undefined before set-up. */
 export async function findViewer(db, userId, mode) {
@@ -17,8 +19,7 @@ export async function findViewer(db, userId, mode) {
     select p.user_id, u.birth_date, u.time_zone, p.daily_limit, p.state, p.geo_lat, p.geo_lng,
       p.${sql.raw(mode === 'dating' ? 'dating' : 'friendship')} as mode_on, r.turn, r.dry_at,
       (select choices from filters where user_id = p.user_id and mode = r.mode) as choices,
-      ${hasLead('undone')} as has_undone, ${hasLead('liker')} as has_likers,
-      cast(${paused('low_id')} or ${paused('high_id')} as integer) as paused,
+      ${STANDING},
       (select min(age_until) from deck_rows) as next_birthday,
       d.seq, d.person_id, d.day, d.day_ends_at, d.shown, d.liker, d.undecided
     from profiles p join users u on u.id = p.user_id

@@ -1,6 +1,6 @@
 // One row for each member and mode that can take part in a deck, written only by `syncDeckRows`.
 import { sql } from 'kysely';
-import { mainPhotoOf, noBlockBetween } from './fragments.js';
+import { mainPhotoOf, noBlockBetween, some } from './fragments.js';
 import { filtersFrom, fromRow } from './profiles.js';
 
 /** `turn` is a random number below this. */
@@ -24,19 +24,19 @@ const FITS = sql.raw(
   `c.listed = 1 and c.user_id <> v.user_id and ${admits('v', 'c')} and ${admits('c', 'v')}`,
 );
 
-const LIKES_VIEWER = sql.raw(`exists (select 1 from leads
-  where person_id = c.user_id and viewer_id = v.user_id and mode = v.mode and kind = 'liker')`);
+const LIKES_VIEWER = some`leads
+  where person_id = c.user_id and viewer_id = v.user_id and mode = v.mode and kind = 'liker'`;
 
 // A match needs the viewer's like, which cannot be undone, so this also leaves out every match.
-const UNSWIPED = sql.raw(`not exists (select 1 from swipes
-  where from_id = v.user_id and mode = v.mode and to_id = c.user_id and undone = 0)`);
+const SWIPED = some`swipes
+  where from_id = v.user_id and mode = v.mode and to_id = c.user_id and undone = 0`;
 
 const NO_BLOCK = noBlockBetween(sql.raw('v.user_id'), 'c.user_id');
 
 // Written as a CASE, so that no planner mistakes a filter for a way to look rows up, and the
 // look-ups that follow the filters run only for the few rows that pass them.
 const fitting = (also) => sql`case when ${FITS} then ${also} else false end`;
-const UNMET = sql`${UNSWIPED} and ${NO_BLOCK}`;
+const UNMET = sql`not ${SWIPED} and ${NO_BLOCK}`;
 const ELIGIBLE = fitting(UNMET);
 const FITTING = fitting(sql`true`);
 

@@ -7,9 +7,15 @@ export const NOTHING = sql``;
 /** One more than a page, which tells whether another page follows. */
 export const PAGE = sql.lit(LIMITS.page + 1);
 
+/**
+ * Whether a table has such a row: some`blocks where ...`. Given `exists`, PostgreSQL may read and hash
+ * the whole table to answer for one row. This form is always one look-up.
+ */
+export const some = (...rows) => sql`((select 1 from ${sql(...rows)} limit 1) is not null)`;
+
 export const noBlockBetween = (memberId, column) => sql`
-  not exists (select 1 from blocks where blocker_id = ${memberId} and blocked_id = ${sql.raw(column)})
-  and not exists (select 1 from blocks where blocked_id = ${memberId} and blocker_id = ${sql.raw(column)})`;
+  not ${some`blocks where blocker_id = ${memberId} and blocked_id = ${sql.raw(column)}`}
+  and not ${some`blocks where blocked_id = ${memberId} and blocker_id = ${sql.raw(column)}`}`;
 
 /** The main photo is the first approved one. */
 export const mainPhotoOf = (column) =>

@@ -1,6 +1,6 @@
 // A match stores its pair in id order. `low_read` and `high_read` are null until that side has seen it.
 import { sql } from 'kysely';
-import { NOTHING, PAGE, mainPhotoOf, messageWindow, nameOf, past } from './fragments.js';
+import { NOTHING, PAGE, mainPhotoOf, messageWindow, nameOf, past, some } from './fragments.js';
 
 export const pairOf = (match) => [match.lowId, match.highId];
 
@@ -87,7 +87,7 @@ export async function advance(db, drafts) {
       high_read = case when high_id = d.sender_id then last_seq + 1 else high_read end
     from ${db.given(STEP, inLockOrder)} d
     where id = d.match_id and case when d.sender_id in (low_id, high_id) and matches.state <> 'closed'
-      then (select 1 from messages where sender_id = d.sender_id and client_id = d.client_id) is null else false end
+      then not ${some`messages where sender_id = d.sender_id and client_id = d.client_id`} else false end
     returning id, last_seq, low_id, high_id, ${wantsPushes('low')}, ${wantsPushes('high')}`;
   const senders = new Map(drafts.map(({ matchId, senderId }) => [matchId, senderId]));
   return new Map(

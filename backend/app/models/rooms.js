@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { messageWindow, nameOf, noBlockBetween } from './fragments.js';
+import { messageWindow, nameOf, noBlockBetween, some } from './fragments.js';
 
 const SENDER_NAME = nameOf('m.sender_id');
 
@@ -48,7 +48,7 @@ export const seqOf = async (db, roomId, id) =>
 const shownTo = (memberId) => sql`case when m.removed = 1 then false else
   (select suspension_id from users where id = m.sender_id) is null
   and ${noBlockBetween(memberId, 'm.sender_id')}
-  and not exists (select 1 from hidden_messages where user_id = ${memberId} and message_id = m.id) end`;
+  and not ${some`hidden_messages where user_id = ${memberId} and message_id = m.id`} end`;
 
 export const messages = (db, roomId, memberId, window) => db.all`
   select m.*, ${SENDER_NAME} as sender_name from room_messages m

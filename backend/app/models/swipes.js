@@ -1,17 +1,18 @@
 // Swipes, and leads: the people who go to the front of a deck, as a `liker` or an `undone` pass.
 import { LIMITS } from '@left-leaning-dating/rules';
 import { sql } from 'kysely';
-import { PAGE, mainPhotoOf, nameOf, noBlockBetween, past } from './fragments.js';
+import { PAGE, mainPhotoOf, nameOf, noBlockBetween, past, some } from './fragments.js';
 
 const ADULT = sql`age >= ${sql.lit(LIMITS.ageMin)}`;
 
 /** Whether the person takes part in this mode and may be shown. A hidden one shows only to those they like. */
-const visibleTo = (memberId, mode, column) => sql`
-  case when exists (select 1 from deck_rows
-    where user_id = ${sql.raw(column)} and mode = ${mode} and ${ADULT}
-      and (listed = 1 or exists (select 1 from swipes liking where liking.from_id = user_id
-        and liking.mode = ${mode} and liking.to_id = ${memberId} and liking.undone = 0 and liking.action = 'like')))
-  then ${noBlockBetween(memberId, column)} else false end`;
+function visibleTo(memberId, mode, column) {
+  const likesMember = some`swipes liking where liking.from_id = user_id and liking.mode = ${mode}
+    and liking.to_id = ${memberId} and liking.undone = 0 and liking.action = 'like'`;
+  const shown = some`deck_rows
+    where user_id = ${sql.raw(column)} and mode = ${mode} and ${ADULT} and (listed = 1 or ${likesMember})`;
+  return sql`case when ${shown} then ${noBlockBetween(memberId, column)} else false end`;
+}
 
 export const insert = (db, swipe) => db.insert('swipes', { ...swipe, undone: 0 });
 
@@ -31,10 +32,8 @@ export function relation(db, memberId, personId, mode) {
   return db.one`
     select
       cast(${visibleTo(memberId, mode, 'u.id')} as integer) as visible,
-      cast(exists (select 1 from deals
-        where person_id = u.id and viewer_id = ${memberId} and mode = ${mode}) as integer) as dealt,
-      cast(exists (select 1 from deck_rows
-        where user_id = ${memberId} and mode = ${mode} and ${ADULT}) as integer) as takes_part,
+      cast(${some`deals where person_id = u.id and viewer_id = ${memberId} and mode = ${mode}`} as integer) as dealt,
+      cast(${some`deck_rows where user_id = ${memberId} and mode = ${mode} and ${ADULT}`} as integer) as takes_part,
       ${standing('id', memberId, personId)} as own_swipe_id,
       ${standing('action', memberId, personId)} as own_action,
       ${standing('action', personId, memberId)} as their_action,
