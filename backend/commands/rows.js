@@ -21,17 +21,20 @@ export async function tablesOf(db) {
 }
 
 async function copyTable(from, to, table) {
+  const columns =
+    await from.all`select name from pragma_table_info(${table}) where pk > 0 order by pk`;
+  const key = sql.join(columns.map(({ name }) => sql.id(name)));
   let copied = 0;
-  for (let after = 0; ;) {
+  for (let after = sql``; ;) {
     const rows = await from.all`
-      select rowid as place, * from ${sql.table(table)} where rowid > ${after} order by rowid limit ${BATCH}`;
+      select json_array(${key}) as place, * from ${sql.table(table)} ${after} order by ${key} limit ${BATCH}`;
     if (!rows.length) return copied;
     await to.insert(
       table,
       rows.map(({ place, ...row }) => row),
     );
     copied += rows.length;
-    after = rows.at(-1).place;
+    after = sql`where (${key}) > (${sql.join(JSON.parse(rows.at(-1).place))})`;
   }
 }
 

@@ -4,10 +4,16 @@ import { sql } from 'kysely';
 const SEARCHED = `listed, age, height_cm, gender, intentions, lifestyle, age_min, age_max, height_min,
   height_max, want_genders, want_intentions, want_lifestyle, want_states, state, x, y, z, min_dot, user_id`;
 
+// `key` is text that is compared byte by byte. `byKey` stores a table of short rows in its key's own tree.
+const DIALECTS = {
+  postgres: { key: 'text collate "C"', byKey: '' },
+  sqlite: { key: 'text', byKey: 'without rowid' },
+};
+
 // Booleans are 0 or 1, times are epoch milliseconds and lists are JSON text, on both engines.
 // Rows of `users` are never deleted, so the busiest tables do without foreign keys to them.
 // A table comes after those it refers to.
-const statements = (key) => `
+const statements = ({ key, byKey }) => `
 create table installation (name ${key} primary key, value text not null);
 
 create table users (
@@ -22,7 +28,7 @@ create table users (
   created_at bigint,
   terms_accepted_at bigint,
   deleted_at bigint
-);
+) ${byKey};
 create index users_by_email_hash on users (email_hash);
 create index users_to_forget on users (deleted_at) where deleted_at is not null;
 
@@ -50,7 +56,7 @@ create table sessions (
   token_hash ${key} primary key,
   user_id ${key} not null references users (id),
   used_at bigint not null
-);
+) ${byKey};
 create index sessions_by_user on sessions (user_id);
 create index sessions_by_use on sessions (used_at);
 
@@ -67,7 +73,7 @@ create table counters (
   used integer not null,
   expires_at bigint not null,
   primary key (subject, name)
-);
+) ${byKey};
 
 create table profiles (
   user_id ${key} primary key references users (id),
@@ -93,7 +99,7 @@ create table filters (
   mode ${key} not null,
   choices text not null,
   primary key (user_id, mode)
-);
+) ${byKey};
 
 create table media (
   id ${key} primary key,
@@ -146,7 +152,7 @@ create table deck_rows (
   changed_at bigint not null,
   dry_at bigint,
   primary key (user_id, mode)
-);
+) ${byKey};
 create index deck_rows_by_turn on deck_rows (mode, turn, ${SEARCHED});
 create index deck_rows_by_area on deck_rows (mode, area, turn, ${SEARCHED});
 create index deck_rows_by_state on deck_rows (mode, state, turn, ${SEARCHED});
@@ -164,7 +170,7 @@ create table deals (
   liker integer not null,
   undecided integer not null,
   primary key (viewer_id, mode, seq)
-);
+) ${byKey};
 create index deals_by_person on deals (person_id, viewer_id, mode);
 
 create table swipes (
@@ -190,7 +196,7 @@ create table leads (
   person_id ${key} not null,
   created_at bigint not null,
   primary key (person_id, viewer_id, mode, kind)
-);
+) ${byKey};
 create index leads_in_order on leads (viewer_id, mode, kind, created_at, person_id);
 
 create table matches (
@@ -242,7 +248,7 @@ create table room_members (
   user_id ${key} not null references users (id),
   room_id ${key} not null references rooms (id),
   primary key (user_id, room_id)
-);
+) ${byKey};
 
 create table room_messages (
   id ${key} primary key,
@@ -261,14 +267,14 @@ create table hidden_messages (
   user_id ${key} not null references users (id),
   message_id ${key} not null,
   primary key (user_id, message_id)
-);
+) ${byKey};
 
 create table blocks (
   blocker_id ${key} not null references users (id),
   blocked_id ${key} not null references users (id),
   created_at bigint not null,
   primary key (blocker_id, blocked_id)
-);
+) ${byKey};
 create index blocks_by_blocked on blocks (blocked_id, blocker_id);
 
 create table cases (
@@ -359,7 +365,7 @@ create table idea_votes (
   user_id ${key} not null references users (id),
   idea_id ${key} not null references ideas (id) on delete cascade,
   primary key (user_id, idea_id)
-);
+) ${byKey};
 create index idea_votes_by_idea on idea_votes (idea_id)
 `;
 
@@ -375,11 +381,10 @@ const FIRST_ROOMS = [
 ];
 
 export async function up(db, engine) {
-  const postgres = engine === 'postgres';
-  for (const statement of statements(postgres ? 'text collate "C"' : 'text').split(';')) {
+  for (const statement of statements(DIALECTS[engine]).split(';')) {
     await sql.raw(statement).execute(db);
   }
-  if (postgres) {
+  if (engine === 'postgres') {
     // Every deal rewrites a row of this table, so it is vacuumed far sooner than by default.
     await sql`alter table deck_rows set (autovacuum_vacuum_scale_factor = 0.01, fillfactor = 90)`.execute(
       db,
