@@ -130,6 +130,7 @@ test(
 
     await postgres.start();
     await ok(world.visitor.get('/health'));
+    assert.equal((await fetch(`${world.url}/health`, { method: 'HEAD' })).status, 200);
     await assertStoredOnce(member, frame);
   },
 );

@@ -1,4 +1,5 @@
 // Chooses the real gateways from the settings, and starts a server on them.
+import { SECOND } from '@left-leaning-dating/rules';
 import { SetupError } from './errors.js';
 import { openDatabase } from './gateways/database/index.js';
 import { migrate } from './gateways/database/migrate.js';
@@ -14,6 +15,8 @@ import { cleanVoice } from './gateways/voice.js';
 import { createApp } from './index.js';
 import { checkRegion } from './services/operator.js';
 import { closerFor } from './stopping.js';
+
+const STATEMENT_PATIENCE = 15 * SECOND;
 
 function databaseTrouble({ databaseUrl, sqliteFile }, error) {
   const cause = error.cause ?? error;
@@ -54,6 +57,8 @@ export const openFiles = ({ bucket, mediaDir }) =>
 /** `replaced` stands in for any of them. */
 export async function openGateways(config, replaced) {
   const db = await openMigrated(config);
+  // Only now, since a migration may rightly take long.
+  db.engine.giveUpAfter(STATEMENT_PATIENCE);
   const events = await openEvents(config);
   const push = localPush({ db, events });
   return {

@@ -28,12 +28,16 @@ export function closeByDefault(app, ctx) {
 const OK = { ok: true };
 
 /**
- * Gives `route('GET /path', {summary, access, params, query, body, gives, rateLimit}, handle)`.
+ * Gives `route('GET /path', {summary, access, params, query, body, gives, rateLimit, head}, handle)`.
  * A route without `gives` answers `{ok: true}`, whatever its handler returns.
  */
 export const routesOn =
   (app) =>
-  (address, { summary, access = 'member', params, query, body, gives, rateLimit }, handle) => {
+  (
+    address,
+    { summary, access = 'member', params, query, body, gives, rateLimit, head = false },
+    handle,
+  ) => {
     const [method, url] = address.split(' ');
     const inputs = Object.entries({ params, querystring: query, body }).filter(
       ([, schema]) => schema,
@@ -41,6 +45,7 @@ export const routesOn =
     app.route({
       method,
       url,
+      exposeHeadRoute: head,
       config: { access, rateLimit },
       schema: {
         summary,

@@ -60,6 +60,8 @@ export function sqliteEngine(file) {
   return {
     name: 'sqlite',
     dialect: new Dialect({ database: { prepare, close: () => database.close() } }),
+    // A statement runs on this thread, where nothing can interrupt it.
+    giveUpAfter() {},
     among: (values) => sql`in (select value from json_each(${JSON.stringify(values)}))`,
     given(columns) {
       const rows = columns[0].values.map((_, row) => columns.map(({ values }) => values[row]));
