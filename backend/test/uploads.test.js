@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import http from 'node:http';
 import { test } from 'node:test';
 import { DAY, LIMITS } from '@left-leaning-dating/rules';
 import { AppError } from '../app/errors.js';
@@ -11,6 +12,7 @@ import {
   plainPicture,
   voiceClip,
 } from './support/pictures.js';
+import { eventually } from './support/programs.js';
 import {
   HARMLESS_SIGNALS,
   linkStatuses,
@@ -130,6 +132,25 @@ onBothEngines('uploads', { gateways: { checker } }, (world) => {
       [0, 1, 2, 3, 4, 5].map((order) => [order, 'approved']),
     );
     assert.equal(photos.at(-1).id, added.id);
+  });
+
+  test('uploads that were abandoned halfway do not hold up the next', async () => {
+    const member = await newMember();
+    const form = new Response(formWith('file', picture, 'a.jpg'));
+    const headers = {
+      authorization: `Bearer ${member.token}`,
+      'content-type': form.headers.get('content-type'),
+    };
+    const half = Buffer.from(await form.arrayBuffer()).subarray(0, -200);
+    const stalled = Array.from({ length: 2 * LIMITS.photos }, () =>
+      http.request(`${world.url}/media?kind=photo`, { method: 'POST', headers }),
+    );
+    for (const request of stalled) request.on('error', () => {}).write(half);
+    const begun = () => world.ctx.db.one`select used from counters where subject = ${member.id}`;
+    await eventually('six are being read', async () => (await begun()).used === LIMITS.photos);
+    for (const request of stalled) request.destroy();
+    await ok(member.upload(picture));
+    assert.equal((await photosOf(member)).length, 1);
   });
 
   test('an upload repeated under its clientId is stored once, also in the last free place', async () => {

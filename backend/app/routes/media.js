@@ -1,4 +1,5 @@
 import { LIMITS } from '@left-leaning-dating/rules';
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { invalid } from '../errors.js';
 import { askReview, orderPhotos } from '../services/photos.js';
@@ -14,6 +15,8 @@ const noFile = () => invalid({ file: 'Send the file as the multipart field "file
 async function uploadedBytes(request) {
   if (request.headers['content-length'] > LIMITS.uploadBytes + FORM_OVERHEAD)
     throw uploadTooLarge();
+  // The form's parser would wait for ever on a sender who has already left.
+  if (request.raw.destroyed) throw noFile();
   try {
     const part = await request.file();
     if (part?.fieldname === 'file') return await part.toBuffer();
@@ -23,7 +26,24 @@ async function uploadedBytes(request) {
   throw noFile();
 }
 
+/** An upload is held in memory, so a member's further ones wait unread until one of these ends. */
+function takingTurns(atOnce) {
+  const lines = new Map();
+  return async (memberId, work) => {
+    const line = lines.get(memberId) ?? { inTurn: pLimit(atOnce), length: 0 };
+    lines.set(memberId, line);
+    line.length += 1;
+    try {
+      return await line.inTurn(work);
+    } finally {
+      if (--line.length === 0) lines.delete(memberId);
+    }
+  };
+}
+
 export function mediaRoutes(route, ctx) {
+  const inTurn = takingTurns(LIMITS.photos);
+
   route(
     'POST /media',
     {
@@ -34,7 +54,10 @@ export function mediaRoutes(route, ctx) {
       }),
       gives: shapes.upload,
     },
-    (request) => upload(ctx, request.caller.id, request.query, () => uploadedBytes(request)),
+    (request) => {
+      const { caller, query } = request;
+      return inTurn(caller.id, () => upload(ctx, caller.id, query, () => uploadedBytes(request)));
+    },
   );
 
   route(
