@@ -19,7 +19,7 @@ async function runAndCount(command, options, countsIn) {
   }
 }
 
-export function runNodeTests(folders, concurrency) {
+export function runNodeTests(folders, concurrency, minutes = 10) {
   const files = folders
     .flatMap((folder) => filesUnder(join(ROOT, folder)))
     .filter((path) => path.endsWith('.test.js'))
@@ -28,7 +28,7 @@ export function runNodeTests(folders, concurrency) {
     process.execPath,
     '--test',
     `--test-concurrency=${concurrency}`,
-    '--test-timeout=600000',
+    `--test-timeout=${minutes * 60_000}`,
     ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
     ...['--test-reporter=tap', `--test-reporter-destination=${report}`],
     ...files,

@@ -17,7 +17,7 @@ const SUITES = {
     run: () => buildPhones({ background: true }).then(() => ({ passed: 1 })),
   },
   faults: { needs: ['postgres'], run: () => runNodeTests(['faults'], CORES) },
-  package: { web: true, run: () => runNodeTests(['bin'], 1) },
+  package: { web: true, run: () => runNodeTests(['bin'], 1, process.env.PACKAGE_FULL ? 30 : 10) },
   browser: {
     web: true,
     needs: ['chromium'],
