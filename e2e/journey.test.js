@@ -9,7 +9,7 @@ import { holdPhotoChecks } from './support/photoChecks.js';
 
 const { world, open } = await startStage(FAR_FROM_MIDNIGHT);
 
-async function join(name, pictureSeed, { tap, fill, choose }) {
+async function join(t, name, pictureSeed, { tap, fill, choose }) {
   const email = `${name}@example.org`;
   const page = await open();
   await tap(page, 'Sign up');
@@ -32,31 +32,23 @@ async function join(name, pictureSeed, { tap, fill, choose }) {
   await tap(page, 'Continue');
   await hear(page, 'Step 2 of 3');
   await tap(page, 'Continue');
+  const letChecksRun = holdPhotoChecks(t, world);
   const picture = await distinctPicture(pictureSeed);
   await Promise.all([offerPhotos(page, picture), tap(page, 'Add a photo')]);
   await control(page, 'Photo 1, checking').waitFor();
   await tap(page, 'Finish');
   await tap(page, 'Not now');
   await see(page, 'Checking your photo');
+  letChecksRun();
   return page;
 }
 
 test('one person by touch and one by keyboard go from Welcome to a match, a message and a resumed deck', async (t) => {
-  const letChecksRun = holdPhotoChecks(t, world);
-  const [ana, ben] = await Promise.all([
-    join('Ana', 1, { tap, fill, choose }),
-    join('Ben', 2, byKeyboard),
-  ]);
-  letChecksRun();
-
-  // Whoever is approved first finds nobody yet, and looks again.
-  for (const page of [ana, ben]) await topCard(page).or(control(page, 'Look again')).waitFor();
-  for (const [page, press] of [
-    [ana, tap],
-    [ben, byKeyboard.tap],
-  ]) {
-    if (await control(page, 'Look again').isVisible()) await press(page, 'Look again');
-  }
+  const ana = await join(t, 'Ana', 1, { tap, fill, choose });
+  await see(ana, 'No one new right now');
+  const ben = await join(t, 'Ben', 2, byKeyboard);
+  await topCard(ben).waitFor();
+  await tap(ana, 'Look again');
   assert.deepEqual([await dealtName(ana, 1), await dealtName(ben, 1)], ['Ben', 'Ana']);
   await hear(ben, 'Card 1 of 5');
 

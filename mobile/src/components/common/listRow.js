@@ -50,5 +50,5 @@ const styles = StyleSheet.create({
   },
   wrapping: { flexWrap: 'wrap' },
   words: { flex: 1 },
-  largeWords: { minWidth: '60%' },
+  largeWords: { minWidth: 190 },
 });

@@ -8,6 +8,9 @@ import { IconButton } from './iconButton';
 import { KeyboardAvoidingView } from './keyboard';
 import { useLargeText } from './largeText';
 
+// A title may hold a name, and shares its line with Close.
+const TITLE_SCALE = 1.7;
+
 /** A sheet's scrim and card, for a route that is already a transparent modal. */
 export function SheetFrame({ title, onClose, children }) {
   const insets = useSafeAreaInsets();
@@ -15,7 +18,7 @@ export function SheetFrame({ title, onClose, children }) {
   const large = useLargeText();
   const header = (
     <View style={styles.header}>
-      <AppText variant="heading" style={styles.title}>
+      <AppText variant="heading" maxFontSizeMultiplier={TITLE_SCALE} style={styles.title}>
         {title}
       </AppText>
       <IconButton icon="close" label="Close" color={colors.soft} onPress={onClose} />

@@ -64,6 +64,7 @@ export function VoiceButton({ url, seconds, name, style }) {
     <Button
       compact
       kind="secondary"
+      maxScale={1.5}
       icon={playing ? 'stop' : 'play'}
       label={`${playing ? 'Stop' : 'Play voice'}${time}`}
       spoken={playing ? 'Stop voice clip' : `Play ${whose} voice clip${length}`}
