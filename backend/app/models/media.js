@@ -35,7 +35,16 @@ export const dueForErasure = (db, now) => db.all`
 
 export const drop = (db, id) => db.run`delete from media where id = ${id}`;
 
-export const barredPictures = (db) => db.all`select kind, fingerprint from barred_pictures`;
+/** In pages of about a millisecond's work, so that a long list does not hold up chat. */
+export async function* barredPictures(db) {
+  for (let last = { decisionId: '', mediaId: '' }; last;) {
+    const page = await db.all`select * from barred_pictures
+      where (decision_id, media_id) > (${last.decisionId}, ${last.mediaId})
+      order by decision_id, media_id limit 200`;
+    yield page;
+    last = page.at(-1);
+  }
+}
 
 export const bar = (db, decisionId, kind, mediaIds) => db.run`
   insert into barred_pictures (decision_id, media_id, kind, fingerprint)

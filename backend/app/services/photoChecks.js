@@ -12,17 +12,15 @@ import { logFailure, withMembersLocked } from './work.js';
 const LEASE = 15 * SECOND;
 const STORE_RETRY = 3 * SECOND;
 const MOST_ATTEMPTS = 3;
-// About a millisecond of work, so that a long list of removed pictures does not hold up chat.
-const COMPARED_AT_A_TIME = 300;
 const GAVE_UP = { outcome: 'held', flags: ['check_failed'], fingerprint: null };
 
 /** How near the picture comes to one that staff removed, and to one of a suspended account. */
 async function likenessOf(ctx, fingerprint) {
   const nearest = { removed: Infinity, suspended: Infinity };
-  const barred = fingerprint ? await media.barredPictures(ctx.db) : [];
-  for (const [index, { kind, fingerprint: other }] of barred.entries()) {
-    if (index % COMPARED_AT_A_TIME === 0) await letOthersRun();
-    nearest[kind] = Math.min(nearest[kind], ctx.pictureDistance(fingerprint, other));
+  for await (const page of fingerprint ? media.barredPictures(ctx.db) : []) {
+    for (const { kind, fingerprint: other } of page)
+      nearest[kind] = Math.min(nearest[kind], ctx.pictureDistance(fingerprint, other));
+    await letOthersRun();
   }
   return { removedDistance: nearest.removed, suspendedDistance: nearest.suspended };
 }
