@@ -6,14 +6,22 @@ import { announce } from './announce';
 import { AppText } from './appText';
 
 const SHOWN_MS = 4000;
-// Clear of the tab bar, and of Like and Pass above it.
-const ABOVE_BUTTONS = 140;
+// Clear of the tab bar or a form's button, and where they show, of Like and Pass above it.
+const ABOVE_BAR = 84;
+const ABOVE_SWIPE_BUTTONS = 140;
 
 const hosts = new Set();
 
+/** Lifts toasts until the function that it returns is called. */
+export function liftToasts() {
+  const lifted = [...hosts];
+  for (const host of lifted) host.lift(1);
+  return () => lifted.forEach((host) => host.lift(-1));
+}
+
 export function showToast(text, { tone } = {}) {
   announce(text);
-  for (const show of hosts) show({ text, tone });
+  for (const host of hosts) host.show({ text, tone });
 }
 
 /** Waits for a store action, and toasts its error or else `done`. Resolves to whether it worked. */
@@ -26,11 +34,13 @@ export async function toastOutcome(action, done) {
 
 export function ToastHost() {
   const [toast, setToast] = useState(null);
+  const [lifts, setLifts] = useState(0);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    hosts.add(setToast);
-    return () => void hosts.delete(setToast);
+    const host = { show: setToast, lift: (by) => setLifts((count) => count + by) };
+    hosts.add(host);
+    return () => void hosts.delete(host);
   }, []);
 
   useEffect(() => {
@@ -40,8 +50,9 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
+  const bottom = insets.bottom + (lifts > 0 ? ABOVE_SWIPE_BUTTONS : ABOVE_BAR);
   return (
-    <View style={[styles.host, { bottom: insets.bottom + ABOVE_BUTTONS }]}>
+    <View style={[styles.host, { bottom }]}>
       <View style={[styles.toast, toast.tone === 'danger' && styles.danger]}>
         <AppText variant="label" tone="onBrand" center>
           {toast.text}

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -5,6 +6,7 @@ import { colors, radius, shadow, space } from '../../../theme';
 import { Button } from '../button';
 import { useLargeText } from '../largeText';
 import { Logo } from '../logo';
+import { liftToasts } from '../toast';
 import { cardFrame } from './card';
 import { SideHint } from './sideHint';
 import { CARD_MARGIN, SwipeCard } from './swipeCard';
@@ -21,6 +23,7 @@ export function SwipeTable({ card, between, hinted, ...swiping }) {
   const roomy = !useLargeText();
   const top = useRef(null);
   const [resting, setResting] = useState(false);
+  useFocusEffect(liftToasts);
 
   useEffect(() => {
     if (!resting) return undefined;
