@@ -72,6 +72,23 @@ describe('two nodes on one PostgreSQL', { skip }, () => {
     }
   });
 
+  test('both sides of many conversations write at once, and each gets one order with no gap', async () => {
+    const talks = await Promise.all(Array.from({ length: 8 }, conversation));
+    const talk = async ({ ana, matchId, anas, bos }) => {
+      const turns = Array.from({ length: 2 * limits.messagesAMinute }, (_, turn) => turn + 1);
+      const acks = await Promise.all(
+        turns.map((turn) => say(turn % 2 ? anas : bos, { matchId }, `Turn ${turn}`)),
+      );
+      const { items } = await ok(ana.get(`/matches/${matchId}/messages`));
+      assert.deepEqual(
+        items.map(({ seq }) => seq),
+        turns,
+      );
+      for (const { message } of acks) assert.deepEqual(items[message.seq - 1], message);
+    };
+    await Promise.all(talks.map(talk));
+  });
+
   test('likes at the same instant on different nodes make one match', async () => {
     const [ana, ...others] = await east.members(11);
     for (const other of others) {
