@@ -45,7 +45,9 @@ test('a photo with a QR code is held, and approving it opens its owner’s deck'
 
 test('a reported conversation ends in a suspension, which an appeal lifts', async () => {
   const [rae, troy] = await Promise.all(
-    ['Rae', UNBROKEN_NAME].map((displayName) => world.member({ displayName })),
+    ['Rae', UNBROKEN_NAME].map((displayName) =>
+      world.member({ displayName, genderLabel: 'They or he' }),
+    ),
   );
   const matchId = await world.match(rae, troy);
   const socket = await troy.socket();

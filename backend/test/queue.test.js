@@ -110,10 +110,10 @@ onBothEngines('the staff queue', {}, (world) => {
     );
   });
 
-  test('a name, a bio, a clip and a message are taken down, with a reason, and put back', async () => {
+  test('each text of a card, a clip and a message are taken down, with a reason, and put back', async () => {
     const { a, b, matchId } = await couple(world, [
       {},
-      { displayName: 'Rudename', bio: 'Rude bio' },
+      { displayName: 'Rudename', genderLabel: 'Rude label', bio: 'Rude bio' },
     ]);
     const clip = await ok(b.upload(await voiceClip(2), 'voice'));
     const { message } = await b.say('Rude words');
@@ -127,25 +127,30 @@ onBothEngines('the staff queue', {}, (world) => {
     );
 
     const shown = async () => {
-      const { displayName, bio, voiceSeconds } = await ok(a.get(`/people/${b.id}?mode=dating`));
-      return [displayName, bio, voiceSeconds, (await a.history()).items[0].text];
+      const card = await ok(a.get(`/people/${b.id}?mode=dating`));
+      const [said] = (await a.history()).items;
+      return [card.displayName, card.genderLabel, card.bio, card.voiceSeconds, said.text];
     };
     const removal = await ok(
-      first.decide(id, { action: 'remove', contentIds: ['name', 'bio', clip.id, message.id] }),
+      first.decide(id, {
+        action: 'remove',
+        contentIds: ['name', 'genderLabel', 'bio', clip.id, message.id],
+      }),
     );
     await world.runJobs();
-    assert.deepEqual(await shown(), [REMOVED_NAME, '', null, '']);
+    assert.deepEqual(await shown(), [REMOVED_NAME, null, '', null, '']);
     assert.equal((await a.link.next('message.hidden')).messageId, message.id);
     const { notices } = await ok(b.get('/account'));
     assert.deepEqual(notices.map(({ content }) => content).sort(), [
       'bio',
+      'genderLabel',
       'message',
       'name',
       'voice',
     ]);
     assert.match(notices[0].note, /harassment/);
     await ok(second.reverse(removal.id));
-    assert.deepEqual(await shown(), ['Rudename', 'Rude bio', 2, 'Rude words']);
+    assert.deepEqual(await shown(), ['Rudename', 'Rude label', 'Rude bio', 2, 'Rude words']);
   });
 
   test('staff read only the reported room message and those around it, and removing hides it for all', async () => {

@@ -5,6 +5,7 @@ import * as matches from '../models/matches.js';
 import * as rooms from '../models/rooms.js';
 import { mediaUrl } from './links.js';
 import { isoTime } from './pages.js';
+import { TEXT_FIELDS } from './takedowns.js';
 import { withMembersLocked } from './work.js';
 
 /** Each different wording of a field is an item of its own: `bio`, then `bio:2`. */
@@ -25,13 +26,11 @@ function contentIn(file, reports) {
     .map(({ id, text }) => ({ id, kind: 'message', text, reported: reportedIds.has(id) }));
   const items = [
     ...copies.flatMap((copy) => copy.media),
-    ...wordings(
-      'name',
-      copies.map((copy) => copy.profile?.displayName),
-    ),
-    ...wordings(
-      'bio',
-      copies.map((copy) => copy.profile?.bio),
+    ...Object.entries(TEXT_FIELDS).flatMap(([kind, { field }]) =>
+      wordings(
+        kind,
+        copies.map((copy) => copy.profile?.[field]),
+      ),
     ),
     ...messages,
   ];

@@ -12,15 +12,21 @@ import { refreshRoom } from './rooms.js';
 import { discard } from './uploads.js';
 import { markStale, publish, tell } from './work.js';
 
+/** Every field of a card that its owner words freely, with what stands there once it is removed. */
+export const TEXT_FIELDS = {
+  name: { field: 'displayName', standIn: REMOVED_NAME },
+  genderLabel: { field: 'genderLabel', standIn: null },
+  bio: { field: 'bio', standIn: '' },
+};
+
 /** A field that its owner has rewritten since is left as it is. */
-const profileField = (field, standIn) => ({
+const profileField = ({ field, standIn }) => ({
   remove: (ctx, { text }, userId) => profiles.replace(ctx.db, userId, field, text, standIn),
   restore: (ctx, { text }, userId) => profiles.replace(ctx.db, userId, field, standIn, text),
 });
 
 const CONTENT = {
-  name: profileField('displayName', REMOVED_NAME),
-  bio: profileField('bio', ''),
+  ...Object.fromEntries(Object.entries(TEXT_FIELDS).map(([kind, it]) => [kind, profileField(it)])),
 
   photo: {
     remove: async (ctx, { id }) => Boolean(await settlePhoto(ctx, id, rejectedFor('removed'))),

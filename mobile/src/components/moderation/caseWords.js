@@ -32,6 +32,7 @@ const CONTENT = {
   voice: 'Voice clip',
   bio: 'Bio',
   name: 'Name',
+  genderLabel: 'Gender description',
   message: 'Message',
 };
 

@@ -1,8 +1,9 @@
+import { GENDER_LABELS } from '@left-leaning-dating/rules';
 import { StyleSheet, View } from 'react-native';
 import { useStateName } from '../../store';
 import { colors, space } from '../../theme';
 import { AppText } from '../common/appText';
-import { genderInWords, heightInWords } from '../common/card/cardWords';
+import { heightInWords } from '../common/card/cardWords';
 import { Labelled } from '../common/field';
 import { Panel } from '../common/panel';
 import { VoiceButton } from '../common/voiceButton';
@@ -14,7 +15,7 @@ function Facts({ profile }) {
   const stateName = useStateName();
   const facts = [
     `Age ${profile.age}`,
-    genderInWords(profile),
+    GENDER_LABELS[profile.gender],
     heightInWords(profile.heightCm),
     stateName(profile.state),
   ];

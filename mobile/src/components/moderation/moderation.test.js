@@ -9,7 +9,7 @@ const BIO = 'Buy my coin.';
 /** Reports a new member's card, and opens that case as a new moderator. */
 async function openCaseAbout(displayName) {
   const [moderator, reporter] = [await world.member(), await world.member()];
-  const target = await world.member({ displayName, bio: BIO });
+  const target = await world.member({ displayName, bio: BIO, genderLabel: 'Call 555 0100' });
   await world.promote(moderator);
   await world.like(target, reporter);
   await reporter.post('/reports', { targetUserId: target.id, context: 'card', reason: 'fake' });
@@ -41,14 +41,15 @@ test('a moderator removes only what is ticked, and reverses it from the log', as
   expect((await account()).profile.bio).toBe(BIO);
 });
 
-test('a bio is removed with the third tap from the queue', async () => {
+test('one text of a card is removed with the third tap from the queue', async () => {
   const { target } = await openCaseAbout('Vic');
-  await tap('Remove bio');
+  await tap('Remove gender description');
   await tap('Yes, remove');
   await screen.findByText('All clear');
   expect((await target.get('/account')).body.profile).toMatchObject({
     displayName: 'Vic',
-    bio: '',
+    genderLabel: null,
+    bio: BIO,
   });
 });
 

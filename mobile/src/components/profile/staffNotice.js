@@ -10,6 +10,7 @@ const CONTENT_NAMES = {
   voice: 'your voice clip',
   bio: 'your bio',
   name: 'your name',
+  genderLabel: 'your gender description',
   message: 'one of your messages',
 };
 
