@@ -5,11 +5,12 @@ import { serverForFile } from '../../../test/server';
 const world = serverForFile();
 
 const BIO = 'Buy my coin.';
+const LABEL = 'Call 555 0100';
 
 /** Reports a new member's card, and opens that case as a new moderator. */
 async function openCaseAbout(displayName) {
   const [moderator, reporter] = [await world.member(), await world.member()];
-  const target = await world.member({ displayName, bio: BIO, genderLabel: 'Call 555 0100' });
+  const target = await world.member({ displayName, bio: BIO, genderLabel: LABEL });
   await world.promote(moderator);
   await world.like(target, reporter);
   await reporter.post('/reports', { targetUserId: target.id, context: 'card', reason: 'fake' });
@@ -41,16 +42,15 @@ test('a moderator removes only what is ticked, and reverses it from the log', as
   expect((await account()).profile.bio).toBe(BIO);
 });
 
-test('one text of a card is removed with the third tap from the queue', async () => {
-  const { target } = await openCaseAbout('Vic');
-  await tap('Remove gender description');
+test.each([
+  ['bio', { displayName: 'Vic', genderLabel: LABEL, bio: '' }],
+  ['gender description', { displayName: 'Wes', genderLabel: null, bio: BIO }],
+])('a %s is removed with the third tap from the queue', async (item, left) => {
+  const { target } = await openCaseAbout(left.displayName);
+  await tap(`Remove ${item}`);
   await tap('Yes, remove');
   await screen.findByText('All clear');
-  expect((await target.get('/account')).body.profile).toMatchObject({
-    displayName: 'Vic',
-    genderLabel: null,
-    bio: BIO,
-  });
+  expect((await target.get('/account')).body.profile).toMatchObject(left);
 });
 
 test('a moderator who comes second to a case is told, and changes nothing', async () => {
