@@ -6,13 +6,14 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { clientOf, newClientId, ok } from '../backend/test/support/client.js';
 import { distinctPicture } from '../backend/test/support/pictures.js';
+import { reservePort } from '../backend/test/support/ports.js';
 import {
   postgresAvailable,
   postgresPrograms,
   startPostgres,
 } from '../backend/test/support/postgres.js';
 import { launch, listening, scratchFolder, SERVE } from '../backend/test/support/processes.js';
-import { eventually, freePort } from '../backend/test/support/programs.js';
+import { eventually } from '../backend/test/support/programs.js';
 import { approvingChecker } from '../backend/test/support/scene.js';
 import { NO_SEAWEED, startSeaweed } from '../backend/test/support/seaweed.js';
 import { startWorld } from '../backend/test/support/world.js';
@@ -64,7 +65,7 @@ test(
     await world.halt();
     const settings = {
       DATA_DIR: scratchFolder(),
-      PORT: await freePort(),
+      PORT: await reservePort(),
       FROM: world.settings.DATA_DIR,
     };
     const script = `${MOUNT} && cp -r "$FROM"/. "$DATA_DIR" && echo "http://127.0.0.1:$PORT" && exec "$0" "$1" >"$DATA_DIR/log"`;

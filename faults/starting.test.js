@@ -8,6 +8,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { CLOSE_CODES } from '@left-leaning-dating/rules';
 import { clientOf, ok, outcome } from '../backend/test/support/client.js';
+import { reservePort } from '../backend/test/support/ports.js';
 import { freshPostgres } from '../backend/test/support/postgres.js';
 import {
   launch,
@@ -16,7 +17,7 @@ import {
   SERVE,
   startNode,
 } from '../backend/test/support/processes.js';
-import { eventually, freePort } from '../backend/test/support/programs.js';
+import { eventually } from '../backend/test/support/programs.js';
 import { ENGINES, startWorld } from '../backend/test/support/world.js';
 
 async function assertRefuses(settings, sentence, folder) {
@@ -66,7 +67,7 @@ for (const [what, settings, sentence] of [
 }
 
 test('a database that does not answer is refused in one sentence, without its password', async () => {
-  const DATABASE_URL = `postgres://app:hunter2@127.0.0.1:${await freePort()}/app`;
+  const DATABASE_URL = `postgres://app:hunter2@127.0.0.1:${await reservePort()}/app`;
   assert.doesNotMatch(
     await assertRefuses({ DATABASE_URL }, /DATABASE_URL cannot be opened/),
     /hunter2/,
@@ -74,7 +75,7 @@ test('a database that does not answer is refused in one sentence, without its pa
 });
 
 test('.env is read, no setting fixes the code, and a second server is told that the port is busy', async (t) => {
-  const PORT = await freePort();
+  const PORT = await reservePort();
   const untidy = `\uFEFFPORT = ${PORT}\r\n  \r\n  # Brazil\r\nREGION="br" \r\nDEMO=1`;
   const folder = path.dirname(fileWith('.env', untidy));
   const node = await listening(launch([process.execPath, SERVE], {}, folder));

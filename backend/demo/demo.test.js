@@ -6,7 +6,7 @@ import { after, before, test } from 'node:test';
 import { MODES } from '@left-leaning-dating/rules';
 import { clientOf, ok } from '../test/support/client.js';
 import { PLAIN_PROFILE, swipeOn } from '../test/support/members.js';
-import { freePort } from '../test/support/programs.js';
+import { reservePort } from '../test/support/ports.js';
 import { startDemo } from './index.js';
 import { PEOPLE } from './people.js';
 import { drawPortrait } from './portrait.js';
@@ -28,7 +28,7 @@ async function signIn(email) {
 
 before(async () => {
   // The settings of a real server, none of which would work, and the remains of an interrupted start.
-  const closed = `127.0.0.1:${await freePort()}`;
+  const closed = `127.0.0.1:${await reservePort()}`;
   Object.assign(process.env, {
     NODE_ENV: 'production',
     HOST: 'no-such-host.invalid',

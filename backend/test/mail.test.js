@@ -4,11 +4,11 @@ import { after, test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
 import { smtpMail, terminalMail } from '../app/gateways/mail.js';
 import { ok, outcome } from './support/client.js';
-import { freePort } from './support/programs.js';
+import { reservePort } from './support/ports.js';
 import { startWorld } from './support/world.js';
 
 const PASSWORD = 'p@ss/word';
-const port = await freePort();
+const port = await reservePort();
 const urlWith = (password) => `smtp://mailer:${encodeURIComponent(password)}@127.0.0.1:${port}`;
 const inbox = [];
 

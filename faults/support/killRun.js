@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import fc from 'fast-check';
+import { reservePort } from '../../backend/test/support/ports.js';
 import { startPostgres } from '../../backend/test/support/postgres.js';
 import { startNode } from '../../backend/test/support/processes.js';
-import { freePort } from '../../backend/test/support/programs.js';
 import { startWorld } from '../../backend/test/support/world.js';
 import { auditMessages, auditPhotos, auditSwipes } from './audit.js';
 import { ANSWERS_A_ROUND, gatherCrowd, Traffic } from './crowd.js';
@@ -35,7 +35,7 @@ export async function killRun({ engine, kills, seed, onRound = () => {} }) {
     const crowd = await gatherCrowd(world, rounds);
     await world.halt();
 
-    const ports = [await freePort(), ...(postgres ? [await freePort()] : [])];
+    const ports = [await reservePort(), ...(postgres ? [await reservePort()] : [])];
     const start = async (at) => {
       nodes[at] = await startNode({ ...world.settings, PORT: ports[at], LOG_LEVEL: 'error' }, NODE);
     };

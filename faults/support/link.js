@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
+import { reservePort } from '../../backend/test/support/ports.js';
 
 /** A network link to a service on loopback, which can be cut. `url` reaches the service through it. */
 export async function linkTo(serviceUrl) {
@@ -21,9 +22,10 @@ export async function linkTo(serviceUrl) {
       });
     }
   });
-  const listen = (port) => once(server.listen(port, '127.0.0.1'), 'listening');
-  await listen(0);
-  url.host = `127.0.0.1:${server.address().port}`;
+  const port = await reservePort();
+  const listen = () => once(server.listen(port, '127.0.0.1'), 'listening');
+  await listen();
+  url.host = `127.0.0.1:${port}`;
 
   return {
     url: url.href,
@@ -32,6 +34,6 @@ export async function linkTo(serviceUrl) {
       for (const socket of sockets) socket.resetAndDestroy();
       await closed;
     },
-    mend: () => listen(Number(url.port)),
+    mend: listen,
   };
 }

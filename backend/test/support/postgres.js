@@ -5,7 +5,8 @@ import { chownSync, existsSync, mkdtempSync, readdirSync, realpathSync, rmSync }
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import pg from 'pg';
-import { eventually, findProgram, freePort } from './programs.js';
+import { reservePort } from './ports.js';
+import { eventually, findProgram } from './programs.js';
 
 // Debian and Ubuntu keep the server's programs off PATH.
 const DEBIAN_HOME = '/usr/lib/postgresql';
@@ -57,7 +58,7 @@ export async function startPostgres({ durable = false } = {}) {
   const cluster = ['-U', 'postgres', '--auth=trust', '--encoding=UTF8', '--no-locale', '--no-sync'];
   execFileSync(join(programs, 'initdb'), [...data, ...cluster], { ...options, stdio: 'pipe' });
 
-  const port = await freePort();
+  const port = await reservePort();
   const url = `postgres://postgres@127.0.0.1:${port}/postgres`;
   const settings = Object.entries({
     port,

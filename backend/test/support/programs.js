@@ -1,5 +1,4 @@
 import { accessSync, constants } from 'node:fs';
-import { createServer } from 'node:net';
 import { delimiter, join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 
@@ -16,15 +15,6 @@ function isRunnable(path) {
   } catch {
     return false;
   }
-}
-
-/** For programs that cannot be told to take port 0, or that must come back on the same port. */
-export async function freePort() {
-  const probe = createServer();
-  await new Promise((resolve) => probe.listen(0, '127.0.0.1', resolve));
-  const { port } = probe.address();
-  await new Promise((resolve) => probe.close(resolve));
-  return port;
 }
 
 /** Asks `check` again until it gives something truthy without throwing. */

@@ -5,7 +5,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { AwsClient } from 'aws4fetch';
 import { bucketFiles } from '../../app/gateways/files/bucket.js';
-import { eventually, findProgram, freePort } from './programs.js';
+import { reservePort } from './ports.js';
+import { eventually, findProgram } from './programs.js';
 
 const WEED = findProgram('weed');
 
@@ -26,7 +27,7 @@ export async function startSeaweed() {
   await writeFile(join(dir, 's3.json'), JSON.stringify({ identities: [identity] }));
   const names = PARTS.flatMap((part) => [`${part}.port`, `${part}.port.grpc`]);
   const ports = Object.fromEntries(
-    await Promise.all(names.map(async (name) => [name, await freePort()])),
+    await Promise.all(names.map(async (name) => [name, await reservePort()])),
   );
   const flags = {
     ...ports,
@@ -45,13 +46,17 @@ export async function startSeaweed() {
     'volume.minFreeSpace': 0,
   };
   const args = Object.entries(flags).map(([name, value]) => `-${name}=${value}`);
-  const server = spawn(WEED, ['server', ...args], { cwd: dir, stdio: 'ignore' });
+  const server = spawn(WEED, ['-logtostderr', 'server', ...args], { cwd: dir, stdio: 'ignore' });
   const exited = once(server, 'exit');
 
   async function stop() {
     server.kill('SIGKILL');
     await exited;
-    await rm(dir, { recursive: true, force: true });
+    // No flag moves these.
+    const sockets = PARTS.map(
+      (part) => `/tmp/seaweedfs-${part}-grpc-${ports[`${part}.port.grpc`]}.sock`,
+    );
+    for (const path of [dir, ...sockets]) await rm(path, { recursive: true, force: true });
   }
 
   const bucket = { url: `http://127.0.0.1:${ports['s3.port']}/media`, ...KEYS };

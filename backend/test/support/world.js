@@ -9,6 +9,7 @@ import { setRole } from '../../app/services/operator.js';
 import { startServer } from '../../app/wiring.js';
 import { clientOf, ok } from './client.js';
 import { giveApprovedPhoto, like, signUp } from './members.js';
+import { reservePort } from './ports.js';
 import { freshPostgres, postgresAvailable } from './postgres.js';
 
 /** It runs on from `start`, unless `frozen`. */
@@ -40,7 +41,7 @@ export async function startWorld({
     WEB_DIR: process.env.WEB_DIR,
     ...env,
   };
-  const config = readConfig(settings);
+  const config = readConfig({ ...settings, PORT: await reservePort() });
   const clock = movableClock(now, frozen);
   const mails = [];
   const logs = [];
@@ -69,7 +70,6 @@ export async function startWorld({
         },
         ...options,
       });
-      config.port = server.app.server.address().port;
       Object.assign(world, {
         url: server.url,
         app: server.app,

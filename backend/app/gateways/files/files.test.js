@@ -6,7 +6,7 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
-import { freePort } from '../../../test/support/programs.js';
+import { reservePort } from '../../../test/support/ports.js';
 import { NO_SEAWEED, startSeaweed } from '../../../test/support/seaweed.js';
 import { bucketFiles } from './bucket.js';
 import { folderFiles } from './folder.js';
@@ -87,7 +87,7 @@ test('a bucket that is down, or never answers, is unavailable', async (t) => {
   const silent = createServer(() => {}).listen(0, '127.0.0.1');
   await once(silent, 'listening');
   t.after(() => silent.close().closeAllConnections());
-  for (const port of [await freePort(), silent.address().port]) {
+  for (const port of [await reservePort(), silent.address().port]) {
     const url = `http://127.0.0.1:${port}/media`;
     await assertUnavailable(bucketFiles({ url, accessKey: 'a', secretKey: 'b', timeoutMs: 100 }));
   }
