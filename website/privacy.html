@@ -70,6 +70,10 @@
           your name and photo. They never see your email address, birth date, position or filters. A
           friendship card gives no sign that you also date.
         </li>
+        <li>
+          <strong>Past matches</strong> keep your conversation. If you change your name after it
+          closes, it shows “Past match” in place of your name.
+        </li>
         <li><strong>Members of a room</strong> see your name and what you write there.</li>
         <li>
           <strong>Moderators</strong> see only what was reported, with the profile and the messages

@@ -78,6 +78,7 @@ create table counters (
 create table profiles (
   user_id ${key} primary key references users (id),
   display_name text not null,
+  renamed_at bigint,
   gender text not null,
   gender_label text,
   bio text not null,

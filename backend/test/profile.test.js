@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { OPEN_FILTERS } from '@left-leaning-dating/rules';
+import { OPEN_FILTERS, PAST_MATCH_NAME, SECOND } from '@left-leaning-dating/rules';
 import { ok, outcome } from './support/client.js';
 import { PLAIN_PROFILE } from './support/members.js';
 import { tablesHolding } from './support/tables.js';
@@ -98,6 +98,34 @@ onBothEngines('the profile', {}, (world) => {
     assert.equal((await ok(first.get('/matches'))).items[0].person.displayName, 'Rowan');
     assert.equal((await ok(member.get('/rooms/books/messages'))).items[0].senderName, 'Rowan');
     assert.equal((await ok(seeker.get('/deck?mode=dating'))).card.id, member.id);
+  });
+
+  test('a name chosen after a match closed is kept from that person, however it closed', async () => {
+    const member = await world.member({ displayName: 'Robin' });
+    const [blocked, parted, friend] = await world.members(3);
+    await world.match(member, friend, 'friendship');
+    const socket = await member.socket();
+    for (const other of [parted, friend]) {
+      const matchId = await world.match(member, other);
+      await socket.ask({ type: 'message.send', matchId, kind: 'farewell' });
+    }
+    await world.match(member, blocked);
+    const namesIn = async (reader, list) =>
+      (await ok(reader.get(list))).items.map((item) => (item.person ?? item).displayName);
+
+    await ok(member.patch('/profile', { displayName: 'Rowan' }));
+    world.clock.advance(SECOND);
+    await ok(member.post('/blocks', { userId: blocked.id }));
+    await ok(member.put('/profile', { ...PLAIN_PROFILE, displayName: 'Rowan', bio: 'New' }));
+    assert.deepEqual(await namesIn(blocked, '/matches'), ['Rowan'], 'a name they knew stays');
+
+    await ok(member.put('/profile', { ...PLAIN_PROFILE, displayName: 'Sky' }));
+    await ok(blocked.post('/blocks', { userId: member.id }));
+    assert.deepEqual(await namesIn(blocked, '/matches'), [PAST_MATCH_NAME]);
+    assert.deepEqual(await namesIn(blocked, '/blocks'), [PAST_MATCH_NAME]);
+    assert.deepEqual(await namesIn(parted, '/matches'), [PAST_MATCH_NAME]);
+    assert.deepEqual(await namesIn(friend, '/matches'), ['Sky', 'Sky']);
+    assert.equal((await ok(member.get('/account/export'))).records.lastRename.length, 1);
   });
 
   test('bodies that are too large, broken or not JSON each get their own error', async () => {

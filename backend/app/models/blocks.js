@@ -1,4 +1,4 @@
-import { PAGE, nameOf, past } from './fragments.js';
+import { PAGE, nameSeenBy, past } from './fragments.js';
 
 export const insert = (db, block) => db.insertNew('blocks', block);
 
@@ -18,6 +18,7 @@ export const eitherWay = async (db, memberId) =>
   ).map((row) => row.id);
 
 export const page = (db, blockerId, cursor) => db.all`
-  select blocked_id as id, created_at as sort_key, blocked_id as person_id, ${nameOf('blocked_id')} as display_name
+  select blocked_id as id, created_at as sort_key, blocked_id as person_id,
+    ${nameSeenBy(blockerId, 'blocked_id')} as display_name
   from blocks where blocker_id = ${blockerId} ${past(cursor, 'created_at, blocked_id')}
   order by created_at desc, blocked_id desc limit ${PAGE}`;

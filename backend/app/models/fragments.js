@@ -1,5 +1,5 @@
 // Pieces of SQL that several models share. A `column` argument is SQL text, never input.
-import { LIMITS } from '@left-leaning-dating/rules';
+import { LIMITS, PAST_MATCH_NAME } from '@left-leaning-dating/rules';
 import { sql } from 'kysely';
 
 export const NOTHING = sql``;
@@ -24,6 +24,17 @@ export const mainPhotoOf = (column) =>
 
 export const nameOf = (column) =>
   sql.raw(`(select display_name from profiles where user_id = ${column})`);
+
+/**
+ * A name as one member may read it: not if it was chosen after the pair's last match closed. How that
+ * match closed plays no part, so this gives no block away.
+ */
+export const nameSeenBy = (memberId, column) => sql`(
+  select case when renamed_at is not null and renamed_at >= (
+      select max(case state when 'closed' then active_at else renamed_at + 1 end) from matches
+      where (low_id = ${memberId} and high_id = user_id) or (low_id = user_id and high_id = ${memberId})
+    ) then ${sql.lit(PAST_MATCH_NAME)} else display_name end
+  from profiles where user_id = ${sql.raw(column)})`;
 
 /** The name and standing of the member whom a case or a decision is about. */
 export const TARGET = sql`${nameOf('target_user_id')} as target_name,

@@ -1,6 +1,6 @@
 // A match stores its pair in id order. `low_read` and `high_read` are null until that side has seen it.
 import { sql } from 'kysely';
-import { NOTHING, PAGE, mainPhotoOf, messageWindow, nameOf, past, some } from './fragments.js';
+import { NOTHING, PAGE, mainPhotoOf, messageWindow, nameSeenBy, past, some } from './fragments.js';
 
 export const pairOf = (match) => [match.lowId, match.highId];
 
@@ -35,7 +35,7 @@ const SORT_KEY = `active_at + case state when 'unstarted' then 200000000000000
 /** The page is chosen first, so that names, photos and messages are read for its rows alone. */
 const detailed = (db, memberId, condition) => db.all`
   select t.id, t.mode, t.state, t.created_at, t.sort_key, t.person_id, t.own_read, t.last_seq,
-    ${nameOf('t.person_id')} as display_name, ${mainPhotoOf('t.person_id')} as photo_id,
+    ${nameSeenBy(memberId, 't.person_id')} as display_name, ${mainPhotoOf('t.person_id')} as photo_id,
     m.id as message_id, m.sender_id, m.client_id, m.kind, m.text, m.removed, m.sent_at
   from (
     select id, mode, state, created_at, last_seq, ${sql.raw(SORT_KEY)} as sort_key,

@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 
 export async function collect(db, id) {
   return {
+    lastRename:
+      await db.all`select renamed_at from profiles where user_id = ${id} and renamed_at is not null`,
     swipes:
       await db.all`select to_id, mode, action, undone, created_at from swipes where from_id = ${id} order by id`,
     cardsDealt:

@@ -22,6 +22,10 @@ export const insert = (db, profile) => db.insert('profiles', toRow(profile));
 
 export const update = (db, userId, changes) => db.update('profiles', { userId }, toRow(changes));
 
+/** Keeps the time, if `name` is a new one. */
+export const noteRename = (db, userId, name, now) =>
+  db.run`update profiles set renamed_at = ${now} where user_id = ${userId} and display_name <> ${name}`;
+
 /** Changes a field only while it still holds `from`. */
 export const replace = (db, userId, field, from, to) =>
   db.update('profiles', { userId, [field]: from }, { [field]: to });

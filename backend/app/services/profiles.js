@@ -38,12 +38,17 @@ const changeProfile = (ctx, memberId, change) =>
     return ownProfile(ctx, memberId);
   });
 
+async function updateFields({ db, clock }, memberId, fields) {
+  if (fields.displayName) await profiles.noteRename(db, memberId, fields.displayName, clock.now());
+  return profiles.update(db, memberId, fields);
+}
+
 export function saveProfile(ctx, memberId, form) {
   checkStates(ctx, 'state', [form.state]);
   const fields = { ...form, genderLabel: form.genderLabel || null };
-  return changeProfile(ctx, memberId, async ({ db }) => {
-    if (!(await profiles.update(db, memberId, fields))) {
-      await profiles.insert(db, { userId: memberId, ...FIRST_SETTINGS, ...fields });
+  return changeProfile(ctx, memberId, async (ctx) => {
+    if (!(await updateFields(ctx, memberId, fields))) {
+      await profiles.insert(ctx.db, { userId: memberId, ...FIRST_SETTINGS, ...fields });
     }
   });
 }
@@ -54,7 +59,7 @@ export function editProfile(ctx, memberId, { timeZone, ...fields }) {
   return changeProfile(ctx, memberId, async (ctx) => {
     await requireProfile(ctx, memberId);
     if (timeZone) await users.update(ctx.db, memberId, { timeZone });
-    if (Object.keys(fields).length) await profiles.update(ctx.db, memberId, fields);
+    if (Object.keys(fields).length) await updateFields(ctx, memberId, fields);
   });
 }
 
