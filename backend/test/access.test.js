@@ -20,7 +20,8 @@ const OWNER = [401, 401, 403, 404, 200, 404];
 const STAFF = [401, 401, 403, 403, 403, 200];
 
 const SECRETS = { email: 'very.private@example.org', birthDate: '1987-08-19' };
-const POSITION = { lat: 44.97, lng: -123.03 };
+// North of 60, so that the seconds of a timestamp cannot spell it.
+const POSITION = { lat: 61.22, lng: -149.89 };
 
 /** For each route: the statuses, and the path and body where the route's own pattern is not enough. */
 const expectations = (s) => ({
