@@ -1,7 +1,7 @@
 // Installs the package outside the checkout and runs it there. With PACKAGE_FULL=1 it also installs
 // from a git URL, and lets npm build SQLite's driver each time, which takes some minutes.
 import assert from 'node:assert/strict';
-import { cpSync, existsSync, readdirSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { before, describe, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
@@ -70,12 +70,16 @@ for (const [name, sourceOf] of Object.entries(SOURCES)) {
     });
 
     test('runs the demo, with the whole web app and the website', async (t) => {
-      const { visitor } = await started(t, 'demo');
+      const { server, visitor } = await started(t, 'demo');
       // npm leaves some names out of a package unasked, and Expo's assets have odd ones.
       const files = (root) => readdirSync(root, { recursive: true }).length;
       assert.equal(files(path.join(installed, 'mobile/dist/web')), files(WEB_BUILD));
       const page = String(await ok(visitor.get('/')));
-      await ok(visitor.get(/<script src="([^"]+)"/.exec(page)[1]));
+      const [, address] = /<script src="([^"]+)"/.exec(page);
+      const script = await fetch(server.url + address);
+      assert.equal(script.headers.get('content-encoding'), 'gzip');
+      assert.match(script.headers.get('cache-control'), /immutable/);
+      assert.equal(await script.text(), readFileSync(path.join(WEB_BUILD, address), 'utf8'));
       await ok(visitor.get('/site/'));
 
       const { code, accounts } = (await ok(visitor.get('/config'))).demo;

@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, relative } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { CORES, ROOT, step } from './steps.js';
 
 export const MOBILE = join(ROOT, 'mobile');
@@ -31,7 +32,7 @@ export function appFingerprint(root, env) {
   return hash.update(JSON.stringify(settings.sort())).digest('hex');
 }
 
-async function exportApp(title, folder, flags, options) {
+async function exportApp(title, folder, flags, { env, finish, ...options } = {}) {
   const stamp = `${folder}.stamp`;
   const fingerprint = appFingerprint(ROOT, process.env);
   const built = existsSync(join(folder, 'metadata.json')) && existsSync(stamp);
@@ -42,13 +43,29 @@ async function exportApp(title, folder, flags, options) {
   const workers = ['--max-workers', String(CORES)];
   await step(title, [...expo, 'export', '--output-dir', folder, ...workers, ...flags], {
     cwd: MOBILE,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production' },
+    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production', ...env },
     ...options,
   });
+  finish?.(folder);
   writeFileSync(stamp, fingerprint);
 }
 
-export const buildWeb = () => exportApp('Building the web app', WEB_BUILD, ['-p', 'web']);
+/** The server sends these copies to any browser that takes gzip. */
+function compress(folder) {
+  for (const name of readdirSync(folder, { recursive: true })) {
+    const path = join(folder, name);
+    if (/\.(js|ttf)$/.test(name)) writeFileSync(`${path}.gz`, gzipSync(readFileSync(path)));
+  }
+}
+
+// Expo calls this experimental, so it is on only for the build that the browser tests run.
+const TREE_SHAKING = { EXPO_UNSTABLE_METRO_OPTIMIZE_GRAPH: '1', EXPO_UNSTABLE_TREE_SHAKING: '1' };
+
+export const buildWeb = () =>
+  exportApp('Building the web app', WEB_BUILD, ['-p', 'web'], {
+    env: TREE_SHAKING,
+    finish: compress,
+  });
 
 export function buildPhones(options) {
   const flags = ['-p', 'ios', '-p', 'android'];

@@ -12,6 +12,7 @@ export function pageRoutes(app, { webDir, siteDir }) {
   app.register(fastifyStatic, {
     ...shared,
     root: webDir,
+    preCompressed: true,
     cacheControl: false,
     // Expo puts a hash of the content in the name of every script and asset.
     setHeaders: (reply, file) =>
