@@ -8,7 +8,7 @@ const { SHOTS_DIR } = process.env;
 // What lies behind a dialog cannot be reached, and is checked without it.
 const DIALOG = '[aria-modal=true]';
 const LOOKS = 3;
-const STANDARDS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+const STANDARDS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
 
 async function axeFaults(page) {
   // Legacy mode skips the second window that axe opens for frames, and the app has none.

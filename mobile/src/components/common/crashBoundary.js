@@ -13,6 +13,7 @@ function CrashScreen({ onRetry }) {
       <StateView
         icon="alert-circle-outline"
         title={TITLE}
+        level={1}
         text="That was our fault. Your conversations and unsent messages are safe."
         action={{ label: 'Try again', onPress: onRetry }}
       />

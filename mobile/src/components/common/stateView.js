@@ -7,7 +7,7 @@ import { Icon } from './icon';
 import { useLargeText } from './largeText';
 
 /** An empty, finished or failed state: what happened, and what to do next. */
-export function StateView({ icon, title, text, action, children }) {
+export function StateView({ icon, title, level = 2, text, action, children }) {
   const large = useLargeText();
   return (
     <View style={styles.state}>
@@ -16,7 +16,7 @@ export function StateView({ icon, title, text, action, children }) {
           <Icon name={icon} size={36} color={colors.brand} />
         </View>
       )}
-      <AppText variant="heading" center>
+      <AppText variant="heading" aria-level={level} center>
         {title}
       </AppText>
       {text ? (
