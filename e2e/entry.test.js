@@ -2,26 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LIFETIMES, SECOND } from '@left-leaning-dating/rules';
 import { choose, control, fill, see, seeAlert, tap } from './support/controls.js';
+import { askForCode, signUpIn } from './support/entry.js';
 import { checkScreen, hear, startStage } from './support/index.js';
 
 const NOW = '2027-06-15T12:00:00Z';
 
 const { world, open } = await startStage({ now: NOW });
+const signUp = signUpIn(world);
 
 async function openAtNow(options) {
   return open(null, { prepare: (page) => page.clock.install({ time: NOW }), ...options });
-}
-
-async function askForCode(page, email) {
-  await tap(page, 'Sign up');
-  await fill(page, 'Email', email);
-  await tap(page, 'Send code');
-  await see(page, 'Check your email');
-}
-
-async function signUp(page, email) {
-  await askForCode(page, email);
-  await fill(page, 'Code', world.codeFor(email));
 }
 
 async function giveDate(page, typed) {
@@ -56,6 +46,7 @@ test('Acceptance check 1: a 17-year-old is blocked, and no profile is created', 
   assert.doesNotMatch(await page.locator('#root').innerText(), /18|adult/);
   await agree(page);
   await see(page, "We can't make you an account");
+  await see(page, 'only for people aged 18 and over');
   await checkScreen(page, 'blocked');
   await assertNoAccount();
 });

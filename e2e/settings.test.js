@@ -3,10 +3,12 @@ import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { ok } from '../backend/test/support/client.js';
 import { control, fill, see, seeAlert, tap } from './support/controls.js';
+import { signUpIn } from './support/entry.js';
 import { checkScreen, eventually, hear, reloadOnceKept, startStage } from './support/index.js';
 import { UNBROKEN_NAME } from './support/members.js';
 
 const { world, open } = await startStage();
+const signUp = signUpIn(world);
 
 const profileOf = async (member) => (await ok(member.get('/account'))).profile;
 
@@ -101,7 +103,7 @@ test('an account is deleted only once DELETE is typed', async () => {
   assert.equal((await world.signIn(member.email)).status, 'new');
 });
 
-test('a suspended member reads why, appeals once, and can still export and delete', async () => {
+test('a suspended member reads why, appeals once, exports, deletes, and stays barred', async () => {
   const [member, reporter, moderator] = await world.members(3);
   await world.promote(moderator);
   const page = await openSettings(member);
@@ -137,5 +139,8 @@ test('a suspended member reads why, appeals once, and can still export and delet
   await tap(page, 'Delete account');
   await fill(page, 'Type DELETE to confirm', 'DELETE');
   await tap(page, 'Delete my account');
-  await control(page, 'Sign up').waitFor();
+
+  await signUp(page, member.email);
+  await see(page, 'its account was suspended');
+  await checkScreen(page, 'barred');
 });

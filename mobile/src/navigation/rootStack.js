@@ -34,7 +34,8 @@ const SCREENS = { ...entryScreens, Tabs, ...memberScreens };
 const ROUTES = {
   visitor: ['Welcome', 'SignIn'],
   signUp: ['AgeGate'],
-  blocked: ['Blocked'],
+  underage: ['Blocked'],
+  barred: ['Blocked'],
   opening: ['Opening'],
   suspended: ['Suspended', 'DeleteAccount'],
   setup: ['Setup', 'DeleteAccount'],

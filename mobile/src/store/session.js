@@ -26,7 +26,11 @@ export const { unsentSettled } = sessionSlice.actions;
 
 export const selectIsMember = (state) => state.session.phase === 'member';
 
-const PHASE_OF_STATUS = { member: 'member', new: 'signUp', blocked: 'blocked' };
+/** At the gate a refusal is for the date just given. Before it, the cause may also be a ban. */
+const phaseAfter = (phase, status) =>
+  ({ member: 'member', new: 'signUp', blocked: phase === 'signUp' ? 'underage' : 'barred' })[
+    status
+  ];
 
 /** Removes all but `unsent`. The token goes last: rows without one are read as an expired session. */
 export async function wipeDevice({ tokenVault, storage }, unsent, { save = true } = {}) {
@@ -39,7 +43,7 @@ export async function wipeDevice({ tokenVault, storage }, unsent, { save = true 
 export const beginSession =
   ({ status, token = null }) =>
   async (dispatch, getState, device) => {
-    const phase = PHASE_OF_STATUS[status];
+    const phase = phaseAfter(getState().session.phase, status);
     await wipeDevice(device, getState().session.unsent);
     // Where the device cannot store it, the session still lasts until the app closes.
     if (token) {
