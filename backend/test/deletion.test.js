@@ -1,15 +1,15 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { CLOSE_CODES, DAY, DELETED_NAME } from '@left-leaning-dating/rules';
 import { hashEmail } from '../app/services/keys.js';
-import { ok, outcome } from './support/client.js';
+import { clientOf, ok, outcome } from './support/client.js';
 import { couple } from './support/couple.js';
 import { dealEarlier, swipeOn } from './support/members.js';
 import { qrPicture, voiceClip } from './support/pictures.js';
 import { moderatorIn } from './support/staff.js';
 import { tablesHolding } from './support/tables.js';
-import { onBothEngines } from './support/world.js';
+import { onBothEngines, startWorld } from './support/world.js';
 
 const LEAVER = {
   email: 'leaver@example.org',
@@ -115,4 +115,25 @@ onBothEngines('deleting an account', {}, (world) => {
     assert.deepEqual(await tablesHolding(world.ctx, member.id), ['users']);
     assert.notEqual((await world.member({ email: member.email })).id, member.id);
   });
+});
+
+test("a deleted member's email, and a minor's, leave SQLite's files too", async (t) => {
+  const world = await startWorld();
+  t.after(() => world.stop());
+  const { sqliteFile } = world.ctx.config;
+  const onDisk = (email) =>
+    [sqliteFile, `${sqliteFile}-wal`].some((file) => readFileSync(file).includes(email));
+
+  const member = await world.member();
+  assert.ok(onDisk(member.email));
+  await ok(member.delete('/account', { confirm: 'DELETE' }));
+  assert.ok(!onDisk(member.email));
+
+  const minor = 'minor@example.org';
+  const gate = clientOf(world.url, (await world.signIn(minor)).token);
+  assert.ok(onDisk(minor));
+  const birthDate = `${new Date().getFullYear() - 15}-01-01`;
+  await ok(gate.post('/auth/birthdate', { birthDate, timeZone: 'UTC', acceptTerms: true }));
+  await world.runJobs();
+  assert.ok(!onDisk(minor));
 });

@@ -13,7 +13,7 @@ import { ownPhotos } from './photos.js';
 import { filtersOf, ownProfile } from './profiles.js';
 import { cutOff, suspensionOf } from './suspensions.js';
 import { discardAll, ownVoice, tryErasing } from './uploads.js';
-import { markStale, withMembersLocked } from './work.js';
+import { logFailure, markStale, withMembersLocked } from './work.js';
 
 const withIsoTimes = (row) =>
   Object.fromEntries(
@@ -95,4 +95,5 @@ export async function deleteAccount(ctx, memberId) {
     await syncDeckRows(ctx, [memberId]);
   });
   await tryErasing(ctx);
+  await ctx.db.scrub().catch(logFailure(ctx, 'scrubbing'));
 }

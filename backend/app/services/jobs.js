@@ -20,6 +20,7 @@ async function clearExpired(ctx) {
   await users.forgetDeleted(ctx.db, now - LIFETIMES.deletedEmailHash);
   await endIdleSessions(ctx);
   await eraseOldEvidence(ctx);
+  await ctx.db.scrub();
   await eraseDeletedMedia(ctx);
 }
 

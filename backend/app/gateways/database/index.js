@@ -117,6 +117,11 @@ class Handle {
     return result;
   }
 
+  /** Drops the copies of deleted rows that the engine's files still hold. Not for a transaction. */
+  scrub() {
+    return this.engine.scrub(this.kysely);
+  }
+
   close() {
     return this.kysely.destroy();
   }

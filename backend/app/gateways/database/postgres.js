@@ -110,6 +110,8 @@ export function postgresEngine(url) {
     dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }),
     /** From now on a statement that takes longer is an outage, and its connection is dropped. */
     giveUpAfter: (ms) => void (patienceMs = ms),
+    // Autovacuum frees deleted rows in its own time.
+    scrub: async () => {},
     among: (values) => sql`= any(${values})`,
     given(columns) {
       const lists = columns.map(({ type, values }) => sql`cast(${values} as ${sql.raw(type)}[])`);

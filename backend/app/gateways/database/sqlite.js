@@ -4,6 +4,7 @@ import { databaseOutage, diskFull } from './outage.js';
 
 const KEPT_STATEMENTS = 500;
 const CACHE_KB = 48 * 1024;
+const LOCK_WAIT_MS = 5000;
 
 // Kysely would run migrations outside a transaction, where a crash leaves half a schema.
 class TransactionalAdapter extends SqliteAdapter {
@@ -28,7 +29,7 @@ function reportingOutages(run) {
 }
 
 export function sqliteEngine(file) {
-  const database = new Database(file);
+  const database = new Database(file, { timeout: LOCK_WAIT_MS });
   database.pragma('journal_mode = WAL');
   // FULL syncs each commit, so whatever was acknowledged survives a power cut.
   database.pragma('synchronous = FULL');
@@ -57,11 +58,22 @@ export function sqliteEngine(file) {
     return kept;
   }
 
+  function scrub() {
+    // Waiting for a backup to end would hold up the whole server. The next call does the work then.
+    database.pragma('busy_timeout = 0');
+    try {
+      database.pragma('wal_checkpoint(TRUNCATE)');
+    } finally {
+      database.pragma(`busy_timeout = ${LOCK_WAIT_MS}`);
+    }
+  }
+
   return {
     name: 'sqlite',
     dialect: new Dialect({ database: { prepare, close: () => database.close() } }),
     // A statement runs on this thread, where nothing can interrupt it.
     giveUpAfter() {},
+    scrub: (kysely) => kysely.connection().execute(scrub),
     among: (values) => sql`in (select value from json_each(${JSON.stringify(values)}))`,
     given(columns) {
       const rows = columns[0].values.map((_, row) => columns.map(({ values }) => values[row]));
