@@ -24,6 +24,13 @@ export const ERROR_STATUS = {
 /** Whether the same request may succeed later, unchanged. */
 export const mayPass = (code) => code === 'rate_limited' || ERROR_STATUS[code] >= 500;
 
+/** The first message for each field, in the shape of an API error's `fields`. */
+export function fieldErrors(issues) {
+  const fields = {};
+  for (const { path, message } of issues) fields[path[0] ?? 'value'] ??= message;
+  return fields;
+}
+
 /** The `type` of every socket frame. */
 export const FRAMES = {
   auth: 'auth',

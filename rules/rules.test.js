@@ -5,11 +5,12 @@ import {
   birthDateProblem,
   birthdayAt,
   distanceBand,
+  fieldErrors,
   kilometresBetween,
   readHeight,
   roundPosition,
 } from './index.js';
-import { code, email, fieldErrors, filtersForm, messageText, profileFields } from './schemas.js';
+import { code, email, filtersForm, messageText, profileFields } from './schemas.js';
 
 test('someone born on 29 February turns 18 on 1 March', () => {
   assert.equal(ageOn('2008-02-29', '2026-02-28'), 17);

@@ -147,10 +147,3 @@ export const deletionForm = z.object({
     .string('Type DELETE to confirm.')
     .check(z.trim(), z.regex(/^DELETE$/, 'Type DELETE to confirm.')),
 });
-
-/** The first message for each field, in the shape of an API error's `fields`. */
-export function fieldErrors(issues) {
-  const fields = {};
-  for (const { path, message } of issues) fields[path[0] ?? 'value'] ??= message;
-  return fields;
-}

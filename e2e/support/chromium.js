@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { chromium } from 'playwright-core';
+import { findProgram } from '../../backend/test/support/programs.js';
 
 // The headless shell draws the same pages with a third less work.
 const PROGRAMS = [
@@ -12,11 +12,10 @@ const PROGRAMS = [
 ];
 
 /** The browser that CHROMIUM_PATH names, else the first on PATH, else null. */
-export function findChromium({ CHROMIUM_PATH, PATH = '' } = process.env) {
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : PROGRAMS.flatMap((name) => PATH.split(path.delimiter).map((dir) => path.join(dir, name)));
-  return candidates.find((candidate) => existsSync(candidate)) ?? null;
+export function findChromium() {
+  const named = process.env.CHROMIUM_PATH;
+  if (named) return existsSync(named) ? named : null;
+  return PROGRAMS.map((name) => findProgram(name)).find(Boolean) ?? null;
 }
 
 export function launchChromium() {

@@ -1,6 +1,5 @@
 // Turns whatever was thrown into the API's one error shape.
-import { LIMITS } from '@left-leaning-dating/rules';
-import { fieldErrors } from '@left-leaning-dating/rules/schemas';
+import { LIMITS, fieldErrors } from '@left-leaning-dating/rules';
 import { safeParse } from 'zod';
 import { AppError, invalid, loggable } from '../errors.js';
 

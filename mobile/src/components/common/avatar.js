@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius } from '../../theme';
+import { CoverPhoto } from './coverPhoto';
 import { Icon } from './icon';
 
 /** A round photo, over a silhouette that shows while there is none. The name beside it labels it. */
@@ -11,14 +11,7 @@ export function Avatar({ uri, size = 48, ring, style }) {
       style={[styles.circle, { width: size, height: size }, ring && styles.ring, style]}
     >
       <Icon name="person" size={size / 2} color={colors.brand} />
-      {uri ? (
-        <Image
-          source={{ uri }}
-          accessibilityLabel=""
-          draggable={false}
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {uri ? <CoverPhoto uri={uri} /> : null}
     </View>
   );
 }

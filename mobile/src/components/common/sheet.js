@@ -1,4 +1,4 @@
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, COLUMN_WIDTH, radius, shadow, space } from '../../theme';
 import { AppText } from './appText';
@@ -7,6 +7,7 @@ import { ErrorText } from './field';
 import { IconButton } from './iconButton';
 import { KeyboardAvoidingView } from './keyboard';
 import { useLargeText } from './largeText';
+import { Overlay } from './overlay';
 
 // A title may hold a name, and shares its line with Close.
 const TITLE_SCALE = 1.7;
@@ -54,16 +55,9 @@ export function SheetFrame({ title, onClose, children }) {
 export function Sheet({ visible, ...frame }) {
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={frame.title}
-      onRequestClose={frame.onClose}
-    >
+    <Overlay label={frame.title} onClose={frame.onClose}>
       <SheetFrame {...frame} />
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,9 +1,7 @@
+import { fieldErrors } from '@left-leaning-dating/rules';
 import { useRef, useState } from 'react';
 
 const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
-
-const byField = (issues) =>
-  Object.fromEntries([...issues].reverse().map(({ path, message }) => [path[0], message]));
 
 async function failureOf(send) {
   try {
@@ -42,7 +40,7 @@ export function useForm({ initial, schema, onSubmit, onChange }) {
       ({ path }) => names?.includes(path[0]) ?? true,
     );
     setProblem(null);
-    setErrors(byField(issues));
+    setErrors(fieldErrors(issues));
     return { data: parsed.data, valid: issues.length === 0 };
   }
 

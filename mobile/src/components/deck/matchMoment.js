@@ -1,7 +1,7 @@
 import { CONSENT_NOTICE } from '@left-leaning-dating/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useDispatch } from 'react-redux';
@@ -12,6 +12,7 @@ import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
 import { Notice } from '../common/notice';
+import { Overlay } from '../common/overlay';
 import { MatchPhotos } from './matchPhotos';
 
 const TITLE = "Let's go";
@@ -20,16 +21,9 @@ const TITLE = "Let's go";
 function Layer({ onClose, children }) {
   if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={TITLE}
-      onRequestClose={onClose}
-    >
+    <Overlay label={TITLE} onClose={onClose}>
       {children}
-    </Modal>
+    </Overlay>
   );
 }
 

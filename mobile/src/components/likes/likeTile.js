@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 import { colors, radius, space } from '../../theme';
 import { AppText } from '../common/appText';
 import { Shade } from '../common/card/shade';
+import { CoverPhoto } from '../common/coverPhoto';
 import { Tappable } from '../common/tappable';
 
 export function LikeTile({ person, wide, onPress }) {
@@ -12,13 +12,7 @@ export function LikeTile({ person, wide, onPress }) {
       onPress={onPress}
       style={[styles.tile, wide && styles.wide]}
     >
-      <Image
-        source={person.photoUrl}
-        accessibilityLabel=""
-        recyclingKey={person.id}
-        draggable={false}
-        style={StyleSheet.absoluteFill}
-      />
+      <CoverPhoto uri={person.photoUrl} recyclingKey={person.id} />
       <Shade style={styles.caption}>
         <AppText tone="onBrand" bold numberOfLines={3}>
           {person.displayName}

@@ -1,7 +1,7 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../../theme';
 import { AppText } from '../common/appText';
+import { CoverPhoto } from '../common/coverPhoto';
 import { Icon } from '../common/icon';
 import { Tappable } from '../common/tappable';
 import { PHOTO_STATES, photoState } from './photoState';
@@ -12,16 +12,7 @@ function Face({ uri, icon, caption, tone = 'brand', children }) {
   return (
     <>
       <View style={styles.picture}>
-        {uri ? (
-          <Image
-            source={{ uri }}
-            accessibilityLabel=""
-            draggable={false}
-            style={StyleSheet.absoluteFill}
-          />
-        ) : (
-          <Icon name={icon} size={28} color={colors[tone]} />
-        )}
+        {uri ? <CoverPhoto uri={uri} /> : <Icon name={icon} size={28} color={colors[tone]} />}
         {children}
       </View>
       <AppText
