@@ -21,8 +21,8 @@ const SUITES = {
   browser: {
     web: true,
     needs: ['chromium'],
-    // Each file keeps a browser and a server busy.
-    run: () => runNodeTests(['e2e'], Math.ceil(CORES / 2)),
+    // Each file has a browser and a server. One alone leaves a core idle while it waits for frames.
+    run: () => runNodeTests(['e2e'], Math.min(CORES, 2)),
   },
 };
 

@@ -23,5 +23,6 @@ export function launchChromium() {
   if (!executablePath) {
     throw new Error('No Chromium was found. Install it, or set CHROMIUM_PATH to its program.');
   }
-  return chromium.launch({ executablePath });
+  // An emulated graphics card costs more than drawing without one.
+  return chromium.launch({ executablePath, args: ['--disable-gpu'] });
 }
