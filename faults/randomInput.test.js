@@ -5,7 +5,7 @@ import { FRAMES } from '@left-leaning-dating/rules';
 import fc from 'fast-check';
 import { z } from 'zod';
 import { MEMBER_FRAMES } from '../backend/app/routes/frames.js';
-import { DEFAULT_LIMITS } from '../backend/app/services/allowances.js';
+import { DEFAULT_LIMITS } from '../backend/app/services/common/rateLimits.js';
 import { connect, ok } from '../backend/test/support/client.js';
 import { distinctPicture, voiceClip } from '../backend/test/support/pictures.js';
 import { approvingChecker, setScene } from '../backend/test/support/scene.js';

@@ -4,8 +4,8 @@ import path from 'node:path';
 import dotenv from 'dotenv';
 import { z } from 'zod';
 import { SetupError } from './errors.js';
-import { REGIONS } from './services/regions.js';
-import { DEFAULT_THRESHOLDS } from './services/photoVerdict.js';
+import { REGIONS } from './services/common/regions.js';
+import { DEFAULT_THRESHOLDS } from './services/media/photoVerdict.js';
 
 const ROOT = path.resolve(import.meta.dirname, '../..');
 

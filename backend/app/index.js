@@ -7,13 +7,13 @@ import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import { loggable } from './errors.js';
 import { Hub } from './gateways/hub.js';
-import { sendFailure, validate } from './routes/failures.js';
+import { sendFailure, validate } from './routes/errorHandler.js';
 import { apiRoutes } from './routes/index.js';
-import { pageRoutes } from './routes/pages.js';
-import { DEFAULT_LIMITS } from './services/allowances.js';
+import { pageRoutes } from './routes/staticFiles.js';
+import { DEFAULT_LIMITS } from './services/common/rateLimits.js';
 import { createJobs } from './services/jobs.js';
-import { createMessageWriter } from './services/messages.js';
-import { createPhotoChecks } from './services/photoChecks.js';
+import { createMessageWriter } from './services/chats/messages.js';
+import { createPhotoChecks } from './services/media/photoChecks.js';
 
 export const systemClock = { now: () => Date.now() };
 

@@ -13,7 +13,7 @@ import { fingerprintDistance } from './gateways/photos/fingerprint.js';
 import { localPush, withOperatorPush } from './gateways/push.js';
 import { cleanVoice } from './gateways/voice.js';
 import { createApp } from './index.js';
-import { checkRegion } from './services/operator.js';
+import { checkRegion } from './services/operator/operator.js';
 import { closerFor } from './stopping.js';
 
 const STATEMENT_PATIENCE = 15 * SECOND;

@@ -1,5 +1,5 @@
 import { systemClock } from '../app/index.js';
-import * as operator from '../app/services/operator.js';
+import * as operator from '../app/services/operator/operator.js';
 import { closeGateways, openGateways } from '../app/wiring.js';
 import { needSqlite } from './needs.js';
 

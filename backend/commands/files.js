@@ -1,4 +1,4 @@
-import { fileKey } from '../app/services/links.js';
+import { fileKey } from '../app/services/common/mediaUrls.js';
 
 /**
  * Every file that the database knows of, as `{key, needed}`. One of a deleted item may be held as

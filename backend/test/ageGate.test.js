@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 import { DAY, HOUR } from '@left-leaning-dating/rules';
-import { liftHold } from '../app/services/operator.js';
+import { liftHold } from '../app/services/operator/operator.js';
 import { clientOf, ok, outcome } from './support/client.js';
 import { PLAIN_PROFILE, dealEarlier, swipeOn } from './support/members.js';
 import { tablesHolding } from './support/tables.js';

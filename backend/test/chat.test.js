@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, FAREWELL_TEXT, MINUTE } from '@left-leaning-dating/rules';
-import { postToMatch } from '../app/services/messages.js';
+import { postToMatch } from '../app/services/chats/messages.js';
 import { clientOf, ok, outcome } from './support/client.js';
 import { couple } from './support/couple.js';
 import { onBothEngines } from './support/world.js';

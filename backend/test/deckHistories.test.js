@@ -11,7 +11,7 @@ import {
   OPEN_FILTERS,
 } from '@left-leaning-dating/rules';
 import fc from 'fast-check';
-import { postToMatch } from '../app/services/messages.js';
+import { postToMatch } from '../app/services/chats/messages.js';
 import { newClientId, ok } from './support/client.js';
 import { swipeOn } from './support/members.js';
 import { NaiveDeck } from './support/naiveDeck.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addRoom, retireRoom } from '../app/services/operator.js';
+import { addRoom, retireRoom } from '../app/services/operator/operator.js';
 import { ok, outcome } from './support/client.js';
 import { gathering } from './support/gathering.js';
 import { onBothEngines } from './support/world.js';

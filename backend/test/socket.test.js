@@ -6,7 +6,7 @@ import path from 'node:path';
 import { after, test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CLOSE_CODES } from '@left-leaning-dating/rules';
-import { tell } from '../app/services/work.js';
+import { tell } from '../app/services/common/work.js';
 import { connect, ok } from './support/client.js';
 import { couple } from './support/couple.js';
 import { eventually } from './support/programs.js';

@@ -1,10 +1,10 @@
 import { appealForm, deletionForm } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
-import { accountOf, deleteAccount, dismissNotice, exportAccount } from '../services/account.js';
-import { registerDevice, unregisterDevices } from '../services/sessions.js';
-import { appeal } from '../services/suspensions.js';
+import { accountOf, deleteAccount, dismissNotice, exportAccount } from '../services/profile/account.js';
+import { registerDevice, unregisterDevices } from '../services/entry/sessions.js';
+import { appeal } from '../services/moderation/suspensions.js';
 import { byId, printable } from './inputs.js';
-import * as shapes from './shapes.js';
+import * as shapes from './responses.js';
 
 const device = z.object({
   pushToken: printable('pushToken', 600),

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { listMatches, markRead, matchFor } from '../services/matches.js';
-import { matchHistory } from '../services/messages.js';
-import { listRooms, roomHistory } from '../services/rooms.js';
+import { listMatches, markRead, matchFor } from '../services/chats/matches.js';
+import { matchHistory } from '../services/chats/messages.js';
+import { listRooms, roomHistory } from '../services/chats/rooms.js';
 import { byId, messageWindow, paged } from './inputs.js';
-import * as shapes from './shapes.js';
+import * as shapes from './responses.js';
 
 export function chatRoutes(route, ctx) {
   route(

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { openCard } from '../services/cards.js';
-import { deal } from '../services/deck.js';
-import { listLikes, listPasses, swipe, undoPass } from '../services/swipes.js';
+import { openCard } from '../services/members/cards.js';
+import { deal } from '../services/deck/deck.js';
+import { listLikes, listPasses, swipe, undoPass } from '../services/deck/swipes.js';
 import { byId, byMode, clientId, id, mode, pagedByMode } from './inputs.js';
-import * as shapes from './shapes.js';
+import * as shapes from './responses.js';
 
 const decision = z.object({
   clientId,

@@ -1,13 +1,13 @@
 import { INTENTIONS, LIFESTYLE, MINUTE } from '@left-leaning-dating/rules';
 import { code, email } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
-import { passGate } from '../services/ageGate.js';
-import { checkHealth } from '../services/operator.js';
-import { REGIONS } from '../services/regions.js';
-import { signOut } from '../services/sessions.js';
-import { sendCode, verifyCode } from '../services/signIn.js';
+import { passGate } from '../services/entry/ageGate.js';
+import { checkHealth } from '../services/operator/operator.js';
+import { REGIONS } from '../services/common/regions.js';
+import { signOut } from '../services/entry/sessions.js';
+import { sendCode, verifyCode } from '../services/entry/signIn.js';
 import { timeZone } from './inputs.js';
-import * as shapes from './shapes.js';
+import * as shapes from './responses.js';
 
 const DATE_MESSAGE = 'Give the date as YYYY-MM-DD.';
 

@@ -2,8 +2,8 @@
 import { FRAMES } from '@left-leaning-dating/rules';
 import { messageText } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
-import { postToMatch } from '../services/messages.js';
-import { postToRoom, setMembership } from '../services/rooms.js';
+import { postToMatch } from '../services/chats/messages.js';
+import { postToRoom, setMembership } from '../services/chats/rooms.js';
 import { clientId, id } from './inputs.js';
 
 const rule = (field, error, holds) => z.refine(holds, { path: [field], error });

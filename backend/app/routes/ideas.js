@@ -1,9 +1,9 @@
 import { IDEA_STATUSES } from '@left-leaning-dating/rules';
 import { ideaForm } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
-import { listIdeas, setIdeaStatus, setVote, submitIdea } from '../services/ideas.js';
+import { listIdeas, setIdeaStatus, setVote, submitIdea } from '../services/ideas/ideas.js';
 import { byId, paged } from './inputs.js';
-import * as shapes from './shapes.js';
+import * as shapes from './responses.js';
 
 const marking = z.object({
   status: z.enum(IDEA_STATUSES, 'The status is open, planned, built or hidden.'),

@@ -1,9 +1,9 @@
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import { LIMITS, MINUTE } from '@left-leaning-dating/rules';
-import { rateLimited } from '../services/allowances.js';
+import { rateLimited } from '../services/common/rateLimits.js';
 import { accountRoutes } from './account.js';
-import { closeByDefault, routesOn } from './api.js';
+import { closeByDefault, routesOn } from './defineRoute.js';
 import { chatRoutes } from './chats.js';
 import { deckRoutes } from './deck.js';
 import { entryRoutes } from './entry.js';

@@ -1,7 +1,7 @@
 // Pieces of requests that no form types. What members type is in the shared rules.
 import { MODES } from '@left-leaning-dating/rules';
 import { z } from 'zod';
-import { isTimeZone } from '../services/calendar.js';
+import { isTimeZone } from '../services/common/calendar.js';
 
 /** A malformed id is simply one that does not exist. */
 export const id = z

@@ -2,11 +2,11 @@ import { LIMITS } from '@left-leaning-dating/rules';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { invalid } from '../errors.js';
-import { askReview, orderPhotos } from '../services/photos.js';
-import { deleteMedia, upload } from '../services/uploads.js';
-import { uploadTooLarge } from './failures.js';
+import { askReview, orderPhotos } from '../services/media/photos.js';
+import { deleteMedia, upload } from '../services/media/uploads.js';
+import { uploadTooLarge } from './errorHandler.js';
 import { byId, clientId, id } from './inputs.js';
-import * as shapes from './shapes.js';
+import * as shapes from './responses.js';
 
 const FORM_OVERHEAD = 64 * 1024;
 

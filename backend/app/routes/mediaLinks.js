@@ -1,9 +1,9 @@
 import { DAY, SECOND } from '@left-leaning-dating/rules';
 import rangeParser from 'range-parser';
 import { z } from 'zod';
-import { LINK_AUDIENCES, openLink } from '../services/links.js';
+import { LINK_AUDIENCES, openLink } from '../services/common/mediaUrls.js';
 import { id } from './inputs.js';
-import { failure } from './shapes.js';
+import { failure } from './responses.js';
 
 // A damaged link is one that does not open, so nothing here is refused as invalid.
 const schema = {

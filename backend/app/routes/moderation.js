@@ -1,10 +1,10 @@
 import { CASE_ACTIONS, CASE_KINDS } from '@left-leaning-dating/rules';
 import { note } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
-import { decide, reverse } from '../services/decisions.js';
-import { countCases, listCases, listDecisions, readCase } from '../services/queue.js';
+import { decide, reverse } from '../services/moderation/decisions.js';
+import { countCases, listCases, listDecisions, readCase } from '../services/moderation/queue.js';
 import { byId, paged } from './inputs.js';
-import * as shapes from './shapes.js';
+import * as shapes from './responses.js';
 
 const ruling = z.object({
   action: z.enum(CASE_ACTIONS, 'The action is dismiss, remove or suspend.'),

@@ -5,9 +5,9 @@ import {
   profileForm,
 } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
-import * as profiles from '../services/profiles.js';
+import * as profiles from '../services/profile/profiles.js';
 import { byMode, timeZone } from './inputs.js';
-import * as shapes from './shapes.js';
+import * as shapes from './responses.js';
 
 const changes = z
   .object({

@@ -1,9 +1,9 @@
 import { reportFields } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
-import { block, listBlocks, unblock } from '../services/blocks.js';
-import { fileReport } from '../services/reports.js';
+import { block, listBlocks, unblock } from '../services/safety/blocks.js';
+import { fileReport } from '../services/safety/reports.js';
 import { id, paged } from './inputs.js';
-import * as shapes from './shapes.js';
+import * as shapes from './responses.js';
 
 const byUser = z.object({ userId: id });
 

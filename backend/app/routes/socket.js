@@ -1,8 +1,8 @@
 import { CLOSE_CODES, FRAMES, MINUTE, SECOND } from '@left-leaning-dating/rules';
 import { invalid } from '../errors.js';
-import { rateLimited } from '../services/allowances.js';
-import { activeMemberFor, hearing } from '../services/sessions.js';
-import { asAppError, validate } from './failures.js';
+import { rateLimited } from '../services/common/rateLimits.js';
+import { activeMemberFor, hearing } from '../services/entry/sessions.js';
+import { asAppError, validate } from './errorHandler.js';
 import { MEMBER_FRAMES } from './frames.js';
 
 const AUTH_WAIT = 10 * SECOND;

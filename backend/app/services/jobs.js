@@ -3,12 +3,12 @@ import { DAY, LIFETIMES, MINUTE, SECOND } from '@left-leaning-dating/rules';
 import * as counters from '../models/counters.js';
 import * as entry from '../models/entry.js';
 import * as users from '../models/users.js';
-import { markBirthdays } from './deckRows.js';
-import { eraseOldEvidence } from './evidence.js';
-import { sendReminders } from './matches.js';
-import { endIdleSessions } from './sessions.js';
-import { eraseDeletedMedia } from './uploads.js';
-import { logFailure } from './work.js';
+import { markBirthdays } from './members/deckRows.js';
+import { eraseOldEvidence } from './moderation/evidence.js';
+import { sendReminders } from './chats/matches.js';
+import { endIdleSessions } from './entry/sessions.js';
+import { eraseDeletedMedia } from './media/uploads.js';
+import { logFailure } from './common/work.js';
 
 const TICK = 3 * SECOND;
 

@@ -1,4 +1,4 @@
-import { addRoom } from '../../app/services/operator.js';
+import { addRoom } from '../../app/services/operator/operator.js';
 import { newClientId, ok } from './client.js';
 
 /** A new room with `count` members in it, each with an open `link`. */

@@ -1,8 +1,8 @@
 // Members for tests. They sign up through the real routes; only two slow steps are cut short.
 import * as media from '../../app/models/media.js';
-import { randomId } from '../../app/services/keys.js';
-import { fileKey } from '../../app/services/links.js';
-import { asActiveMember, memberChanged } from '../../app/services/members.js';
+import { randomId } from '../../app/services/common/keys.js';
+import { fileKey } from '../../app/services/common/mediaUrls.js';
+import { asActiveMember, memberChanged } from '../../app/services/members/members.js';
 import { clientOf, newClientId, ok } from './client.js';
 import { plainPicture } from './pictures.js';
 

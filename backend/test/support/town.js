@@ -1,4 +1,4 @@
-import { stateCodes } from '../../app/services/regions.js';
+import { stateCodes } from '../../app/services/common/regions.js';
 import { ok } from './client.js';
 
 let founded = 0;

@@ -5,7 +5,7 @@ import path from 'node:path';
 import { after, before, describe } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { readConfig } from '../../app/config.js';
-import { setRole } from '../../app/services/operator.js';
+import { setRole } from '../../app/services/operator/operator.js';
 import { startServer } from '../../app/wiring.js';
 import { clientOf, ok } from './client.js';
 import { giveApprovedPhoto, like, signUp } from './members.js';

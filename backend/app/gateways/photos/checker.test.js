@@ -7,7 +7,7 @@ import {
   plainPicture,
   qrPicture,
 } from '../../../test/support/pictures.js';
-import { DEFAULT_THRESHOLDS } from '../../services/photoVerdict.js';
+import { DEFAULT_THRESHOLDS } from '../../services/media/photoVerdict.js';
 import { createPhotoChecker } from './checker.js';
 
 const support = (name) => new URL(`../../../test/support/${name}`, import.meta.url).href;

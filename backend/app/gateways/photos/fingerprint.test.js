@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { alteredCopies, distinctPicture, plainPicture } from '../../../test/support/pictures.js';
-import { DEFAULT_THRESHOLDS } from '../../services/photoVerdict.js';
+import { DEFAULT_THRESHOLDS } from '../../services/media/photoVerdict.js';
 import { fingerprintDistance, fingerprintOf } from './fingerprint.js';
 import { pixelsOf } from './pixels.js';
 

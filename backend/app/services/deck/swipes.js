@@ -1,0 +1,94 @@
+import { isAdultAge } from '@left-leaning-dating/rules';
+import { AppError, notFound } from '../../errors.js';
+import * as deals from '../../models/deals.js';
+import * as profiles from '../../models/profiles.js';
+import * as swipes from '../../models/swipes.js';
+import { ageOf } from '../common/calendar.js';
+import { personView, wasOffered } from '../members/cards.js';
+import { orderedId, randomId } from '../common/keys.js';
+import { formMatch, matchFor } from '../chats/matches.js';
+import { listOf } from '../common/pagination.js';
+import { markStale, withMembersLocked } from '../common/work.js';
+
+async function refuseLike(ctx, memberId, mode) {
+  const profile = await profiles.find(ctx.db, memberId);
+  if (profile && !isAdultAge(ageOf(profile, ctx.clock.now()))) {
+    throw new AppError('forbidden', 'Liking is for adults only.');
+  }
+  if (profile && !profile.modes[mode])
+    throw new AppError('mode_off', `Turn on ${mode} to like someone here.`);
+  throw new AppError('photo_needed', 'You need an approved photo before you can like someone.');
+}
+
+// With both members locked, two likes at the same instant are judged in turn and make one match.
+export const swipe = (ctx, memberId, { clientId, toId, mode, action }) =>
+  withMembersLocked(ctx, [memberId, toId], async (ctx) => {
+    const { db } = ctx;
+    const earlier = await swipes.findByClientId(db, memberId, clientId);
+    if (earlier)
+      return {
+        id: earlier.id,
+        match: earlier.matchId && (await matchFor(ctx, memberId, earlier.matchId)),
+      };
+
+    const relation = await swipes.relation(db, memberId, toId, mode);
+    if (!wasOffered(relation)) throw notFound();
+    if (relation.ownAction === action) return { id: relation.ownSwipeId, match: null };
+    if (relation.ownAction)
+      throw new AppError('already_decided', 'You have already decided on this person.');
+    const liking = action === 'like';
+    if (liking && !relation.takesPart) await refuseLike(ctx, memberId, mode);
+
+    const createdAt = ctx.clock.now();
+    const id = orderedId(createdAt);
+    const matchId = liking && relation.theirAction === 'like' ? randomId() : null;
+    await swipes.insert(db, {
+      id,
+      fromId: memberId,
+      toId,
+      mode,
+      action,
+      clientId,
+      matchId,
+      createdAt,
+    });
+    await deals.markDecided(db, memberId, mode, toId);
+    await swipes.dropLeads(db, memberId, mode, toId);
+    if (liking && !relation.theirAction) {
+      await swipes.addLead(db, {
+        viewerId: toId,
+        mode,
+        kind: 'liker',
+        personId: memberId,
+        createdAt,
+      });
+      await markStale(ctx, [toId], 'likes');
+    }
+    const match =
+      matchId && (await formMatch(ctx, { id: matchId, mode, memberId, personId: toId }));
+    await markStale(ctx, [memberId], 'deck', 'likes', 'passes');
+    return { id, match };
+  });
+
+export async function undoPass(ctx, memberId, swipeId) {
+  const pass = await swipes.findPass(ctx.db, swipeId, memberId);
+  if (!pass) throw notFound();
+  const { toId, mode } = pass;
+  await withMembersLocked(ctx, [memberId, toId], async (ctx) => {
+    if (!(await swipes.markUndone(ctx.db, pass.id))) return;
+    const lead = { viewerId: memberId, mode, personId: toId, createdAt: ctx.clock.now() };
+    await swipes.addLead(ctx.db, { ...lead, kind: 'undone' });
+    const { theirAction } = await swipes.relation(ctx.db, memberId, toId, mode);
+    if (theirAction === 'like') await swipes.addLead(ctx.db, { ...lead, kind: 'liker' });
+    await markStale(ctx, [memberId], 'deck', 'likes', 'passes');
+  });
+}
+
+export const listLikes = async (ctx, memberId, { mode, cursor }) =>
+  listOf(await swipes.likers(ctx.db, memberId, mode, cursor), (row) => personView(ctx, row));
+
+export const listPasses = async (ctx, memberId, { mode, cursor }) =>
+  listOf(await swipes.passes(ctx.db, memberId, mode, cursor), (row) => ({
+    id: row.id,
+    person: personView(ctx, row),
+  }));

@@ -1,0 +1,152 @@
+import { HOUR, LIMITS } from '@left-leaning-dating/rules';
+import { AppError, notFound } from '../../errors.js';
+import * as media from '../../models/media.js';
+import { spend } from '../common/rateLimits.js';
+import { closePhotoCases } from '../members/cases.js';
+import { randomId } from '../common/keys.js';
+import { fileKey, mediaUrl } from '../common/mediaUrls.js';
+import { asActiveMember, memberChanged } from '../members/members.js';
+import { numberPhotos } from './photos.js';
+import { alreadyStored, onceOnly } from '../common/idempotency.js';
+import { logFailure } from '../common/work.js';
+
+async function freeSlot(ctx, memberId) {
+  const { length } = await media.ownedBy(ctx.db, memberId, 'photo');
+  if (length >= LIMITS.photos) {
+    throw new AppError(
+      'photo_limit',
+      `You can have ${LIMITS.photos} photos. Delete one to add another.`,
+    );
+  }
+  return length;
+}
+
+/** Hides the item at once. `eraseDeletedMedia` removes its files, unless a case holds them. */
+export async function discard(ctx, item) {
+  await media.update(ctx.db, item.id, {
+    status: 'deleted',
+    checkAt: null,
+    eraseAt: ctx.clock.now(),
+  });
+  await closePhotoCases(ctx, item);
+}
+
+export async function discardAll(ctx, memberId, kind) {
+  for (const item of await media.ownedBy(ctx.db, memberId, kind)) await discard(ctx, item);
+}
+
+const KINDS = {
+  photo: {
+    sizes: ['full', 'thumb'],
+    async clean(ctx, memberId, bytes) {
+      await freeSlot(ctx, memberId);
+      return { contentType: 'image/jpeg', ...(await ctx.cleaner.photo(bytes)) };
+    },
+    place: async (ctx, memberId) => ({
+      status: 'pending',
+      position: await freeSlot(ctx, memberId),
+      checkAt: ctx.clock.now(),
+    }),
+  },
+  voice: {
+    sizes: ['full'],
+    async clean(ctx, memberId, bytes) {
+      const { bytes: full, ...clip } = await ctx.cleaner.voice(bytes);
+      return { ...clip, full };
+    },
+    async place(ctx, memberId) {
+      await discardAll(ctx, memberId, 'voice');
+      return { status: 'approved' };
+    },
+  },
+};
+
+export async function eraseDeletedMedia(ctx) {
+  for (;;) {
+    const due = await media.dueForErasure(ctx.db, ctx.clock.now());
+    if (!due.length) return;
+    for (const { id, kind } of due) {
+      await Promise.all(KINDS[kind].sizes.map((size) => ctx.files.remove(fileKey(id, size))));
+      await media.drop(ctx.db, id);
+    }
+  }
+}
+
+/** A store that is down does not fail the request: the clearing job tries again. */
+export const tryErasing = (ctx) => eraseDeletedMedia(ctx).catch(logFailure(ctx, 'erasing media'));
+
+async function writeFiles(ctx, id, sizes, cleaned) {
+  // Both writes end before a failure is passed on, so that the erasing which follows finds them all.
+  const results = await Promise.allSettled(
+    sizes.map((size) => ctx.files.put(fileKey(id, size), cleaned[size])),
+  );
+  const failed = results.find(({ status }) => status === 'rejected');
+  if (failed) throw failed.reason;
+}
+
+const receipt = (ctx, { id, status }) => ({ id, url: mediaUrl(ctx, id, 'owner'), status });
+
+async function earlierUpload(ctx, memberId, { kind, clientId }) {
+  const item = clientId && (await media.findByClientId(ctx.db, memberId, kind, clientId));
+  return item && receipt(ctx, item);
+}
+
+async function store(ctx, memberId, { kind, clientId = null }, readBytes) {
+  const { sizes, clean, place } = KINDS[kind];
+  await spend(ctx, 'uploadsAnHour', memberId);
+  const cleaned = await clean(ctx, memberId, await readBytes());
+  const id = randomId();
+  const createdAt = ctx.clock.now();
+  const { contentType, seconds = null } = cleaned;
+  // The row comes first, as one to be erased, so that a crash leaves no file that nothing knows of.
+  const row = { id, userId: memberId, kind, contentType, seconds, createdAt };
+  await media.insert(ctx.db, { ...row, status: 'deleted', eraseAt: createdAt + HOUR });
+  try {
+    await writeFiles(ctx, id, sizes, cleaned);
+    const status = await asActiveMember(ctx, memberId, async (ctx) => {
+      if (await earlierUpload(ctx, memberId, { kind, clientId })) throw alreadyStored();
+      const placed = await place(ctx, memberId);
+      await media.update(ctx.db, id, { ...placed, clientId, eraseAt: null });
+      await memberChanged(ctx, memberId);
+      return placed.status;
+    });
+    if (kind === 'photo') ctx.photoChecks.wake();
+    else await tryErasing(ctx);
+    return receipt(ctx, { id, status });
+  } catch (error) {
+    await media
+      .hastenErasure(ctx.db, id, createdAt)
+      .then(() => tryErasing(ctx), logFailure(ctx, 'erasing media'));
+    throw error;
+  }
+}
+
+/**
+ * `readBytes` is called only once the member's allowance has been checked. A repeated `clientId`
+ * gives the item that it first stored.
+ */
+export const upload = (ctx, memberId, query, readBytes) =>
+  onceOnly(
+    () => store(ctx, memberId, query, readBytes),
+    () => earlierUpload(ctx, memberId, query),
+  );
+
+/** The member's clip, which can be recorded before there is a profile. */
+export async function ownVoice(ctx, memberId) {
+  const [clip] = await media.ownedBy(ctx.db, memberId, 'voice');
+  return clip ? { id: clip.id, url: mediaUrl(ctx, clip.id, 'owner'), seconds: clip.seconds } : null;
+}
+
+export async function deleteMedia(ctx, memberId, id) {
+  await asActiveMember(ctx, memberId, async (ctx) => {
+    const item = await media.find(ctx.db, id);
+    if (item?.userId !== memberId || item.status === 'deleted') throw notFound();
+    await discard(ctx, item);
+    await numberPhotos(
+      ctx,
+      (await media.ownedBy(ctx.db, memberId, 'photo')).map((photo) => photo.id),
+    );
+    await memberChanged(ctx, memberId);
+  });
+  await tryErasing(ctx);
+}

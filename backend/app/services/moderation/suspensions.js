@@ -1,0 +1,81 @@
+// A ban is on an email's hash, so it outlives the account. An account is suspended while a ban stands.
+import { CLOSE_CODES } from '@left-leaning-dating/rules';
+import { AppError } from '../../errors.js';
+import * as cases from '../../models/cases.js';
+import * as decisions from '../../models/decisions.js';
+import * as entry from '../../models/entry.js';
+import * as media from '../../models/media.js';
+import * as users from '../../models/users.js';
+import { openCase, withdrawCases } from '../members/cases.js';
+import { closeMatches } from '../chats/matches.js';
+import { memberChanged } from '../members/members.js';
+import { leaveAllRooms, refreshRoom } from '../chats/rooms.js';
+import { closeSockets } from '../entry/sessions.js';
+import { withMembersLocked } from '../common/work.js';
+
+/** Takes the member out of every conversation and room, and off every socket. */
+export async function cutOff(ctx, userId, closeCode) {
+  await closeSockets(ctx, { userId }, closeCode);
+  await closeMatches(ctx, userId);
+  for (const roomId of await leaveAllRooms(ctx, userId)) await refreshRoom(ctx, roomId);
+}
+
+/** Brings every account with this email in line with its bans, also one made since a deletion. */
+async function applyBans(ctx, emailHash) {
+  await ctx.db.lock(emailHash);
+  const suspensionId = (await entry.firstBan(ctx.db, emailHash))?.decisionId ?? null;
+  for (const { id } of await users.withEmailHash(ctx.db, emailHash)) {
+    await ctx.db.lock(id);
+    const before = await users.find(ctx.db, id);
+    const living = suspensionId ? 'suspended' : 'active';
+    await users.update(ctx.db, id, {
+      suspensionId,
+      status: before.status === 'deleted' ? 'deleted' : living,
+    });
+    await withdrawCases(ctx, id, 'appeal', (file) => file.suspensionId !== suspensionId);
+    if (suspensionId) await cutOff(ctx, id, CLOSE_CODES.suspended);
+    await memberChanged(ctx, id);
+  }
+}
+
+export async function ban(ctx, user, decisionId, evidencePhotoIds) {
+  const photoIds = (await media.ownedBy(ctx.db, user.id, 'photo')).map((photo) => photo.id);
+  await media.bar(ctx.db, decisionId, 'suspended', [...photoIds, ...evidencePhotoIds]);
+  if (!user.emailHash) return;
+  await entry.insertBan(ctx.db, { decisionId, emailHash: user.emailHash });
+  await applyBans(ctx, user.emailHash);
+}
+
+/** Closed matches stay closed: reopening them would tell the other people what had happened. */
+export async function liftBan(ctx, decisionId) {
+  const lifted = await entry.dropBan(ctx.db, decisionId);
+  if (lifted) await applyBans(ctx, lifted.emailHash);
+}
+
+const appealAgainst = async (ctx, user) =>
+  (await cases.about(ctx.db, user.id, 'appeal')).find(
+    (file) => file.suspensionId === user.suspensionId,
+  );
+
+export async function suspensionOf(ctx, user) {
+  if (user.status !== 'suspended') return null;
+  const { note } = await decisions.find(ctx.db, user.suspensionId);
+  const appeal = await appealAgainst(ctx, user);
+  return { note, appeal: appeal ? (appeal.status === 'open' ? 'open' : 'dismissed') : null };
+}
+
+export const appeal = (ctx, memberId, text) =>
+  withMembersLocked(ctx, [memberId], async (ctx) => {
+    const user = await users.find(ctx.db, memberId);
+    if (user.status !== 'suspended')
+      throw new AppError('forbidden', 'Your account is not suspended.');
+    if (await appealAgainst(ctx, user))
+      throw new AppError('already_decided', 'You have already appealed.');
+    await openCase(ctx, {
+      kind: 'appeal',
+      targetUserId: memberId,
+      suspensionId: user.suspensionId,
+      reasons: [],
+      text,
+    });
+  });

@@ -1,0 +1,99 @@
+import { CLOSE_CODES, MODES } from '@left-leaning-dating/rules';
+import { signedOut } from '../../errors.js';
+import * as decisions from '../../models/decisions.js';
+import * as entry from '../../models/entry.js';
+import * as personalData from '../../models/personalData.js';
+import * as sessions from '../../models/sessions.js';
+import * as users from '../../models/users.js';
+import { ageOf } from '../common/calendar.js';
+import { withdrawCases } from '../members/cases.js';
+import { syncDeckRows } from '../members/deckRows.js';
+import { isoTime } from '../common/pagination.js';
+import { ownPhotos } from '../media/photos.js';
+import { filtersOf, ownProfile } from './profiles.js';
+import { cutOff, suspensionOf } from '../moderation/suspensions.js';
+import { discardAll, ownVoice, tryErasing } from '../media/uploads.js';
+import { logFailure, markStale, withMembersLocked } from '../common/work.js';
+
+const withIsoTimes = (row) =>
+  Object.fromEntries(
+    Object.entries(row).map(([name, value]) => [
+      name,
+      name.endsWith('At') ? isoTime(value) : value,
+    ]),
+  );
+
+async function livingUser(ctx, memberId) {
+  const user = await users.find(ctx.db, memberId);
+  if (user.status === 'deleted') throw signedOut();
+  return user;
+}
+
+export async function accountOf(ctx, memberId) {
+  const user = await livingUser(ctx, memberId);
+  const [profile, photos, voice, notices, suspension] = await Promise.all([
+    ownProfile(ctx, memberId),
+    ownPhotos(ctx, memberId),
+    ownVoice(ctx, memberId),
+    decisions.noticesFor(ctx.db, memberId),
+    suspensionOf(ctx, user),
+  ]);
+  return {
+    ...user,
+    createdAt: isoTime(user.createdAt),
+    termsAcceptedAt: isoTime(user.termsAcceptedAt),
+    age: ageOf(user, ctx.clock.now()),
+    profile,
+    photos,
+    voice,
+    notices: notices.map(withIsoTimes),
+    suspension,
+  };
+}
+
+export async function exportAccount(ctx, memberId) {
+  const records = Object.entries(await personalData.collect(ctx.db, memberId));
+  const filters = await Promise.all(
+    MODES.map(async (mode) => [mode, await filtersOf(ctx, memberId, mode)]),
+  );
+  return {
+    ...(await accountOf(ctx, memberId)),
+    filters: Object.fromEntries(filters),
+    records: {
+      ...Object.fromEntries(records.map(([name, rows]) => [name, rows.map(withIsoTimes)])),
+      devices: await sessions.devicesOf(ctx.db, memberId),
+    },
+  };
+}
+
+export async function dismissNotice(ctx, memberId, id) {
+  await decisions.dropNotice(ctx.db, id, memberId);
+  await markStale(ctx, [memberId], 'account');
+}
+
+const BARE = {
+  status: 'deleted',
+  role: 'member',
+  email: null,
+  birthDate: null,
+  timeZone: null,
+  createdAt: null,
+  termsAcceptedAt: null,
+};
+
+/** Leaves a bare id for the messages that stay, and the email's hash for a while, for late reports. */
+export async function deleteAccount(ctx, memberId) {
+  await withMembersLocked(ctx, [memberId], async (ctx) => {
+    const { emailHash } = await livingUser(ctx, memberId);
+    await cutOff(ctx, memberId, CLOSE_CODES.sessionEnded);
+    await discardAll(ctx, memberId, 'photo');
+    await discardAll(ctx, memberId, 'voice');
+    await withdrawCases(ctx, memberId, 'appeal');
+    await personalData.erase(ctx.db, memberId);
+    await entry.dropCode(ctx.db, emailHash);
+    await users.update(ctx.db, memberId, { ...BARE, deletedAt: ctx.clock.now() });
+    await syncDeckRows(ctx, [memberId]);
+  });
+  await tryErasing(ctx);
+  await ctx.db.scrub().catch(logFailure(ctx, 'scrubbing'));
+}

@@ -1,0 +1,97 @@
+import { DEFAULT_DAILY_LIMIT, INTENTIONS, MODES, roundPosition } from '@left-leaning-dating/rules';
+import { invalid } from '../../errors.js';
+import * as profiles from '../../models/profiles.js';
+import * as users from '../../models/users.js';
+import { cardOf, positionOf } from '../members/cards.js';
+import { asActiveMember, memberChanged, requireProfile } from '../members/members.js';
+import { stateCodes } from '../common/regions.js';
+import { ownVoice } from '../media/uploads.js';
+
+const FIRST_SETTINGS = { dailyLimit: DEFAULT_DAILY_LIMIT, hidden: false, notifications: true };
+
+export async function ownProfile(ctx, memberId) {
+  const profile = await profiles.find(ctx.db, memberId);
+  if (!profile) return null;
+  const voice = await ownVoice(ctx, memberId);
+  return {
+    ...profile,
+    voiceId: voice?.id ?? null,
+    voiceUrl: voice?.url ?? null,
+    voiceSeconds: voice?.seconds ?? null,
+  };
+}
+
+export async function ownCard(ctx, memberId, mode) {
+  await requireProfile(ctx, memberId);
+  return cardOf(ctx, memberId, mode);
+}
+
+function checkStates(ctx, field, states) {
+  const unknown = states.find((state) => !stateCodes(ctx.config.region).includes(state));
+  if (unknown) throw invalid({ [field]: `${unknown} is not in the list of states.` });
+}
+
+const changeProfile = (ctx, memberId, change) =>
+  asActiveMember(ctx, memberId, async (ctx) => {
+    await change(ctx);
+    await memberChanged(ctx, memberId);
+    return ownProfile(ctx, memberId);
+  });
+
+async function updateFields({ db, clock }, memberId, fields) {
+  if (fields.displayName) await profiles.noteRename(db, memberId, fields.displayName, clock.now());
+  return profiles.update(db, memberId, fields);
+}
+
+export function saveProfile(ctx, memberId, form) {
+  checkStates(ctx, 'state', [form.state]);
+  const fields = { ...form, genderLabel: form.genderLabel || null };
+  return changeProfile(ctx, memberId, async (ctx) => {
+    if (!(await updateFields(ctx, memberId, fields))) {
+      await profiles.insert(ctx.db, { userId: memberId, ...FIRST_SETTINGS, ...fields });
+    }
+  });
+}
+
+export function editProfile(ctx, memberId, { timeZone, ...fields }) {
+  if (fields.state) checkStates(ctx, 'state', [fields.state]);
+  if (fields.genderLabel === '') fields.genderLabel = null;
+  return changeProfile(ctx, memberId, async (ctx) => {
+    await requireProfile(ctx, memberId);
+    if (timeZone) await users.update(ctx.db, memberId, { timeZone });
+    if (Object.keys(fields).length) await updateFields(ctx, memberId, fields);
+  });
+}
+
+/** Rounded again here, whatever the device did. */
+export const setPosition = (ctx, memberId, position) =>
+  changeProfile(ctx, memberId, async (ctx) => {
+    await requireProfile(ctx, memberId);
+    const { lat, lng } = roundPosition(position);
+    await profiles.update(ctx.db, memberId, { geoLat: lat, geoLng: lng });
+  });
+
+export const clearPosition = (ctx, memberId) =>
+  changeProfile(ctx, memberId, async ({ db }) => {
+    await profiles.update(db, memberId, { geoLat: null, geoLng: null });
+    for (const mode of MODES) {
+      const filters = await profiles.findFilters(db, memberId, mode);
+      if (filters.distanceKm)
+        await profiles.saveFilters(db, memberId, mode, { ...filters, distanceKm: null });
+    }
+  });
+
+export const filtersOf = (ctx, memberId, mode) => profiles.findFilters(ctx.db, memberId, mode);
+
+export function saveFilters(ctx, memberId, mode, form) {
+  checkStates(ctx, 'states', form.states);
+  const foreign = form.intentions.find((id) => !INTENTIONS[mode].includes(id));
+  if (foreign) throw invalid({ intentions: `${foreign} is not one of the ${mode} intentions.` });
+  return asActiveMember(ctx, memberId, async (ctx) => {
+    const placed = positionOf(await profiles.find(ctx.db, memberId));
+    const filters = { ...form, distanceKm: placed ? form.distanceKm : null };
+    await profiles.saveFilters(ctx.db, memberId, mode, filters);
+    await memberChanged(ctx, memberId);
+    return filters;
+  });
+}
