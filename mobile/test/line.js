@@ -2,10 +2,10 @@
 import { waitFor } from '@testing-library/react-native';
 import { WebSocket as RealSocket } from 'ws';
 import { OFFLINE } from '../src/gateways/http';
-import { accountApi } from '../src/store/endpoints/account';
-import { chatsApi } from '../src/store/endpoints/chats';
-import { catchUp } from '../src/store/history';
-import { selectThread, threadOpened } from '../src/store/threads';
+import { accountApi } from '../src/store/api/account';
+import { chatsApi } from '../src/store/api/chats';
+import { catchUp } from '../src/store/chats/history';
+import { selectThread, threadOpened } from '../src/store/chats/threads';
 
 const lines = new Map();
 

@@ -1,7 +1,7 @@
 import { deviceGateways } from '../src/gateways';
 import { createStorage } from '../src/gateways/storage';
-import { createStore } from '../src/store/createStore';
-import { ROWS } from '../src/store/rows';
+import { createStore } from '../src/store/device/createStore';
+import { ROWS } from '../src/store/session/storageKeys';
 
 const running = new Set();
 

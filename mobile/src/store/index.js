@@ -1,6 +1,6 @@
 // What screens may use of the store.
 import { deviceGateways } from '../gateways';
-import { createStore } from './createStore';
+import { createStore } from './device/createStore';
 
 let store;
 
@@ -18,20 +18,20 @@ export {
   useOrderPhotosMutation,
   useRemoveMediaMutation,
   useSaveProfileMutation,
-} from './endpoints/account';
-export { useSaveFiltersMutation, useUndoPassMutation } from './endpoints/deck';
+} from './api/account';
+export { useSaveFiltersMutation, useUndoPassMutation } from './api/deck';
 export {
   useDeclareBirthDateMutation,
   useRequestCodeMutation,
   useVerifyCodeMutation,
-} from './endpoints/entry';
+} from './api/entry';
 export {
   useBlockMutation,
   useDecideCaseMutation,
   useReportMutation,
   useReverseDecisionMutation,
   useUnblockMutation,
-} from './endpoints/safety';
+} from './api/safety';
 export { useDrawableCard, useLikeCounts, useStateName, useSwipes } from './hooks/cards';
 export { useDeck, useLikes } from './hooks/deck';
 export { useBanner, useMode, useOffline, usePreference, useSession } from './hooks/device';
@@ -58,9 +58,9 @@ export {
   useRooms,
 } from './hooks/reads';
 export { useThread } from './hooks/thread';
-export { joinRoom, leaveRoom } from './rooms';
-export { latestActivity, markRead } from './matches';
-export { hideBanner } from './banner';
-export { queueFarewell } from './outbox';
-export { dropCache } from './persistence';
-export { signOut } from './session';
+export { joinRoom, leaveRoom } from './chats/rooms';
+export { latestActivity, markRead } from './chats/matches';
+export { hideBanner } from './chats/banner';
+export { queueFarewell } from './outbox/outbox';
+export { dropCache } from './device/persistence';
+export { signOut } from './session/session';

@@ -1,5 +1,5 @@
 import { useDispatch } from 'react-redux';
-import { queueSwipe } from '../outbox';
+import { queueSwipe } from '../outbox/outbox';
 import { useLikes, useQueuedSwipes } from './deck';
 import { useMode, usePreference } from './device';
 import { useRemedies } from './outbox';

@@ -1,9 +1,9 @@
 import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { DAY, MINUTE } from '@left-leaning-dating/rules';
-import { selectAnswer } from '../answers';
-import { deckApi } from '../endpoints/deck';
-import { selectQueued } from '../outbox';
+import { selectAnswer } from '../api/savedReads';
+import { deckApi } from '../api/deck';
+import { selectQueued } from '../outbox/outbox';
 import { useList, useRead } from './reads';
 
 export function useQueuedSwipes(mode) {

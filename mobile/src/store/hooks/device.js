@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { MODES } from '@left-leaning-dating/rules';
-import { selectOffline } from '../connection';
-import { setPreference } from '../preferences';
+import { selectOffline } from '../session/connection';
+import { setPreference } from '../api/preferences';
 import { useAccount } from './reads';
 
 export function useSession() {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { isPositionDenied, readPosition } from '../../gateways/position';
-import { useClearLocationMutation, useSetLocationMutation } from '../endpoints/account';
+import { useClearLocationMutation, useSetLocationMutation } from '../api/account';
 import { useOffline } from './device';
 import { useAccount } from './reads';
 

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { chatsApi } from '../endpoints/chats';
-import { selectMatch, selectMatches } from '../matches';
-import { selectQueued } from '../outbox';
-import { draftKey, threadKey } from '../threads';
+import { chatsApi } from '../api/chats';
+import { selectMatch, selectMatches } from '../chats/matches';
+import { selectQueued } from '../outbox/outbox';
+import { draftKey, threadKey } from '../chats/threads';
 import { useList, useRead } from './reads';
 
 export function useMatchList() {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { discardQueued, retryOutbox, selectStuck, skipStuck } from '../outbox';
+import { discardQueued, retryOutbox, selectStuck, skipStuck } from '../outbox/outbox';
 
 /** What a member can do about unsent items. `skip` gives up on `stuck`, which holds up the rest. */
 export function useRemedies() {

@@ -2,13 +2,13 @@
 // device's copy while `error` is set, and `isLoading` means that there is nothing to show yet.
 import { useCallback, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { selectAnswer } from '../answers';
-import { accountApi } from '../endpoints/account';
-import { chatsApi } from '../endpoints/chats';
-import { deckApi } from '../endpoints/deck';
-import { entryApi } from '../endpoints/entry';
-import { safetyApi } from '../endpoints/safety';
-import { selectIsMember } from '../session';
+import { selectAnswer } from '../api/savedReads';
+import { accountApi } from '../api/account';
+import { chatsApi } from '../api/chats';
+import { deckApi } from '../api/deck';
+import { entryApi } from '../api/entry';
+import { safetyApi } from '../api/safety';
+import { selectIsMember } from '../session/session';
 
 const ALWAYS_FRESH = { refetchOnMountOrArgChange: true };
 

@@ -1,10 +1,10 @@
 import { useEffect, useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { FAREWELL_TEXT } from '@left-leaning-dating/rules';
-import { selectAccount } from '../answers';
-import { catchUp, readOlder } from '../history';
-import { markRead } from '../matches';
-import { queueMessage, selectQueued } from '../outbox';
+import { selectAccount } from '../api/savedReads';
+import { catchUp, readOlder } from '../chats/history';
+import { markRead } from '../chats/matches';
+import { queueMessage, selectQueued } from '../outbox/outbox';
 import {
   draftKey,
   selectThread,
@@ -13,7 +13,7 @@ import {
   threadKey,
   threadLeft,
   threadOpened,
-} from '../threads';
+} from '../chats/threads';
 import { usePreference } from './device';
 import { useRemedies } from './outbox';
 

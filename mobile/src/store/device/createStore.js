@@ -1,19 +1,19 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
-import { answersSlice } from './answers';
-import { api } from './api';
-import { bannerSlice } from './banner';
-import { connectionSlice } from './connection';
-import { startCourier } from './courier';
-import { receivePush } from './events';
-import { createLink } from './link';
-import { matchesSlice } from './matches';
-import { outboxSlice } from './outbox';
+import { answersSlice } from '../api/savedReads';
+import { api } from '../api/api';
+import { bannerSlice } from '../chats/banner';
+import { connectionSlice } from '../session/connection';
+import { startCourier } from '../outbox/sender';
+import { receivePush } from '../chats/events';
+import { createLink } from './socketSession';
+import { matchesSlice } from '../chats/matches';
+import { outboxSlice } from '../outbox/outbox';
 import { cacheDropped, readDevice, startPersistence } from './persistence';
-import { preferencesSlice } from './preferences';
-import { createReactions } from './reactions';
-import { request } from './request';
-import { restored, sessionEnded, sessionSlice } from './session';
-import { threadsSlice } from './threads';
+import { preferencesSlice } from '../api/preferences';
+import { createReactions } from './listeners';
+import { request } from '../session/request';
+import { restored, sessionEnded, sessionSlice } from '../session/session';
+import { threadsSlice } from '../chats/threads';
 
 const slices = combineSlices(
   api,

@@ -1,19 +1,19 @@
 // What follows from an action, where the action's own module should not need to know.
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
-import { api, refresh } from './api';
-import { accountApi } from './endpoints/account';
-import { chatsApi } from './endpoints/chats';
-import { deviceTimeZone } from './endpoints/entry';
-import { safetyApi } from './endpoints/safety';
-import { outdateHistories } from './events';
-import { readAhead } from './history';
-import { recheckUnlisted, repeatReads } from './matches';
-import { retryOutbox, settleUnsent } from './outbox';
-import { setPreference } from './preferences';
-import { suspensionMet } from './request';
-import { ignoreFailure } from './rows';
-import { sessionEnded } from './session';
-import { messageHidden } from './threads';
+import { api, refresh } from '../api/api';
+import { accountApi } from '../api/account';
+import { chatsApi } from '../api/chats';
+import { deviceTimeZone } from '../api/entry';
+import { safetyApi } from '../api/safety';
+import { outdateHistories } from '../chats/events';
+import { readAhead } from '../chats/history';
+import { recheckUnlisted, repeatReads } from '../chats/matches';
+import { retryOutbox, settleUnsent } from '../outbox/outbox';
+import { setPreference } from '../api/preferences';
+import { suspensionMet } from '../session/request';
+import { ignoreFailure } from '../session/storageKeys';
+import { sessionEnded } from '../session/session';
+import { messageHidden } from '../chats/threads';
 
 export function createReactions(device) {
   const { middleware, startListening } = createListenerMiddleware();

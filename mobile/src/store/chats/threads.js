@@ -1,7 +1,7 @@
 // A thread is the history of one conversation or room, named by `{matchId}` or `{roomId}`.
 import { createSlice, current, isDraft } from '@reduxjs/toolkit';
 import { LIMITS } from '@left-leaning-dating/rules';
-import { restored } from './session';
+import { restored } from '../session/session';
 
 export const threadKey = ({ matchId, roomId }) =>
   matchId ? `matches/${matchId}` : `rooms/${roomId}`;

@@ -1,6 +1,6 @@
 // Reads threads over HTTP.
 import { lastSeq, selectMatches } from './matches';
-import { request } from './request';
+import { request } from '../session/request';
 import {
   latestPageRead,
   newerPageRead,

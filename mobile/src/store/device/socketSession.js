@@ -1,14 +1,14 @@
 // Holds the socket open for as long as an active member is signed in, and catches up after a gap.
 import { CLOSE_CODES, SECOND } from '@left-leaning-dating/rules';
-import { OFFLINE } from '../gateways/http';
-import { selectAccount } from './answers';
-import { refresh } from './api';
-import { connectionChanged } from './connection';
-import { receiveFrame } from './events';
-import { catchUpOpenThreads } from './history';
-import { retryOutbox } from './outbox';
-import { request, suspensionMet } from './request';
-import { endSession, selectIsMember } from './session';
+import { OFFLINE } from '../../gateways/http';
+import { selectAccount } from '../api/savedReads';
+import { refresh } from '../api/api';
+import { connectionChanged } from '../session/connection';
+import { receiveFrame } from '../chats/events';
+import { catchUpOpenThreads } from '../chats/history';
+import { retryOutbox } from '../outbox/outbox';
+import { request, suspensionMet } from '../session/request';
+import { endSession, selectIsMember } from '../session/session';
 
 const PROBE_EVERY = 5 * SECOND;
 

@@ -1,5 +1,5 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
-import { request } from './request';
+import { request } from '../session/request';
 
 /** The topics of the server's `stale` frame, and those that only the app's own changes touch. */
 const TOPICS = [

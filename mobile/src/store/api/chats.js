@@ -1,4 +1,4 @@
-import { api, pagedList } from '../api';
+import { api, pagedList } from './api';
 
 export const chatsApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,6 +1,6 @@
-import { api, change, refresh } from '../api';
-import { request } from '../request';
-import { endSession } from '../session';
+import { api, change, refresh } from './api';
+import { request } from '../session/request';
+import { endSession } from '../session/session';
 
 const PROFILE_TOPICS = ['account', 'deck', 'likes', 'filters', 'people'];
 

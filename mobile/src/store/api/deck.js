@@ -1,4 +1,4 @@
-import { api, change, pagedList } from '../api';
+import { api, change, pagedList } from './api';
 
 export const deckApi = api.injectEndpoints({
   endpoints: (build) => ({

@@ -1,13 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
 import { FAREWELL_TEXT } from '@left-leaning-dating/rules';
-import { launchOnLine, openThread, storedTexts, textsIn, whenLive } from '../../test/line';
-import { createPhone } from '../../test/phone';
-import { serverForFile } from '../../test/server';
-import { deckApi } from './endpoints/deck';
-import { markRead, selectMatch } from './matches';
+import { launchOnLine, openThread, storedTexts, textsIn, whenLive } from '../../../test/line';
+import { createPhone } from '../../../test/phone';
+import { serverForFile } from '../../../test/server';
+import { deckApi } from '../api/deck';
+import { markRead, selectMatch } from '../chats/matches';
 import { queueMessage, queueSwipe, retryOutbox, selectQueued } from './outbox';
-import { CACHE_BOUNDS } from './persistence';
-import { messageArrived, selectThread } from './threads';
+import { CACHE_BOUNDS } from '../device/persistence';
+import { messageArrived, selectThread } from '../chats/threads';
 
 const world = serverForFile({ limits: { messagesAMinute: 10_000 } });
 

@@ -1,9 +1,9 @@
 // Matches are merged, not replaced: a list read over HTTP may be older than an event that the
 // socket has already brought. Everything about a match moves one way, so the later fact wins.
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { chatsApi } from './endpoints/chats';
-import { request } from './request';
-import { restored } from './session';
+import { chatsApi } from '../api/chats';
+import { request } from '../session/request';
+import { restored } from '../session/session';
 import { messageArrived, messageHidden } from './threads';
 
 const STAGES = ['unstarted', 'active', 'closed'];

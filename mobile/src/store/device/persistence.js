@@ -1,12 +1,12 @@
 // Copies preferences and a bounded cache to the device, and reads them back at the next start.
 import { createAction } from '@reduxjs/toolkit';
-import { api } from './api';
-import { selectOffline } from './connection';
-import { selectMatches } from './matches';
-import { ignoreFailure, ROWS } from './rows';
-import { selectIsMember, wipeDevice } from './session';
-import { latestPageOf } from './threads';
-import { setAside, stillKept } from './unsent';
+import { api } from '../api/api';
+import { selectOffline } from '../session/connection';
+import { selectMatches } from '../chats/matches';
+import { ignoreFailure, ROWS } from '../session/storageKeys';
+import { selectIsMember, wipeDevice } from '../session/session';
+import { latestPageOf } from '../chats/threads';
+import { setAside, stillKept } from '../session/unsent';
 
 const SAVE_DELAY = 250;
 

@@ -1,10 +1,10 @@
 // The one queue for swipes and messages. An item is on the device's disk before it is shown, and
 // leaves only when the server has stored it or the member discards it. ./courier.js sends.
 import { createSelector, createSlice } from '@reduxjs/toolkit';
-import { selectOffline } from './connection';
-import { ignoreFailure, ROWS } from './rows';
-import { restored, unsentSettled } from './session';
-import { unsentReturned } from './unsent';
+import { selectOffline } from '../session/connection';
+import { ignoreFailure, ROWS } from '../session/storageKeys';
+import { restored, unsentSettled } from '../session/session';
+import { unsentReturned } from '../session/unsent';
 
 const NOT_SAVED = {
   code: 'storage',

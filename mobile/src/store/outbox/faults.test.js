@@ -1,14 +1,14 @@
 // Two phones talk through a line that keeps failing, while apps and the server keep restarting.
 import { waitFor } from '@testing-library/react-native';
-import { launchOnLine, layLine, openThread, storedMessages, textsIn } from '../../test/line';
-import { createPhone } from '../../test/phone';
-import { serverForFile } from '../../test/server';
-import { readOlder } from './history';
+import { launchOnLine, layLine, openThread, storedMessages, textsIn } from '../../../test/line';
+import { createPhone } from '../../../test/phone';
+import { serverForFile } from '../../../test/server';
+import { readOlder } from '../chats/history';
 import { queueMessage } from './outbox';
-import { selectThread } from './threads';
+import { selectThread } from '../chats/threads';
 
 // The waits between tries would be most of the run; the order of events is what is tested.
-jest.mock('../gateways/backoff', () => ({ backoff: () => 5 }));
+jest.mock('../../gateways/backoff', () => ({ backoff: () => 5 }));
 
 const SEED = Number(process.env.FAULT_SEED ?? 2027);
 const MESSAGES = 2000;

@@ -1,5 +1,5 @@
 import { FRAMES } from '@left-leaning-dating/rules';
-import { api, refresh } from './api';
+import { api, refresh } from '../api/api';
 import { threadForgotten } from './threads';
 
 // Not queued: a member should know at once whether they are in a room or out of it.

@@ -1,12 +1,12 @@
 // Sends the outbox, strictly one item at a time: with two under way, the second could be stored
 // while the first fails, and they would be out of order for good.
 import { ERROR_STATUS, FRAMES, mayPass } from '@left-leaning-dating/rules';
-import { backoff } from '../gateways/backoff';
-import { swipeStored } from './answers';
-import { refresh } from './api';
-import { receiveMatch, receiveMessage } from './events';
+import { backoff } from '../../gateways/backoff';
+import { swipeStored } from '../api/savedReads';
+import { refresh } from '../api/api';
+import { receiveMatch, receiveMessage } from '../chats/events';
 import { discardQueued, itemStuck, outboxStalled, refuseQueued, retryOutbox } from './outbox';
-import { request } from './request';
+import { request } from '../session/request';
 
 const isFinal = ({ code }) => code in ERROR_STATUS && !mayPass(code);
 const isServerFault = ({ code }) => ERROR_STATUS[code] >= 500;

@@ -1,4 +1,4 @@
-import { api, change, pagedList } from '../api';
+import { api, change, pagedList } from './api';
 
 const BLOCK_TOPICS = ['blocks', 'deck', 'likes', 'passes', 'matches'];
 

@@ -1,5 +1,5 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
-import { ignoreFailure, ROWS } from './rows';
+import { ignoreFailure, ROWS } from './storageKeys';
 import { setAside } from './unsent';
 
 /** Empties the whole store: see createStore. */

@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { accountApi } from './endpoints/account';
-import { restored } from './session';
-import { unsentReturned } from './unsent';
+import { accountApi } from './account';
+import { restored } from '../session/session';
+import { unsentReturned } from '../session/unsent';
 
 /** Small values that outlive a restart but not the session: the mode, hints seen, drafts. */
 export const preferencesSlice = createSlice({

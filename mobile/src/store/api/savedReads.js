@@ -1,8 +1,8 @@
 // The last answer to each read that must open offline. RTK Query's own cache cannot serve: it
 // forgets an entry that goes stale while no screen shows it.
 import { createAction, createSlice, isFulfilled } from '@reduxjs/toolkit';
-import { safetyApi } from './endpoints/safety';
-import { restored } from './session';
+import { safetyApi } from './safety';
+import { restored } from '../session/session';
 
 const KEPT = ['config', 'account', 'deck', 'filters', 'likes', 'rooms'];
 const DECISIONS_KEPT = 30;

@@ -1,6 +1,6 @@
 // What the server's events do to the store.
 import { FRAMES } from '@left-leaning-dating/rules';
-import { refresh } from './api';
+import { refresh } from '../api/api';
 import { showBanner } from './banner';
 import { catchUp, catchUpOpenThreads } from './history';
 import { matchArrived, matchClosed } from './matches';

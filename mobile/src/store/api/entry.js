@@ -1,5 +1,5 @@
-import { api } from '../api';
-import { beginSession } from '../session';
+import { api } from './api';
+import { beginSession } from '../session/session';
 
 export const deviceTimeZone = () => Intl.DateTimeFormat().resolvedOptions().timeZone ?? 'UTC';
 

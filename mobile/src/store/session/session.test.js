@@ -1,13 +1,13 @@
 import { DAY } from '@left-leaning-dating/rules';
 import { waitFor } from '@testing-library/react-native';
-import { launchOnLine, layLine, openThread, storedTexts, whenLive } from '../../test/line';
-import { createPhone } from '../../test/phone';
-import { serverForFile } from '../../test/server';
-import { selectAccount } from './answers';
-import { accountApi } from './endpoints/account';
-import { entryApi } from './endpoints/entry';
-import { queueMessage } from './outbox';
-import { setPreference } from './preferences';
+import { launchOnLine, layLine, openThread, storedTexts, whenLive } from '../../../test/line';
+import { createPhone } from '../../../test/phone';
+import { serverForFile } from '../../../test/server';
+import { selectAccount } from '../api/savedReads';
+import { accountApi } from '../api/account';
+import { entryApi } from '../api/entry';
+import { queueMessage } from '../outbox/outbox';
+import { setPreference } from '../api/preferences';
 import { signOut } from './session';
 
 const world = serverForFile();
