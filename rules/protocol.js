@@ -22,7 +22,7 @@ export const ERROR_STATUS = {
 };
 
 /** Whether the same request may succeed later, unchanged. */
-export const mayPass = (code) => code === 'rate_limited' || ERROR_STATUS[code] >= 500;
+export const isRetryable = (code) => code === 'rate_limited' || ERROR_STATUS[code] >= 500;
 
 /** The first message for each field, in the shape of an API error's `fields`. */
 export function fieldErrors(issues) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { CLOSE_CODES, DAY, DELETED_NAME } from '@left-leaning-dating/rules';
-import { hashEmail } from '../app/services/common/keys.js';
+import { hashEmail } from '../app/services/common/hashes.js';
 import { clientOf, ok, outcome } from './support/client.js';
 import { couple } from './support/couple.js';
 import { dealEarlier, swipeOn } from './support/members.js';

@@ -6,7 +6,7 @@ import path from 'node:path';
 import { after, test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CLOSE_CODES } from '@left-leaning-dating/rules';
-import { tell } from '../app/services/common/work.js';
+import { sendFrame } from '../app/services/common/events.js';
 import { connect, ok } from './support/client.js';
 import { couple } from './support/couple.js';
 import { eventually } from './support/programs.js';
@@ -57,7 +57,7 @@ test('a client that stops reading is cut off instead of being buffered for', asy
   socket.ws.pause();
   let mostUnsent = 0;
   for (let sent = 0; sent < 20_000 && serverSide.readyState === serverSide.OPEN; sent++) {
-    await tell(world.ctx, [member.id], { type: 'stale', topics: ['x'.repeat(4000)] });
+    await sendFrame(world.ctx, [member.id], { type: 'stale', topics: ['x'.repeat(4000)] });
     mostUnsent = Math.max(mostUnsent, serverSide.bufferedAmount);
   }
   assert.notEqual(serverSide.readyState, serverSide.OPEN);

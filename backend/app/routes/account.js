@@ -1,6 +1,11 @@
 import { appealForm, deletionForm } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
-import { accountOf, deleteAccount, dismissNotice, exportAccount } from '../services/profile/account.js';
+import {
+  accountOf,
+  deleteAccount,
+  dismissNotice,
+  exportAccount,
+} from '../services/profile/account.js';
 import { registerDevice, unregisterDevices } from '../services/entry/sessions.js';
 import { appeal } from '../services/moderation/suspensions.js';
 import { byId, printable } from './inputs.js';

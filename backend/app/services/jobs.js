@@ -8,7 +8,7 @@ import { eraseOldEvidence } from './moderation/evidence.js';
 import { sendReminders } from './chats/matches.js';
 import { endIdleSessions } from './entry/sessions.js';
 import { eraseDeletedMedia } from './media/uploads.js';
-import { logFailure } from './common/work.js';
+import { logFailure } from './common/failures.js';
 
 const TICK = 3 * SECOND;
 

@@ -1,6 +1,6 @@
 // Members for tests. They sign up through the real routes; only two slow steps are cut short.
 import * as media from '../../app/models/media.js';
-import { randomId } from '../../app/services/common/keys.js';
+import { randomId } from '../../app/services/common/ids.js';
 import { fileKey } from '../../app/services/common/mediaUrls.js';
 import { asActiveMember, memberChanged } from '../../app/services/members/members.js';
 import { clientOf, newClientId, ok } from './client.js';

@@ -3,7 +3,9 @@ import { notFound } from '../../errors.js';
 import * as matches from '../../models/matches.js';
 import { personView } from '../members/cards.js';
 import { isoTime, listOf } from '../common/pagination.js';
-import { logFailure, markStale, pushLater, sendPush, tell } from '../common/work.js';
+import { logFailure } from '../common/failures.js';
+import { markStale, sendFrame } from '../common/events.js';
+import { pushLater, sendPush } from '../notifications/pushes.js';
 
 export const messageView = (row) => ({
   id: row.id,
@@ -57,7 +59,7 @@ export async function formMatch(ctx, { id, mode, memberId, personId }) {
   });
   const announce = async (userId) => {
     const match = await matchFor(ctx, userId, id);
-    await tell(ctx, [userId], { type: FRAMES.matchNew, match });
+    await sendFrame(ctx, [userId], { type: FRAMES.matchNew, match });
     pushLater(ctx, userId, { kind: 'match', matchId: id });
     return match;
   };
@@ -66,7 +68,7 @@ export async function formMatch(ctx, { id, mode, memberId, personId }) {
 }
 
 export const announceClosed = (ctx, match) =>
-  tell(ctx, matches.pairOf(match), { type: FRAMES.matchClosed, matchId: match.id });
+  sendFrame(ctx, matches.pairOf(match), { type: FRAMES.matchClosed, matchId: match.id });
 
 /** Closes all of the member's open matches, or those with one person. */
 export async function closeMatches(ctx, memberId, personId) {

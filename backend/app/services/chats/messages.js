@@ -3,11 +3,13 @@ import { AppError, notFound } from '../../errors.js';
 import * as matches from '../../models/matches.js';
 import { refund, spendEach } from '../common/rateLimits.js';
 import { batching } from '../common/batches.js';
-import { orderedId } from '../common/keys.js';
+import { orderedId } from '../common/ids.js';
 import { announceClosed, messageView } from './matches.js';
 import { messagePage } from '../common/pagination.js';
 import { onceOnly } from '../common/idempotency.js';
-import { publish, pushLater, transact } from '../common/work.js';
+import { publish } from '../common/events.js';
+import { pushLater } from '../notifications/pushes.js';
+import { transact } from '../common/transactions.js';
 
 const ALLOWANCE = 'messagesAMinute';
 

@@ -2,11 +2,12 @@ import { DELETED_NAME, FRAMES } from '@left-leaning-dating/rules';
 import { AppError, notFound } from '../../errors.js';
 import * as rooms from '../../models/rooms.js';
 import { spend } from '../common/rateLimits.js';
-import { orderedId } from '../common/keys.js';
+import { orderedId } from '../common/ids.js';
 import { asActiveMember, requireProfile } from '../members/members.js';
 import { isoTime, messagePage } from '../common/pagination.js';
 import { alreadyStored, onceOnly } from '../common/idempotency.js';
-import { publish, transact } from '../common/work.js';
+import { publish } from '../common/events.js';
+import { transact } from '../common/transactions.js';
 
 const roomMessageView = (row) => ({
   id: row.id,

@@ -2,7 +2,7 @@
 import { DAY, HOUR } from '@left-leaning-dating/rules';
 import { notFound } from '../../errors.js';
 import * as media from '../../models/media.js';
-import { keyedHash, sameHash } from './keys.js';
+import { keyedHash, sameHash } from './hashes.js';
 
 // A link stays the same for a period, so that caches keep working, and lasts until the next one ends.
 const AUDIENCES = {

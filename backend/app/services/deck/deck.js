@@ -9,7 +9,7 @@ import { cardOf } from '../members/cards.js';
 import { markBirthdays, newTurn } from '../members/deckRows.js';
 import { isoTime } from '../common/pagination.js';
 import { nextInRotation } from './rotation.js';
-import { transact } from '../common/work.js';
+import { transact } from '../common/transactions.js';
 
 /** The viewer's day. It ends when both the zone it began in and the present zone say so. */
 function dayOf({ last, timeZone }, now) {

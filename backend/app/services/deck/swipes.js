@@ -5,10 +5,11 @@ import * as profiles from '../../models/profiles.js';
 import * as swipes from '../../models/swipes.js';
 import { ageOf } from '../common/calendar.js';
 import { personView, wasOffered } from '../members/cards.js';
-import { orderedId, randomId } from '../common/keys.js';
+import { orderedId, randomId } from '../common/ids.js';
 import { formMatch, matchFor } from '../chats/matches.js';
 import { listOf } from '../common/pagination.js';
-import { markStale, withMembersLocked } from '../common/work.js';
+import { markStale } from '../common/events.js';
+import { withMembersLocked } from '../common/transactions.js';
 
 async function refuseLike(ctx, memberId, mode) {
   const profile = await profiles.find(ctx.db, memberId);

@@ -11,9 +11,10 @@ import { invalid, signedOut } from '../../errors.js';
 import * as entry from '../../models/entry.js';
 import * as users from '../../models/users.js';
 import { dayStart, localDate } from '../common/calendar.js';
-import { hashToken, randomId } from '../common/keys.js';
+import { hashToken } from '../common/hashes.js';
+import { randomId } from '../common/ids.js';
 import { startSession } from './sessions.js';
-import { transact } from '../common/work.js';
+import { transact } from '../common/transactions.js';
 
 const BLOCKED = { status: 'blocked' };
 

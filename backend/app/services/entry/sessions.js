@@ -3,8 +3,11 @@ import { AppError, signedOut } from '../../errors.js';
 import * as blocks from '../../models/blocks.js';
 import * as rooms from '../../models/rooms.js';
 import * as sessions from '../../models/sessions.js';
-import { hashToken, newToken } from '../common/keys.js';
-import { logFailure, publish, transact } from '../common/work.js';
+import { hashToken } from '../common/hashes.js';
+import { newToken } from '../common/ids.js';
+import { logFailure } from '../common/failures.js';
+import { publish } from '../common/events.js';
+import { transact } from '../common/transactions.js';
 
 export const suspendedError = () => new AppError('suspended', 'Your account is suspended.');
 

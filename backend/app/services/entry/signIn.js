@@ -4,9 +4,10 @@ import { AppError } from '../../errors.js';
 import * as entry from '../../models/entry.js';
 import * as users from '../../models/users.js';
 import { refund, spend } from '../common/rateLimits.js';
-import { hashEmail, hashToken, keyedHash, newToken, sameHash } from '../common/keys.js';
+import { hashEmail, hashToken, keyedHash, sameHash } from '../common/hashes.js';
+import { newToken } from '../common/ids.js';
 import { startSession } from './sessions.js';
-import { transact } from '../common/work.js';
+import { transact } from '../common/transactions.js';
 
 const randomCode = () =>
   String(randomInt(10 ** LIMITS.codeDigits)).padStart(LIMITS.codeDigits, '0');

@@ -1,6 +1,6 @@
 import { notFound } from '../../errors.js';
 import * as ideas from '../../models/ideas.js';
-import { orderedId } from '../common/keys.js';
+import { orderedId } from '../common/ids.js';
 import { asActiveMember } from '../members/members.js';
 import { listOf } from '../common/pagination.js';
 

@@ -7,7 +7,8 @@ import { openCase } from '../members/cases.js';
 import { fileKey } from '../common/mediaUrls.js';
 import { photoVerdict } from './photoVerdict.js';
 import { APPROVED, HELD, rejectedFor, settlePhoto } from './photos.js';
-import { logFailure, withMembersLocked } from '../common/work.js';
+import { logFailure } from '../common/failures.js';
+import { withMembersLocked } from '../common/transactions.js';
 
 const LEASE = 15 * SECOND;
 const STORE_RETRY = 3 * SECOND;

@@ -4,7 +4,7 @@ import * as media from '../../models/media.js';
 import { closePhotoCases, openCase } from '../members/cases.js';
 import { mediaUrl } from '../common/mediaUrls.js';
 import { asActiveMember, memberChanged } from '../members/members.js';
-import { tell } from '../common/work.js';
+import { sendFrame } from '../common/events.js';
 
 const canAskReview = (photo) => photo.status === 'rejected' && !photo.reviewAsked;
 
@@ -45,7 +45,7 @@ export async function settlePhoto(ctx, id, outcome) {
   if (!outcome.held) await closePhotoCases(ctx, before);
   const photo = photoView(ctx, { ...before, ...outcome });
   await memberChanged(ctx, before.userId);
-  await tell(ctx, [before.userId], { type: FRAMES.photoStatus, photo });
+  await sendFrame(ctx, [before.userId], { type: FRAMES.photoStatus, photo });
   return photo;
 }
 

@@ -3,12 +3,12 @@ import { AppError, notFound } from '../../errors.js';
 import * as media from '../../models/media.js';
 import { spend } from '../common/rateLimits.js';
 import { closePhotoCases } from '../members/cases.js';
-import { randomId } from '../common/keys.js';
+import { randomId } from '../common/ids.js';
 import { fileKey, mediaUrl } from '../common/mediaUrls.js';
 import { asActiveMember, memberChanged } from '../members/members.js';
 import { numberPhotos } from './photos.js';
 import { alreadyStored, onceOnly } from '../common/idempotency.js';
-import { logFailure } from '../common/work.js';
+import { logFailure } from '../common/failures.js';
 
 async function freeSlot(ctx, memberId) {
   const { length } = await media.ownedBy(ctx.db, memberId, 'photo');

@@ -1,7 +1,7 @@
 // Opening and closing cases. The member whom a case is about must be locked.
 import { LIFETIMES } from '@left-leaning-dating/rules';
 import * as cases from '../../models/cases.js';
-import { orderedId } from '../common/keys.js';
+import { orderedId } from '../common/ids.js';
 
 const isUnderage = (reasons) => reasons.includes('underage') || reasons.includes('looks_underage');
 
@@ -12,9 +12,9 @@ export async function openCase(ctx, fields) {
   return opened;
 }
 
-export function addReasons(ctx, file, added) {
-  const reasons = [...new Set([...file.reasons, ...added])];
-  return cases.setReasons(ctx.db, file, reasons, isUnderage(reasons));
+export function addReasons(ctx, moderationCase, added) {
+  const reasons = [...new Set([...moderationCase.reasons, ...added])];
+  return cases.setReasons(ctx.db, moderationCase, reasons, isUnderage(reasons));
 }
 
 export const closeCase = (ctx, id, status) =>
@@ -25,30 +25,40 @@ async function withdraw(ctx, id) {
 }
 
 export const openCasesAbout = async (ctx, userId, kind) =>
-  (await cases.about(ctx.db, userId, kind)).filter((file) => file.status === 'open');
+  (await cases.about(ctx.db, userId, kind)).filter(
+    (moderationCase) => moderationCase.status === 'open',
+  );
 
 /** Takes cases that nothing is left to decide in off the queue. */
 export async function withdrawCases(ctx, userId, kind, which = () => true) {
-  for (const file of (await openCasesAbout(ctx, userId, kind)).filter(which))
-    await withdraw(ctx, file.id);
+  for (const moderationCase of (await openCasesAbout(ctx, userId, kind)).filter(which))
+    await withdraw(ctx, moderationCase.id);
 }
 
 export const closePhotoCases = (ctx, photo) =>
-  photo.held && withdrawCases(ctx, photo.userId, 'photo', (file) => file.mediaId === photo.id);
+  photo.held &&
+  withdrawCases(
+    ctx,
+    photo.userId,
+    'photo',
+    (moderationCase) => moderationCase.mediaId === photo.id,
+  );
 
 /** Open reports about one person form one case, so any newer case is folded into this one. */
-export async function reopenCase(ctx, file) {
+export async function reopenCase(ctx, moderationCase) {
   const newer =
-    file.kind === 'report' ? await openCasesAbout(ctx, file.targetUserId, 'report') : [];
+    moderationCase.kind === 'report'
+      ? await openCasesAbout(ctx, moderationCase.targetUserId, 'report')
+      : [];
   for (const other of newer) {
-    await cases.merge(ctx.db, other.id, file.id);
+    await cases.merge(ctx.db, other.id, moderationCase.id);
     await withdraw(ctx, other.id);
   }
   if (newer.length)
     await addReasons(
       ctx,
-      file,
+      moderationCase,
       newer.flatMap((other) => other.reasons),
     );
-  await cases.update(ctx.db, file.id, { status: 'open', eraseAt: null });
+  await cases.update(ctx.db, moderationCase.id, { status: 'open', eraseAt: null });
 }

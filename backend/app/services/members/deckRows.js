@@ -15,7 +15,7 @@ import { areaOf } from '../common/areas.js';
 import { ageOf, dayStart } from '../common/calendar.js';
 import { positionOf } from './cards.js';
 import { stateCodes } from '../common/regions.js';
-import { withMembersLocked } from '../common/work.js';
+import { withMembersLocked } from '../common/transactions.js';
 
 // Everyone has the lowest bit, and an empty filter asks for just that, so one test serves all filters.
 const ANYONE = 1;

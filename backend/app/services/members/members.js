@@ -3,7 +3,8 @@ import * as profiles from '../../models/profiles.js';
 import * as users from '../../models/users.js';
 import { syncDeckRows } from './deckRows.js';
 import { suspendedError } from '../entry/sessions.js';
-import { markStale, withMembersLocked } from '../common/work.js';
+import { markStale } from '../common/events.js';
+import { withMembersLocked } from '../common/transactions.js';
 
 /** Runs `work` with the member locked, unless a deletion or a suspension overtook their request. */
 export const asActiveMember = (ctx, memberId, work) =>

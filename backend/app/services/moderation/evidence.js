@@ -6,7 +6,7 @@ import * as rooms from '../../models/rooms.js';
 import { mediaUrl } from '../common/mediaUrls.js';
 import { isoTime } from '../common/pagination.js';
 import { TEXT_FIELDS } from './takedowns.js';
-import { withMembersLocked } from '../common/work.js';
+import { withMembersLocked } from '../common/transactions.js';
 
 /** Each different wording of a field is an item of its own: `bio`, then `bio:2`. */
 const wordings = (kind, texts) =>
@@ -16,13 +16,14 @@ const wordings = (kind, texts) =>
     text,
   }));
 
-function contentIn(file, reports) {
-  if (file.kind === 'photo') return [{ id: file.mediaId, kind: 'photo', reported: true }];
+function contentIn(moderationCase, reports) {
+  if (moderationCase.kind === 'photo')
+    return [{ id: moderationCase.mediaId, kind: 'photo', reported: true }];
   const copies = reports.map((report) => report.evidence).filter(Boolean);
   const reportedIds = new Set(reports.map((report) => report.refId));
   const messages = copies
     .flatMap((copy) => copy.messages)
-    .filter((message) => message.senderId === file.targetUserId)
+    .filter((message) => message.senderId === moderationCase.targetUserId)
     .map(({ id, text }) => ({ id, kind: 'message', text, reported: reportedIds.has(id) }));
   const items = [
     ...copies.flatMap((copy) => copy.media),
@@ -37,25 +38,26 @@ function contentIn(file, reports) {
   return [...new Map(items.map((item) => [item.id, item])).values()];
 }
 
-export async function evidenceIn(ctx, file) {
-  const reports = await cases.reportsIn(ctx.db, file.id);
-  const erased = file.status !== 'open' && file.eraseAt === null;
-  return { reports, content: erased ? [] : contentIn(file, reports) };
+export async function evidenceIn(ctx, moderationCase) {
+  const reports = await cases.reportsIn(ctx.db, moderationCase.id);
+  const erased = moderationCase.status !== 'open' && moderationCase.eraseAt === null;
+  return { reports, content: erased ? [] : contentIn(moderationCase, reports) };
 }
 
 /** Numbers the people who speak in a case, so that staff can follow a room without learning who. */
-function pseudonyms(file, reports) {
+function pseudonyms(moderationCase, reports) {
   const bystanders = reports.flatMap(({ evidence, reporterId }) =>
     (evidence?.messages ?? [])
       .map(({ senderId }) => senderId)
-      .filter((id) => id !== file.targetUserId && id !== reporterId),
+      .filter((id) => id !== moderationCase.targetUserId && id !== reporterId),
   );
   return new Map([...new Set(bystanders)].map((id, index) => [id, `Member ${index + 1}`]));
 }
 
-function reportView(file, { evidence, ...report }, others) {
+function reportView(moderationCase, { evidence, ...report }, others) {
   const nameFor = (senderId) => {
-    if (senderId === file.targetUserId) return evidence.profile?.displayName ?? 'Reported member';
+    if (senderId === moderationCase.targetUserId)
+      return evidence.profile?.displayName ?? 'Reported member';
     return senderId === report.reporterId ? 'Reporter' : others.get(senderId);
   };
   return {
@@ -65,7 +67,7 @@ function reportView(file, { evidence, ...report }, others) {
     messages: (evidence?.messages ?? []).map(({ id, senderId, text, sentAt }) => ({
       id,
       senderName: nameFor(senderId),
-      fromTarget: senderId === file.targetUserId,
+      fromTarget: senderId === moderationCase.targetUserId,
       reported: id === report.refId,
       text,
       sentAt: isoTime(sentAt),
@@ -73,11 +75,11 @@ function reportView(file, { evidence, ...report }, others) {
   };
 }
 
-export async function evidenceView(ctx, file) {
-  const { reports, content } = await evidenceIn(ctx, file);
-  const others = pseudonyms(file, reports);
+export async function evidenceView(ctx, moderationCase) {
+  const { reports, content } = await evidenceIn(ctx, moderationCase);
+  const others = pseudonyms(moderationCase, reports);
   return {
-    reports: reports.map((report) => reportView(file, report, others)),
+    reports: reports.map((report) => reportView(moderationCase, report, others)),
     content: content.map(({ id, kind, text = null }) => ({
       id,
       kind,

@@ -10,10 +10,10 @@ import { isoTime, listOf } from '../common/pagination.js';
 // Photos can be uploaded, and a moderator named, before a profile exists.
 const nameOr = (name, status) => name ?? (status === 'deleted' ? DELETED_NAME : 'New member');
 
-const caseView = (file) => ({
-  ...file,
-  targetName: nameOr(file.targetName, file.targetStatus),
-  createdAt: isoTime(file.createdAt),
+const caseView = (moderationCase) => ({
+  ...moderationCase,
+  targetName: nameOr(moderationCase.targetName, moderationCase.targetStatus),
+  createdAt: isoTime(moderationCase.createdAt),
 });
 
 export const decisionView = (decision) => ({
@@ -36,17 +36,17 @@ export const listDecisions = async (ctx, moderatorId, cursor) =>
   listOf(await decisions.page(ctx.db, moderatorId, cursor), decisionView);
 
 /** An appeal is judged on the evidence of the case that ended in the suspension. */
-async function evidenceSource(ctx, file) {
-  if (file.kind !== 'appeal') return file;
-  return cases.find(ctx.db, (await decisions.find(ctx.db, file.suspensionId)).caseId);
+async function evidenceSource(ctx, moderationCase) {
+  if (moderationCase.kind !== 'appeal') return moderationCase;
+  return cases.find(ctx.db, (await decisions.find(ctx.db, moderationCase.suspensionId)).caseId);
 }
 
 export async function readCase(ctx, moderatorId, id) {
-  const file = notAbout(moderatorId, await cases.find(ctx.db, id));
+  const moderationCase = notAbout(moderatorId, await cases.find(ctx.db, id));
   return {
-    ...caseView(file),
-    ...(await evidenceView(ctx, await evidenceSource(ctx, file))),
-    suspensionId: (await users.find(ctx.db, file.targetUserId)).suspensionId,
-    history: (await decisions.about(ctx.db, file.targetUserId)).map(decisionView),
+    ...caseView(moderationCase),
+    ...(await evidenceView(ctx, await evidenceSource(ctx, moderationCase))),
+    suspensionId: (await users.find(ctx.db, moderationCase.targetUserId)).suspensionId,
+    history: (await decisions.about(ctx.db, moderationCase.targetUserId)).map(decisionView),
   };
 }

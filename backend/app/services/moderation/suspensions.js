@@ -11,7 +11,7 @@ import { closeMatches } from '../chats/matches.js';
 import { memberChanged } from '../members/members.js';
 import { leaveAllRooms, refreshRoom } from '../chats/rooms.js';
 import { closeSockets } from '../entry/sessions.js';
-import { withMembersLocked } from '../common/work.js';
+import { withMembersLocked } from '../common/transactions.js';
 
 /** Takes the member out of every conversation and room, and off every socket. */
 export async function cutOff(ctx, userId, closeCode) {
@@ -32,7 +32,12 @@ async function applyBans(ctx, emailHash) {
       suspensionId,
       status: before.status === 'deleted' ? 'deleted' : living,
     });
-    await withdrawCases(ctx, id, 'appeal', (file) => file.suspensionId !== suspensionId);
+    await withdrawCases(
+      ctx,
+      id,
+      'appeal',
+      (moderationCase) => moderationCase.suspensionId !== suspensionId,
+    );
     if (suspensionId) await cutOff(ctx, id, CLOSE_CODES.suspended);
     await memberChanged(ctx, id);
   }
@@ -54,7 +59,7 @@ export async function liftBan(ctx, decisionId) {
 
 const appealAgainst = async (ctx, user) =>
   (await cases.about(ctx.db, user.id, 'appeal')).find(
-    (file) => file.suspensionId === user.suspensionId,
+    (moderationCase) => moderationCase.suspensionId === user.suspensionId,
   );
 
 export async function suspensionOf(ctx, user) {

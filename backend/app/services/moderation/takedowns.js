@@ -5,12 +5,12 @@ import * as matches from '../../models/matches.js';
 import * as media from '../../models/media.js';
 import * as profiles from '../../models/profiles.js';
 import * as rooms from '../../models/rooms.js';
-import { orderedId } from '../common/keys.js';
+import { orderedId } from '../common/ids.js';
 import { memberChanged } from '../members/members.js';
 import { APPROVED, rejectedFor, settlePhoto } from '../media/photos.js';
 import { refreshRoom } from '../chats/rooms.js';
 import { discard } from '../media/uploads.js';
-import { markStale, publish, tell } from '../common/work.js';
+import { markStale, publish, sendFrame } from '../common/events.js';
 
 /** Every field of a card that its owner words freely, with what stands there once it is removed. */
 export const TEXT_FIELDS = {
@@ -51,7 +51,7 @@ const CONTENT = {
       const frame = { type: FRAMES.messageHidden, messageId: id };
       const inMatch = await matches.setMessageRemoved(ctx.db, id, true);
       if (inMatch) {
-        await tell(ctx, matches.pairOf(inMatch), { ...frame, matchId: inMatch.matchId });
+        await sendFrame(ctx, matches.pairOf(inMatch), { ...frame, matchId: inMatch.matchId });
       } else {
         const { roomId } = await rooms.setMessageRemoved(ctx.db, id, true);
         await publish(ctx, { room: roomId, frame: { ...frame, roomId } });

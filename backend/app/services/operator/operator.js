@@ -5,8 +5,9 @@ import * as entry from '../../models/entry.js';
 import * as installation from '../../models/installation.js';
 import * as rooms from '../../models/rooms.js';
 import * as users from '../../models/users.js';
-import { hashEmail, randomId } from '../common/keys.js';
-import { markStale } from '../common/work.js';
+import { hashEmail } from '../common/hashes.js';
+import { randomId } from '../common/ids.js';
+import { markStale } from '../common/events.js';
 
 /** Stored states are codes of one region, and would mean other places in another. */
 export async function checkRegion({ db, config }) {

@@ -13,7 +13,9 @@ import { ownPhotos } from '../media/photos.js';
 import { filtersOf, ownProfile } from './profiles.js';
 import { cutOff, suspensionOf } from '../moderation/suspensions.js';
 import { discardAll, ownVoice, tryErasing } from '../media/uploads.js';
-import { logFailure, markStale, withMembersLocked } from '../common/work.js';
+import { logFailure } from '../common/failures.js';
+import { markStale } from '../common/events.js';
+import { withMembersLocked } from '../common/transactions.js';
 
 const withIsoTimes = (row) =>
   Object.fromEntries(

@@ -5,7 +5,8 @@ import { personView } from '../members/cards.js';
 import { syncDeckRows } from '../members/deckRows.js';
 import { closeMatches } from '../chats/matches.js';
 import { listOf } from '../common/pagination.js';
-import { markStale, publish, withMembersLocked } from '../common/work.js';
+import { markStale, publish } from '../common/events.js';
+import { withMembersLocked } from '../common/transactions.js';
 
 /** Reporting and blocking reach anyone who ever had an account, whatever has happened since. */
 export async function requireOther(ctx, memberId, otherId, field) {

@@ -8,8 +8,9 @@ import { spend } from '../common/rateLimits.js';
 import { requireOther } from './blocks.js';
 import { describe } from '../members/cards.js';
 import { addReasons, openCase, openCasesAbout } from '../members/cases.js';
-import { orderedId } from '../common/keys.js';
-import { tell, withMembersLocked } from '../common/work.js';
+import { orderedId } from '../common/ids.js';
+import { sendFrame } from '../common/events.js';
+import { withMembersLocked } from '../common/transactions.js';
 
 const ROOM_MESSAGES_EACH_SIDE = 5;
 
@@ -31,7 +32,7 @@ const MESSAGES_AROUND = {
     const message = await rooms.findMessage(ctx.db, refId);
     if (message?.senderId !== targetUserId) throw notFound();
     await rooms.hideFor(ctx.db, reporterId, refId);
-    await tell(ctx, [reporterId], {
+    await sendFrame(ctx, [reporterId], {
       type: FRAMES.messageHidden,
       messageId: refId,
       roomId: message.roomId,
@@ -60,13 +61,14 @@ export function fileReport(ctx, reporterId, report) {
     await spend(ctx, 'reportsAnHour', reporterId);
     const evidence = await gatherEvidence(ctx, reporterId, report);
     const [open] = await openCasesAbout(ctx, targetUserId, 'report');
-    const file = open ?? (await openCase(ctx, { kind: 'report', targetUserId, reasons: [] }));
+    const moderationCase =
+      open ?? (await openCase(ctx, { kind: 'report', targetUserId, reasons: [] }));
     const createdAt = ctx.clock.now();
     const id = orderedId(createdAt);
     const refId = context === 'card' ? null : report.refId;
     await cases.insertReport(ctx.db, {
       id,
-      caseId: file.id,
+      caseId: moderationCase.id,
       reporterId,
       context,
       refId,
@@ -77,10 +79,10 @@ export function fileReport(ctx, reporterId, report) {
     });
     await cases.keepMedia(
       ctx.db,
-      file.id,
+      moderationCase.id,
       evidence.media.map((item) => item.id),
     );
-    await addReasons(ctx, file, [reason]);
+    await addReasons(ctx, moderationCase, [reason]);
     return { id };
   });
 }

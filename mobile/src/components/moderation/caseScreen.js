@@ -23,31 +23,33 @@ const STANDING = {
   deleted: 'This member has deleted their account. A suspension still bars their email.',
 };
 
-function CaseFile({ file }) {
-  const standing = file.kind !== 'appeal' && STANDING[file.targetStatus];
+function CaseFile({ moderationCase }) {
+  const standing = moderationCase.kind !== 'appeal' && STANDING[moderationCase.targetStatus];
   return (
     <>
       <View style={styles.summary}>
         <AppText variant="heading" maxFontSizeMultiplier={NAME_SCALE}>
-          {file.targetName}
+          {moderationCase.targetName}
         </AppText>
         <AppText variant="label" tone="soft">
-          {caseLine(file)}
+          {caseLine(moderationCase)}
         </AppText>
-        <CaseTags file={file} />
+        <CaseTags moderationCase={moderationCase} />
       </View>
-      {file.status !== 'open' && <Notice tone="success">This case is closed.</Notice>}
+      {moderationCase.status !== 'open' && <Notice tone="success">This case is closed.</Notice>}
       {standing ? <Notice>{standing}</Notice> : null}
-      {file.text ? (
-        <Panel title={file.kind === 'appeal' ? 'Their appeal' : 'Second look'}>
-          <AppText selectable>{file.text}</AppText>
+      {moderationCase.text ? (
+        <Panel title={moderationCase.kind === 'appeal' ? 'Their appeal' : 'Second look'}>
+          <AppText selectable>{moderationCase.text}</AppText>
         </Panel>
       ) : null}
-      <ReportEvidence reports={file.reports} />
-      <ContentEvidence file={file} />
+      <ReportEvidence reports={moderationCase.reports} />
+      <ContentEvidence moderationCase={moderationCase} />
       <Panel title="History">
-        {file.history.length === 0 && <AppText tone="soft">No earlier decisions.</AppText>}
-        {file.history.map((decision) => (
+        {moderationCase.history.length === 0 && (
+          <AppText tone="soft">No earlier decisions.</AppText>
+        )}
+        {moderationCase.history.map((decision) => (
           <DecisionRow key={decision.id} decision={decision} />
         ))}
       </Panel>
@@ -57,7 +59,7 @@ function CaseFile({ file }) {
 
 export default function CaseScreen({ navigation, route }) {
   const query = useCase(route.params.id);
-  const file = query.data;
+  const moderationCase = query.data;
   const [choice, setChoice] = useState(null);
 
   function leave() {
@@ -65,11 +67,12 @@ export default function CaseScreen({ navigation, route }) {
     if (navigation.isFocused()) navigation.goBack();
   }
 
-  const open = file?.status === 'open';
-  const removeOne = open && file.kind === 'report' ? (id) => setChoice(removalOf(id)) : null;
+  const open = moderationCase?.status === 'open';
+  const removeOne =
+    open && moderationCase.kind === 'report' ? (id) => setChoice(removalOf(id)) : null;
   const footer = open && (
     <ButtonRow>
-      {actionsFor(file).map((it) => (
+      {actionsFor(moderationCase).map((it) => (
         <Button
           key={it.action}
           compact
@@ -85,10 +88,15 @@ export default function CaseScreen({ navigation, route }) {
   return (
     <Screen title="Case" footer={footer}>
       <RemovalContext value={removeOne}>
-        <QueryView query={query}>{() => <CaseFile file={file} />}</QueryView>
+        <QueryView query={query}>{() => <CaseFile moderationCase={moderationCase} />}</QueryView>
       </RemovalContext>
       {choice && (
-        <DecisionSheet choice={choice} file={file} onClose={() => setChoice(null)} onDone={leave} />
+        <DecisionSheet
+          choice={choice}
+          moderationCase={moderationCase}
+          onClose={() => setChoice(null)}
+          onDone={leave}
+        />
       )}
     </Screen>
   );

@@ -27,10 +27,10 @@ function Facts({ profile }) {
 }
 
 /** The held photo, or the profile as it was when it was reported. Messages show with their report. */
-export function ContentEvidence({ file }) {
-  const items = namedContent(file.content).filter(({ kind }) => kind !== 'message');
+export function ContentEvidence({ moderationCase }) {
+  const items = namedContent(moderationCase.content).filter(({ kind }) => kind !== 'message');
   const photos = items.filter(({ kind }) => kind === 'photo');
-  const profile = file.reports.find((report) => report.profile)?.profile;
+  const profile = moderationCase.reports.find((report) => report.profile)?.profile;
   if (items.length === 0) return null;
   return (
     <Panel title={profile && 'Profile, as reported'} style={styles.panel}>
@@ -49,7 +49,11 @@ export function ContentEvidence({ file }) {
         .map(({ id, name, text, url }) => (
           <View key={id} style={styles.item}>
             <Labelled label={name} style={styles.words}>
-              {url ? <VoiceButton url={url} name={file.targetName} /> : <AppText>{text}</AppText>}
+              {url ? (
+                <VoiceButton url={url} name={moderationCase.targetName} />
+              ) : (
+                <AppText>{text}</AppText>
+              )}
             </Labelled>
             <RemoveButton id={id} name={name.toLowerCase()} />
           </View>

@@ -30,16 +30,17 @@ function ContentChoice({ content, value, onChange }) {
   );
 }
 
-/** Confirms one `choice` of ./caseActions. A reversal needs no `file`. */
-export function DecisionSheet({ choice, file, onClose, onDone = onClose }) {
+/** Confirms one `choice` of ./caseActions. A reversal needs no `moderationCase`. */
+export function DecisionSheet({ choice, moderationCase, onClose, onDone = onClose }) {
   const [decide] = useDecideCaseMutation();
   const [reverse] = useReverseDecisionMutation();
   const { action, decisionId, told, choosesContent, contentId } = choice;
-  const single = contentId && namedContent(file.content).find(({ id }) => id === contentId);
+  const single =
+    contentId && namedContent(moderationCase.content).find(({ id }) => id === contentId);
   const form = useForm({
     initial: {
       note: '',
-      ...(choosesContent && { contentIds: reportedIds(file) }),
+      ...(choosesContent && { contentIds: reportedIds(moderationCase) }),
       ...(contentId && { contentIds: [contentId] }),
     },
     async onSubmit(typed) {
@@ -47,7 +48,7 @@ export function DecisionSheet({ choice, file, onClose, onDone = onClose }) {
       if (typed.contentIds?.length === 0) return { error: { message: 'Choose what to remove.' } };
       const sent = decisionId
         ? reverse({ id: decisionId, ...typed })
-        : decide({ id: file.id, action, ...typed });
+        : decide({ id: moderationCase.id, action, ...typed });
       showToast(`${outcomeOf(await sent.unwrap())}.`);
       onDone();
     },
@@ -65,7 +66,9 @@ export function DecisionSheet({ choice, file, onClose, onDone = onClose }) {
       onClose={onClose}
     >
       {single && <Notice title={single.name}>{single.text}</Notice>}
-      {choosesContent && <ContentChoice content={file.content} {...form.choice('contentIds')} />}
+      {choosesContent && (
+        <ContentChoice content={moderationCase.content} {...form.choice('contentIds')} />
+      )}
       <Field
         multiline
         label={told ? 'Reason, for the member (optional)' : 'Note, for the log (optional)'}

@@ -28,23 +28,30 @@ function kindOptions(counts = {}) {
   ];
 }
 
-function CaseRow({ file, onPress }) {
+function CaseRow({ moderationCase, onPress }) {
   const large = useLargeText();
-  const spoken = [file.targetName, caseLine(file), ...reasonsOf(file)].join(', ');
+  const spoken = [
+    moderationCase.targetName,
+    caseLine(moderationCase),
+    ...reasonsOf(moderationCase),
+  ].join(', ');
   return (
     <Tappable aria-label={spoken} onPress={onPress}>
       <Panel style={styles.row}>
         {!large && (
-          <Icon name={KINDS[file.kind].icon} color={file.underage ? colors.danger : colors.brand} />
+          <Icon
+            name={KINDS[moderationCase.kind].icon}
+            color={moderationCase.underage ? colors.danger : colors.brand}
+          />
         )}
         <View style={styles.words}>
           <View>
-            <AppText bold>{file.targetName}</AppText>
+            <AppText bold>{moderationCase.targetName}</AppText>
             <AppText variant="label" tone="muted">
-              {caseLine(file)}
+              {caseLine(moderationCase)}
             </AppText>
           </View>
-          <CaseTags file={file} />
+          <CaseTags moderationCase={moderationCase} />
         </View>
         {!large && <Icon name="chevron-forward" size={18} color={colors.border} />}
       </Panel>
@@ -81,7 +88,10 @@ export default function QueueScreen({ navigation }) {
       <PagedList
         query={{ ...cases, refetch }}
         renderItem={({ item }) => (
-          <CaseRow file={item} onPress={() => navigation.navigate('Case', { id: item.id })} />
+          <CaseRow
+            moderationCase={item}
+            onPress={() => navigation.navigate('Case', { id: item.id })}
+          />
         )}
         empty={{
           icon: 'checkmark-done-outline',

@@ -1,4 +1,4 @@
-import { mayPass, PHOTO_REJECTION_LABELS } from '@left-leaning-dating/rules';
+import { isRetryable, PHOTO_REJECTION_LABELS } from '@left-leaning-dating/rules';
 import { useAskPhotoReviewMutation } from '../../store';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
@@ -50,7 +50,7 @@ export function UploadNotice({ upload, number, uploads }) {
         {error.message}
       </AppText>
       <ButtonRow>
-        {(error.code === 'offline' || mayPass(error.code)) && (
+        {(error.code === 'offline' || isRetryable(error.code)) && (
           <Button
             compact
             label="Retry"

@@ -1,6 +1,6 @@
 // Sends the outbox, strictly one item at a time: with two under way, the second could be stored
 // while the first fails, and they would be out of order for good.
-import { ERROR_STATUS, FRAMES, mayPass } from '@left-leaning-dating/rules';
+import { ERROR_STATUS, FRAMES, isRetryable } from '@left-leaning-dating/rules';
 import { backoff } from '../../gateways/backoff';
 import { swipeStored } from '../api/savedReads';
 import { refresh } from '../api/api';
@@ -8,7 +8,7 @@ import { receiveMatch, receiveMessage } from '../chats/events';
 import { discardQueued, itemStuck, outboxStalled, refuseQueued, retryOutbox } from './outbox';
 import { request } from '../session/request';
 
-const isFinal = ({ code }) => code in ERROR_STATUS && !mayPass(code);
+const isFinal = ({ code }) => code in ERROR_STATUS && !isRetryable(code);
 const isServerFault = ({ code }) => ERROR_STATUS[code] >= 500;
 
 const SWIPE_TOPICS = ['deck', 'likes', 'passes'];
