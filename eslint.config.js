@@ -33,6 +33,10 @@ const features = readdirSync(`${root}/${src}/components`, { withFileTypes: true 
   .filter((entry) => entry.isDirectory() && entry.name !== 'common')
   .map((entry) => `components/${entry.name}`);
 
+/** Each folder of `area` may import only those before it. */
+const layers = (area, folders) =>
+  folders.map((folder, at) => arrow(`${area}/${folder}`, area, folders.slice(0, at + 1)));
+
 const zones = [
   apart('rules', ['backend', 'mobile', 'website']),
   apart('mobile', ['backend', 'website']),
@@ -52,6 +56,22 @@ const zones = [
   arrow(`${src}/store`, src, ['store', 'gateways', 'env.js']),
   arrow(`${src}/gateways`, src, ['gateways', 'env.js']),
 
+  ...layers(`${src}/store`, ['session', 'api', 'chats', 'outbox', 'device', 'hooks']),
+
+  ...layers('backend/app/services', [
+    'common',
+    'notifications',
+    'entry',
+    'members',
+    'media',
+    'chats',
+    'deck',
+    'safety',
+    'ideas',
+    'moderation',
+    'profile',
+    'operator',
+  ]),
   apart('backend/app/routes', ['backend/app/models', 'backend/app/gateways']),
   apart('backend/app/services', ['backend/app/routes', 'backend/app/gateways']),
   apart('backend/app/models', ['backend/app/routes', 'backend/app/services']),

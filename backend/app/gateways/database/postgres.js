@@ -107,6 +107,9 @@ export function postgresEngine(url) {
 
   return {
     name: 'postgres',
+    // Foreign keys stay in force here while the schema changes.
+    changingSchema: (work) => work(),
+    tablesWithOrphans: async () => [],
     dialect: new PostgresDialect({ pool: { connect, end: () => pool.end() } }),
     /** From now on a statement that takes longer is an outage, and its connection is dropped. */
     giveUpAfter: (ms) => void (patienceMs = ms),

@@ -68,8 +68,22 @@ export function sqliteEngine(file) {
     }
   }
 
+  // Rebuilding a table drops the old one, which would empty its children. The pragma does nothing
+  // inside a transaction, so it goes around the whole run.
+  async function changingSchema(work) {
+    database.pragma('foreign_keys = OFF');
+    try {
+      return await work();
+    } finally {
+      database.pragma('foreign_keys = ON');
+    }
+  }
+
   return {
     name: 'sqlite',
+    changingSchema,
+    tablesWithOrphans: async () =>
+      database.prepare('select distinct "table" from pragma_foreign_key_check').pluck().all(),
     dialect: new Dialect({ database: { prepare, close: () => database.close() } }),
     // A statement runs on this thread, where nothing can interrupt it.
     giveUpAfter() {},
