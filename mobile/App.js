@@ -4,7 +4,7 @@ import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch } from 'react-redux';
 import { useAnnounce } from './src/components/common/announce';
@@ -15,11 +15,20 @@ import { ToastHost } from './src/components/common/toast';
 import { reportCrash } from './src/gateways/crash';
 import { RootStack } from './src/navigation/rootStack';
 import { appStore, dropCache, useOffline, useSession } from './src/store';
-import { colors, COLUMN_WIDTH, DISPLAY_FONT } from './src/theme';
+import {
+  COLUMN_WIDTH,
+  DISPLAY_FONT,
+  ThemeContext,
+  themedStyles,
+  THEMES,
+  useTheme,
+} from './src/theme';
 
 preventAutoHideAsync();
 
 function Shell() {
+  const { dark } = useTheme();
+  const styles = useStyles();
   // Without its fonts the app still works, in the system's.
   const [fontsLoaded, fontError] = useFonts({
     [DISPLAY_FONT]: Poppins_600SemiBold,
@@ -37,7 +46,7 @@ function Shell() {
 
   return (
     <OnlineContext value={!offline}>
-      <StatusBar style="dark" />
+      <StatusBar style={dark ? 'light' : 'dark'} />
       <View role="main" style={styles.column}>
         <CrashBoundary onCrash={reportCrash} onRetry={() => dispatch(dropCache())}>
           {ready && <RootStack />}
@@ -48,19 +57,29 @@ function Shell() {
   );
 }
 
-export default function App({ store = appStore() }) {
+function Window() {
+  const styles = useStyles();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.window}>
       <KeyboardProvider>
-        <Provider store={store}>
-          <Shell />
-        </Provider>
+        <Shell />
       </KeyboardProvider>
     </SafeAreaProvider>
   );
 }
 
-const styles = StyleSheet.create({
+export default function App({ store = appStore() }) {
+  const theme = THEMES[useColorScheme()] ?? THEMES.light;
+  return (
+    <Provider store={store}>
+      <ThemeContext value={theme}>
+        <Window />
+      </ThemeContext>
+    </Provider>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
   window: { backgroundColor: colors.tint },
   column: {
     flex: 1,
@@ -70,4 +89,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.page,
   },
-});
+}));

@@ -1,4 +1,7 @@
-export const colors = {
+import { createContext, useContext } from 'react';
+import { StyleSheet } from 'react-native';
+
+const light = {
   brand: '#6c5ce7',
   // The brand violet is too light for text on the tint.
   brandDark: '#5849c2',
@@ -17,12 +20,56 @@ export const colors = {
   dangerTint: '#fef2f2',
   success: '#15803d',
   successTint: '#f0fdf4',
+  // On any strong fill: brand, danger, text or soft.
   onBrand: '#ffffff',
+  // On a photo's shade or the scrim, which are dark in both themes.
+  onPhoto: '#ffffff',
   scrim: 'rgba(26, 26, 46, 0.6)',
   // `transparent` is black, and a fade from it to white passes through grey.
   clearCard: 'rgba(255, 255, 255, 0)',
   clear: 'transparent',
 };
+
+// The strong fills turn light and their words dark, so that each also reads as text on the page.
+const dark = {
+  ...light,
+  brand: '#a79bff',
+  brandDark: '#c0b8ff',
+  tint: '#2c2750',
+  pink: '#f06ba8',
+  text: '#f1f0f8',
+  soft: '#c7c5da',
+  muted: '#a3a1b8',
+  page: '#12111c',
+  card: '#1e1c2d',
+  hairline: '#37344b',
+  border: '#807d9a',
+  danger: '#ff8a8a',
+  dangerDark: '#ffa8a8',
+  dangerTint: '#3a1d26',
+  success: '#6fdc98',
+  successTint: '#15301f',
+  onBrand: '#17132e',
+  scrim: 'rgba(4, 3, 10, 0.7)',
+  clearCard: 'rgba(30, 28, 45, 0)',
+};
+
+export const THEMES = { light: { dark: false, colors: light }, dark: { dark: true, colors: dark } };
+
+export const ThemeContext = createContext(THEMES.light);
+
+/** `{colors, dark}` of the theme in force. */
+export const useTheme = () => useContext(ThemeContext);
+
+/** Gives a hook for the styles that `describe(colors)` lists, made once for each theme. */
+export function themedStyles(describe) {
+  const sheets = new Map();
+  return function useStyles() {
+    const { colors } = useTheme();
+    if (!sheets.has(colors)) sheets.set(colors, StyleSheet.create(describe(colors)));
+    return sheets.get(colors);
+  };
+}
 
 /** The dark under white words on a photo. */
 export const shade = (opacity) => `rgba(16, 14, 34, ${opacity})`;

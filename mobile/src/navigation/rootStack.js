@@ -8,7 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useAccount, useSession } from '../store';
-import { colors } from '../theme';
+import { useTheme } from '../theme';
 import { followBrowserBack } from './browserBack';
 import { loadLaterScreens } from './lazyScreen';
 import { entryScreens, memberScreens, overlays } from './screens';
@@ -16,8 +16,9 @@ import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator();
 
-const THEME = {
+const navigationTheme = ({ dark, colors }) => ({
   ...DefaultTheme,
+  dark,
   colors: {
     ...DefaultTheme.colors,
     primary: colors.brand,
@@ -26,7 +27,7 @@ const THEME = {
     text: colors.text,
     border: colors.hairline,
   },
-};
+});
 
 const SCREENS = { ...entryScreens, Tabs, ...memberScreens };
 
@@ -51,7 +52,7 @@ const OPTIONS = {
   Safety: {
     presentation: 'transparentModal',
     animation: 'fade',
-    contentStyle: { backgroundColor: colors.clear },
+    contentStyle: { backgroundColor: 'transparent' },
   },
 };
 
@@ -74,6 +75,7 @@ function preloadScreens() {
 
 export function RootStack() {
   const stage = useStage();
+  const theme = useTheme();
   const navigation = useNavigationContainerRef();
 
   useEffect(() => followBrowserBack(navigation), [navigation]);
@@ -85,7 +87,7 @@ export function RootStack() {
   return (
     <NavigationContainer
       ref={navigation}
-      theme={THEME}
+      theme={navigationTheme(theme)}
       documentTitle={{ formatter: () => APP_NAME }}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

@@ -1,9 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/common/icon';
 import { useAccount, useChatsBadge, useLikeCounts } from '../store';
-import { colors, type } from '../theme';
+import { themedStyles, type, useTheme } from '../theme';
 import { tabScreens } from './screens';
 
 const Tab = createBottomTabNavigator();
@@ -43,6 +42,8 @@ function tabOptions(name, waiting) {
 }
 
 export function Tabs() {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const badges = useBadges();
   const insets = useSafeAreaInsets();
   return (
@@ -71,7 +72,7 @@ export function Tabs() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   label: { ...type.caption, fontFamily: 'System' },
   badge: {
     end: -9,
@@ -81,4 +82,4 @@ const styles = StyleSheet.create({
     color: colors.onBrand,
     fontWeight: '600',
   },
-});
+}));

@@ -1,11 +1,12 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, space } from '../../theme';
+import { ScrollView, View } from 'react-native';
+import { space, themedStyles } from '../../theme';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
 
 /** Takes the composer's place. A draft that the closing overtook stays, to be copied. */
 export function ConversationEnd({ closed, draft, onDiscard }) {
+  const styles = useStyles();
   const words = closed
     ? 'This conversation is closed.'
     : 'This conversation closes once your farewell is sent.';
@@ -27,7 +28,7 @@ export function ConversationEnd({ closed, draft, onDiscard }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   end: { gap: space.sm, padding: space.lg, borderTopWidth: 1, borderTopColor: colors.hairline },
   draft: { maxHeight: 132, flexGrow: 0 },
-});
+}));

@@ -1,7 +1,7 @@
 import { MODE_LABELS } from '@left-leaning-dating/rules';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { latestActivity } from '../../store';
-import { colors, radius, shadow, space } from '../../theme';
+import { radius, shadow, space, themedStyles } from '../../theme';
 import { AppText } from '../common/appText';
 import { Avatar } from '../common/avatar';
 import { shortWhen } from '../common/chat/times';
@@ -28,6 +28,7 @@ function previewOf({ state, person, lastMessage, unread }, queued, draft) {
 }
 
 export function MatchRow({ match, queued, draft, onPress }) {
+  const styles = useStyles();
   const { person, state, unread, waitingForReply } = match;
   const preview = [...previewOf(match, queued, draft).replace(/\s+/g, ' ')]
     .slice(0, PREVIEW_LENGTH)
@@ -90,7 +91,7 @@ export function MatchRow({ match, queued, draft, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -112,4 +113,4 @@ const styles = StyleSheet.create({
     rowGap: space.xs,
     marginTop: 2,
   },
-});
+}));

@@ -1,11 +1,11 @@
 import { PUSH_TEXTS, SECOND } from '@left-leaning-dating/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { hideBanner, useBanner } from '../../store';
-import { colors, radius, shadow, space, TOUCH } from '../../theme';
+import { radius, shadow, space, themedStyles, TOUCH, useTheme } from '../../theme';
 import { announce } from '../common/announce';
 import { AppText } from '../common/appText';
 import { Icon } from '../common/icon';
@@ -23,6 +23,8 @@ function useHasBack(navigation) {
 }
 
 export default function PushBanner() {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const banner = useBanner();
   const dispatch = useDispatch();
   const navigation = useNavigation();
@@ -58,7 +60,7 @@ export default function PushBanner() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   banner: {
     position: 'absolute',
     left: space.md,
@@ -80,4 +82,4 @@ const styles = StyleSheet.create({
     paddingLeft: space.md,
   },
   text: { flex: 1 },
-});
+}));

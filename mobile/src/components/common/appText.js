@@ -1,5 +1,5 @@
 import { StyleSheet, Text } from 'react-native';
-import { colors, type } from '../../theme';
+import { type, useTheme } from '../../theme';
 import { scaledText } from './textScale';
 
 // A title starts large and stops at 45 points, where one word still fits a small phone.
@@ -9,6 +9,7 @@ const ROLES = {
 };
 
 export function AppText({ variant = 'body', tone = 'text', bold, center, style, ...rest }) {
+  const { colors } = useTheme();
   const props = { ...ROLES[variant], ...rest };
   return (
     <Text

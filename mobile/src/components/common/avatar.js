@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius } from '../../theme';
+import { View } from 'react-native';
+import { radius, themedStyles, useTheme } from '../../theme';
 import { CoverPhoto } from './coverPhoto';
 import { Icon } from './icon';
 
 /** A round photo, over a silhouette that shows while there is none. The name beside it labels it. */
 export function Avatar({ uri, size = 48, ring, style }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <View
       aria-hidden
@@ -16,7 +18,7 @@ export function Avatar({ uri, size = 48, ring, style }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   circle: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -25,4 +27,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tint,
   },
   ring: { borderWidth: 3, borderColor: colors.brand },
-});
+}));

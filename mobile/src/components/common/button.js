@@ -1,5 +1,5 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { colors, radius, space, TOUCH } from '../../theme';
+import { ActivityIndicator } from 'react-native';
+import { radius, space, themedStyles, TOUCH, useTheme } from '../../theme';
 import { AppText } from './appText';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
@@ -17,6 +17,8 @@ export function Button({
   maxScale,
   ...rest
 }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const tone = TONES[kind];
   return (
     <Tappable
@@ -43,7 +45,7 @@ export function Button({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   button: {
     minHeight: 50,
     minWidth: TOUCH,
@@ -62,4 +64,4 @@ const styles = StyleSheet.create({
   ghost: { backgroundColor: colors.clear },
   danger: { backgroundColor: colors.danger },
   label: { flexShrink: 1 },
-});
+}));

@@ -1,8 +1,9 @@
-import { colors } from '../../theme';
+import { useTheme } from '../../theme';
 import { Icon } from './icon';
 import { ListRow } from './listRow';
 
 export function CheckRow({ label, value, onChange }) {
+  const { colors } = useTheme();
   return (
     <ListRow
       role="checkbox"

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, space, TOUCH } from '../../theme';
+import { View } from 'react-native';
+import { radius, space, themedStyles, TOUCH, useTheme } from '../../theme';
 import { AppText } from './appText';
 import { Labelled } from './field';
 import { Icon } from './icon';
@@ -10,6 +10,7 @@ export const optionsOf = (labels, ids = Object.keys(labels)) =>
 
 /** Choose many (`value` is an array) or, with `single`, one. */
 export function Chips({ options, value, onChange, single, ...labelling }) {
+  const styles = useStyles();
   const isChosen = (option) => (single ? value === option : value.includes(option));
   const choose = (option) => {
     if (single) return onChange(option);
@@ -41,16 +42,18 @@ export function Chips({ options, value, onChange, single, ...labelling }) {
 }
 
 const TAG_COLORS = {
-  brand: { ink: 'brandDark', ground: colors.tint },
-  muted: { ink: 'soft', ground: colors.hairline },
-  danger: { ink: 'dangerDark', ground: colors.dangerTint },
-  success: { ink: 'success', ground: colors.successTint },
+  brand: { ink: 'brandDark', ground: 'tint' },
+  muted: { ink: 'soft', ground: 'hairline' },
+  danger: { ink: 'dangerDark', ground: 'dangerTint' },
+  success: { ink: 'success', ground: 'successTint' },
 };
 
 export function Tag({ label, icon, tone = 'brand', style }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { ink, ground } = TAG_COLORS[tone];
   return (
-    <View style={[styles.tag, { backgroundColor: ground }, style]}>
+    <View style={[styles.tag, { backgroundColor: colors[ground] }, style]}>
       {icon && <Icon name={icon} size={14} color={colors[ink]} />}
       <AppText variant="caption" tone={ink} bold style={styles.text}>
         {label}
@@ -59,9 +62,12 @@ export function Tag({ label, icon, tone = 'brand', style }) {
   );
 }
 
-export const Tags = ({ children }) => <View style={styles.wrap}>{children}</View>;
+export const Tags = ({ children }) => {
+  const styles = useStyles();
+  return <View style={styles.wrap}>{children}</View>;
+};
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   chip: {
     minHeight: TOUCH,
@@ -88,4 +94,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.pill,
   },
   text: { flexShrink: 1 },
-});
+}));

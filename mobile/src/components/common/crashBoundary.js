@@ -1,12 +1,13 @@
 import { Component } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { colors } from '../../theme';
+import { ScrollView } from 'react-native';
+import { themedStyles } from '../../theme';
 import { useAnnounce } from './announce';
 import { StateView } from './stateView';
 
 const TITLE = 'Something went wrong';
 
 function CrashScreen({ onRetry }) {
+  const styles = useStyles();
   useAnnounce(TITLE);
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.content}>
@@ -44,7 +45,7 @@ export class CrashBoundary extends Component {
   }
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   content: { flexGrow: 1 },
-});
+}));

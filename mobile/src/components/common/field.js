@@ -1,13 +1,15 @@
 import { textLength } from '@left-leaning-dating/rules';
 import { useState } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import { colors, radius, space, type } from '../../theme';
+import { Platform, TextInput, View } from 'react-native';
+import { radius, space, themedStyles, type, useTheme } from '../../theme';
 import { useAnnounce } from './announce';
 import { AppText } from './appText';
 import { Icon } from './icon';
 import { scaledText } from './textScale';
 
 export function ErrorText({ children }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   // A browser announces the alert role by itself; a phone does not.
   useAnnounce(Platform.OS === 'web' ? null : children);
   if (!children) return null;
@@ -23,6 +25,7 @@ export function ErrorText({ children }) {
 
 /** The label, hint and error around any control. */
 export function Labelled({ label, hint, error, aside, style, children }) {
+  const styles = useStyles();
   return (
     <View style={[styles.labelled, style]}>
       <View style={styles.top}>
@@ -44,6 +47,8 @@ export function Labelled({ label, hint, error, aside, style, children }) {
 
 /** `max` counts and warns but does not cut, so pasted text is never lost. */
 export function Field({ label, hint, error, max, style, inputStyle, ...input }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const length = textLength(input.value ?? '');
   const counter = max && (
@@ -65,7 +70,7 @@ export function Field({ label, hint, error, max, style, inputStyle, ...input }) 
           input.onBlur?.();
         }}
         style={[
-          inputBox,
+          inputBox(colors),
           styles.input,
           input.multiline && styles.multiline,
           focused && styles.focused,
@@ -79,16 +84,16 @@ export function Field({ label, hint, error, max, style, inputStyle, ...input }) 
 }
 
 /** The outline that text fields and pickers share. */
-export const inputBox = {
+export const inputBox = (colors) => ({
   minHeight: 50,
   paddingHorizontal: space.md,
   borderWidth: 1,
   borderColor: colors.border,
   borderRadius: radius.control,
   backgroundColor: colors.card,
-};
+});
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   labelled: { gap: space.sm },
   top: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
   grow: { flex: 1 },
@@ -102,4 +107,4 @@ const styles = StyleSheet.create({
   multiline: { minHeight: 120, textAlignVertical: 'top' },
   focused: { borderColor: colors.brand, outlineWidth: 1, outlineStyle: 'solid' },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
-});
+}));

@@ -1,12 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { colors, radius, TOUCH } from '../../theme';
+import { radius, TOUCH, useTheme } from '../../theme';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
 
-export function IconButton({ icon, label, color = colors.brandDark, size = 24, style, ...rest }) {
+export function IconButton({ icon, label, color, size = 24, style, ...rest }) {
+  const { colors } = useTheme();
   return (
     <Tappable aria-label={label} style={[styles.button, style]} {...rest}>
-      <Icon name={icon} size={size} color={color} />
+      <Icon name={icon} size={size} color={color ?? colors.brandDark} />
     </Tappable>
   );
 }

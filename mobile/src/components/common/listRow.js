@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../theme';
+import { space, useTheme } from '../../theme';
 import { AppText } from './appText';
 import { Icon } from './icon';
 import { useLargeText } from './largeText';
@@ -7,6 +7,7 @@ import { Tappable } from './tappable';
 
 /** With `onPress` the whole row is one control, and ends in a chevron unless `right` is given. */
 export function ListRow({ title, text, icon, left, right, danger, spoken, style, ...control }) {
+  const { colors } = useTheme();
   // Large words take the room of the ornaments, and push a wide button to the next line.
   const large = useLargeText();
   const frame = [styles.row, large && styles.wrapping, style];

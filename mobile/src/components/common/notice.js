@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { radius, space, useTheme } from '../../theme';
 import { AppText } from './appText';
 import { Icon } from './icon';
 import { useLargeText } from './largeText';
 
-const GROUNDS = { brand: colors.tint, danger: colors.dangerTint, success: colors.successTint };
+const GROUNDS = { brand: 'tint', danger: 'dangerTint', success: 'successTint' };
 
 export function Notice({ tone = 'brand', icon, title, style, children }) {
+  const { colors } = useTheme();
   const large = useLargeText();
-  const tones = { borderLeftColor: colors[tone], backgroundColor: GROUNDS[tone] };
+  const tones = { borderLeftColor: colors[tone], backgroundColor: colors[GROUNDS[tone]] };
   return (
     <View style={[styles.notice, tones, style]}>
       {icon && !large && <Icon name={icon} size={20} color={colors[tone]} />}

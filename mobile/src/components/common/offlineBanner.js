@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../theme';
+import { View } from 'react-native';
+import { space, themedStyles, useTheme } from '../../theme';
 import { AppText } from './appText';
 import { Icon } from './icon';
 
@@ -11,6 +11,8 @@ export const useOnline = () => useContext(OnlineContext);
 export const OFFLINE_TEXT = "You're offline";
 
 export function OfflineBanner() {
+  const { colors } = useTheme();
+  const styles = useStyles();
   if (useOnline()) return null;
   return (
     <View style={styles.banner}>
@@ -22,7 +24,7 @@ export function OfflineBanner() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -31,4 +33,4 @@ const styles = StyleSheet.create({
     padding: space.xs,
     backgroundColor: colors.soft,
   },
-});
+}));

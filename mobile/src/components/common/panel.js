@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, shadow, space } from '../../theme';
+import { View } from 'react-native';
+import { radius, shadow, space, themedStyles } from '../../theme';
 import { AppText } from './appText';
 
 export function Panel({ title, style, children }) {
+  const styles = useStyles();
   return (
     <View style={[styles.panel, style]}>
       {title && <AppText variant="heading">{title}</AppText>}
@@ -11,7 +12,7 @@ export function Panel({ title, style, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   panel: {
     gap: space.sm,
     padding: space.lg,
@@ -19,4 +20,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...shadow.card,
   },
-});
+}));

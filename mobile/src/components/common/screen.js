@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, space, TOUCH } from '../../theme';
+import { space, themedStyles, TOUCH } from '../../theme';
 import { useAnnounceTitle } from './announce';
 import { AppText } from './appText';
 import { IconButton } from './iconButton';
@@ -15,6 +15,7 @@ import { useHardwareBack } from './useHardwareBack';
 const BAR_SCALE = 1.5;
 
 function Header({ title, heading, tab, back, onBack, actions }) {
+  const styles = useStyles();
   const navigation = useNavigation();
   useHardwareBack(onBack);
   useAnnounceTitle(title);
@@ -59,6 +60,7 @@ export function Screen({
   children,
   ...header
 }) {
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   // With large text a pinned footer could leave no room for the rest, so it ends the page.
@@ -108,7 +110,7 @@ export function Screen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   header: {
@@ -129,4 +131,4 @@ const styles = StyleSheet.create({
     borderTopColor: colors.hairline,
     backgroundColor: colors.page,
   },
-});
+}));

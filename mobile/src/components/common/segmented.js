@@ -1,10 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, space, TOUCH } from '../../theme';
+import { View } from 'react-native';
+import { radius, space, themedStyles, TOUCH } from '../../theme';
 import { AppText } from './appText';
 import { Tappable } from './tappable';
 
 /** `maxScale` limits how far the labels grow, where the bar must keep to one line. */
 export function Segmented({ label, options, value, onChange, maxScale, style }) {
+  const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -34,7 +35,7 @@ export function Segmented({ label, options, value, onChange, maxScale, style }) 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -52,4 +53,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
   },
   chosen: { backgroundColor: colors.brand },
-});
+}));

@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { colors, type } from '../../theme';
+import { Platform, View } from 'react-native';
+import { themedStyles, type, useTheme } from '../../theme';
 import { Button } from './button';
 import { inputBox, Labelled } from './field';
 import { Icon } from './icon';
@@ -10,6 +10,7 @@ import { Sheet } from './sheet';
 import { scaledText } from './textScale';
 
 function Options({ label, placeholder, options, value, onChange, style }) {
+  const styles = useStyles();
   return (
     <Picker
       // The Android picker does not pass `aria-label` on.
@@ -29,6 +30,7 @@ function Options({ label, placeholder, options, value, onChange, style }) {
 
 // On iOS the picker is a tall wheel, so it waits in a sheet behind a field.
 function Wheel(props) {
+  const { colors } = useTheme();
   const [open, setOpen] = useState(false);
   const shown = props.options.find(({ value }) => value === props.value)?.label;
   return (
@@ -38,7 +40,7 @@ function Wheel(props) {
         spoken={`${props.label}, ${shown ?? 'not chosen'}`}
         right={<Icon name="chevron-down" size={18} color={colors.soft} />}
         onPress={() => setOpen(true)}
-        style={inputBox}
+        style={styles.frame}
       />
       <Sheet visible={open} title={props.label} onClose={() => setOpen(false)}>
         <Options {...props} />
@@ -50,12 +52,13 @@ function Wheel(props) {
 
 /** One choice from a long list, with the platform's own picker. Values are strings. */
 export function Select({ hint, error, style, ...picker }) {
+  const styles = useStyles();
   return (
     <Labelled label={picker.label} hint={hint} error={error} style={style}>
       {Platform.OS === 'ios' ? (
         <Wheel {...picker} />
       ) : (
-        <View style={[inputBox, styles.box, error && styles.invalid]}>
+        <View style={[styles.frame, styles.box, error && styles.invalid]}>
           <Options {...picker} style={styles.picker} />
         </View>
       )}
@@ -63,8 +66,9 @@ export function Select({ hint, error, style, ...picker }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   box: { paddingLeft: Platform.OS === 'web' ? 8 : 0, paddingRight: 8 },
+  frame: inputBox(colors),
   invalid: { borderColor: colors.danger },
   item: { color: colors.text },
   picker: {
@@ -76,4 +80,4 @@ const styles = StyleSheet.create({
     color: colors.text,
     backgroundColor: colors.clear,
   },
-});
+}));

@@ -1,6 +1,6 @@
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, COLUMN_WIDTH, radius, shadow, space } from '../../theme';
+import { COLUMN_WIDTH, radius, shadow, space, themedStyles, useTheme } from '../../theme';
 import { AppText } from './appText';
 import { Button } from './button';
 import { ErrorText } from './field';
@@ -14,6 +14,8 @@ const TITLE_SCALE = 1.7;
 
 /** A sheet's scrim and card, for a route that is already a transparent modal. */
 export function SheetFrame({ title, onClose, children }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   // A large title scrolls away with the rest.
   const large = useLargeText();
@@ -95,7 +97,7 @@ export const Confirm = ({ visible, title, ...question }) => (
   </Sheet>
 );
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
@@ -116,4 +118,4 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { gap: space.md, padding: space.gutter, paddingTop: space.sm },
-});
+}));

@@ -1,5 +1,5 @@
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { radius, space, themedStyles, useTheme } from '../../theme';
 import { useAnnounce } from './announce';
 import { AppText } from './appText';
 import { Button } from './button';
@@ -8,6 +8,8 @@ import { useLargeText } from './largeText';
 
 /** An empty, finished or failed state: what happened, and what to do next. */
 export function StateView({ icon, title, level = 2, text, action, children }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const large = useLargeText();
   return (
     <View style={styles.state}>
@@ -31,6 +33,8 @@ export function StateView({ icon, title, level = 2, text, action, children }) {
 }
 
 export function Loading() {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <View style={styles.state}>
       <ActivityIndicator aria-label="Loading" size="large" color={colors.brand} />
@@ -53,6 +57,7 @@ export function Failure({ error, onRetry }) {
 
 /** Shows a query's data for as long as there is any, so a failed refresh blanks nothing. */
 export function QueryView({ query, children }) {
+  const styles = useStyles();
   if (query.data !== undefined) return children(query.data);
   if (query.error && !query.isFetching) {
     return (
@@ -64,7 +69,7 @@ export function QueryView({ query, children }) {
   return <Loading />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   state: {
     flexGrow: 1,
     alignItems: 'center',
@@ -83,4 +88,4 @@ const styles = StyleSheet.create({
   },
   text: { maxWidth: 320 },
   action: { marginTop: space.sm, minWidth: 180 },
-});
+}));

@@ -1,9 +1,10 @@
-import { Platform, StyleSheet, Switch, View } from 'react-native';
-import { colors } from '../../theme';
+import { Platform, Switch, View } from 'react-native';
+import { themedStyles, useTheme } from '../../theme';
 import { ListRow } from './listRow';
 
 // The row is the control, so the whole of it can be tapped and a screen reader stops once.
 export function SwitchRow({ label, hint, value, onChange, ...rest }) {
+  const styles = useStyles();
   return (
     <ListRow
       role="switch"
@@ -24,6 +25,8 @@ export function SwitchRow({ label, hint, value, onChange, ...rest }) {
 }
 
 function Knob({ on }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   // The web's Switch is a second focusable input, which may not sit inside the row.
   if (Platform.OS === 'web') {
     return (
@@ -42,9 +45,9 @@ function Knob({ on }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   inert: { pointerEvents: 'none' },
   track: { width: 48, padding: 3, borderRadius: 14, backgroundColor: colors.border },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.brand },
   thumb: { width: 22, height: 22, borderRadius: 11, backgroundColor: colors.card },
-});
+}));

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radius, shadow, space } from '../../theme';
+import { radius, shadow, space, themedStyles } from '../../theme';
 import { announce } from './announce';
 import { AppText } from './appText';
 
@@ -33,6 +33,7 @@ export async function toastOutcome(action, done) {
 }
 
 export function ToastHost() {
+  const styles = useStyles();
   const [toast, setToast] = useState(null);
   const [lifts, setLifts] = useState(0);
   const insets = useSafeAreaInsets();
@@ -62,7 +63,7 @@ export function ToastHost() {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   host: {
     position: 'absolute',
     left: space.gutter,
@@ -79,4 +80,4 @@ const styles = StyleSheet.create({
     ...shadow.floating,
   },
   danger: { backgroundColor: colors.dangerDark },
-});
+}));

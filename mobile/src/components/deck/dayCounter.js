@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { View } from 'react-native';
+import { radius, space, themedStyles } from '../../theme';
 import { AppText } from '../common/appText';
 
 export function DayCounter({ shown, limit }) {
+  const styles = useStyles();
   // A lowered limit can be under what the day has already dealt.
   const used = Math.min(shown, limit);
   return (
@@ -24,9 +25,9 @@ export function DayCounter({ shown, limit }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   counter: { alignItems: 'center', gap: space.xs, minWidth: 56 },
   dots: { flexDirection: 'row', gap: space.xs },
   dot: { width: 8, height: 8, borderRadius: radius.round, backgroundColor: colors.hairline },
   used: { backgroundColor: colors.brand },
-});
+}));

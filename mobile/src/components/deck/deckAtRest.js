@@ -3,7 +3,7 @@ import { DAILY_LIMITS, MODE_LABELS } from '@left-leaning-dating/rules';
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { useAccount, useChangeProfileMutation, useLikeCounts } from '../../store';
-import { colors } from '../../theme';
+import { useTheme } from '../../theme';
 import { useAnnounceInView } from '../common/announce';
 import { Button } from '../common/button';
 import { ErrorText } from '../common/field';
@@ -36,6 +36,7 @@ function ModeOff({ mode }) {
 }
 
 function PhotoNeeded({ go }) {
+  const { colors } = useTheme();
   const waiting = useAccount().data.photos.filter(({ status }) => status !== 'rejected');
   const editing = (label) => ({ label, onPress: () => go('EditProfile') });
   if (waiting.some(({ held }) => !held)) {

@@ -1,13 +1,13 @@
 import { CONSENT_NOTICE } from '@left-leaning-dating/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useDispatch } from 'react-redux';
 import { haptics } from '../../gateways/haptics';
 import { hideBanner, markRead, useAccount, useUnseenMatch } from '../../store';
-import { colors, radius, shadow, space } from '../../theme';
+import { radius, shadow, space, themedStyles } from '../../theme';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
@@ -28,6 +28,7 @@ function Layer({ onClose, children }) {
 }
 
 function Moment({ match: { id: matchId, mode, person } }) {
+  const styles = useStyles();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
@@ -83,7 +84,7 @@ export default function MatchMoment() {
   return match ? <Moment key={match.id} match={match} /> : null;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
   centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.lg },
   dialog: {
@@ -98,4 +99,4 @@ const styles = StyleSheet.create({
     ...shadow.dialog,
   },
   notice: { marginVertical: space.md },
-});
+}));

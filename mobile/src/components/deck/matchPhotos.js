@@ -6,7 +6,7 @@ import Animated, {
   withDelay,
   withSpring,
 } from 'react-native-reanimated';
-import { colors, radius, shadow, space } from '../../theme';
+import { radius, shadow, space, themedStyles, useTheme } from '../../theme';
 import { Avatar } from '../common/avatar';
 import { Icon } from '../common/icon';
 
@@ -17,7 +17,7 @@ const SPARKS = Array.from({ length: 14 }, (_, index) => ({
   angle: (index / 14) * 2 * Math.PI + 0.2,
   reach: index % 2 ? 1 : 0.88,
   size: 5 + ((index * 5) % 3) * 2,
-  backgroundColor: index % 3 ? colors.brand : colors.pink,
+  tone: index % 3 ? 'brand' : 'pink',
 }));
 
 function useArrival(delay) {
@@ -27,6 +27,7 @@ function useArrival(delay) {
 }
 
 function Photo({ uri, side }) {
+  const styles = useStyles();
   const arrival = useArrival(0);
   const sliding = useAnimatedStyle(() => ({
     transform: [{ translateX: side * 48 * (1 - arrival.get()) }],
@@ -38,11 +39,13 @@ function Photo({ uri, side }) {
   );
 }
 
-function Spark({ angle, reach, size, backgroundColor }) {
+function Spark({ angle, reach, size, tone }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const style = {
     width: size,
     height: size,
-    backgroundColor,
+    backgroundColor: colors[tone],
     transform: [
       { translateX: Math.cos(angle) * reach * 134 },
       { translateY: Math.sin(angle) * reach * 84 },
@@ -53,6 +56,8 @@ function Spark({ angle, reach, size, backgroundColor }) {
 
 /** Two photos that meet, and a burst between them. With reduced motion they are simply there. */
 export function MatchPhotos({ mine, theirs, icon }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const burst = useArrival(180);
   const growing = useAnimatedStyle(() => ({ transform: [{ scale: burst.get() }] }));
   return (
@@ -73,7 +78,7 @@ export function MatchPhotos({ mine, theirs, icon }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   stage: { alignItems: 'center', justifyContent: 'center', paddingVertical: space.huge },
   sparks: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   spark: { position: 'absolute', borderRadius: radius.round, opacity: 0.7 },
@@ -98,4 +103,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.pink,
     ...shadow.floating,
   },
-});
+}));

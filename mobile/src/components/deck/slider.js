@@ -1,12 +1,13 @@
 import NativeSlider from '@react-native-community/slider';
 import { StyleSheet } from 'react-native';
-import { colors, TOUCH } from '../../theme';
+import { TOUCH, useTheme } from '../../theme';
 
 /**
  * Whole numbers from `min` to `max`. `valueText` is what a screen reader says for the value.
  * The track is coloured up to the thumb, or with `isLowEnd` from it.
  */
 export function Slider({ label, valueText, min, max, value, disabled, isLowEnd, onChange }) {
+  const { colors } = useTheme();
   return (
     <NativeSlider
       accessibilityLabel={label}

@@ -1,8 +1,8 @@
 // The community slider's web build has no keyboard and tells a screen reader no value. This is the
 // browser's own, unseen, over a track drawn like the phone's.
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, dimmed, radius, shadow, TOUCH } from '../../theme';
+import { View } from 'react-native';
+import { dimmed, radius, shadow, themedStyles, TOUCH } from '../../theme';
 
 const THUMB = 26;
 const INPUT = {
@@ -16,6 +16,7 @@ const INPUT = {
 };
 
 export function Slider({ label, valueText, isLowEnd, onChange, ...range }) {
+  const styles = useStyles();
   const [ringed, setRinged] = useState(false);
   const percent = (100 * (range.value - range.min)) / (range.max - range.min);
   const filled = isLowEnd ? { left: `${percent}%`, right: 0 } : { left: 0, width: `${percent}%` };
@@ -46,7 +47,7 @@ export function Slider({ label, valueText, isLowEnd, onChange, ...range }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   slider: { height: TOUCH, justifyContent: 'center', paddingHorizontal: THUMB / 2 },
   track: {
     height: 4,
@@ -73,4 +74,4 @@ const styles = StyleSheet.create({
   },
   off: { borderColor: colors.border },
   ringed: { outlineWidth: 2, outlineStyle: 'solid', outlineColor: colors.text, outlineOffset: 2 },
-});
+}));

@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, shadow, space } from '../../theme';
+import { View } from 'react-native';
+import { radius, shadow, space, themedStyles } from '../../theme';
 import { Logo } from '../common/logo';
 
 /** A small deck whose top card leans left, as a liked card does. */
 export function WelcomeArt({ height }) {
+  const styles = useStyles();
   const card = { height: height * 0.72, width: height * 0.54 };
   const lean = (degrees, across) => ({
     transform: [{ translateX: card.width * across }, { rotate: `${degrees}deg` }],
@@ -22,7 +23,7 @@ export function WelcomeArt({ height }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   art: { alignItems: 'center', justifyContent: 'center' },
   halo: { borderRadius: radius.round, backgroundColor: colors.tint },
   card: { position: 'absolute', borderRadius: radius.card, ...shadow.card },
@@ -36,4 +37,4 @@ const styles = StyleSheet.create({
   },
   line: { width: '62%', height: '4.5%', borderRadius: radius.round, backgroundColor: colors.tint },
   shortLine: { width: '40%' },
-});
+}));

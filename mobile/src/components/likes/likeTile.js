@@ -1,11 +1,11 @@
-import { StyleSheet } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { radius, space, themedStyles } from '../../theme';
 import { AppText } from '../common/appText';
 import { Shade } from '../common/card/shade';
 import { CoverPhoto } from '../common/coverPhoto';
 import { Tappable } from '../common/tappable';
 
 export function LikeTile({ person, wide, onPress }) {
+  const styles = useStyles();
   return (
     <Tappable
       aria-label={`${person.displayName} likes you`}
@@ -14,7 +14,7 @@ export function LikeTile({ person, wide, onPress }) {
     >
       <CoverPhoto uri={person.photoUrl} recyclingKey={person.id} />
       <Shade style={styles.caption}>
-        <AppText tone="onBrand" bold numberOfLines={3}>
+        <AppText tone="onPhoto" bold numberOfLines={3}>
           {person.displayName}
         </AppText>
       </Shade>
@@ -22,7 +22,7 @@ export function LikeTile({ person, wide, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tile: {
     width: '48.3%',
     aspectRatio: 3 / 4,
@@ -33,4 +33,4 @@ const styles = StyleSheet.create({
   },
   wide: { width: '100%', aspectRatio: 1 },
   caption: { padding: space.md, paddingTop: 44 },
-});
+}));

@@ -1,13 +1,14 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { radius, space, themedStyles } from '../../theme';
 import { Tag } from '../common/chips';
 import { useLargeText } from '../common/largeText';
 import { Tappable } from '../common/tappable';
 
 /** Nobody meets a reported picture unprepared. It is whole once shown, and never kept on disk. */
 export function BlurredPhoto({ url, name, small, children }) {
+  const styles = useStyles();
   const large = useLargeText();
   const [shown, setShown] = useState(false);
   return (
@@ -37,7 +38,7 @@ export function BlurredPhoto({ url, name, small, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   frame: {
     width: '100%',
     aspectRatio: 1,
@@ -50,4 +51,4 @@ const styles = StyleSheet.create({
   },
   whole: { width: '100%' },
   half: { width: '48%' },
-});
+}));

@@ -1,7 +1,7 @@
 import { GENDER_LABELS } from '@left-leaning-dating/rules';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useStateName } from '../../store';
-import { colors, space } from '../../theme';
+import { space, themedStyles } from '../../theme';
 import { AppText } from '../common/appText';
 import { heightInWords } from '../common/card/cardWords';
 import { Labelled } from '../common/field';
@@ -28,6 +28,7 @@ function Facts({ profile }) {
 
 /** The held photo, or the profile as it was when it was reported. Messages show with their report. */
 export function ContentEvidence({ moderationCase }) {
+  const styles = useStyles();
   const items = namedContent(moderationCase.content).filter(({ kind }) => kind !== 'message');
   const photos = items.filter(({ kind }) => kind === 'photo');
   const profile = moderationCase.reports.find((report) => report.profile)?.profile;
@@ -62,10 +63,10 @@ export function ContentEvidence({ moderationCase }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   panel: { gap: space.md },
   item: { flexDirection: 'row', alignItems: 'flex-start', gap: space.xs },
   words: { flex: 1 },
   onPhoto: { position: 'absolute', top: space.xs, right: space.xs, backgroundColor: colors.card },
   photos: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-});
+}));

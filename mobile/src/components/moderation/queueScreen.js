@@ -2,7 +2,7 @@ import { CASE_KINDS } from '@left-leaning-dating/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCaseCounts, useCases } from '../../store';
-import { colors, space } from '../../theme';
+import { space, useTheme } from '../../theme';
 import { AppText } from '../common/appText';
 import { BarButton } from '../common/barButton';
 import { Icon } from '../common/icon';
@@ -29,6 +29,7 @@ function kindOptions(counts = {}) {
 }
 
 function CaseRow({ moderationCase, onPress }) {
+  const { colors } = useTheme();
   const large = useLargeText();
   const spoken = [
     moderationCase.targetName,

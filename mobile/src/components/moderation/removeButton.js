@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { colors } from '../../theme';
+import { useTheme } from '../../theme';
 import { IconButton } from '../common/iconButton';
 
 /** While a case lets staff choose what to remove, a function that takes one item's id. */
@@ -7,6 +7,7 @@ export const RemovalContext = createContext(null);
 
 /** Beside one piece of evidence, so that removing it takes no tap to choose it. */
 export function RemoveButton({ id, name, style }) {
+  const { colors } = useTheme();
   const remove = useContext(RemovalContext);
   if (!remove) return null;
   return (

@@ -1,7 +1,7 @@
 import { REPORT_REASON_LABELS } from '@left-leaning-dating/rules';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { View } from 'react-native';
+import { radius, space, themedStyles } from '../../theme';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
 import { Notice } from '../common/notice';
@@ -17,6 +17,7 @@ const PLACES = {
 const AT_A_TIME = 3;
 
 function Message({ message: { id, senderName, fromTarget, reported, text, sentAt } }) {
+  const styles = useStyles();
   return (
     <View style={[styles.line, !fromTarget && styles.othersLine]}>
       <View
@@ -79,7 +80,7 @@ export function ReportEvidence({ reports }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center' },
   othersLine: { justifyContent: 'flex-end', paddingLeft: space.huge },
   message: {
@@ -92,4 +93,4 @@ const styles = StyleSheet.create({
   },
   others: { borderColor: colors.tint, backgroundColor: colors.tint },
   reported: { borderColor: colors.danger, backgroundColor: colors.dangerTint },
-});
+}));

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { View } from 'react-native';
+import { radius, space, themedStyles, useTheme } from '../../theme';
 import { AppText } from '../common/appText';
 import { CoverPhoto } from '../common/coverPhoto';
 import { Icon } from '../common/icon';
@@ -9,6 +9,8 @@ import { PHOTO_STATES, photoState } from './photoState';
 const INKS = { brand: 'brandDark', success: 'success', danger: 'dangerDark' };
 
 function Face({ uri, icon, caption, tone = 'brand', children }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <>
       <View style={styles.picture}>
@@ -30,6 +32,8 @@ function Face({ uri, icon, caption, tone = 'brand', children }) {
 }
 
 export function PhotoTile({ photo, number, main, onPress }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { label, spoken, tone } = PHOTO_STATES[photoState(photo)];
   return (
     <Tappable
@@ -59,6 +63,7 @@ export function PhotoTile({ photo, number, main, onPress }) {
 }
 
 export function UploadTile({ upload: { file, progress, error }, number }) {
+  const styles = useStyles();
   const percent = Math.round(progress * 100);
   const meaning = error
     ? { role: 'img', 'aria-label': `Photo ${number}, not sent` }
@@ -85,6 +90,8 @@ export function UploadTile({ upload: { file, progress, error }, number }) {
 
 /** Only the first empty slot is announced, but a tap on any of them adds a photo. */
 export function EmptyTile({ first, onPress }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Tappable
       {...(first ? { 'aria-label': 'Add a photo' } : { 'aria-hidden': true, tabIndex: -1 })}
@@ -100,7 +107,7 @@ export function EmptyTile({ first, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tile: { flex: 1, overflow: 'hidden', borderRadius: radius.panel },
   filled: { borderWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
   picture: {
@@ -137,4 +144,4 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   firstEmpty: { borderColor: colors.brand, backgroundColor: colors.tint },
-});
+}));

@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, space } from '../../theme';
+import { View } from 'react-native';
+import { radius, space, themedStyles, useTheme } from '../../theme';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
 import { Icon } from '../common/icon';
 
 export function StepBand({ names, current }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const spoken = `Step ${current + 1} of ${names.length}: ${names[current]}`;
   useAnnounce(spoken);
   return (
@@ -40,7 +42,7 @@ export function StepBand({ names, current }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   band: {
     flexDirection: 'row',
     gap: space.xs,
@@ -58,4 +60,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   reached: { backgroundColor: colors.brand },
-});
+}));

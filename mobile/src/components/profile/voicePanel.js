@@ -1,7 +1,7 @@
 import { LIMITS } from '@left-leaning-dating/rules';
 import { useState } from 'react';
-import { Linking, Platform, StyleSheet, View } from 'react-native';
-import { colors, radius } from '../../theme';
+import { Linking, Platform, View } from 'react-native';
+import { radius, themedStyles, useTheme } from '../../theme';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
@@ -34,6 +34,7 @@ function Denied() {
 }
 
 function Meter({ elapsed }) {
+  const styles = useStyles();
   return (
     <>
       <AppText variant="label" tone="danger" bold>
@@ -60,6 +61,8 @@ function recordButton({ phase, clip, record, stop }) {
 
 /** `voice` comes from useVoiceClip in the screen, which must know when it is safe to leave. */
 export function VoicePanel({ voice }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { clip, phase } = voice;
   const [deleting, setDeleting] = useState(false);
   const resting = phase === 'idle' || phase === 'denied';
@@ -106,7 +109,7 @@ export function VoicePanel({ voice }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   track: {
     height: 6,
     overflow: 'hidden',
@@ -115,4 +118,4 @@ const styles = StyleSheet.create({
   },
   bar: { height: '100%', backgroundColor: colors.danger },
   play: { flex: 1 },
-});
+}));

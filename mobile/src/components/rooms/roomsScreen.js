@@ -1,6 +1,5 @@
-import { StyleSheet } from 'react-native';
 import { useRooms } from '../../store';
-import { colors, radius, shadow, space } from '../../theme';
+import { radius, shadow, space, themedStyles } from '../../theme';
 import { AppText } from '../common/appText';
 import { Tag, Tags } from '../common/chips';
 import { PagedList } from '../common/pagedList';
@@ -9,6 +8,7 @@ import { Tappable } from '../common/tappable';
 import { memberCountOf } from './memberCount';
 
 function RoomRow({ room, onPress }) {
+  const styles = useStyles();
   const spoken = [room.theme, memberCountOf(room), room.joined && 'joined', room.description];
   return (
     <Tappable aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.room}>
@@ -42,7 +42,7 @@ export default function RoomsScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   room: {
     padding: space.lg,
     borderRadius: radius.card,
@@ -50,4 +50,4 @@ const styles = StyleSheet.create({
     ...shadow.card,
   },
   description: { marginBottom: space.sm },
-});
+}));

@@ -1,12 +1,13 @@
 import { openContact, openPage, SITE_PAGES } from '../../gateways/links';
 import { useConfig } from '../../store';
-import { colors } from '../../theme';
+import { useTheme } from '../../theme';
 import { Icon } from '../common/icon';
 import { ListRow } from '../common/listRow';
 import { Panel } from '../common/panel';
 import { toastOutcome } from '../common/toast';
 
 function OutsideRow({ url, open = openPage, ...row }) {
+  const { colors } = useTheme();
   return (
     <ListRow
       role="link"

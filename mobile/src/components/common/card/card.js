@@ -1,8 +1,8 @@
 import { INTENTION_LABELS } from '@left-leaning-dating/rules';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { colors, NAME_SCALE, radius, shadow, space } from '../../../theme';
+import { Platform, ScrollView, View } from 'react-native';
+import { NAME_SCALE, radius, shadow, space, themedStyles, useTheme } from '../../../theme';
 import { AppText } from '../appText';
 import { Tag, Tags } from '../chips';
 import { Icon } from '../icon';
@@ -20,11 +20,13 @@ const SHORT_CARD = 440;
 const LONG_NAME = 18;
 
 function Caption({ card, nameProps }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <Shade style={styles.caption}>
       <AppText
         variant={card.displayName.length > LONG_NAME ? 'heading' : 'title'}
-        tone="onBrand"
+        tone="onPhoto"
         aria-level={2}
         maxFontSizeMultiplier={NAME_SCALE}
         {...nameProps}
@@ -32,8 +34,8 @@ function Caption({ card, nameProps }) {
         {card.displayName}, {card.age}
       </AppText>
       <View style={styles.place}>
-        <Icon name="location" size={16} color={colors.onBrand} />
-        <AppText variant="label" tone="onBrand" style={styles.placeText}>
+        <Icon name="location" size={16} color={colors.onPhoto} />
+        <AppText variant="label" tone="onPhoto" style={styles.placeText}>
           {placeInWords(card)}
         </AppText>
       </View>
@@ -50,13 +52,15 @@ function Caption({ card, nameProps }) {
 
 /** A profile as others see it, filling its parent. `card` comes from `useDrawableCard`. */
 export function Card({ card, own, onFlag, nameProps }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const [height, setHeight] = useState(0);
   const name = card.displayName;
   const coverHeight = height - (height < SHORT_CARD ? SHORT_PEEK : PEEK);
   return (
     <View
       testID="card"
-      style={cardFrame}
+      style={styles.frame}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
     >
       <View style={styles.clip}>
@@ -76,7 +80,7 @@ export function Card({ card, own, onFlag, nameProps }) {
                 <IconButton
                   icon="flag-outline"
                   size={20}
-                  color={colors.onBrand}
+                  color={colors.onPhoto}
                   label={`Report or block ${name}`}
                   onPress={onFlag}
                   style={styles.flag}
@@ -93,14 +97,15 @@ export function Card({ card, own, onFlag, nameProps }) {
   );
 }
 
-export const cardFrame = {
+export const cardFrame = (colors) => ({
   flex: 1,
   borderRadius: radius.dialog,
   backgroundColor: colors.card,
   ...shadow.card,
-};
+});
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
+  frame: cardFrame(colors),
   clip: { flex: 1, overflow: 'hidden', borderRadius: radius.dialog },
   // A browser would otherwise take a sideways touch for its own, and cancel the swipe.
   scroller: Platform.select({ web: { touchAction: 'pan-y' } }),
@@ -127,4 +132,4 @@ const styles = StyleSheet.create({
   place: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginBottom: space.xs },
   placeText: { flex: 1 },
   intention: { backgroundColor: colors.card },
-});
+}));

@@ -1,6 +1,6 @@
 import { LIFESTYLE_LABELS } from '@left-leaning-dating/rules';
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../../theme';
+import { space, useTheme } from '../../../theme';
 import { AppText } from '../appText';
 import { Tag, Tags } from '../chips';
 import { Icon } from '../icon';
@@ -18,6 +18,7 @@ function Section({ title, children }) {
 }
 
 function Fact({ icon, children }) {
+  const { colors } = useTheme();
   return (
     <View style={styles.fact}>
       <Icon name={icon} size={18} color={colors.brand} />

@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
-import { colors, radius, shade, space } from '../../../theme';
+import { radius, shade, space, themedStyles, useTheme } from '../../../theme';
 import { announce } from '../announce';
 import { Icon } from '../icon';
 
 function Half({ label, onTap }) {
+  const styles = useStyles();
   const props = { role: 'button', 'aria-label': label, style: styles.half };
   // The web's Pressable renders on hover and on press, and so at the start of every drag.
   if (Platform.OS === 'web') return <View {...props} onClick={onTap} />;
@@ -14,6 +15,8 @@ function Half({ label, onTap }) {
 
 /** Fills its parent. A tap on either half turns to the photo on that side. */
 export function CardPhotos({ photos, name }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const [chosen, setChosen] = useState(0);
   const count = photos.length;
   // A photo may be taken down while it is on show.
@@ -61,7 +64,7 @@ export function CardPhotos({ photos, name }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   frame: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
@@ -86,5 +89,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: shade(0.3),
   },
-  markShown: { backgroundColor: colors.card, boxShadow: `0 0 2px ${shade(0.6)}` },
-});
+  markShown: { backgroundColor: colors.onPhoto, boxShadow: `0 0 2px ${shade(0.6)}` },
+}));

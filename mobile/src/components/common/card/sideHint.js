@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
-import { colors, space } from '../../../theme';
+import { space, useTheme } from '../../../theme';
 import { AppText } from '../appText';
 import { Icon } from '../icon';
 import { useLargeText } from '../largeText';
 
 /** Most people expect the opposite sides. It keeps to one line, and leaves the room to the card. */
 export function SideHint() {
+  const { colors } = useTheme();
   const large = useLargeText();
   const arrow = (name) => !large && <Icon name={name} size={18} color={colors.brandDark} />;
   return (

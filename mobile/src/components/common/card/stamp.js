@@ -1,6 +1,6 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { Text, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
-import { colors, DISPLAY_FONT, radius, shadow, space } from '../../../theme';
+import { DISPLAY_FONT, radius, shadow, space, themedStyles, useTheme } from '../../../theme';
 import { Icon } from '../icon';
 import { SIDES } from './swipeRules';
 
@@ -8,6 +8,8 @@ const FACES = { like: { word: 'LIKE', icon: 'heart' }, pass: { word: 'PASS', ico
 
 /** Says what a drag will do. It sits on the side of the card that stays in view. */
 export function Stamp({ action, share }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const side = SIDES[action];
   const appearing = useAnimatedStyle(() => {
     const outwards = share.get() * side;
@@ -35,7 +37,7 @@ export function Stamp({ action, share }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   spot: {
     position: 'absolute',
     top: 88,
@@ -56,4 +58,4 @@ const styles = StyleSheet.create({
     letterSpacing: 2,
     color: colors.onBrand,
   },
-});
+}));

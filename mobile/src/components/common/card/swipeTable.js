@@ -1,8 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { colors, radius, shadow, space } from '../../../theme';
+import { radius, shadow, space, themedStyles } from '../../../theme';
 import { Button } from '../button';
 import { useLargeText } from '../largeText';
 import { Logo } from '../logo';
@@ -19,6 +19,7 @@ const REST_MS = 600;
  * is null, the back of a card waits for the next. `between` goes between the buttons.
  */
 export function SwipeTable({ card, between, hinted, ...swiping }) {
+  const styles = useStyles();
   // With large text on a narrow phone, the words need the room of the icons.
   const roomy = !useLargeText();
   const top = useRef(null);
@@ -67,11 +68,11 @@ export function SwipeTable({ card, between, hinted, ...swiping }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   table: { flex: 1, overflow: 'hidden', paddingTop: space.xs, paddingHorizontal: CARD_MARGIN },
   pile: { flex: 1, zIndex: 1 },
   back: {
-    ...cardFrame,
+    ...cardFrame(colors),
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.tint,
@@ -87,4 +88,4 @@ const styles = StyleSheet.create({
     ...shadow.floating,
   },
   pass: { backgroundColor: colors.card },
-});
+}));

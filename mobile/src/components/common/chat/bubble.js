@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { colors, radius, space, TOUCH } from '../../../theme';
+import { View } from 'react-native';
+import { radius, space, themedStyles, TOUCH, useTheme } from '../../../theme';
 import { AppText } from '../appText';
 import { Icon } from '../icon';
 import { IconButton } from '../iconButton';
@@ -10,6 +10,8 @@ import { clockTime } from './times';
 import { STATUS_WORDS, textOf } from './words';
 
 function Problem({ entry, onRetry, onDiscard }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const scale = useTextScale();
   const refused = entry.status === 'refused';
   return (
@@ -38,6 +40,8 @@ function Problem({ entry, onRetry, onDiscard }) {
  * wrote the one before it. With `onOptions`, other people's messages get their name and a button.
  */
 export function Bubble({ entry, sender, continues, onOptions, ...remedies }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const { own, status, removed } = entry;
   const largeText = useLargeText();
   const unsent = status === 'failed' || status === 'refused';
@@ -90,7 +94,7 @@ export function Bubble({ entry, sender, continues, onOptions, ...remedies }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   apart: { marginTop: space.md },
   close: { marginTop: space.xs },
   toRight: { alignItems: 'flex-end' },
@@ -122,4 +126,4 @@ const styles = StyleSheet.create({
     // At the top of its target, so that it belongs to the bubble above and not the one below.
     paddingTop: space.xs,
   },
-});
+}));

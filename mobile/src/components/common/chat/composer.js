@@ -1,7 +1,7 @@
 import { LIMITS, textLength } from '@left-leaning-dating/rules';
 import { useRef, useState } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
-import { colors, space, TOUCH, type } from '../../../theme';
+import { Platform, TextInput, View } from 'react-native';
+import { space, themedStyles, TOUCH, type, useTheme } from '../../../theme';
 import { AppText } from '../appText';
 import { ErrorText } from '../field';
 import { IconButton } from '../iconButton';
@@ -14,6 +14,8 @@ const TOO_LONG = `Use at most ${LIMITS.message} characters.`;
 
 /** `onSend` resolves to `{error}` where the text could not be queued. */
 export function Composer({ value, onChange, onSend }) {
+  const { colors } = useTheme();
+  const styles = useStyles();
   const [problem, setProblem] = useState(null);
   const sending = useRef(false);
   const length = textLength(value);
@@ -74,7 +76,7 @@ export function Composer({ value, onChange, onSend }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   composer: {
     gap: space.xs,
     paddingHorizontal: space.md,
@@ -102,4 +104,4 @@ const styles = StyleSheet.create({
   tooLong: { borderColor: colors.danger },
   side: { alignItems: 'center', gap: space.xs },
   send: { backgroundColor: colors.brand },
-});
+}));

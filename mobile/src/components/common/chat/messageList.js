@@ -1,6 +1,6 @@
 import { memo, useImperativeHandle, useRef, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { colors, shadow, space } from '../../../theme';
+import { Platform, View } from 'react-native';
+import { shadow, space, themedStyles } from '../../../theme';
 import { AppText } from '../appText';
 import { Button } from '../button';
 import { IconButton } from '../iconButton';
@@ -27,6 +27,7 @@ function useOlderPages({ hasOlder, loadOlder }) {
 
 /** `before` is the entry above: null at the very start, and undefined where it is not loaded. */
 const Row = memo(function Row({ entry, before, otherName, ...handlers }) {
+  const styles = useStyles();
   const newDay = before ? daysBetween(before.sentAt, entry.sentAt) > 0 : before === null;
   const sameSender = entry.own ? before?.own : before?.senderId === entry.senderId;
   return (
@@ -47,6 +48,7 @@ const Row = memo(function Row({ entry, before, otherName, ...handlers }) {
 });
 
 export function MessageList({ thread, otherName, onOptions, ref }) {
+  const styles = useStyles();
   const { entries, hasOlder, retry, discard } = thread;
   const older = useOlderPages(thread);
   const span = useWindow(entries);
@@ -113,7 +115,7 @@ export function MessageList({ thread, otherName, onOptions, ref }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   content: {
     flexGrow: 1,
@@ -129,4 +131,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     ...shadow.floating,
   },
-});
+}));
