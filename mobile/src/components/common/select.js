@@ -30,6 +30,7 @@ function Options({ label, placeholder, options, value, onChange, style }) {
 
 // On iOS the picker is a tall wheel, so it waits in a sheet behind a field.
 function Wheel(props) {
+  const styles = useStyles();
   const { colors } = useTheme();
   const [open, setOpen] = useState(false);
   const shown = props.options.find(({ value }) => value === props.value)?.label;
