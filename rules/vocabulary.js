@@ -68,6 +68,48 @@ export const PHOTO_REJECTION_LABELS = {
   removed: 'A moderator removed this photo.',
 };
 
+export const CAUSES = [
+  'climate',
+  'labor',
+  'housing',
+  'health_care',
+  'racial_justice',
+  'feminism',
+  'lgbtq',
+  'trans_rights',
+  'reproductive_rights',
+  'migrants',
+  'indigenous',
+  'disability',
+  'education',
+  'economic_justice',
+  'democracy',
+  'justice_reform',
+  'land_and_food',
+  'transit',
+  'peace',
+  'animals',
+  'mutual_aid',
+  'digital_rights',
+];
+
+export const PROMPTS = [
+  'turning_point',
+  'show_up',
+  'mayor',
+  'four_day_week',
+  'hope',
+  'changed_mind',
+  'march_song',
+  'potluck',
+  'public_place',
+  'petty_hill',
+  'dinner_guest',
+  'recharge',
+  'teach',
+  'lend',
+];
+
 export const MODES = Object.keys(MODE_LABELS);
 export const GENDERS = Object.keys(GENDER_LABELS);
 export const INTENTIONS = {

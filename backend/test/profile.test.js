@@ -51,6 +51,38 @@ onBothEngines('the profile', {}, (world) => {
     );
   });
 
+  test('pronouns, causes and answers reach the card, and a request without them keeps them', async () => {
+    const { causes, prompts } = await ok(world.visitor.get('/config'));
+    const values = {
+      pronouns: 'ela/dela',
+      causes: causes.slice(0, 5),
+      answers: prompts.slice(0, 3).map((prompt) => ({ prompt, text: `On ${prompt}` })),
+    };
+    const [member, viewer] = [await world.member(values), await world.member()];
+    await ok(member.patch('/profile', { language: 'pt-BR' }));
+    assert.equal((await ok(member.put('/profile', PLAIN_PROFILE))).language, 'pt-BR');
+    await world.like(member, viewer);
+    const card = await ok(viewer.get(`/people/${member.id}?mode=dating`));
+    assert.deepEqual({ ...card, ...values }, card);
+
+    const [first] = values.answers;
+    for (const bad of [
+      { pronouns: 'x'.repeat(31) },
+      { causes: causes.slice(0, 6) },
+      { causes: ['yachts'] },
+      { answers: [...values.answers, { prompt: prompts[3], text: 'One more' }] },
+      { answers: [first, first] },
+      { answers: [{ ...first, text: ' ' }] },
+      { answers: [{ ...first, text: 'x'.repeat(201) }] },
+      { language: 'tlh' },
+    ]) {
+      const { error } = (await member.patch('/profile', bad)).body;
+      assert.deepEqual(Object.keys(error.fields), Object.keys(bad));
+    }
+    const cleared = await ok(member.patch('/profile', { pronouns: ' ', causes: [], answers: [] }));
+    assert.deepEqual([cleared.pronouns, cleared.causes, cleared.answers], [null, [], []]);
+  });
+
   test('a position is rounded again, and clearing it clears the distance filters', async () => {
     const member = await world.member();
     const distance = async (answer) => (await ok(answer)).distanceKm;

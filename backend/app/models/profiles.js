@@ -1,6 +1,6 @@
-import { MODES, OPEN_FILTERS } from '@left-leaning-dating/rules';
+import { LIMITS, MODES, OPEN_FILTERS } from '@left-leaning-dating/rules';
 
-const LISTS = ['intentions', 'lifestyle'];
+const LISTS = ['intentions', 'lifestyle', 'causes', 'answers'];
 const SWITCHES = [...MODES, 'hidden', 'notifications'];
 
 function convert(row, convertList, convertSwitch) {
@@ -29,6 +29,16 @@ export const noteRename = (db, userId, name, now) =>
 /** Changes a field only while it still holds `from`. */
 export const replace = (db, userId, field, from, to) =>
   db.update('profiles', { userId, [field]: from }, { [field]: to });
+
+/** Swaps the text of one answer while it still reads `from`. Null stands for no answer to the prompt. */
+export async function replaceAnswer(db, userId, prompt, from, to) {
+  const answers = (await find(db, userId))?.answers;
+  if (!answers || (answers.find((answer) => answer.prompt === prompt)?.text ?? null) !== from)
+    return false;
+  const next = answers.filter((answer) => answer.prompt !== prompt);
+  if (to !== null) next.push({ prompt, text: to });
+  return next.length <= LIMITS.answers && update(db, userId, { answers: next });
+}
 
 export async function find(db, userId) {
   const row = await db.one`

@@ -1,23 +1,21 @@
-import {
-  dailyLimit,
-  filtersForm,
-  profileFields,
-  profileForm,
-} from '@left-leaning-dating/rules/schemas';
+import { dailyLimit, filtersForm, profileFields } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
 import * as profiles from '../services/profile/profiles.js';
 import { byMode, timeZone } from './inputs.js';
 import * as shapes from './responses.js';
 
-const changes = z
+// Set-up sends these with the first profile, so that one who starts hidden is never shown for a moment.
+const settings = z
   .object({
-    ...profileFields,
     dailyLimit,
-    timeZone,
     hidden: z.boolean(),
     notifications: z.boolean(),
+    language: z.enum(['en', 'pt-BR', 'es'], 'Choose a language from the list.'),
   })
   .partial();
+
+const whole = settings.extend(profileFields);
+const changes = whole.extend({ timeZone }).partial();
 
 const degrees = (name, most) => {
   const error = `${name} is a number from -${most} to ${most}.`;
@@ -31,7 +29,7 @@ export function profileRoutes(route, ctx) {
 
   route(
     'PUT /profile',
-    { summary: 'Save the whole profile', body: profileForm, gives },
+    { summary: 'Save the whole profile', body: whole, gives },
     ({ caller, body }) => profiles.saveProfile(ctx, caller.id, body),
   );
 

@@ -21,7 +21,10 @@ export const describe = (ctx, profile) => ({
   age: ageOf(profile, ctx.clock.now()),
   gender: profile.gender,
   genderLabel: profile.genderLabel,
+  pronouns: profile.pronouns,
   bio: profile.bio,
+  causes: profile.causes,
+  answers: profile.answers,
   heightCm: profile.heightCm,
   state: profile.state,
 });

@@ -43,9 +43,14 @@ async function updateFields({ db, clock }, memberId, fields) {
   return profiles.update(db, memberId, fields);
 }
 
+function withBlanksAsNull(fields) {
+  const blank = ['genderLabel', 'pronouns'].filter((name) => fields[name] === '');
+  return { ...fields, ...Object.fromEntries(blank.map((name) => [name, null])) };
+}
+
 export function saveProfile(ctx, memberId, form) {
   checkStates(ctx, 'state', [form.state]);
-  const fields = { ...form, genderLabel: form.genderLabel || null };
+  const fields = withBlanksAsNull({ genderLabel: null, ...form });
   return changeProfile(ctx, memberId, async (ctx) => {
     if (!(await updateFields(ctx, memberId, fields))) {
       await profiles.insert(ctx.db, { userId: memberId, ...FIRST_SETTINGS, ...fields });
@@ -55,11 +60,10 @@ export function saveProfile(ctx, memberId, form) {
 
 export function editProfile(ctx, memberId, { timeZone, ...fields }) {
   if (fields.state) checkStates(ctx, 'state', [fields.state]);
-  if (fields.genderLabel === '') fields.genderLabel = null;
   return changeProfile(ctx, memberId, async (ctx) => {
     await requireProfile(ctx, memberId);
     if (timeZone) await users.update(ctx.db, memberId, { timeZone });
-    if (Object.keys(fields).length) await updateFields(ctx, memberId, fields);
+    if (Object.keys(fields).length) await updateFields(ctx, memberId, withBlanksAsNull(fields));
   });
 }
 
