@@ -3,7 +3,15 @@ import * as z from 'zod/mini';
 import { OPEN_FILTERS } from './filters.js';
 import { DAILY_LIMITS, LIMITS } from './limits.js';
 import { readCode, readEmail, readHeight, textLength } from './typing.js';
-import { GENDERS, INTENTIONS, LIFESTYLE, REPORT_CONTEXTS, REPORT_REASONS } from './vocabulary.js';
+import {
+  CAUSES,
+  GENDERS,
+  INTENTIONS,
+  LIFESTYLE,
+  PROMPTS,
+  REPORT_CONTEXTS,
+  REPORT_REASONS,
+} from './vocabulary.js';
 
 // Neither database can store a NUL or half of a surrogate pair.
 const storable = (text) => text.replace(/\0/g, '').replace(/\p{Cs}/gu, '\uFFFD');
@@ -58,6 +66,24 @@ const intentions = setOf(
 );
 const lifestyle = setOf(z.enum(LIFESTYLE, 'Choose lifestyle tags from the list.'));
 
+const causes = setOf(z.enum(CAUSES, 'Choose causes from the list.')).check(
+  z.maxLength(LIMITS.causes, `Choose at most ${LIMITS.causes} causes.`),
+);
+const answers = z
+  .array(
+    z.object({
+      prompt: z.enum(PROMPTS, 'Choose prompts from the list.'),
+      text: text({ max: LIMITS.answer, missing: 'Write an answer, or remove its prompt.' }),
+    }),
+  )
+  .check(
+    z.maxLength(LIMITS.answers, `Answer at most ${LIMITS.answers} prompts.`),
+    z.refine(
+      (all) => new Set(all.map(({ prompt }) => prompt)).size === all.length,
+      'Answer each prompt only once.',
+    ),
+  );
+
 export const profileFields = {
   displayName: text({ max: LIMITS.nameMax, missing: 'Enter your name.', tidy: oneLine }).check(
     z.refine(
@@ -67,7 +93,10 @@ export const profileFields = {
   ),
   gender,
   genderLabel: z.nullish(text({ max: LIMITS.genderLabel, tidy: oneLine })),
+  pronouns: z.nullish(text({ max: LIMITS.pronouns, tidy: oneLine })),
   bio: text({ max: LIMITS.bio }),
+  causes: z.optional(causes),
+  answers: z.optional(answers),
   heightCm: typedHeight,
   intentions,
   lifestyle,

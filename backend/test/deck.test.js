@@ -19,7 +19,7 @@ onBothEngines('the deck', { now: '2027-01-06T12:00:00Z' }, (world) => {
     await ok(viewer.put('/location', { lat: 45.52, lng: -122.68 }));
     await ok(others[0].put('/location', { lat: 45.6, lng: -122.68 }));
     const { card } = await deck('friendship');
-    const allowed = `id displayName age gender genderLabel bio heightCm state distanceBand intentions lifestyle photos voiceUrl voiceSeconds`;
+    const allowed = `id displayName age gender genderLabel bio heightCm state distanceBand intentions lifestyle photos voiceUrl voiceSeconds pronouns causes answers`;
     assert.deepEqual(Object.keys(card).sort(), allowed.split(' ').sort());
     assert.deepEqual(
       [card.intentions, card.distanceBand, card.age],

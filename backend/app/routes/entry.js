@@ -1,4 +1,4 @@
-import { INTENTIONS, LIFESTYLE, MINUTE } from '@left-leaning-dating/rules';
+import { CAUSES, INTENTIONS, LIFESTYLE, MINUTE, PROMPTS } from '@left-leaning-dating/rules';
 import { code, email } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
 import { passGate } from '../services/entry/ageGate.js';
@@ -36,6 +36,8 @@ export function entryRoutes(route, ctx) {
       states: REGIONS[region],
       intentions: INTENTIONS,
       lifestyle: LIFESTYLE,
+      causes: CAUSES,
+      prompts: PROMPTS,
       ideasUrl: ideasUrl ?? `${publicUrl ?? `${protocol}://${host}`}/site/ideas.html`,
       region,
       operator,

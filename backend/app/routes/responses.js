@@ -34,6 +34,8 @@ export const config = z.object({
   states: z.array(z.object({ code: text, name: text })),
   intentions: z.record(z.enum(MODES), texts),
   lifestyle: texts,
+  causes: texts,
+  prompts: texts,
   ideasUrl: text,
   region: text,
   operator: z.object({ name: maybeText, contact: maybeText }),
@@ -53,6 +55,9 @@ const selfDescription = {
   displayName: text,
   gender: z.enum(GENDERS),
   genderLabel: maybeText,
+  pronouns: maybeText,
+  causes: texts,
+  answers: z.array(z.object({ prompt: text, text })),
   bio: text,
   heightCm: whole,
   state: text,
@@ -84,6 +89,7 @@ export const profile = z.object({
   geoLng: maybeNumber,
   dailyLimit: whole,
   timeZone: text,
+  language: maybeText,
   hidden: yesOrNo,
   notifications: yesOrNo,
 });
@@ -210,7 +216,10 @@ const report = z.object({
   reason: text,
   note: text,
   createdAt: text,
-  profile: z.object({ age: whole, ...selfDescription }).nullable(),
+  profile: z
+    .object({ age: whole, ...selfDescription })
+    .partial({ pronouns: true, causes: true, answers: true })
+    .nullable(),
   messages: z.array(
     z.object({
       id: text,
