@@ -13,29 +13,51 @@ const GUARDS = {
 
 const bearerToken = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
-/** Sets `request.caller` before the body is read, on every route of `app`. */
+const usualCost = (method) => (method === 'GET' ? 'read' : 'write');
+
+/** On every route of `app`, before the body is read: sets `request.caller`, and waits for their turn. */
 export function closeByDefault(app, ctx) {
   app.decorateRequest('caller', null);
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    request.caller = await GUARDS[request.routeOptions.config.access ?? 'member'](
-      ctx,
-      bearerToken(request),
-    );
+    const { access = 'member', cost = usualCost(request.method) } = request.routeOptions.config;
+    try {
+      request.caller = await GUARDS[access](ctx, bearerToken(request));
+    } finally {
+      if (cost !== 'free') await pay(ctx, request, reply, cost);
+    }
   });
+}
+
+async function pay({ budget }, { caller, ip }, reply, cost) {
+  if (caller?.id) return reply.raw.once('close', await budget.takeTurn(caller.id, cost));
+  // Many people share an address, so its requests do not wait for one another to end.
+  await budget.inTurn(ip, cost, () => {});
 }
 
 const OK = { ok: true };
 
 /**
- * Gives `route('GET /path', {summary, access, params, query, body, gives, rateLimit, head}, handle)`.
+ * Gives `route('GET /path', {summary, access, cost, stores, params, query, body, gives, rateLimit, head}, handle)`.
+ * `cost` is one of COSTS. `stores` says what bounds the rows that it adds: `{cap}`, a limit's name, or `{onePer}`.
  * A route without `gives` answers `{ok: true}`, whatever its handler returns.
  */
 export const routesOn =
   (app) =>
   (
     address,
-    { summary, access = 'member', params, query, body, gives, rateLimit, head = false },
+    {
+      summary,
+      access = 'member',
+      cost,
+      stores,
+      params,
+      query,
+      body,
+      gives,
+      rateLimit,
+      head = false,
+    },
     handle,
   ) => {
     const [method, url] = address.split(' ');
@@ -46,7 +68,7 @@ export const routesOn =
       method,
       url,
       exposeHeadRoute: head,
-      config: { access, rateLimit },
+      config: { access, cost, stores, rateLimit },
       schema: {
         summary,
         security: access === 'visitor' ? [] : [{ token: [] }],

@@ -1,4 +1,5 @@
-// The frames that a signed-in socket may send: each one's schema, and its one service call.
+// The frames that a signed-in socket may send: each one's schema, its one service call,
+// and its `cost` and `stores`, as for a route.
 import { FRAMES } from '@left-leaning-dating/rules';
 import { messageText } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
@@ -31,6 +32,8 @@ const draft = z
   );
 
 const membership = (on) => ({
+  cost: 'write',
+  stores: { onePer: 'room' },
   schema: z.object({ clientId, roomId: id }),
   async handle(ctx, memberId, { clientId, roomId }) {
     await setMembership(ctx, memberId, roomId, on);
@@ -39,10 +42,12 @@ const membership = (on) => ({
 });
 
 export const MEMBER_FRAMES = {
-  [FRAMES.ping]: { schema: z.object({}), handle: () => ({ type: FRAMES.pong }) },
+  [FRAMES.ping]: { cost: 'read', schema: z.object({}), handle: () => ({ type: FRAMES.pong }) },
   [FRAMES.roomJoin]: membership(true),
   [FRAMES.roomLeave]: membership(false),
   [FRAMES.messageSend]: {
+    cost: 'write',
+    stores: { cap: 'messagesAMinute' },
     schema: draft,
     handle: async (ctx, memberId, frame) => ({
       type: FRAMES.ack,

@@ -1,6 +1,6 @@
-import { CLOSE_CODES, FRAMES, MINUTE, SECOND } from '@left-leaning-dating/rules';
+import { CLOSE_CODES, FRAMES, SECOND } from '@left-leaning-dating/rules';
+import pLimit from 'p-limit';
 import { invalid } from '../errors.js';
-import { rateLimited } from '../services/common/rateLimits.js';
 import { activeMemberFor, hearing } from '../services/entry/sessions.js';
 import { asAppError, validate } from './errorHandler.js';
 import { MEMBER_FRAMES } from './frames.js';
@@ -23,14 +23,29 @@ function readFrame(data) {
   }
 }
 
+/** What a frame costs, and how to answer it. One that cannot be read is paid for before it is refused. */
+function understand(data) {
+  let frame;
+  try {
+    frame = readFrame(data);
+    const known = typeof frame.type === 'string' && Object.hasOwn(MEMBER_FRAMES, frame.type);
+    if (!known) throw invalid({ type: 'That frame type is unknown.' });
+    const { cost, schema, handle } = MEMBER_FRAMES[frame.type];
+    const { value, error } = validate(schema, frame);
+    if (error) throw error;
+    return { frame, cost, handle: (ctx, memberId, link) => handle(ctx, memberId, value, link) };
+  } catch (error) {
+    return { frame, cost: 'read', handle: () => Promise.reject(error) };
+  }
+}
+
 /** One socket. Its frames are handled one at a time, and it is not read while too many wait. */
 class Connection {
   #ctx;
   #socket;
   #link = null;
-  #turn = Promise.resolve();
+  #inOrder = pLimit(1);
   #waiting = 0;
-  #window = { endsAt: 0, frames: 0 };
 
   constructor(ctx, socket) {
     this.#ctx = ctx;
@@ -38,7 +53,13 @@ class Connection {
     ctx.hub.watch(socket);
     // Not the code for an ended session: a slow network must not sign anyone out.
     const deadline = setTimeout(() => this.#link || socket.close(TRY_AGAIN), AUTH_WAIT);
-    socket.on('message', (data) => this.#enqueue(data));
+    socket.on('message', (data) =>
+      this.#enqueue(() => (this.#link ? this.#answer(data) : this.#signIn(data))),
+    );
+    // `ws` has answered already. Paying afterwards is what stops a flood of these being read.
+    socket.on('ping', () =>
+      this.#enqueue(() => this.#link && this.#paid('read', () => {}).catch(() => {})),
+    );
     socket.on('close', () => {
       clearTimeout(deadline);
       if (this.#link) ctx.hub.remove(this.#link);
@@ -49,12 +70,15 @@ class Connection {
     return this.#socket.readyState === this.#socket.OPEN;
   }
 
-  #enqueue(data) {
+  async #enqueue(handle) {
     if (++this.#waiting === MOST_WAITING_FRAMES) this.#socket.pause();
-    this.#turn = this.#turn.then(async () => {
-      if (this.#isOpen) await (this.#link ? this.#answer(data) : this.#signIn(data));
-      if (--this.#waiting === 0 && this.#socket.isPaused) this.#socket.resume();
-    });
+    await this.#inOrder(() => this.#isOpen && handle());
+    if (--this.#waiting === 0 && this.#socket.isPaused) this.#socket.resume();
+  }
+
+  /** A socket that was closed while it waited, as by a suspension, does no more. */
+  #paid(cost, work, memberId = this.#link.userId) {
+    return this.#ctx.budget.inTurn(memberId, cost, () => this.#isOpen && work());
   }
 
   #send(frame) {
@@ -68,36 +92,28 @@ class Connection {
       if (type !== FRAMES.auth || typeof token !== 'string')
         throw invalid({ type: 'Send the auth frame first.' });
       const { id, tokenHash } = await activeMemberFor(ctx, token);
-      if (!this.#isOpen) return;
-      this.#link = { socket: this.#socket, userId: id, tokenHash, ready: false };
-      ctx.hub.add(this.#link);
-      // A session that ended before the hub knew of this socket sent it no event, so look once more.
-      await activeMemberFor(ctx, token);
-      ctx.hub.open(this.#link, await hearing(ctx, id));
-      this.#send({ type: FRAMES.ready });
+      await this.#paid('write', () => this.#listen(id, tokenHash, token), id);
     } catch (error) {
       this.#socket.close(CLOSE_CODE_FOR[asAppError(error, ctx.log).code] ?? TRY_AGAIN);
     }
   }
 
-  #countFrame() {
-    const now = this.#ctx.clock.now();
-    if (now >= this.#window.endsAt) this.#window = { endsAt: now + MINUTE, frames: 0 };
-    if (++this.#window.frames > this.#ctx.limits.requestsAMinute)
-      throw rateLimited('requests', this.#window.endsAt - now);
+  async #listen(userId, tokenHash, token) {
+    const ctx = this.#ctx;
+    this.#link = { socket: this.#socket, userId, tokenHash };
+    ctx.hub.add(this.#link);
+    // A session that ended before the hub knew of this socket sent it no event, so look once more.
+    await activeMemberFor(ctx, token);
+    ctx.hub.open(this.#link, await hearing(ctx, userId));
+    this.#send({ type: FRAMES.ready });
   }
 
   async #answer(data) {
-    let frame;
+    const { frame, cost, handle } = understand(data);
     try {
-      frame = readFrame(data);
-      this.#countFrame();
-      const known = typeof frame.type === 'string' && Object.hasOwn(MEMBER_FRAMES, frame.type);
-      if (!known) throw invalid({ type: 'That frame type is unknown.' });
-      const { schema, handle } = MEMBER_FRAMES[frame.type];
-      const { value, error } = validate(schema, frame);
-      if (error) throw error;
-      this.#send(await handle(this.#ctx, this.#link.userId, value));
+      await this.#paid(cost, async () =>
+        this.#send(await handle(this.#ctx, this.#link.userId, this.#link)),
+      );
     } catch (error) {
       const clientId = typeof frame?.clientId === 'string' ? frame.clientId : null;
       this.#send({ type: FRAMES.error, clientId, error: asAppError(error, this.#ctx.log) });
@@ -110,7 +126,7 @@ export function socketRoute(app, ctx) {
   const options = {
     websocket: true,
     schema: { hide: true },
-    config: { access: 'visitor', rateLimit: false },
+    config: { access: 'visitor', cost: 'file' },
   };
   app.get('/socket', options, (socket) => void new Connection(ctx, socket));
 }

@@ -1,22 +1,36 @@
-import { HOUR, MINUTE, SECOND } from '@left-leaning-dating/rules';
+import { DAY, HOUR, MINUTE, SECOND } from '@left-leaning-dating/rules';
 import { AppError } from '../../errors.js';
 import * as counters from '../../models/counters.js';
 
-/** The first four are counted in the database, and so hold across nodes. The rest are for each node. */
+/** Tests and benchmarks may hand the factory others. docs/limits.md explains each. */
 export const DEFAULT_LIMITS = {
   codesAnHour: 10,
   messagesAMinute: 120,
   uploadsAnHour: 60,
   reportsAnHour: 30,
+  roomMessagesAMinute: 20,
+  ideasADay: 5,
   addressCodesInTenMinutes: 300,
+
+  // The budget, in points.
   requestsAMinute: 6000,
+  requestsASecond: 400,
+
+  // The most that one member keeps.
+  blocks: 5000,
+  hiddenFrom: 200,
+  sessions: 20,
+  devices: 5,
 };
 
+/** Counted in the database, and so exact across nodes. */
 const ALLOWANCES = {
   codesAnHour: { window: HOUR, what: 'codes for this email' },
   messagesAMinute: { window: MINUTE, what: 'messages' },
   uploadsAnHour: { window: HOUR, what: 'uploads' },
   reportsAnHour: { window: HOUR, what: 'reports' },
+  roomMessagesAMinute: { window: MINUTE, what: 'room messages' },
+  ideasADay: { window: DAY, what: 'ideas' },
 };
 
 export function rateLimited(what, waitMs) {
@@ -48,3 +62,12 @@ export async function spend(ctx, name, subject) {
 }
 
 export const refund = (ctx, name, subject) => counters.uncount(ctx.db, subject, name);
+
+/** Refuses one more where the member keeps `count` already. Count with the member locked. */
+export function requireSpace(ctx, name, count) {
+  if (count >= ctx.limits[name])
+    throw new AppError(
+      'limit_reached',
+      `You can keep up to ${ctx.limits[name]}. Remove one first.`,
+    );
+}

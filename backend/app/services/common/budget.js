@@ -1,0 +1,118 @@
+// One budget for each member, across their requests, sockets and nodes. See docs/limits.md.
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { MINUTE, SECOND } from '@left-leaning-dating/rules';
+import pLimit from 'p-limit';
+import { logFailure } from './failures.js';
+import { randomId } from './ids.js';
+import { rateLimited } from './rateLimits.js';
+
+/** In points, of which a member has `requestsAMinute`. One is about half a millisecond of the server. */
+export const COSTS = { file: 0.2, read: 1, write: 3, search: 10, heavy: 50, bulk: 300 };
+
+const AT_ONCE = 2;
+const MOST_WAITING = 1000;
+/** A slow upload or mail server goes on without keeping the member's other work waiting. */
+const LONGEST_TURN = 100;
+/** How far ahead of its pace work may run, so that opening the app waits for nothing. */
+const BURST = SECOND / 2;
+/** Other nodes are told once a member has spent this share here, which ordinary use never does. */
+const SHARE_WORTH_TELLING = 1 / 20;
+
+export function createBudget(ctx) {
+  const { requestsAMinute: most, requestsASecond: pace } = ctx.limits;
+  const node = randomId();
+  const accounts = new Map();
+  let sweptAt = performance.now();
+
+  /** What was spent is forgiven at a steady rate: all of a budget in one minute. */
+  function settle(account) {
+    const now = ctx.clock.now();
+    const forgiven = (Math.max(0, now - account.settledAt) * most) / MINUTE;
+    account.spent = Math.max(0, account.spent - forgiven);
+    account.untold = Math.min(account.untold, account.spent);
+    account.settledAt = now;
+    return account;
+  }
+
+  function sweep() {
+    sweptAt = performance.now();
+    for (const [subject, account] of accounts) {
+      if (!settle(account).spent && !account.line.activeCount) accounts.delete(subject);
+    }
+  }
+
+  function accountOf(subject) {
+    if (performance.now() - sweptAt > 10 * SECOND) sweep();
+    if (!accounts.has(subject)) {
+      const line = pLimit(AT_ONCE);
+      accounts.set(subject, { spent: 0, untold: 0, settledAt: 0, pacedUntil: 0, line });
+    }
+    return settle(accounts.get(subject));
+  }
+
+  function slowDown(account, points) {
+    account.pacedUntil = Math.max(account.pacedUntil, performance.now()) + (points * SECOND) / pace;
+  }
+
+  function charge(subject, cost) {
+    const account = accountOf(subject);
+    account.spent += COSTS[cost];
+    account.untold += COSTS[cost];
+    slowDown(account, COSTS[cost]);
+    if (account.untold < most * SHARE_WORTH_TELLING) return;
+    const spent = { node, subject, points: account.untold };
+    account.untold = 0;
+    ctx.events.publish(ctx.db, { spent }).catch(logFailure(ctx, 'budget'));
+  }
+
+  ctx.events.on('event', ({ spent }) => {
+    if (spent && spent.node !== node) accountOf(spent.subject).spent += spent.points;
+  });
+
+  async function admit(subject, cost) {
+    const account = accountOf(subject);
+    const early = account.pacedUntil - performance.now() - BURST;
+    const short = account.spent + Math.min(COSTS[cost], most) - most;
+    // Refusals are paced too, or answering them would be the flood.
+    if (short > 0) slowDown(account, COSTS.read);
+    else charge(subject, cost);
+    if (early > 0) await sleep(early);
+    if (short > 0) throw rateLimited('requests', (short * MINUTE) / most);
+  }
+
+  /** Waits for the subject's turn and pays for it, or refuses. Gives the function that ends the turn. */
+  function takeTurn(subject, cost) {
+    const { line } = accountOf(subject);
+    if (line.pendingCount >= MOST_WAITING) return Promise.reject(rateLimited('requests', SECOND));
+    return new Promise((begin, refuse) =>
+      line(async () => {
+        let timer;
+        await admit(subject, cost).then(
+          () =>
+            new Promise((end) => {
+              timer = setTimeout(end, LONGEST_TURN);
+              begin(end);
+            }),
+          refuse,
+        );
+        clearTimeout(timer);
+        // SQLite answers without ever leaving this thread, so nobody else would be read in between.
+        await nextTurn();
+      }),
+    );
+  }
+
+  return {
+    takeTurn,
+    /** For work that turned out costlier than its route declares. It delays what the member asks next. */
+    charge,
+    async inTurn(subject, cost, work) {
+      const endTurn = await takeTurn(subject, cost);
+      try {
+        return await work();
+      } finally {
+        endTurn();
+      }
+    },
+  };
+}
