@@ -12,6 +12,7 @@ export const ERROR_STATUS = {
   profile_needed: 409,
   mode_off: 409,
   photo_limit: 409,
+  limit_reached: 409,
   already_decided: 409,
   too_large: 413,
   unsupported_media: 415,

@@ -10,6 +10,7 @@ import { Hub } from './gateways/hub.js';
 import { sendFailure, validate } from './routes/errorHandler.js';
 import { apiRoutes } from './routes/index.js';
 import { pageRoutes } from './routes/staticFiles.js';
+import { createBudget } from './services/common/budget.js';
 import { DEFAULT_LIMITS } from './services/common/rateLimits.js';
 import { createJobs } from './services/jobs.js';
 import { createMessageWriter } from './services/chats/messages.js';
@@ -104,6 +105,7 @@ export async function createApp({
     hub: new Hub(gateways.events),
     poolSizes: new Map(),
   };
+  ctx.budget = createBudget(ctx);
   ctx.photoChecks = createPhotoChecks(ctx);
   ctx.writeMessage = createMessageWriter(ctx);
   app.decorate('ctx', ctx).decorate('jobs', createJobs(ctx));

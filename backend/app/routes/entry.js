@@ -25,7 +25,7 @@ export function entryRoutes(route, ctx) {
 
   route(
     'GET /health',
-    { summary: 'Whether the server can serve', access: 'visitor', rateLimit: false, head: true },
+    { summary: 'Whether the server can serve', access: 'visitor', cost: 'free', head: true },
     () => checkHealth(ctx),
   );
 

@@ -1,6 +1,6 @@
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
-import { LIMITS, MINUTE } from '@left-leaning-dating/rules';
+import { LIMITS } from '@left-leaning-dating/rules';
 import { rateLimited } from '../services/common/rateLimits.js';
 import { accountRoutes } from './account.js';
 import { closeByDefault, routesOn } from './defineRoute.js';
@@ -42,9 +42,7 @@ export async function apiRoutes(app, { ctx }) {
     limits: { fileSize: LIMITS.uploadBytes, files: 1, fields: 10, fieldSize: 1024 },
   });
   await app.register(rateLimit, {
-    max: ctx.limits.requestsAMinute,
-    timeWindow: MINUTE,
-    keyGenerator: (request) => request.caller?.id ?? request.ip,
+    global: false,
     errorResponseBuilder: (request, { ttl }) => rateLimited('requests', ttl),
   });
 

@@ -21,7 +21,7 @@ const schema = {
 export function mediaLinkRoute(app, ctx) {
   app.get(
     '/media/:id/:size',
-    { schema, config: { access: 'visitor', rateLimit: false } },
+    { schema, config: { access: 'visitor', cost: 'file' } },
     async (request, reply) => {
       const { bytes, contentType, keepMs } = await openLink(ctx, {
         ...request.params,
