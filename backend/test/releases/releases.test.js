@@ -1,91 +1,109 @@
-// Each .sql file here is made-up data as a release stored it (dump.js). Today's code must open it.
+// Today's code must open whatever a release stored, and lose nothing that changes.js does not name.
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import Database from 'better-sqlite3';
-import { Migrator } from 'kysely';
-import { dataPaths } from '../../app/config.js';
+import { sql } from 'kysely';
+import { readConfig } from '../../app/config.js';
 import { openDatabase } from '../../app/gateways/database/index.js';
+import { migrate } from '../../app/gateways/database/migrate.js';
 import { openMigrated } from '../../app/wiring.js';
-import { copyRows } from '../../commands/rows.js';
+import { tablesOf } from '../../commands/rows.js';
 import { MIGRATIONS } from '../../migrations/index.js';
 import { clientOf, ok } from '../support/client.js';
-import { freshPostgres } from '../support/postgres.js';
 import { scratchFolder } from '../support/processes.js';
 import { ENGINES, startWorld } from '../support/world.js';
+import { installationOf, RELEASES, restoredFrom } from './fixtures.js';
+import { lostReads, lostRows, rowsOf } from './losses.js';
+import { readAll } from './reads.js';
 
-function loaded(dump) {
-  const paths = dataPaths(scratchFolder());
-  new Database(paths.sqliteFile).exec(`begin; ${dump} commit;`).close();
-  return paths;
-}
-
-/** The same rows on PostgreSQL, with the schema of their release. */
-async function fillPostgres({ sqliteFile }, databaseUrl) {
-  const [from, to] = [await openDatabase({ sqliteFile }), await openDatabase({ databaseUrl })];
-  try {
-    const names = (await from.all`select name from kysely_migration`).map(({ name }) => name);
-    const released = names.map((name) => [
-      name,
-      { up: (db) => MIGRATIONS[name].up(db, 'postgres') },
-    ]);
-    const provider = { getMigrations: async () => Object.fromEntries(released) };
-    assert.ifError((await new Migrator({ db: to.kysely, provider }).migrateToLatest()).error);
-    await copyRows(from, to);
-  } finally {
-    await Promise.all([from.close(), to.close()]);
-  }
-}
-
-async function migratedSchema({ sqliteFile }) {
-  const db = await openMigrated({ sqliteFile, region: 'US' });
+async function migratedSchema(env) {
+  const db = await openMigrated(readConfig(env));
   const rows = await db.all`select sql from sqlite_schema where sql is not null order by name`;
   await db.close();
   return rows.map(({ sql }) => sql.replace(/\s+/g, ' '));
 }
 
-for (const file of readdirSync(import.meta.dirname).filter((name) => name.endsWith('.sql'))) {
-  const dump = readFileSync(path.join(import.meta.dirname, file), 'utf8');
-  const facts = JSON.parse(/^-- (.*)/.exec(dump)[1]);
+async function storedTables(release) {
+  const db = await openDatabase(readConfig((await installationOf(release, 'sqlite')).env));
+  return tablesOf(db).finally(() => db.close());
+}
 
-  test(`${file} migrates to a new database's schema, so no released migration was edited`, async () => {
+async function rowsAround(release, engine, migrations) {
+  const tables = await storedTables(release);
+  const { env, drop } = await installationOf(release, engine);
+  const db = await openDatabase(readConfig(env));
+  try {
+    const before = await rowsOf(db, tables);
+    await migrate(db, migrations);
+    return [before, await rowsOf(db, tables)];
+  } finally {
+    await db.close();
+    await drop?.();
+  }
+}
+
+async function serve(t, release, { env, drop }) {
+  const world = await startWorld({ env, now: release.facts.now });
+  t.after(() => world.stop().then(drop));
+  return world;
+}
+
+for (const release of RELEASES) {
+  const { version, facts } = release;
+
+  test(`${version} migrates to a new database's schema, so no released migration was edited`, async () => {
     assert.deepEqual(
-      await migratedSchema(loaded(dump)),
-      await migratedSchema(dataPaths(scratchFolder())),
+      await migratedSchema((await installationOf(release, 'sqlite')).env),
+      await migratedSchema({ DATA_DIR: scratchFolder() }),
     );
   });
 
+  test(`a migration that drops a row or a value of ${version} is noticed`, async () => {
+    for (const [table, harm] of [
+      ['idea_votes', sql`delete from idea_votes`],
+      ['profiles', sql`update profiles set height_cm = 121`],
+    ]) {
+      const migrations = { ...MIGRATIONS, '999-harm': { up: (db) => harm.execute(db) } };
+      const [lost] = lostRows(...(await rowsAround(release, 'sqlite', migrations)));
+      assert.equal(lost?.table, table);
+    }
+  });
+
   for (const { engine, skip } of ENGINES) {
-    test(`${file} still serves its members (${engine})`, { skip }, async (t) => {
-      const paths = loaded(dump);
-      const database = engine === 'postgres' ? await freshPostgres() : null;
-      let world;
-      t.after(async () => {
-        await world?.stop();
-        await database?.drop();
-      });
-      if (database) await fillPostgres(paths, database.url);
-      const env = {
-        DATA_DIR: paths.dataDir,
-        DATABASE_URL: database?.url,
-        SERVER_SECRET: facts.secret,
-      };
-      world = await startWorld({ env, now: facts.now });
-
-      const member = clientOf(world.url, facts.memberToken);
-      const sent = await (
-        await member.socket()
-      ).ask({ type: 'message.send', matchId: facts.matchId, text: 'Still here' });
-      const { items } = await ok(member.get(`/matches/${facts.matchId}/messages`));
-      assert.deepEqual([items[0].text, items.at(-1)], [facts.firstMessage, sent.message]);
-      assert.equal((await ok(member.get('/deck?mode=dating'))).state, 'card');
-      await ok(member.get('/account/export'));
-
-      const moderator = clientOf(world.url, facts.moderatorToken);
-      const [{ id }] = (await ok(moderator.get('/moderation/cases'))).items;
-      assert.equal((await ok(moderator.get(`/moderation/cases/${id}`))).reports.length, 1);
-      assert.equal((await world.signIn(facts.heldEmail)).status, 'blocked');
+    test(`${version} keeps every row and value (${engine})`, { skip }, async () => {
+      const [before, after] = await rowsAround(release, engine, MIGRATIONS);
+      assert.deepEqual(
+        Object.keys(before).filter((table) => !before[table].length),
+        [],
+      );
+      assert.deepEqual(lostRows(before, after), []);
     });
+
+    for (const [way, open] of Object.entries({ database: installationOf, backup: restoredFrom })) {
+      test(`${version}'s ${way} still serves its members (${engine})`, { skip }, async (t) => {
+        const world = await serve(t, release, await open(release, engine));
+        assert.deepEqual(lostReads(facts.reads, await readAll(world, facts)), []);
+
+        const { matchId, people } = facts;
+        const member = clientOf(world.url, people.member.token);
+        const socket = await member.socket();
+        const sent = await socket.ask({ type: 'message.send', matchId, text: 'Still here' });
+        const { items } = await ok(member.get(`/matches/${matchId}/messages`));
+        assert.deepEqual(items.at(-1), sent.message);
+        assert.equal((await ok(member.get('/deck?mode=dating'))).state, 'card');
+        await ok(member.get('/account/export'));
+        assert.equal((await world.signIn(facts.heldEmail)).status, 'blocked');
+      });
+    }
   }
+
+  test(`a photo that staff removed under ${version} is still refused`, async (t) => {
+    const world = await serve(t, release, await installationOf(release, 'sqlite'));
+    const partner = clientOf(world.url, facts.people.partner.token);
+    const picture = readFileSync(release.file(`backup/media/${facts.removedPhotoId}`));
+    const { id } = await ok(partner.upload(picture));
+    await world.runJobs();
+    const { photos } = await ok(partner.get('/account'));
+    assert.equal(photos.find((photo) => photo.id === id).status, 'rejected');
+  });
 }

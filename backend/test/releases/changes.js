@@ -1,0 +1,10 @@
+// What an upgrade changes on purpose, each with its reason. Any other difference fails the tests.
+
+/** Stored values that a migration rewrites or drops, as `table.columnInCamelCase`. */
+export const CHANGED_COLUMNS = {};
+
+/** Tables whose rows a migration drops or moves. */
+export const CHANGED_TABLES = {};
+
+/** Each is a pattern for "person path.to.the.value" in what members read. */
+export const CHANGED_READS = [];
