@@ -1,5 +1,6 @@
 import { deviceGateways } from '../src/gateways';
 import { createStorage } from '../src/gateways/storage';
+import { entryApi } from '../src/store/api/entry';
 import { createStore } from '../src/store/device/createStore';
 import { ROWS } from '../src/store/session/storageKeys';
 
@@ -67,4 +68,10 @@ export function createPhone(serverUrl, member) {
     },
   };
   return phone;
+}
+
+export async function signIn(world, { store }, email) {
+  await store.dispatch(entryApi.endpoints.requestCode.initiate({ email }));
+  const code = await world.codeFor(email);
+  await store.dispatch(entryApi.endpoints.verifyCode.initiate({ email, code }));
 }

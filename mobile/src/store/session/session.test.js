@@ -1,7 +1,7 @@
 import { DAY } from '@left-leaning-dating/rules';
 import { waitFor } from '@testing-library/react-native';
 import { launchOnLine, layLine, openThread, storedTexts, whenLive } from '../../../test/line';
-import { createPhone } from '../../../test/phone';
+import { createPhone, signIn } from '../../../test/phone';
 import { serverForFile } from '../../../test/server';
 import { selectAccount } from '../api/savedReads';
 import { accountApi } from '../api/account';
@@ -13,12 +13,6 @@ import { signOut } from './session';
 const world = serverForFile();
 
 const sessionOf = (phone) => phone.store.getState().session;
-
-async function signIn({ store }, email) {
-  await store.dispatch(entryApi.endpoints.requestCode.initiate({ email }));
-  const code = await world.codeFor(email);
-  await store.dispatch(entryApi.endpoints.verifyCode.initiate({ email, code }));
-}
 
 async function signedIn() {
   const member = await world.member();
@@ -44,7 +38,7 @@ test("after A signs out and B signs in, nothing of A's is left and nothing for A
   await phone.store.dispatch(signOut());
   expect([phone.token, phone.rows.size]).toEqual([null, 0]);
   line.mend();
-  await signIn(phone, ben.email);
+  await signIn(world, phone, ben.email);
   await whenLive(phone);
 
   const banners = new Set();
@@ -75,7 +69,7 @@ test("an answer that arrives after sign-out does not enter the next member's sto
   );
   await waitFor(() => expect(line.held).toBe(1));
   await phone.store.dispatch(signOut());
-  await signIn(phone, (await world.member()).email);
+  await signIn(world, phone, (await world.member()).email);
   release();
   await late;
   await whenLive(phone);
@@ -132,7 +126,7 @@ describe('what was unsent when the server ended the session', () => {
     ['by a keystore that lost its key', ({ phone }) => (phone.token = null)],
   ])('is sent once its author is back: %s', async (_, endIt) => {
     const { member, ben, phone, target } = await cutShort(endIt);
-    await signIn(phone, member.email);
+    await signIn(world, phone, member.email);
     await readAccount(phone);
     expect(phone.store.getState().preferences['draft:any']).toBe('secret draft');
     await waitFor(async () => expect(await storedTexts(ben, target)).toEqual(['secret queue']));
@@ -146,7 +140,7 @@ describe('what was unsent when the server ended the session', () => {
       const { outbox, preferences } = phone.store.getState();
       shown.add(JSON.stringify([outbox, preferences]));
     });
-    await signIn(phone, ben.email);
+    await signIn(world, phone, ben.email);
     await readAccount(phone);
     await whenLive(phone);
     await waitFor(() => expect(onDevice(phone)).not.toContain('secret'));
@@ -195,7 +189,7 @@ test('a keychain that cannot be read for once does not cost the queue', async ()
 test('a sign-up resumes at the age gate after a restart', async () => {
   const phone = createPhone(world.url);
   await phone.launch();
-  await signIn(phone, 'newcomer@example.org');
+  await signIn(world, phone, 'newcomer@example.org');
   const store = await phone.launch();
   expect(sessionOf(phone).phase).toBe('signUp');
   await store.dispatch(entryApi.endpoints.declareBirthDate.initiate({ birthDate: '1990-05-05' }));
