@@ -35,7 +35,7 @@ function countWaiting(state) {
  * every message: a navigator sets state after each render, and React takes fifty in a row for a loop.
  */
 export function useChatsBadge() {
-  useList(chatsApi.endpoints.matches);
+  useList(chatsApi.endpoints.matches, undefined, { fresh: false });
   return useSelector(countWaiting);
 }
 

@@ -1,6 +1,7 @@
 // Every read has the shape `{data, error, isLoading, isFetching, refetch}`. `data` may be the
 // device's copy while `error` is set, and `isLoading` means that there is nothing to show yet.
-import { useCallback, useMemo } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectAnswer } from '../api/savedReads';
 import { accountApi } from '../api/account';
@@ -10,13 +11,19 @@ import { entryApi } from '../api/entry';
 import { safetyApi } from '../api/safety';
 import { selectIsMember } from '../session/session';
 
-const ALWAYS_FRESH = { refetchOnMountOrArgChange: true };
-
-export function useRead(endpoint, argument, options) {
+/**
+ * With `fresh`, it is read again each time that its screen is shown. That is for what others can
+ * change without an event, as with a block, whose moment nobody may be told.
+ */
+export function useRead(endpoint, argument, { fresh = false, ...options } = {}) {
   const allowed = useSelector(selectIsMember) || endpoint === entryApi.endpoints.config;
-  const skip = !allowed || Boolean(options?.skip);
+  const skip = !allowed || Boolean(options.skip);
   const useEndpoint = endpoint.useInfiniteQuery ?? endpoint.useQuery;
-  const query = useEndpoint(argument, { ...options, skip });
+  const query = useEndpoint(argument, {
+    ...(fresh && { refetchOnMountOrArgChange: true }),
+    ...options,
+    skip,
+  });
   const saved = useSelector((state) => selectAnswer(state, endpoint.name, argument)?.data);
 
   const { error, isUninitialized, refetch: readAgain } = query;
@@ -27,11 +34,20 @@ export function useRead(endpoint, argument, options) {
     async () => (isUninitialized ? {} : readAgain()),
     [isUninitialized, readAgain],
   );
+
+  // Tabs, and screens under others, stay mounted. An overlay belongs to no screen.
+  const screen = useContext(NavigationContext);
+  useEffect(
+    () => (fresh ? screen?.addListener('focus', refetch) : undefined),
+    [fresh, screen, refetch],
+  );
+
   return { ...query, data, isLoading: !data && !error, refetch };
 }
 
+/** A list is `fresh` unless it says otherwise. */
 export function useList(endpoint, argument, options) {
-  const read = useRead(endpoint, argument, options);
+  const read = useRead(endpoint, argument, { fresh: true, ...options });
   const { hasNextPage = false, isFetchingNextPage = false, fetchNextPage } = read;
   const pages = read.data?.pages;
   // An item that moved between two reads can be on two pages.
@@ -58,12 +74,10 @@ export const useRooms = (options) => useList(chatsApi.endpoints.rooms, undefined
 
 // No event tells of changes to these.
 export const usePerson = ({ id, mode }, options) =>
-  useRead(deckApi.endpoints.person, { id, mode }, { ...ALWAYS_FRESH, ...options });
+  useRead(deckApi.endpoints.person, { id, mode }, { fresh: true, ...options });
 export const useCaseCounts = (options) =>
-  useRead(safetyApi.endpoints.caseCounts, undefined, { ...ALWAYS_FRESH, ...options });
+  useRead(safetyApi.endpoints.caseCounts, undefined, { fresh: true, ...options });
 export const useCase = (id, options) =>
-  useRead(safetyApi.endpoints.case, id, { ...ALWAYS_FRESH, ...options });
-export const useCases = (kind, options) =>
-  useList(safetyApi.endpoints.cases, kind, { ...ALWAYS_FRESH, ...options });
-export const useDecisions = (options) =>
-  useList(safetyApi.endpoints.decisions, undefined, { ...ALWAYS_FRESH, ...options });
+  useRead(safetyApi.endpoints.case, id, { fresh: true, ...options });
+export const useCases = (kind, options) => useList(safetyApi.endpoints.cases, kind, options);
+export const useDecisions = (options) => useList(safetyApi.endpoints.decisions, undefined, options);
