@@ -4,7 +4,7 @@ const { getAndroidPreset, getIOSPreset } = require('jest-expo/config');
 // Expo's own fetch is native. With this set, tests keep Node's and can reach a real server.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-const ES_MODULES = 'immer|react-redux|@reduxjs';
+const ES_MODULES = 'p-limit|yocto-queue|immer|react-redux|@reduxjs';
 const PACKAGES = path.join(__dirname, '../node_modules');
 const SCRIPTS = '\\.[jt]sx?$';
 

@@ -47,7 +47,8 @@ export function createPhone(serverUrl, member) {
     /** `adapt(gateways)` may return replacements for some of them. */
     async launch(adapt) {
       endApp(phone);
-      // What the ended app had yet to write never reaches the disk.
+      // The turn under way finishes. What the ended app would write later never reaches the disk.
+      await new Promise((resolve) => setTimeout(resolve));
       phone.rows = new Map(phone.rows);
       phone.disk = diskOver(phone.rows);
       const gateways = {

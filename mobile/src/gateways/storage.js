@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import pLimit from 'p-limit';
 
 const PREFIX = 'lld.';
 
@@ -12,13 +13,7 @@ function readRow([key, text]) {
 
 /** JSON rows on the device. Calls take effect in the order made, so nothing lands after a wipe. */
 export function createStorage(disk = AsyncStorage) {
-  let last = Promise.resolve();
-
-  function inTurn(work) {
-    const result = last.then(work);
-    last = result.catch(() => {});
-    return result;
-  }
+  const inTurn = pLimit(1);
 
   // The native module refuses an empty list of keys.
   const withOwnKeys = (work, spared) =>

@@ -1,4 +1,5 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
 import { answersSlice } from '../api/savedReads';
 import { api } from '../api/api';
 import { bannerSlice } from '../chats/banner';
@@ -38,10 +39,10 @@ function reducer(state, action) {
 
 /** `inTurn(name, work)` runs the work of one name one piece after another. */
 function createTurns() {
-  const last = new Map();
+  const queues = new Map();
   return (name, work) => {
-    last.set(name, (last.get(name) ?? Promise.resolve()).then(work, work));
-    return last.get(name);
+    if (!queues.has(name)) queues.set(name, pLimit(1));
+    return queues.get(name)(work);
   };
 }
 
