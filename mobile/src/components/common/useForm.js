@@ -1,5 +1,6 @@
-import { fieldErrors } from '@left-leaning-dating/rules';
+import { fieldErrors, wordFields } from '@left-leaning-dating/rules';
 import { useRef, useState } from 'react';
+import { t } from '../../language';
 
 const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
@@ -40,7 +41,7 @@ export function useForm({ initial, schema, onSubmit, onChange }) {
       ({ path }) => names?.includes(path[0]) ?? true,
     );
     setProblem(null);
-    setErrors(fieldErrors(issues));
+    setErrors(wordFields(t, fieldErrors(issues)));
     return { data: parsed.data, valid: issues.length === 0 };
   }
 

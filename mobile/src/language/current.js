@@ -1,0 +1,57 @@
+// The one language in use: the one picked on this device, or else the device's own.
+import './intl';
+import {
+  bestLanguage,
+  DEFAULT_LANGUAGE,
+  languageOfTag,
+  LANGUAGES,
+  usualLocale,
+} from '@left-leaning-dating/rules';
+import { loadTranslator } from '@left-leaning-dating/rules/translator';
+import { getCalendars, getLocales } from 'expo-localization';
+import { deviceSetting, watched } from '../deviceSettings';
+
+// A browser tells its region, but not its system of measures.
+const SYSTEM_BY_REGION = { US: 'us', LR: 'us', MM: 'us', GB: 'uk' };
+
+const choice = deviceSetting('language', LANGUAGES);
+const current = watched(null);
+let latestWish = 0;
+
+export const deviceLanguage = () => bestLanguage(getLocales().map((it) => it.languageTag));
+
+function readerFor(language) {
+  const locales = getLocales();
+  const own = locales.find((it) => languageOfTag(it.languageTag) === language && it.regionCode);
+  return {
+    locale: own ? `${own.languageCode}-${own.regionCode}` : usualLocale(language),
+    measures: locales[0].measurementSystem ?? SYSTEM_BY_REGION[locales[0].regionCode] ?? 'metric',
+    hours24: getCalendars()[0].uses24hourClock,
+  };
+}
+
+async function apply(picked) {
+  const wish = ++latestWish;
+  const language = picked ?? deviceLanguage();
+  const reader = readerFor(language);
+  const translate = await loadTranslator(language, reader.locale);
+  if (wish === latestWish) current.set({ language, picked, translate, ...reader });
+}
+
+/** Loads the language picked earlier, or else the device's. Nothing can be worded before it. */
+export const startLanguage = async () => apply(await choice.load());
+
+/** `null` follows the device again. In a browser it fails if the catalogue cannot be fetched. */
+export async function pickLanguage(language) {
+  await apply(language);
+  await choice.set(language);
+}
+
+/** `{language, picked, locale, measures, hours24}`, or null until the first one has loaded. */
+export const reader = current.get;
+export const useReader = current.useValue;
+export const onLanguageChange = current.subscribe;
+
+export const currentLanguage = () => reader()?.language ?? DEFAULT_LANGUAGE;
+
+export const t = (key, values) => reader().translate(key, values);

@@ -1,0 +1,2 @@
+// Hermes has Intl's dates and numbers, but not its plural rules.
+import 'intl-pluralrules';
