@@ -13,6 +13,7 @@ import { KeyboardProvider } from './src/components/common/keyboard';
 import { OFFLINE_TEXT, OnlineContext } from './src/components/common/offlineBanner';
 import { ToastHost } from './src/components/common/toast';
 import { reportCrash } from './src/gateways/crash';
+import { startLanguage, useReader } from './src/language';
 import { RootStack } from './src/navigation/rootStack';
 import { appStore, dropCache, useOffline, useSession } from './src/store';
 import {
@@ -37,8 +38,10 @@ function Shell() {
   const dispatch = useDispatch();
   const { phase } = useSession();
   const offline = useOffline();
-  const ready = phase !== 'starting' && Boolean(fontsLoaded || fontError);
+  const worded = Boolean(useReader());
+  const ready = worded && phase !== 'starting' && Boolean(fontsLoaded || fontError);
 
+  useEffect(() => void startLanguage(), []);
   useAnnounce(offline ? OFFLINE_TEXT : null);
   useEffect(() => {
     if (ready) hide();

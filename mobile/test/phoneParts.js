@@ -57,3 +57,10 @@ export const datePicker = {
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn(async () => true) },
 };
+
+export const localization = {
+  getLocales: jest.fn(() => [
+    { languageTag: 'en-US', languageCode: 'en', regionCode: 'US', measurementSystem: 'us' },
+  ]),
+  getCalendars: jest.fn(() => [{ uses24hourClock: false }]),
+};

@@ -4,6 +4,7 @@ import { performance as nodePerformance } from 'node:perf_hooks';
 import { format } from 'node:util';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import { WebSocket } from 'ws';
+import { startLanguage } from '../src/language';
 import { UploadRequest } from './uploadRequest';
 
 Object.assign(globalThis, { WebSocket, FormData: PhoneFormData, XMLHttpRequest: UploadRequest });
@@ -24,6 +25,7 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('expo-secure-store', () => require('./phoneParts').secureStore);
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => crypto.getRandomValues(bytes) }));
+jest.mock('expo-localization', () => require('./phoneParts').localization);
 jest.mock('expo-audio', () => require('./phoneParts').audio);
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => require('./phoneParts').imageManipulator);
@@ -37,6 +39,8 @@ performance.now = () => nodePerformance.now();
 configure({ asyncUtilTimeout: 20_000 });
 
 let complaints;
+
+beforeEach(startLanguage);
 
 beforeEach(() => {
   // Screens answer a real server whenever it speaks, which no act() can enclose.

@@ -1,6 +1,7 @@
 import { CLOSE_CODES, FRAMES, SECOND } from '@left-leaning-dating/rules';
 import pLimit from 'p-limit';
 import { invalid } from '../errors.js';
+import { acceptedLanguage } from '../languages.js';
 import { activeMemberFor, hearing } from '../services/entry/sessions.js';
 import { asAppError, validate } from './errorHandler.js';
 import { MEMBER_FRAMES } from './frames.js';
@@ -116,7 +117,10 @@ class Connection {
       );
     } catch (error) {
       const clientId = typeof frame?.clientId === 'string' ? frame.clientId : null;
-      this.#send({ type: FRAMES.error, clientId, error: asAppError(error, this.#ctx.log) });
+      const refusal = asAppError(error, this.#ctx.log).inLanguage(
+        acceptedLanguage(frame?.language),
+      );
+      this.#send({ type: FRAMES.error, clientId, error: refusal });
     }
   }
 }

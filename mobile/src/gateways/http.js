@@ -1,21 +1,16 @@
 import { SECOND } from '@left-leaning-dating/rules';
+import { currentLanguage, localError } from '../language';
 import { appendFile } from './formFile';
 
 const REQUEST_TIMEOUT = 20 * SECOND;
 const UPLOAD_TIMEOUT = 180 * SECOND;
 
-export const OFFLINE = {
-  code: 'offline',
-  message: "We can't reach the server. Check your connection and try again.",
-};
+export const OFFLINE = localError('offline', 'errors.offline');
 
 // A proxy or a Wi-Fi sign-in page may answer in the server's place, in HTML and with any status.
-const UNREADABLE = {
-  code: 'unavailable',
-  message: 'The server is not answering properly. Try again in a moment.',
-};
-const TOO_LARGE = { code: 'too_large', message: 'That file is too large. Choose a smaller one.' };
-const FILE_GONE = { code: 'invalid', message: "We couldn't read that file. Choose it again." };
+const UNREADABLE = localError('unavailable', 'errors.unreadableAnswer');
+const TOO_LARGE = localError('too_large', 'errors.fileTooLarge');
+const FILE_GONE = localError('invalid', 'errors.fileGone');
 
 /** The server gives its own links as paths, which a phone has no page to resolve against. */
 export const absoluteUrl = (url, serverUrl) => (url?.startsWith?.('/') ? serverUrl + url : url);
@@ -53,6 +48,7 @@ export function createHttp(serverUrl) {
       const response = await fetch(address(path, params), {
         method,
         headers: {
+          'Accept-Language': currentLanguage(),
           ...(token && { Authorization: `Bearer ${token}` }),
           ...(json && { 'Content-Type': 'application/json' }),
         },
@@ -80,6 +76,7 @@ export function createHttp(serverUrl) {
       xhr.open('POST', address(path, params));
       xhr.timeout = UPLOAD_TIMEOUT;
       xhr.setRequestHeader('Authorization', `Bearer ${token}`);
+      xhr.setRequestHeader('Accept-Language', currentLanguage());
       xhr.upload.onprogress = ({ loaded, total }) => total > 0 && onProgress?.(loaded / total);
       xhr.onload = () => resolve(readAnswer(xhr.status, xhr.responseText, serverUrl));
       xhr.onerror = xhr.ontimeout = xhr.onabort = () => resolve({ error: OFFLINE });

@@ -1,4 +1,5 @@
 import { CLOSE_CODES, FRAMES, SECOND } from '@left-leaning-dating/rules';
+import { currentLanguage } from '../language';
 import { backoff } from './backoff';
 import { OFFLINE, readJson } from './http';
 
@@ -112,7 +113,7 @@ export function openSocket({ serverUrl, token, onStatus, onFrame, onRefused }) {
           asked.delete(frame.clientId);
           resolve(answer);
         });
-        send(frame);
+        send({ ...frame, language: currentLanguage() });
       });
     },
 

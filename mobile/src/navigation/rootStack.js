@@ -5,8 +5,9 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect } from 'react';
+import { Fragment, useEffect } from 'react';
 import { Platform } from 'react-native';
+import { useReader } from '../language';
 import { useAccount, useSession } from '../store';
 import { useTheme } from '../theme';
 import { followBrowserBack } from './browserBack';
@@ -75,6 +76,7 @@ function preloadScreens() {
 
 export function RootStack() {
   const stage = useStage();
+  const { language } = useReader();
   const theme = useTheme();
   const navigation = useNavigationContainerRef();
 
@@ -90,7 +92,11 @@ export function RootStack() {
       theme={navigationTheme(theme)}
       documentTitle={{ formatter: () => APP_NAME }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        // Screens read the language as they draw, so a new one draws them afresh.
+        screenLayout={({ children }) => <Fragment key={language}>{children}</Fragment>}
+      >
         {ROUTES[stage].map((name) => (
           <Stack.Screen
             key={name}
