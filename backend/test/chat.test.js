@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, FAREWELL_TEXT, MINUTE } from '@left-leaning-dating/rules';
+import { DAY, MINUTE } from '@left-leaning-dating/rules';
+import { translatorFor } from '../app/languages.js';
 import { postToMatch } from '../app/services/chats/messages.js';
 import { clientOf, ok, outcome } from './support/client.js';
 import { couple } from './support/couple.js';
 import { onBothEngines } from './support/world.js';
+
+const FAREWELL_TEXT = translatorFor('en')('chats.farewell.text');
 
 const texts = ({ items }) => items.map(({ text }) => text);
 const numbered = (from, to) => Array.from({ length: to - from }, (_, i) => `m${from + i}`);

@@ -1,4 +1,6 @@
-// A match stores its pair in id order. `low_read` and `high_read` are null until that side has seen it.
+// A match stores its pair in id order. For each side, `_read` is how far they have read (null until
+// they have seen the match), `_last` numbers their own latest message, and `_removed` is whether
+// they took it off their list.
 import { sql } from 'kysely';
 import { NOTHING, PAGE, mainPhotoOf, messageWindow, nameSeenBy, past, some } from './fragments.js';
 
@@ -7,6 +9,17 @@ export const pairOf = (match) => [match.lowId, match.highId];
 export const otherIn = (match, memberId) => (match.lowId === memberId ? match.highId : match.lowId);
 
 const involving = (memberId) => sql`(low_id = ${memberId} or high_id = ${memberId})`;
+
+/** `own(id, 'read')` is the member's side of a pair of columns, and `theirs` the other. */
+const sideOf = (ifLow, ifHigh) => (memberId, column) =>
+  sql`case when low_id = ${memberId} then ${sql.raw(`${ifLow}_${column} else ${ifHigh}_${column}`)} end`;
+const own = sideOf('low', 'high');
+const theirs = sideOf('high', 'low');
+
+const listedFor = (memberId) => sql`${involving(memberId)} and ${own(memberId, 'removed')} = 0`;
+
+const blocksThem = (memberId, person) =>
+  some`blocks where blocker_id = ${memberId} and blocked_id = ${person}`;
 
 export function insert(db, { pair, ...match }) {
   const [lowId, highId] = pair.toSorted();
@@ -22,6 +35,9 @@ export function insert(db, { pair, ...match }) {
 export const find = (db, id, memberId) =>
   db.one`select * from matches where id = ${id} and ${involving(memberId)}`;
 
+export const findListed = (db, id, memberId) =>
+  db.one`select * from matches where id = ${id} and ${listedFor(memberId)}`;
+
 export const unstartedIds = async (db, memberId, mode) =>
   (
     await db.all`select id from matches where ${involving(memberId)} and mode = ${mode} and state = 'unstarted'
@@ -34,30 +50,53 @@ const SORT_KEY = `active_at + case state when 'unstarted' then 200000000000000
 
 /** The page is chosen first, so that names, photos and messages are read for its rows alone. */
 const detailed = (db, memberId, condition) => db.all`
-  select t.id, t.mode, t.state, t.created_at, t.sort_key, t.person_id, t.own_read, t.last_seq,
+  select t.*, cast(${blocksThem(memberId, sql`t.person_id`)} as integer) as blocked,
     ${nameSeenBy(memberId, 't.person_id')} as display_name, ${mainPhotoOf('t.person_id')} as photo_id,
     m.id as message_id, m.sender_id, m.client_id, m.kind, m.text, m.removed, m.sent_at
   from (
     select id, mode, state, created_at, last_seq, ${sql.raw(SORT_KEY)} as sort_key,
-      case when low_id = ${memberId} then high_id else low_id end as person_id,
-      case when low_id = ${memberId} then low_read else high_read end as own_read
-    from matches where ${involving(memberId)} ${condition}
+      ${theirs(memberId, 'id')} as person_id, ${own(memberId, 'read')} as read_seq,
+      ${theirs(memberId, 'last')} as received_seq
+    from matches where ${listedFor(memberId)} ${condition}
     order by sort_key desc, id desc limit ${PAGE}
   ) t left join messages m on m.match_id = t.id and m.seq = t.last_seq
   order by t.sort_key desc, t.id desc`;
 
-export const pageFor = (db, memberId, cursor) =>
-  detailed(db, memberId, past(cursor, `${SORT_KEY}, id`));
+const unreadBy = (memberId) => sql`and case
+  when ${theirs(memberId, 'last')} > coalesce(${own(memberId, 'read')}, 0)
+  then not ${blocksThem(memberId, theirs(memberId, 'id'))} else false end`;
+
+export const pageFor = (db, memberId, { cursor, unread }) =>
+  detailed(
+    db,
+    memberId,
+    sql`${unread ? unreadBy(memberId) : NOTHING} ${past(cursor, `${SORT_KEY}, id`)}`,
+  );
 
 export const detailFor = async (db, memberId, id) =>
   (await detailed(db, memberId, sql`and id = ${id}`))[0];
 
+/** Gives `{readSeq}`, or undefined unless the match is the member's. */
 export function markRead(db, id, memberId, seq) {
   const reach = sql`case when last_seq < ${seq} then last_seq else ${seq} end`;
   const advance = (side) => sql`${sql.raw(side)}_read = case
     when ${sql.raw(side)}_id = ${memberId} and coalesce(${sql.raw(side)}_read, -1) < ${seq} then ${reach}
     else ${sql.raw(side)}_read end`;
-  return db.run`update matches set ${advance('low')}, ${advance('high')} where id = ${id} and ${involving(memberId)}`;
+  return db.one`update matches set ${advance('low')}, ${advance('high')}
+    where id = ${id} and ${involving(memberId)} returning ${own(memberId, 'read')} as read_seq`;
+}
+
+/** Takes one closed match off the member's list, or all of them. Gives how many. */
+export const unlist = (db, memberId, id) => db.run`
+  update matches set low_removed = case when low_id = ${memberId} then 1 else low_removed end,
+    high_removed = case when high_id = ${memberId} then 1 else high_removed end
+  where ${involving(memberId)} ${id ? sql`and id = ${id}` : NOTHING} and state = 'closed'`;
+
+/** Erases the member's matches with people who have deleted their accounts, and their messages. */
+export async function eraseWithDeleted(db, memberId) {
+  const erased = await db.all`delete from matches where ${involving(memberId)}
+    and (select status from users where id = ${theirs(memberId, 'id')}) = 'deleted' returning id`;
+  await db.run`delete from messages where match_id ${db.among(erased.map(({ id }) => id))}`;
 }
 
 const STEP = {
@@ -69,6 +108,11 @@ const STEP = {
   closedBy: 'text',
   remindAt: 'bigint',
 };
+
+// Whoever writes has seen the match, but not always what the other wrote: the message may be from a queue.
+const sentBy = (side) =>
+  sql.raw(`${side}_last = case when ${side}_id = d.sender_id then last_seq + 1 else ${side}_last end,
+    ${side}_read = coalesce(${side}_read, case when ${side}_id = d.sender_id then 0 end)`);
 
 const wantsPushes = (side) =>
   sql.raw(`(select notifications from profiles where user_id = ${side}_id) as ${side}_wants`);
@@ -83,8 +127,7 @@ export async function advance(db, drafts) {
   const rows = await db.all`
     update matches set last_seq = last_seq + 1, state = d.state, closed_by = d.closed_by,
       active_at = d.sent_at, first_message_at = coalesce(first_message_at, d.sent_at), remind_at = d.remind_at,
-      low_read = case when low_id = d.sender_id then last_seq + 1 else low_read end,
-      high_read = case when high_id = d.sender_id then last_seq + 1 else high_read end
+      ${sentBy('low')}, ${sentBy('high')}
     from ${db.given(STEP, inLockOrder)} d
     where id = d.match_id and case when d.sender_id in (low_id, high_id) and matches.state <> 'closed'
       then not ${some`messages where sender_id = d.sender_id and client_id = d.client_id`} else false end

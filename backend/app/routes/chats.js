@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { listMatches, markRead, matchFor } from '../services/chats/matches.js';
+import { languageOf } from '../languages.js';
+import { listMatches, markRead, matchFor, removeMatch } from '../services/chats/matches.js';
 import { matchHistory } from '../services/chats/messages.js';
 import { listRooms, roomHistory } from '../services/chats/rooms.js';
 import { byId, messageWindow, paged } from './inputs.js';
@@ -8,14 +9,24 @@ import * as shapes from './responses.js';
 export function chatRoutes(route, ctx) {
   route(
     'GET /matches',
-    { summary: 'Conversations', query: paged, gives: shapes.listOf(shapes.match) },
-    ({ caller, query }) => listMatches(ctx, caller.id, query.cursor),
+    {
+      summary: 'Conversations, or only the unread ones',
+      query: paged.extend({ unread: z.stringbool({ error: 'chats.errors.unread' }).optional() }),
+      gives: shapes.listOf(shapes.match),
+    },
+    (request) => listMatches(ctx, request.caller.id, request.query, languageOf(request)),
   );
 
   route(
     'GET /matches/:id',
     { summary: 'One match', params: byId, gives: shapes.match },
-    ({ caller, params }) => matchFor(ctx, caller.id, params.id),
+    (request) => matchFor(ctx, request.caller.id, request.params.id, languageOf(request)),
+  );
+
+  route(
+    'DELETE /matches/:id',
+    { summary: "Take a closed conversation off the member's list", params: byId },
+    ({ caller, params }) => removeMatch(ctx, caller.id, params.id),
   );
 
   route(
@@ -26,7 +37,8 @@ export function chatRoutes(route, ctx) {
       query: messageWindow,
       gives: shapes.listOf(shapes.message),
     },
-    ({ caller, params, query }) => matchHistory(ctx, caller.id, params.id, query),
+    (request) =>
+      matchHistory(ctx, request.caller.id, request.params.id, request.query, languageOf(request)),
   );
 
   route(

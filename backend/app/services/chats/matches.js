@@ -1,5 +1,6 @@
 import { FRAMES, LIFETIMES } from '@left-leaning-dating/rules';
-import { notFound } from '../../errors.js';
+import { AppError, notFound } from '../../errors.js';
+import { translatorFor } from '../../languages.js';
 import * as matches from '../../models/matches.js';
 import { personView } from '../members/cards.js';
 import { isoTime, listOf } from '../common/pagination.js';
@@ -7,32 +8,42 @@ import { logFailure } from '../common/failures.js';
 import { markStale, sendFrame } from '../common/events.js';
 import { pushLater, sendPush } from '../notifications/pushes.js';
 
-export const messageView = (row) => ({
+// A farewell is stored as its kind alone. Its text is for clients that do not word it themselves.
+const textOf = ({ kind, text }, language) =>
+  kind === 'farewell' ? translatorFor(language)('chats.farewell.text') : text;
+
+export const messageView = (row, language) => ({
   id: row.id,
   matchId: row.matchId,
   seq: row.seq,
   senderId: row.senderId,
   clientId: row.clientId,
   kind: row.kind,
-  text: row.removed ? '' : row.text,
+  text: row.removed ? '' : textOf(row, language),
   removed: Boolean(row.removed),
   sentAt: isoTime(row.sentAt),
 });
 
-// A closed match looks the same however it closed, so a block cannot be told from any other ending.
-function matchView(ctx, row) {
+// To the other person a closed match looks the same however it closed, so a block cannot be told
+// from any other ending. The blocker is spared the preview and the dot.
+function matchView(ctx, row, language) {
   const theirsIsLast = row.senderId === row.personId;
+  const readSeq = row.readSeq ?? 0;
   return {
     id: row.id,
     mode: row.mode,
     state: row.state,
     createdAt: isoTime(row.createdAt),
     person: personView(ctx, row.state === 'closed' ? { ...row, photoId: null } : row),
-    lastMessage:
-      row.messageId &&
-      messageView({ ...row, id: row.messageId, matchId: row.id, seq: row.lastSeq }),
-    seen: row.ownRead !== null,
-    unread: row.lastSeq > (row.ownRead ?? 0),
+    lastMessage: row.messageId && {
+      ...messageView({ ...row, id: row.messageId, matchId: row.id, seq: row.lastSeq }, language),
+      ...(row.blocked && theirsIsLast && { text: '' }),
+    },
+    ...(row.blocked && { blocked: true }),
+    seen: row.readSeq !== null,
+    readSeq,
+    receivedSeq: row.receivedSeq,
+    unread: row.receivedSeq > readSeq && !row.blocked,
     waitingForReply:
       row.state === 'active' &&
       theirsIsLast &&
@@ -40,14 +51,14 @@ function matchView(ctx, row) {
   };
 }
 
-export async function matchFor(ctx, memberId, id) {
+export async function matchFor(ctx, memberId, id, language) {
   const row = await matches.detailFor(ctx.db, memberId, id);
   if (!row) throw notFound();
-  return matchView(ctx, row);
+  return matchView(ctx, row, language);
 }
 
-export const listMatches = async (ctx, memberId, cursor) =>
-  listOf(await matches.pageFor(ctx.db, memberId, cursor), (row) => matchView(ctx, row));
+export const listMatches = async (ctx, memberId, query, language) =>
+  listOf(await matches.pageFor(ctx.db, memberId, query), (row) => matchView(ctx, row, language));
 
 /** Gives the match as the member whose like completed it sees it. */
 export async function formMatch(ctx, { id, mode, memberId, personId }) {
@@ -77,9 +88,25 @@ export async function closeMatches(ctx, memberId, personId) {
   }
 }
 
-export async function markRead(ctx, memberId, id, seq) {
-  if (!(await matches.markRead(ctx.db, id, memberId, seq))) throw notFound();
-  await markStale(ctx, [memberId], 'matches');
+/** `read` is all that has changed, so a device that knows the field need not ask for the list again. */
+export async function markRead(ctx, memberId, matchId, seq) {
+  const mark = await matches.markRead(ctx.db, matchId, memberId, seq);
+  if (!mark) throw notFound();
+  const read = { matchId, seq: mark.readSeq };
+  await sendFrame(ctx, [memberId], { type: FRAMES.stale, topics: ['matches'], read });
+}
+
+export async function removeMatch(ctx, memberId, id) {
+  if (await matches.unlist(ctx.db, memberId, id)) return markStale(ctx, [memberId], 'matches');
+  if (!(await matches.find(ctx.db, id, memberId))) throw notFound();
+  throw new AppError('match_open', 'chats.errors.stillOpen');
+}
+
+/** In the transaction that deletes an account, once its matches are closed. */
+export async function eraseAbandoned(ctx, memberId) {
+  // This locks the rows, so of two people who delete at once the second sees that the first has.
+  await matches.unlist(ctx.db, memberId);
+  await matches.eraseWithDeleted(ctx.db, memberId);
 }
 
 export async function sendReminders(ctx) {

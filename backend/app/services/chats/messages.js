@@ -1,4 +1,4 @@
-import { FAREWELL_TEXT, FRAMES, LIFETIMES } from '@left-leaning-dating/rules';
+import { FRAMES, LIFETIMES } from '@left-leaning-dating/rules';
 import { AppError, notFound } from '../../errors.js';
 import * as matches from '../../models/matches.js';
 import { refund, spendEach } from '../common/rateLimits.js';
@@ -22,14 +22,14 @@ const prepare = ({ senderId, matchId, clientId, kind = 'text', text }, sentAt) =
   kind,
   sentAt,
   ...(kind === 'farewell'
-    ? { text: FAREWELL_TEXT, state: 'closed', closedBy: senderId, remindAt: null }
+    ? { text: '', state: 'closed', closedBy: senderId, remindAt: null }
     : { text, state: 'active', closedBy: null, remindAt: sentAt + LIFETIMES.replyReminder }),
 });
 
 async function refusal(ctx, { matchId, senderId }) {
   await refund(ctx, ALLOWANCE, senderId);
   const exists = await matches.find(ctx.db, matchId, senderId);
-  return exists ? new AppError('match_closed', 'This conversation is closed.') : notFound();
+  return exists ? new AppError('match_closed', 'chats.errors.closed') : notFound();
 }
 
 async function announce(ctx, stored) {
@@ -89,11 +89,11 @@ export const postToMatch = (ctx, senderId, draft) =>
     },
   );
 
-export async function matchHistory(ctx, memberId, matchId, query) {
-  if (!(await matches.find(ctx.db, matchId, memberId))) throw notFound();
+export async function matchHistory(ctx, memberId, matchId, query, language) {
+  if (!(await matches.findListed(ctx.db, matchId, memberId))) throw notFound();
   return messagePage(query, {
     seqOf: (id) => matches.seqOf(ctx.db, matchId, id),
     read: (window) => matches.messages(ctx.db, matchId, window),
-    view: messageView,
+    view: (row) => messageView(row, language),
   });
 }
