@@ -8,6 +8,7 @@ export const ERROR_STATUS = {
   suspended: 403,
   not_found: 404,
   match_closed: 409,
+  match_open: 409,
   photo_needed: 409,
   profile_needed: 409,
   mode_off: 409,

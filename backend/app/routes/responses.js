@@ -167,7 +167,10 @@ export const match = z.object({
   createdAt: text,
   person,
   lastMessage: message.nullable(),
+  blocked: z.literal(true).optional(),
   seen: yesOrNo,
+  readSeq: whole,
+  receivedSeq: whole,
   unread: yesOrNo,
   waitingForReply: yesOrNo,
 });

@@ -68,6 +68,7 @@ export const expectations = (s) => ({
   'DELETE /location': [ACTIVE],
   'GET /matches': [ACTIVE],
   'GET /matches/:id': [OWNER, `/matches/${s.matchId}`],
+  'DELETE /matches/:id': [[401, 401, 403, 404, 409, 404], `/matches/${s.matchId}`],
   'GET /matches/:id/messages': [OWNER, `/matches/${s.matchId}/messages`],
   'POST /matches/:id/read': [OWNER, `/matches/${s.matchId}/read`, { seq: 1 }],
   'GET /rooms': [ACTIVE],

@@ -61,7 +61,7 @@ export async function leaveAllRooms(ctx, memberId) {
 
 /** Has everyone in the room read its history again. */
 export const refreshRoom = (ctx, room) =>
-  publish(ctx, { room, frame: { type: FRAMES.stale, topics: ['messages'] } });
+  publish(ctx, { room, frame: { type: FRAMES.stale, topics: ['messages'], roomId: room } });
 
 async function store(ctx, senderId, { clientId, roomId, text }) {
   await spend(ctx, 'messagesAMinute', senderId);

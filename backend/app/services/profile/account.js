@@ -6,6 +6,7 @@ import * as personalData from '../../models/personalData.js';
 import * as sessions from '../../models/sessions.js';
 import * as users from '../../models/users.js';
 import { ageOf } from '../common/calendar.js';
+import { eraseAbandoned } from '../chats/matches.js';
 import { withdrawCases } from '../members/cases.js';
 import { syncDeckRows } from '../members/deckRows.js';
 import { isoTime } from '../common/pagination.js';
@@ -91,6 +92,7 @@ export async function deleteAccount(ctx, memberId) {
     await discardAll(ctx, memberId, 'photo');
     await discardAll(ctx, memberId, 'voice');
     await withdrawCases(ctx, memberId, 'appeal');
+    await eraseAbandoned(ctx, memberId);
     await personalData.erase(ctx.db, memberId);
     await entry.dropCode(ctx.db, emailHash);
     await users.update(ctx.db, memberId, { ...BARE, deletedAt: ctx.clock.now() });
