@@ -1,36 +1,18 @@
 import assert from 'node:assert/strict';
-import { text } from 'node:stream/consumers';
-import { after, test } from 'node:test';
-import { SMTPServer } from 'smtp-server';
-import { smtpMail, terminalMail } from '../app/gateways/mail.js';
+import { after, beforeEach, test } from 'node:test';
+import { smtpMail, terminalMail, transportUrl } from '../app/gateways/mail.js';
 import { ok, outcome } from './support/client.js';
-import { reservePort } from './support/ports.js';
+import { startMailServer } from './support/mailServer.js';
 import { startWorld } from './support/world.js';
 
 const PASSWORD = 'p@ss/word';
-const port = await reservePort();
+const mailServer = await startMailServer({ password: PASSWORD });
+const { inbox, port } = mailServer;
 const urlWith = (password) => `smtp://mailer:${encodeURIComponent(password)}@127.0.0.1:${port}`;
-const inbox = [];
+beforeEach(() => {
+  mailServer.onRecipient = (address) => (address.startsWith('unknown') ? 550 : null);
+});
 
-async function startMailServer() {
-  const server = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    allowInsecureAuth: true,
-    onAuth: ({ username, password }, session, done) =>
-      password === PASSWORD ? done(null, { user: username }) : done(new Error('Wrong password')),
-    onRcptTo: ({ address }, session, done) =>
-      done(address.startsWith('unknown') ? new Error(`No mailbox ${address}`) : null),
-    async onData(stream, { envelope }, done) {
-      inbox.push({ to: envelope.rcptTo.map(({ address }) => address), source: await text(stream) });
-      done();
-    },
-  });
-  await new Promise((resolve) => server.listen(port, '127.0.0.1', resolve));
-  return { stop: () => new Promise((resolve) => server.close(resolve)) };
-}
-
-let mailServer = await startMailServer();
 const world = await startWorld({
   env: { SMTP_URL: urlWith(PASSWORD), MAIL_FROM: 'codes@example.org' },
 });
@@ -66,7 +48,7 @@ test('a refused address gives a clear error, and stays out of the log', async ()
 test('a mail server that is down gives a clear error, and mail resumes when it is back', async () => {
   await mailServer.stop();
   assert.equal(await outcome(askCode('ben@example.org')), 'mail_unavailable');
-  mailServer = await startMailServer();
+  await mailServer.start();
   await ok(askCode('ben@example.org'));
   assert.deepEqual(inbox.at(-1).to, ['ben@example.org']);
 });
@@ -77,6 +59,46 @@ test('a wrong password fails the mail', () =>
   assert.rejects(smtpMail({ url: urlWith('wrong'), from: 'codes@example.org' }).send(MAIL), {
     code: 'mail_unavailable',
   }));
+
+test('a 451 is tried again, and the code arrives once', async () => {
+  const answers = [451];
+  mailServer.onRecipient = () => answers.shift();
+  await ok(askCode('grey@example.org'));
+  assert.equal(mailServer.mailsTo('grey@example.org').length, 1);
+});
+
+test('TLS is required except on loopback, whatever the URL says', async () => {
+  const requiresTls = (url) => new URL(transportUrl(url)).searchParams.get('requireTLS') === 'true';
+  for (const host of ['mail.example.org', '10.0.0.5:25', '127.0.0.1.example.org', 'localhost.org'])
+    assert.ok(requiresTls(`smtp://${host}?requireTLS=false&ignoreTLS=true`), host);
+  for (const host of ['localhost', 'LOCALHOST:25', '127.0.0.1:2525', '[::1]'])
+    assert.ok(!requiresTls(`smtp://${host}`), host);
+
+  // With the options that another host gets, a server that offers no STARTTLS is told nothing.
+  const { search } = new URL(transportUrl('smtp://mail.example.org?ignoreTLS=true'));
+  const before = [mailServer.logins, inbox.length];
+  await assert.rejects(
+    smtpMail({ url: urlWith(PASSWORD) + search, from: 'a@example.org' }).send(MAIL),
+    {
+      code: 'mail_unavailable',
+    },
+  );
+  assert.deepEqual([mailServer.logins, inbox.length], before);
+});
+
+test('a code goes at once while every pooled connection hangs', async () => {
+  const gateway = smtpMail({ url: urlWith(PASSWORD), from: 'a@example.org' });
+  mailServer.onRecipient = (address) => (address === MAIL.to ? null : new Promise(() => {}));
+  const giveUp = new AbortController();
+  const backlog = Array.from({ length: 8 }, () =>
+    gateway.send({ ...MAIL, to: 'slow@example.org', background: true, signal: giveUp.signal }),
+  );
+  await gateway.send(MAIL);
+  giveUp.abort();
+  for (const { reason } of await Promise.allSettled(backlog))
+    assert.deepEqual([reason.code, reason.cause.final], ['mail_unavailable', false]);
+  await gateway.close();
+});
 
 test('without SMTP the mail is printed', async () => {
   let printed = '';

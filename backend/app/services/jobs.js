@@ -1,50 +1,70 @@
 // Work that falls due with time. Every node runs all of it: each job claims its own rows.
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY, LIFETIMES, MINUTE, SECOND } from '@left-leaning-dating/rules';
 import * as counters from '../models/counters.js';
 import * as entry from '../models/entry.js';
 import * as users from '../models/users.js';
-import { markBirthdays } from './members/deckRows.js';
-import { eraseOldEvidence } from './moderation/evidence.js';
-import { sendReminders } from './chats/matches.js';
+import { logFailure } from './common/failures.js';
 import { endIdleSessions } from './entry/sessions.js';
 import { eraseDeletedMedia } from './media/uploads.js';
-import { logFailure } from './common/failures.js';
+import { markBirthdays } from './members/deckRows.js';
+import { eraseOldEvidence } from './moderation/evidence.js';
+import { raiseReminders, raiseScheduled } from './notifications/scheduled.js';
 
 const TICK = 3 * SECOND;
 
-async function clearExpired(ctx) {
-  const now = ctx.clock.now();
+/** Between the steps of a backlog, so that it takes a small share of the node's time. */
+const REST = 50;
+
+/** In this order. One that fails does not keep the rest from running. */
+const CLEARING = [
   // A late code is told apart from a wrong one for a day.
-  await entry.dropExpired(ctx.db, { now, codesBefore: now - DAY });
-  await counters.dropExpired(ctx.db, now);
-  await users.forgetDeleted(ctx.db, now - LIFETIMES.deletedEmailHash);
-  await endIdleSessions(ctx);
-  await eraseOldEvidence(ctx);
-  await ctx.db.scrub();
-  await eraseDeletedMedia(ctx);
+  ({ db }, now) => entry.dropExpired(db, { now, codesBefore: now - DAY }),
+  ({ db }, now) => counters.dropExpired(db, now),
+  ({ db }, now) => users.forgetDeleted(db, now - LIFETIMES.deletedEmailHash),
+  (ctx) => endIdleSessions(ctx),
+  (ctx) => eraseOldEvidence(ctx),
+  ({ db }) => db.scrub(),
+  (ctx) => eraseDeletedMedia(ctx),
+];
+
+async function clearExpired(ctx) {
+  for (const clear of CLEARING)
+    await clear(ctx, ctx.clock.now()).catch(logFailure(ctx, 'clearing'));
 }
 
+/** A job has `run`, or a `step` that is repeated for as long as it gives true. */
 const JOBS = [
   { name: 'photo checks', every: 0, run: (ctx) => ctx.photoChecks.wake() },
-  { name: 'reminders', every: 0, run: sendReminders },
+  { name: 'reminders', every: 0, step: raiseReminders },
+  { name: 'scheduled notifications', every: 0, step: raiseScheduled },
   { name: 'birthdays', every: 0, run: markBirthdays },
   { name: 'clearing', every: 5 * MINUTE, run: clearExpired },
 ];
 
 export function createJobs(ctx) {
   const jobs = JOBS.map((job) => ({ ...job, ranAt: -Infinity, running: null }));
+  const channels = Object.values(ctx.channels);
   let timer;
+  let stopped = false;
+
+  async function repeat(step) {
+    while (!stopped && (await step(ctx))) await sleep(REST);
+  }
 
   function launch(job) {
     job.ranAt = ctx.clock.now();
-    job.running ??= job
-      .run(ctx)
+    job.running ??= (job.step ? repeat(job.step) : job.run(ctx))
       .catch(logFailure(ctx, job.name))
       .finally(() => (job.running = null));
     return job.running;
   }
 
-  const tick = () => jobs.filter((job) => ctx.clock.now() - job.ranAt >= job.every).forEach(launch);
+  function tick() {
+    jobs.filter((job) => ctx.clock.now() - job.ranAt >= job.every).forEach(launch);
+    for (const channel of channels) channel.nudge();
+  }
+
   const settled = () => Promise.all(jobs.map((job) => job.running));
 
   return {
@@ -52,14 +72,17 @@ export function createJobs(ctx) {
       timer = setInterval(tick, TICK);
       tick();
     },
-    /** Runs every job from its beginning, due or not. */
+    /** Runs every job from its beginning, due or not, and delivers what is due then. */
     async runAll() {
       await settled();
       await Promise.all(jobs.map(launch));
+      for (const channel of channels) channel.nudge();
+      await Promise.all(channels.map((channel) => channel.idle()));
     },
     async stop() {
+      stopped = true;
       clearInterval(timer);
-      await ctx.photoChecks.stop();
+      await Promise.all([ctx.photoChecks, ...channels].map((worker) => worker.stop()));
       await settled();
     },
   };

@@ -1,0 +1,8 @@
+import { createMailChannel } from './mailChannel.js';
+import { createPushChannel } from './pushChannel.js';
+
+/** The channels that lease what they deliver. Banners go with their cause, and phones ask. */
+export const createChannels = (ctx) => ({
+  mail: createMailChannel(ctx),
+  ...(ctx.push && { push: createPushChannel(ctx) }),
+});

@@ -1,0 +1,38 @@
+// What the operator can know of notifications: counts and ages, never whose.
+import { DAY } from '@left-leaning-dating/rules';
+import * as mailings from '../../models/mailings.js';
+import * as notifications from '../../models/notifications.js';
+import { logFailure } from '../common/failures.js';
+import { isoTime } from '../common/pagination.js';
+
+const dayOf = (time) => isoTime(time).slice(0, 10);
+
+/** The mail gateway, counting each try by its day in UTC. Not for use in a transaction. */
+export function countingMail(ctx, gateway) {
+  const count = (sent) =>
+    mailings
+      .countDay(ctx.db, dayOf(ctx.clock.now()), { sent, failed: 1 - sent })
+      .catch(logFailure(ctx, 'counting mail'));
+  return {
+    async send(mail) {
+      try {
+        await gateway.send(mail);
+      } catch (error) {
+        await count(0);
+        throw error;
+      }
+      await count(1);
+    },
+  };
+}
+
+/** `[{day, sent, failed}]` for the last `days` days, today included. A day with no mail has no row. */
+export const mailByDay = (ctx, days) =>
+  mailings.daysSince(ctx.db, dayOf(ctx.clock.now() - (days - 1) * DAY));
+
+/** For `mail`, `push`, `scheduled` and `reminders`: the milliseconds that the oldest due row has waited. */
+export async function backlogAges(ctx) {
+  const now = ctx.clock.now();
+  const oldest = Object.entries(await notifications.oldestDue(ctx.db, now));
+  return Object.fromEntries(oldest.map(([name, dueAt]) => [name, now - (dueAt ?? now)]));
+}

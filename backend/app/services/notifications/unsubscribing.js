@@ -1,0 +1,16 @@
+// The address in a mail that stops such mail. It needs no sign-in, and can do nothing else.
+import * as mailings from '../../models/mailings.js';
+import * as profiles from '../../models/profiles.js';
+import { markStale } from '../common/events.js';
+
+export const canUnsubscribe = async (ctx, token) =>
+  Boolean(await mailings.ownerOfToken(ctx.db, token));
+
+/** Gives whether the token is anyone's. */
+export async function unsubscribe(ctx, token) {
+  const memberId = await mailings.ownerOfToken(ctx.db, token);
+  if (!memberId) return false;
+  await profiles.update(ctx.db, memberId, { mail: false });
+  await markStale(ctx, [memberId], 'account');
+  return true;
+}
