@@ -61,6 +61,11 @@ for (const [what, settings, sentence] of [
     /cannot be opened/,
   ],
   ['production without mail', { NODE_ENV: 'production', SERVER_SECRET }, /^Set SMTP_URL:/],
+  [
+    'production with no sender of its own',
+    { NODE_ENV: 'production', SMTP_URL, SERVER_SECRET },
+    /^Set MAIL_FROM /,
+  ],
   ['production without a secret', { NODE_ENV: 'production', SMTP_URL }, /^Set SERVER_SECRET:/],
 ]) {
   test(`${what} is refused in one sentence`, () => assertRefuses(settings, sentence));

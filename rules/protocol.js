@@ -55,5 +55,17 @@ export const FRAMES = {
   messageHidden: 'message.hidden',
 };
 
+/** The `kind` of every notification, the most pressing first. */
+export const NOTIFICATION_KINDS = [
+  'message',
+  'match',
+  'unstarted',
+  'reminder',
+  'notice',
+  'queue',
+  'like',
+  'new_people',
+];
+
 /** Close codes that the app acts on. After any other, it reconnects and catches up. */
 export const CLOSE_CODES = { sessionEnded: 4401, suspended: 4403 };

@@ -95,6 +95,10 @@ function parseSettings(env) {
       );
   };
   if (data.NODE_ENV === 'production') need(['SMTP_URL', 'SERVER_SECRET'], 'in production');
+  if (data.NODE_ENV === 'production' && /[@.]localhost>?$/i.test(data.MAIL_FROM))
+    throw new SetupError(
+      'Set MAIL_FROM to an address at your own domain: mail servers refuse mail from localhost.',
+    );
   if (data.BUCKET_URL) need(['BUCKET_ACCESS_KEY', 'BUCKET_SECRET_KEY'], 'with BUCKET_URL');
   return data;
 }
@@ -161,6 +165,7 @@ export function readConfig(env) {
   const given = parseSettings(env);
   const paths = dataPaths(given.DATA_DIR);
   return {
+    production: given.NODE_ENV === 'production',
     port: given.PORT,
     host: given.HOST,
     publicUrl: given.PUBLIC_URL?.replace(/\/+$/, ''),
@@ -179,6 +184,7 @@ export function readConfig(env) {
       region: given.BUCKET_REGION,
     },
     smtp: given.SMTP_URL && { url: given.SMTP_URL, from: given.MAIL_FROM },
+    mailFrom: given.MAIL_FROM,
     region: given.REGION,
     ideasUrl: given.IDEAS_URL,
     operator: { name: given.OPERATOR_NAME ?? null, contact: given.OPERATOR_CONTACT ?? null },

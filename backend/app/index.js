@@ -14,6 +14,8 @@ import { createBudget } from './services/common/budget.js';
 import { DEFAULT_LIMITS } from './services/common/rateLimits.js';
 import { createJobs } from './services/jobs.js';
 import { createMessageWriter } from './services/chats/messages.js';
+import { createChannels } from './services/notifications/channels.js';
+import { countingMail } from './services/notifications/figures.js';
 import { createPhotoChecks } from './services/media/photoChecks.js';
 
 export const systemClock = { now: () => Date.now() };
@@ -106,10 +108,15 @@ export async function createApp({
     poolSizes: new Map(),
   };
   ctx.budget = createBudget(ctx);
+  ctx.mail = countingMail(ctx, gateways.mail);
+  ctx.channels = createChannels(ctx);
   ctx.photoChecks = createPhotoChecks(ctx);
   ctx.writeMessage = createMessageWriter(ctx);
   app.decorate('ctx', ctx).decorate('jobs', createJobs(ctx));
-  app.addHook('onListen', async () => app.jobs.start());
+  app.addHook('onListen', async () => {
+    ctx.ownUrl = app.listeningOrigin;
+    app.jobs.start();
+  });
   app.addHook('onClose', () => app.jobs.stop());
   if (onRoute) app.addHook('onRoute', onRoute);
 

@@ -151,8 +151,8 @@ export const close = (db, { memberId, personId, now }) => db.all`
 /** Takes due reminders off their rows, so each goes once however many nodes ask. */
 export const claimReminders = (db, now) => db.all`
   update matches set remind_at = null
-  where remind_at <= ${now} and id in (select id from matches where remind_at <= ${now} limit 200)
-  returning id, low_id, high_id,
+  where remind_at <= ${now} and id in (select id from matches where remind_at <= ${now} limit 20)
+  returning id, low_id, high_id, last_seq,
     (select sender_id from messages where match_id = matches.id and seq = matches.last_seq) as sender_id`;
 
 const MESSAGE = {

@@ -23,6 +23,10 @@ export async function collect(db, id) {
       await db.all`select text, status, created_at from cases where target_user_id = ${id} and kind = 'appeal'`,
     ideas:
       await db.all`select id, title, text, status from ideas where author_id = ${id} order by id`,
+    unseenNotifications:
+      await db.all`select kind, ref, created_at from notifications where user_id = ${id} and id is not null order by id`,
+    notificationMail:
+      await db.all`select sent_today, unanswered from mailings where user_id = ${id}`,
     votes: await db.all`select idea_id from idea_votes where user_id = ${id}`,
   };
 }
@@ -40,6 +44,8 @@ const OWNED = [
   ['hidden_messages', 'user_id'],
   ['blocks', 'blocker_id'],
   ['notices', 'user_id'],
+  ['notifications', 'user_id'],
+  ['mailings', 'user_id'],
   ['idea_votes', 'user_id'],
   ['ideas', 'author_id'],
 ];

@@ -1,7 +1,7 @@
 import { LIMITS, MODES, OPEN_FILTERS } from '@left-leaning-dating/rules';
 
 const LISTS = ['intentions', 'lifestyle', 'causes', 'answers'];
-const SWITCHES = [...MODES, 'hidden', 'notifications'];
+const SWITCHES = [...MODES, 'hidden', 'notifications', 'mail'];
 
 function convert(row, convertList, convertSwitch) {
   const converted = { ...row };
@@ -15,7 +15,7 @@ export const toRow = ({ modes, ...fields }) =>
 
 export function fromRow(row) {
   const { dating, friendship, ...fields } = convert(row, JSON.parse, Boolean);
-  return { ...fields, modes: { dating, friendship } };
+  return { ...fields, modes: { dating, friendship }, mailAsked: row.mail !== null };
 }
 
 export const insert = (db, profile) => db.insert('profiles', toRow(profile));
@@ -60,11 +60,6 @@ export async function findShown(db, userId) {
     .map(({ mediaId, kind, seconds }) => ({ id: mediaId, kind, seconds }));
   return { ...fromRow(rows[0]), media };
 }
-
-export const wantsPushes = async (db, userId) =>
-  Boolean(
-    await db.one`select 1 as wanted from profiles where user_id = ${userId} and notifications = 1`,
-  );
 
 export const filtersFrom = (choices) => (choices ? JSON.parse(choices) : OPEN_FILTERS);
 

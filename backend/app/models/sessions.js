@@ -1,7 +1,8 @@
 export const insert = (db, session) => db.insert('sessions', session);
 
 export const findMember = (db, tokenHash, usedAfter) => db.one`
-  select u.id, u.role, u.status, s.token_hash, s.used_at
+  select u.id, u.role, u.status, s.token_hash, s.used_at,
+    (select unanswered from mailings where user_id = u.id) as unanswered
   from sessions s join users u on u.id = s.user_id
   where s.token_hash = ${tokenHash} and s.used_at > ${usedAfter}`;
 

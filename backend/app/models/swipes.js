@@ -6,7 +6,7 @@ import { PAGE, mainPhotoOf, nameOf, noBlockBetween, past, some } from './fragmen
 const ADULT = sql`age >= ${sql.lit(LIMITS.ageMin)}`;
 
 /** Whether the person takes part in this mode and may be shown. A hidden one shows only to those they like. */
-function visibleTo(memberId, mode, column) {
+export function visibleTo(memberId, mode, column) {
   const likesMember = some`swipes liking where liking.from_id = user_id and liking.mode = ${mode}
     and liking.to_id = ${memberId} and liking.undone = 0 and liking.action = 'like'`;
   const shown = some`deck_rows

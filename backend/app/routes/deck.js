@@ -43,7 +43,7 @@ export function deckRoutes(route, ctx) {
     'GET /likes',
     {
       summary: 'People who like the member',
-      query: pagedByMode,
+      query: pagedByMode.extend({ peek: z.stringbool().optional() }),
       gives: shapes.listOf(shapes.person),
     },
     ({ caller, query }) => listLikes(ctx, caller.id, query),

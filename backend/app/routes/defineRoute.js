@@ -1,11 +1,17 @@
 import { signUpFor } from '../services/entry/ageGate.js';
-import { activeMemberFor, anyMemberFor, moderatorFor } from '../services/entry/sessions.js';
+import {
+  activeMemberFor,
+  anyMemberFor,
+  backgroundMemberFor,
+  moderatorFor,
+} from '../services/entry/sessions.js';
 import { done, failure } from './responses.js';
 
 /** Who may call a route. One that names none is for active members only. */
 const GUARDS = {
   visitor: async () => null,
   signUp: signUpFor,
+  background: backgroundMemberFor,
   anyMember: anyMemberFor,
   member: activeMemberFor,
   moderator: moderatorFor,

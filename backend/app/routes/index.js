@@ -11,9 +11,11 @@ import { ideaRoutes } from './ideas.js';
 import { mediaRoutes } from './media.js';
 import { mediaLinkRoute } from './mediaLinks.js';
 import { moderationRoutes } from './moderation.js';
+import { notificationRoutes } from './notifications.js';
 import { profileRoutes } from './profile.js';
 import { safetyRoutes } from './safety.js';
 import { socketRoute } from './socket.js';
+import { unsubscribeRoutes } from './unsubscribePage.js';
 
 const ROUTE_GROUPS = [
   entryRoutes,
@@ -22,6 +24,7 @@ const ROUTE_GROUPS = [
   mediaRoutes,
   deckRoutes,
   chatRoutes,
+  notificationRoutes,
   safetyRoutes,
   moderationRoutes,
   ideaRoutes,
@@ -49,6 +52,7 @@ export async function apiRoutes(app, { ctx }) {
   for (const addRoutes of ROUTE_GROUPS) addRoutes(routesOn(app), ctx);
   mediaLinkRoute(app, ctx);
   socketRoute(app, ctx);
+  await app.register(unsubscribeRoutes, { ctx });
   app.get('/openapi.json', { schema: { hide: true }, config: { access: 'visitor' } }, () =>
     app.swagger(),
   );

@@ -10,6 +10,7 @@ const settings = z
     dailyLimit,
     hidden: z.boolean(),
     notifications: z.boolean(),
+    mail: z.boolean(),
     language: z.enum(['en', 'pt-BR', 'es'], 'Choose a language from the list.'),
   })
   .partial();

@@ -92,6 +92,8 @@ export const profile = z.object({
   language: maybeText,
   hidden: yesOrNo,
   notifications: yesOrNo,
+  mail: yesOrNo,
+  mailAsked: yesOrNo,
 });
 
 export const photo = z.object({

@@ -1,7 +1,9 @@
 // What an upgrade changes on purpose, each with its reason. Any other difference fails the tests.
 
 /** Stored values that a migration rewrites or drops, as `table.columnInCamelCase`. */
-export const CHANGED_COLUMNS = {};
+export const CHANGED_COLUMNS = {
+  'matches.remindAt': 'An unstarted match gains the reminder that follows a day with no message.',
+};
 
 /** Tables whose rows a migration drops or moves. */
 export const CHANGED_TABLES = {};

@@ -71,6 +71,11 @@ export const expectations = (s) => ({
   'DELETE /matches/:id': [[401, 401, 403, 404, 409, 404], `/matches/${s.matchId}`],
   'GET /matches/:id/messages': [OWNER, `/matches/${s.matchId}/messages`],
   'POST /matches/:id/read': [OWNER, `/matches/${s.matchId}/read`, { seq: 1 }],
+  'GET /notifications': [ANY_MEMBER],
+  'POST /notifications/seen': [ANY_MEMBER, null, { ids: ['none'] }],
+  'GET /notifications/mail': [ACTIVE],
+  'GET /unsubscribe/:id': [everyone(404), '/unsubscribe/none'],
+  'POST /unsubscribe/:id': [everyone(404), '/unsubscribe/none'],
   'GET /rooms': [ACTIVE],
   'GET /rooms/:id/messages': [[401, 401, 403, 403, 200, 403], '/rooms/books/messages'],
   'POST /reports': [

@@ -94,6 +94,7 @@ export async function setScene(world) {
   const staffWork = await addStaffWork(world, people, roomMessage);
   const newcomers = await addNewcomers(world);
   await world.runJobs();
+  await world.ctx.db.insertNew('mailings', { userId: member.id, unsubscribeToken: member.id });
   return {
     ...people,
     ...staffWork,

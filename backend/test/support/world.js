@@ -93,7 +93,9 @@ export async function startWorld({
     runJobs: () => server.app.jobs.runAll(),
 
     codeFor: (email) =>
-      mails.findLast(({ to }) => to === email.trim().toLowerCase())?.text.match(/\d{6}/)[0],
+      mails
+        .findLast(({ to, background }) => !background && to === email.trim().toLowerCase())
+        ?.text.match(/\d{6}/)[0],
     /** Asks for a code and gives the answer to it. */
     async signIn(email) {
       await ok(world.visitor.post('/auth/code', { email }));

@@ -4,9 +4,9 @@ import { translatorFor } from '../../languages.js';
 import * as matches from '../../models/matches.js';
 import { personView } from '../members/cards.js';
 import { isoTime, listOf } from '../common/pagination.js';
-import { logFailure } from '../common/failures.js';
 import { markStale, sendFrame } from '../common/events.js';
-import { pushLater, sendPush } from '../notifications/pushes.js';
+import { markMatchSeen, notify } from '../notifications/notifications.js';
+import { UNSTARTED_WAIT } from '../notifications/scheduled.js';
 
 // A farewell is stored as its kind alone. Its text is for clients that do not word it themselves.
 const textOf = ({ kind, text }, language) =>
@@ -67,11 +67,12 @@ export async function formMatch(ctx, { id, mode, memberId, personId }) {
     mode,
     pair: [memberId, personId],
     createdAt: ctx.clock.now(),
+    remindAt: ctx.clock.now() + UNSTARTED_WAIT,
   });
   const announce = async (userId) => {
     const match = await matchFor(ctx, userId, id);
     await sendFrame(ctx, [userId], { type: FRAMES.matchNew, match });
-    pushLater(ctx, userId, { kind: 'match', matchId: id });
+    await notify(ctx, { userId, kind: 'match', ref: id });
     return match;
   };
   await announce(personId);
@@ -92,12 +93,16 @@ export async function closeMatches(ctx, memberId, personId) {
 export async function markRead(ctx, memberId, matchId, seq) {
   const mark = await matches.markRead(ctx.db, matchId, memberId, seq);
   if (!mark) throw notFound();
+  await markMatchSeen(ctx, memberId, matchId, seq);
   const read = { matchId, seq: mark.readSeq };
   await sendFrame(ctx, [memberId], { type: FRAMES.stale, topics: ['matches'], read });
 }
 
 export async function removeMatch(ctx, memberId, id) {
-  if (await matches.unlist(ctx.db, memberId, id)) return markStale(ctx, [memberId], 'matches');
+  if (await matches.unlist(ctx.db, memberId, id)) {
+    await markMatchSeen(ctx, memberId, id);
+    return markStale(ctx, [memberId], 'matches');
+  }
   if (!(await matches.find(ctx.db, id, memberId))) throw notFound();
   throw new AppError('match_open', 'chats.errors.stillOpen');
 }
@@ -107,17 +112,4 @@ export async function eraseAbandoned(ctx, memberId) {
   // This locks the rows, so of two people who delete at once the second sees that the first has.
   await matches.unlist(ctx.db, memberId);
   await matches.eraseWithDeleted(ctx.db, memberId);
-}
-
-export async function sendReminders(ctx) {
-  for (;;) {
-    const due = await matches.claimReminders(ctx.db, ctx.clock.now());
-    if (!due.length) return;
-    const remind = async (match) => {
-      const userId = matches.otherIn(match, match.senderId);
-      await markStale(ctx, [userId], 'matches');
-      await sendPush(ctx, userId, { kind: 'reminder', matchId: match.id });
-    };
-    await Promise.all(due.map((match) => remind(match).catch(logFailure(ctx, 'reminder'))));
-  }
 }

@@ -8,7 +8,7 @@ import { announceClosed, messageView } from './matches.js';
 import { messagePage } from '../common/pagination.js';
 import { onceOnly } from '../common/idempotency.js';
 import { publish } from '../common/events.js';
-import { pushLater } from '../notifications/pushes.js';
+import { notifyOfMessages } from '../notifications/notifications.js';
 import { transact } from '../common/transactions.js';
 
 const ALLOWANCE = 'messagesAMinute';
@@ -37,10 +37,18 @@ async function announce(ctx, stored) {
     to: [match.recipientId, message.senderId],
     frame: { type: FRAMES.messageNew, message },
   }));
-  await publish(ctx, ...arrivals);
+  const banners = await notifyOfMessages(
+    ctx,
+    stored.map(({ match, message: { matchId, seq } }) => ({
+      userId: match.recipientId,
+      matchId,
+      seq,
+      wanted: match.pushWanted,
+    })),
+  );
+  await publish(ctx, ...arrivals, ...banners);
   for (const { match, message } of stored) {
     if (message.kind === 'farewell') await announceClosed(ctx, match);
-    pushLater(ctx, match.recipientId, { kind: 'message', matchId: match.id }, match.pushWanted);
   }
 }
 

@@ -13,6 +13,7 @@ export const DEFAULT_LIMITS = {
   addressCodesInTenMinutes: 300,
 
   // The budget, in points.
+  mailsASecond: 20,
   requestsAMinute: 6000,
   requestsASecond: 400,
 

@@ -7,6 +7,8 @@ import { ageOf } from '../common/calendar.js';
 import { personView, wasOffered } from '../members/cards.js';
 import { orderedId, randomId } from '../common/ids.js';
 import { formMatch, matchFor } from '../chats/matches.js';
+import { noteSeen } from '../notifications/notifications.js';
+import { notifySpaced } from '../notifications/scheduled.js';
 import { listOf } from '../common/pagination.js';
 import { markStale } from '../common/events.js';
 import { withMembersLocked } from '../common/transactions.js';
@@ -64,6 +66,7 @@ export const swipe = (ctx, memberId, { clientId, toId, mode, action }) =>
         createdAt,
       });
       await markStale(ctx, [toId], 'likes');
+      await notifySpaced(ctx, { userId: toId, kind: 'like', mode, causedAt: createdAt });
     }
     const match =
       matchId && (await formMatch(ctx, { id: matchId, mode, memberId, personId: toId }));
@@ -85,8 +88,11 @@ export async function undoPass(ctx, memberId, swipeId) {
   });
 }
 
-export const listLikes = async (ctx, memberId, { mode, cursor }) =>
-  listOf(await swipes.likers(ctx.db, memberId, mode, cursor), (row) => personView(ctx, row));
+/** `peek` is for a count on a tab: the member has not opened the list. */
+export async function listLikes(ctx, memberId, { mode, cursor, peek }) {
+  if (!peek) await noteSeen(ctx, memberId, 'like', mode);
+  return listOf(await swipes.likers(ctx.db, memberId, mode, cursor), (row) => personView(ctx, row));
+}
 
 export const listPasses = async (ctx, memberId, { mode, cursor }) =>
   listOf(await swipes.passes(ctx.db, memberId, mode, cursor), (row) => ({

@@ -1,6 +1,7 @@
 import { CLOSE_CODES, HOUR, LIFETIMES } from '@left-leaning-dating/rules';
 import { AppError, signedOut } from '../../errors.js';
 import * as blocks from '../../models/blocks.js';
+import * as mailings from '../../models/mailings.js';
 import * as rooms from '../../models/rooms.js';
 import * as sessions from '../../models/sessions.js';
 import { hashToken } from '../common/hashes.js';
@@ -17,12 +18,21 @@ export async function startSession(ctx, userId) {
   return token;
 }
 
-/** The member behind a token, suspended or not: `{id, role, status, tokenHash}`. */
-export async function anyMemberFor(ctx, token) {
+/** As `anyMemberFor`, but this is no visit, and does not keep the session alive. */
+export async function backgroundMemberFor(ctx, token) {
   const now = ctx.clock.now();
   const member =
     token && (await sessions.findMember(ctx.db, hashToken(token), now - LIFETIMES.idleSession));
   if (!member || member.status === 'deleted') throw signedOut();
+  return member;
+}
+
+/** The member behind a token, suspended or not: `{id, role, status, tokenHash}`. */
+export async function anyMemberFor(ctx, token) {
+  const member = await backgroundMemberFor(ctx, token);
+  const now = ctx.clock.now();
+  if (member.unanswered)
+    await mailings.noteVisit(ctx.db, member.id).catch(logFailure(ctx, 'visit'));
   // Written rarely, and never fatally, so that reading stays cheap and works on a full disk.
   if (now - member.usedAt > HOUR)
     await sessions.touch(ctx.db, member.tokenHash, now).catch(logFailure(ctx, 'session'));
