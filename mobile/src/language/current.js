@@ -1,5 +1,4 @@
 // The one language in use: the one picked on this device, or else the device's own.
-import './intl';
 import {
   bestLanguage,
   DEFAULT_LANGUAGE,
@@ -10,6 +9,7 @@ import {
 import { loadTranslator } from '@left-leaning-dating/rules/translator';
 import { getCalendars, getLocales } from 'expo-localization';
 import { deviceSetting, watched } from '../deviceSettings';
+import { declareLanguage } from './platform';
 
 // A browser tells its region, but not its system of measures.
 const SYSTEM_BY_REGION = { US: 'us', LR: 'us', MM: 'us', GB: 'uk' };
@@ -35,7 +35,9 @@ async function apply(picked) {
   const language = picked ?? deviceLanguage();
   const reader = readerFor(language);
   const translate = await loadTranslator(language, reader.locale);
-  if (wish === latestWish) current.set({ language, picked, translate, ...reader });
+  if (wish !== latestWish) return;
+  declareLanguage(language);
+  current.set({ language, picked, translate, ...reader });
 }
 
 /** Loads the language picked earlier, or else the device's. Nothing can be worded before it. */
@@ -50,8 +52,17 @@ export async function pickLanguage(language) {
 /** `{language, picked, locale, measures, hours24}`, or null until the first one has loaded. */
 export const reader = current.get;
 export const useReader = current.useValue;
-export const onLanguageChange = current.subscribe;
 
 export const currentLanguage = () => reader()?.language ?? DEFAULT_LANGUAGE;
+
+/** Calls `listener` when one language gives way to another. Returns the function that stops it. */
+export function onLanguageChange(listener) {
+  let last = reader()?.language;
+  return current.subscribe(() => {
+    const before = last;
+    last = reader().language;
+    if (before && before !== last) listener();
+  });
+}
 
 export const t = (key, values) => reader().translate(key, values);

@@ -42,6 +42,17 @@ export const formatTime = (when) => write(when, clock());
 export const formatDateTime = (when, style = 'short') =>
   write(when, { ...(DATE_STYLES[style] ?? style), ...clock() });
 
+/** `year`, `month` and `day`, in the order that the reader writes them. */
+export function dateOrder() {
+  const sample = write('2033-11-22', { year: 'numeric', month: 'numeric', day: 'numeric' });
+  const places = {
+    year: sample.indexOf('33'),
+    month: sample.indexOf('11'),
+    day: sample.indexOf('22'),
+  };
+  return Object.keys(places).sort((a, b) => places[a] - places[b]);
+}
+
 export const formatNumber = (number, options) => formatter('NumberFormat', options).format(number);
 
 /** `type` is `conjunction` (and) or `disjunction` (or). */

@@ -1,4 +1,4 @@
-import { StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 import { type, useTheme } from '../../theme';
 import { scaledText } from './textScale';
 
@@ -19,6 +19,7 @@ export function AppText({ variant = 'body', tone = 'text', bold, center, style, 
         scaledText(type[variant], props),
         { color: colors[tone] },
         styles.fitting,
+        styles.clipped,
         bold && !ROLES[variant] && styles.bold,
         center && styles.center,
         style,
@@ -30,6 +31,8 @@ export function AppText({ variant = 'body', tone = 'text', bold, center, style, 
 const styles = StyleSheet.create({
   // A phone breaks a word that is wider than its line; a browser needs telling.
   fitting: { maxWidth: '100%', minWidth: 0 },
+  // A pile of combining marks is drawn far above and below its line, over other people's words.
+  clipped: Platform.select({ web: { overflowY: 'clip' }, default: { overflow: 'hidden' } }),
   bold: { fontWeight: '600' },
   center: { textAlign: 'center' },
 });

@@ -1,22 +1,21 @@
 import { Component } from 'react';
 import { ScrollView } from 'react-native';
+import { t } from '../../language';
 import { themedStyles } from '../../theme';
 import { useAnnounce } from './announce';
 import { StateView } from './stateView';
 
-const TITLE = 'Something went wrong';
-
 function CrashScreen({ onRetry }) {
   const styles = useStyles();
-  useAnnounce(TITLE);
+  useAnnounce(t('states.crashed'));
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.content}>
       <StateView
         icon="alert-circle-outline"
-        title={TITLE}
+        title={t('states.crashed')}
         level={1}
-        text="That was our fault. Your conversations and unsent messages are safe."
-        action={{ label: 'Try again', onPress: onRetry }}
+        text={t('states.crashedText')}
+        action={{ label: t('common.tryAgain'), onPress: onRetry }}
       />
     </ScrollView>
   );

@@ -1,6 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
+import { reader, t } from '../../language';
+import { useTheme } from '../../theme';
 import { Button } from './button';
 import { Sheet } from './sheet';
 
@@ -27,6 +29,7 @@ function AndroidDialog({ wheels, onPick, onClose }) {
 
 /** Open while it is mounted. Dates are `YYYY-MM-DD`; with no `value` it starts at `latest`. */
 export function DatePicker({ title, value, earliest, latest, onPick, onClose }) {
+  const { dark } = useTheme();
   const [turnedTo, setTurnedTo] = useState(value);
   const wheels = {
     mode: 'date',
@@ -42,10 +45,11 @@ export function DatePicker({ title, value, earliest, latest, onPick, onClose }) 
     <Sheet visible title={title} onClose={onClose}>
       <DateTimePicker
         {...wheels}
-        themeVariant="light"
+        themeVariant={dark ? 'dark' : 'light'}
+        locale={reader().locale}
         onValueChange={(_, instant) => setTurnedTo(dateOf(instant))}
       />
-      <Button label="Use this date" disabled={!turnedTo} onPress={() => onPick(turnedTo)} />
+      <Button label={t('controls.useDate')} disabled={!turnedTo} onPress={() => onPick(turnedTo)} />
     </Sheet>
   );
 }

@@ -1,8 +1,8 @@
 // The native picker draws nothing in a browser.
 import { calendarDate, dateParts } from '@left-leaning-dating/rules';
 import { useState } from 'react';
+import { dateOrder, formatDate, t } from '../../language';
 import { Button } from './button';
-import { MONTH_NAMES } from './dateWords';
 import { Select } from './select';
 import { Sheet } from './sheet';
 
@@ -13,25 +13,25 @@ export function DatePicker({ title, value, earliest, latest, onPick, onClose }) 
   const [parts, setParts] = useState(value ? dateParts(value).map(String) : ['', '', '']);
   const [[firstYear], [lastYear]] = [earliest, latest].map(dateParts);
   const part = (at) => ({
-    placeholder: 'Choose',
     value: parts[at],
     onChange: (chosen) => setParts(parts.map((old, place) => (place === at ? chosen : old))),
   });
+  const months = numbered(12, (at) => at + 1).map(({ value: month }) =>
+    option(month, formatDate(calendarDate(2000, month, 1), 'month')),
+  );
+  const years = numbered(lastYear - firstYear + 1, (at) => lastYear - at);
+  const selects = {
+    year: { label: t('controls.year'), options: years, ...part(0) },
+    month: { label: t('controls.month'), options: months, ...part(1) },
+    day: { label: t('controls.day'), options: numbered(31, (at) => at + 1), ...part(2) },
+  };
   return (
     <Sheet visible title={title} onClose={onClose}>
-      <Select
-        label="Month"
-        options={MONTH_NAMES.map((name, at) => option(at + 1, name))}
-        {...part(1)}
-      />
-      <Select label="Day" options={numbered(31, (at) => at + 1)} {...part(2)} />
-      <Select
-        label="Year"
-        options={numbered(lastYear - firstYear + 1, (at) => lastYear - at)}
-        {...part(0)}
-      />
+      {dateOrder().map((name) => (
+        <Select key={name} placeholder={t('controls.choose')} {...selects[name]} />
+      ))}
       <Button
-        label="Use this date"
+        label={t('controls.useDate')}
         disabled={parts.includes('')}
         onPress={() => onPick(calendarDate(...parts))}
       />

@@ -47,7 +47,7 @@ export function Labelled({ label, hint, error, aside, style, children }) {
 
 /** `max` counts and warns but does not cut, so pasted text is never lost. */
 export function Field({ label, hint, error, max, style, inputStyle, ...input }) {
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
   const length = textLength(input.value ?? '');
@@ -63,6 +63,7 @@ export function Field({ label, hint, error, max, style, inputStyle, ...input }) 
         aria-invalid={Boolean(error)}
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.muted}
+        keyboardAppearance={dark ? 'dark' : 'light'}
         {...input}
         onFocus={() => setFocused(true)}
         onBlur={() => {

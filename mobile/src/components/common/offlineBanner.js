@@ -1,5 +1,6 @@
 import { createContext, useContext } from 'react';
 import { View } from 'react-native';
+import { t } from '../../language';
 import { space, themedStyles, useTheme } from '../../theme';
 import { AppText } from './appText';
 import { Icon } from './icon';
@@ -8,8 +9,6 @@ export const OnlineContext = createContext(true);
 
 export const useOnline = () => useContext(OnlineContext);
 
-export const OFFLINE_TEXT = "You're offline";
-
 export function OfflineBanner() {
   const { colors } = useTheme();
   const styles = useStyles();
@@ -17,14 +16,15 @@ export function OfflineBanner() {
   return (
     <View style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color={colors.onBrand} />
-      <AppText variant="label" tone="onBrand" bold>
-        {OFFLINE_TEXT}
+      <AppText variant="label" tone="onBrand" bold style={styles.text}>
+        {t('states.offline')}
       </AppText>
     </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  text: { flexShrink: 1 },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { t } from '../../language';
 import { space } from '../../theme';
 import { Button } from './button';
 import { QueryView, StateView } from './stateView';
@@ -26,7 +27,7 @@ export function PagedList({ query, empty, contentContainerStyle, ...list }) {
             query.hasMore ? (
               <Button
                 kind="ghost"
-                label={query.error ? "Couldn't load more. Try again" : 'Show more'}
+                label={query.error ? t('states.moreFailed') : t('states.showMore')}
                 busy={query.isLoadingMore}
                 onPress={query.loadMore}
               />

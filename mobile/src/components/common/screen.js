@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../language';
 import { space, themedStyles, TOUCH } from '../../theme';
 import { useAnnounceTitle } from './announce';
 import { AppText } from './appText';
@@ -9,6 +10,7 @@ import { IconButton } from './iconButton';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from './keyboard';
 import { useLargeText } from './largeText';
 import { OfflineBanner } from './offlineBanner';
+import { ToastFloor } from './toastFloor';
 import { useHardwareBack } from './useHardwareBack';
 
 // The bar never scrolls away, so its title leaves the room to the content, as the system's do.
@@ -25,7 +27,7 @@ function Header({ title, heading, tab, back, onBack, actions }) {
       {back && (
         <IconButton
           icon="arrow-back"
-          label="Back"
+          label={t('common.back')}
           onPress={onBack ?? (() => navigation.goBack())}
         />
       )}
@@ -73,13 +75,14 @@ export function Screen({
     paddingRight: insets.right,
     paddingBottom: bottom,
   };
+  const Foot = pinned || !scroll ? ToastFloor : View;
   const foot = footer && (
-    <View
+    <Foot
       style={styles.footer}
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
     >
       {footer}
-    </View>
+    </Foot>
   );
   return (
     <View style={[styles.screen, edges]}>

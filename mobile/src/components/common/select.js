@@ -1,6 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
+import { t } from '../../language';
 import { themedStyles, type, useTheme } from '../../theme';
 import { Button } from './button';
 import { inputBox, Labelled } from './field';
@@ -10,12 +11,14 @@ import { Sheet } from './sheet';
 import { scaledText } from './textScale';
 
 function Options({ label, placeholder, options, value, onChange, style }) {
+  const { colors } = useTheme();
   const styles = useStyles();
   return (
     <Picker
       // The Android picker does not pass `aria-label` on.
       accessibilityLabel={label}
       prompt={label}
+      dropdownIconColor={colors.soft}
       selectedValue={value ?? ''}
       onValueChange={(chosen) => onChange(chosen)}
       itemStyle={styles.item}
@@ -38,14 +41,17 @@ function Wheel(props) {
     <>
       <ListRow
         title={shown ?? props.placeholder}
-        spoken={`${props.label}, ${shown ?? 'not chosen'}`}
+        spoken={t(shown ? 'controls.chosen' : 'controls.notChosen', {
+          label: props.label,
+          value: shown,
+        })}
         right={<Icon name="chevron-down" size={18} color={colors.soft} />}
         onPress={() => setOpen(true)}
         style={styles.frame}
       />
       <Sheet visible={open} title={props.label} onClose={() => setOpen(false)}>
         <Options {...props} />
-        <Button label="Done" onPress={() => setOpen(false)} />
+        <Button label={t('controls.done')} onPress={() => setOpen(false)} />
       </Sheet>
     </>
   );
@@ -79,6 +85,7 @@ const useStyles = themedStyles((colors) => ({
     fontSize: type.body.fontSize,
     ...scaledText({ fontSize: type.body.fontSize }),
     color: colors.text,
-    backgroundColor: colors.clear,
+    // A browser paints the open list in it too.
+    backgroundColor: Platform.OS === 'web' ? colors.card : colors.clear,
   },
 }));

@@ -1,5 +1,6 @@
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../language';
 import { COLUMN_WIDTH, radius, shadow, space, themedStyles, useTheme } from '../../theme';
 import { AppText } from './appText';
 import { Button } from './button';
@@ -8,6 +9,7 @@ import { IconButton } from './iconButton';
 import { KeyboardAvoidingView } from './keyboard';
 import { useLargeText } from './largeText';
 import { Overlay } from './overlay';
+import { isSecondTap } from './secondTap';
 
 // A title may hold a name, and shares its line with Close.
 const TITLE_SCALE = 1.7;
@@ -24,7 +26,7 @@ export function SheetFrame({ title, onClose, children }) {
       <AppText variant="heading" maxFontSizeMultiplier={TITLE_SCALE} style={styles.title}>
         {title}
       </AppText>
-      <IconButton icon="close" label="Close" color={colors.soft} onPress={onClose} />
+      <IconButton icon="close" label={t('common.close')} color={colors.soft} onPress={onClose} />
     </View>
   );
   return (
@@ -36,7 +38,7 @@ export function SheetFrame({ title, onClose, children }) {
         aria-hidden
         accessible={false}
         tabIndex={-1}
-        onPress={onClose}
+        onPress={(event) => isSecondTap(event) || onClose()}
         style={StyleSheet.absoluteFill}
       />
       <View
@@ -67,7 +69,7 @@ export function Sheet({ visible, ...frame }) {
 export function Question({
   text,
   confirmLabel,
-  cancelLabel = 'Cancel',
+  cancelLabel = t('common.cancel'),
   danger,
   busy,
   error,

@@ -1,4 +1,5 @@
 import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { t } from '../../language';
 import { radius, space, themedStyles, useTheme } from '../../theme';
 import { useAnnounce } from './announce';
 import { AppText } from './appText';
@@ -37,7 +38,7 @@ export function Loading() {
   const styles = useStyles();
   return (
     <View style={styles.state}>
-      <ActivityIndicator aria-label="Loading" size="large" color={colors.brand} />
+      <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.brand} />
     </View>
   );
 }
@@ -48,9 +49,9 @@ export function Failure({ error, onRetry }) {
   return (
     <StateView
       icon={offline ? 'cloud-offline-outline' : 'alert-circle-outline'}
-      title={offline ? 'No connection' : "That didn't load"}
+      title={offline ? t('states.noConnection') : t('states.notLoaded')}
       text={error.message}
-      action={{ label: 'Try again', onPress: onRetry }}
+      action={{ label: t('common.tryAgain'), onPress: onRetry }}
     />
   );
 }

@@ -1,27 +1,20 @@
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, shadow, space, themedStyles } from '../../theme';
 import { announce } from './announce';
 import { AppText } from './appText';
+import { useToastFloor } from './toastFloor';
 
 const SHOWN_MS = 4000;
-// Clear of the tab bar or a form's button, and where they show, of Like and Pass above it.
+// Clear of the tab bar, or of the field under a conversation.
 const ABOVE_BAR = 84;
-const ABOVE_SWIPE_BUTTONS = 140;
 
 const hosts = new Set();
 
-/** Lifts toasts until the function that it returns is called. */
-export function liftToasts() {
-  const lifted = [...hosts];
-  for (const host of lifted) host.lift(1);
-  return () => lifted.forEach((host) => host.lift(-1));
-}
-
 export function showToast(text, { tone } = {}) {
   announce(text);
-  for (const host of hosts) host.show({ text, tone });
+  for (const show of hosts) show({ text, tone });
 }
 
 /** Waits for a store action, and toasts its error or else `done`. Resolves to whether it worked. */
@@ -35,13 +28,13 @@ export async function toastOutcome(action, done) {
 export function ToastHost() {
   const styles = useStyles();
   const [toast, setToast] = useState(null);
-  const [lifts, setLifts] = useState(0);
+  const floor = useToastFloor();
+  const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    const host = { show: setToast, lift: (by) => setLifts((count) => count + by) };
-    hosts.add(host);
-    return () => void hosts.delete(host);
+    hosts.add(setToast);
+    return () => void hosts.delete(setToast);
   }, []);
 
   useEffect(() => {
@@ -51,7 +44,7 @@ export function ToastHost() {
   }, [toast]);
 
   if (!toast) return null;
-  const bottom = insets.bottom + (lifts > 0 ? ABOVE_SWIPE_BUTTONS : ABOVE_BAR);
+  const bottom = floor === null ? insets.bottom + ABOVE_BAR : height - floor + space.sm;
   return (
     <View style={[styles.host, { bottom }]}>
       <View style={[styles.toast, toast.tone === 'danger' && styles.danger]}>

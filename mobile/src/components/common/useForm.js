@@ -1,6 +1,7 @@
 import { fieldErrors, wordFields } from '@left-leaning-dating/rules';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { t } from '../../language';
+import { showToast } from './toast';
 
 const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
 
@@ -15,17 +16,24 @@ async function failureOf(send) {
 /**
  * A form over one of the shared schemas. What was typed stays whatever fails: the schema's and the
  * server's messages land beside their fields, and anything else in `problem`. `onSubmit` fails by
- * throwing or, as the store's mutations do, by resolving to `{error}`.
+ * throwing or, as the store's mutations do, by resolving to `{error}`. `done` holds from a save until
+ * the next edit.
  */
 export function useForm({ initial, schema, onSubmit, onChange }) {
   const [values, setValues] = useState(initial);
-  const [saved, setSaved] = useState(values);
+  const [saved, setSaved] = useState({ values, sent: false });
   const [errors, setErrors] = useState({});
   const [problem, setProblem] = useState(null);
   const [busy, setBusy] = useState(false);
   // Two edits or two taps can come before the next render.
   const latest = useRef(values);
   const running = useRef(false);
+  const onScreen = useRef(false);
+
+  useEffect(() => {
+    onScreen.current = true;
+    return () => void (onScreen.current = false);
+  }, []);
 
   function set(name, value) {
     latest.current = { ...latest.current, [name]: value };
@@ -59,7 +67,9 @@ export function useForm({ initial, schema, onSubmit, onChange }) {
     const error = await failureOf(() => onSubmit(data));
     running.current = false;
     setBusy(false);
-    if (!error) setSaved(typed);
+    if (!error) setSaved({ values: typed, sent: true });
+    else if (!onScreen.current)
+      showToast(t('controls.notSaved', { reason: error.message }), { tone: 'danger' });
     else if (Object.keys(error.fields ?? {}).some((name) => name in typed)) setErrors(error.fields);
     else setProblem(error.message);
     return !error;
@@ -77,6 +87,7 @@ export function useForm({ initial, schema, onSubmit, onChange }) {
     onChangeText: (text) => set(name, text),
   });
 
-  const dirty = !same(values, saved);
-  return { values, errors, problem, busy, dirty, set, check, submit, field, choice };
+  const dirty = !same(values, saved.values);
+  const done = saved.sent && !dirty;
+  return { values, errors, problem, busy, dirty, done, set, check, submit, field, choice };
 }

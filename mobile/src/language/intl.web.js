@@ -1,1 +1,0 @@
-// Browsers have all of Intl.

@@ -1,0 +1,9 @@
+// Hermes has Intl's dates and numbers, but neither its plural rules nor its lists.
+import 'intl-pluralrules';
+import '@formatjs/intl-listformat/polyfill';
+import '@formatjs/intl-listformat/locale-data/en';
+import '@formatjs/intl-listformat/locale-data/es';
+import '@formatjs/intl-listformat/locale-data/pt';
+
+/** A phone's screen reader has no setting for a whole app. */
+export function declareLanguage() {}
