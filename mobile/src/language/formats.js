@@ -55,9 +55,9 @@ export function dateOrder() {
 
 export const formatNumber = (number, options) => formatter('NumberFormat', options).format(number);
 
-/** `type` is `conjunction` (and) or `disjunction` (or). */
+/** `type` is `conjunction` (and) or `disjunction` (or). The default matcher needs Intl.Locale. */
 export const formatList = (items, type = 'conjunction') =>
-  formatter('ListFormat', { type }).format(items);
+  formatter('ListFormat', { type, localeMatcher: 'lookup' }).format(items);
 
 export const usesMiles = () => reader().measures !== 'metric';
 export const usesFeet = usesMiles;
