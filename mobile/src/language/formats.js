@@ -55,9 +55,15 @@ export function dateOrder() {
 
 export const formatNumber = (number, options) => formatter('NumberFormat', options).format(number);
 
-/** `type` is `conjunction` (and) or `disjunction` (or). The default matcher needs Intl.Locale. */
-export const formatList = (items, type = 'conjunction') =>
-  formatter('ListFormat', { type, localeMatcher: 'lookup' }).format(items);
+/**
+ * `type` is `conjunction` (and) or `disjunction` (or). Hermes has no Intl.ListFormat, and its
+ * polyfill needs a large one of Intl.Locale, so the catalogue holds the patterns.
+ */
+export function formatList(items, type = 'conjunction') {
+  if (items.length < 2) return items[0] ?? '';
+  const first = items.slice(0, -1).reduce((a, b) => t('lists.middle', { first: a, last: b }));
+  return t(`lists.${type}`, { first, last: items.at(-1) });
+}
 
 export const usesMiles = () => reader().measures !== 'metric';
 export const usesFeet = usesMiles;
