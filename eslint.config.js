@@ -54,7 +54,12 @@ const zones = [
       'env.js',
     ]),
   ),
-  arrow(`${src}/components/common`, src, ['components/common', 'language', 'theme.js']),
+  arrow(`${src}/components/common`, src, [
+    'components/common',
+    'language',
+    'deviceSettings.js',
+    'theme.js',
+  ]),
   arrow(`${src}/store`, src, ['store', 'gateways', 'language', 'env.js']),
   arrow(`${src}/gateways`, src, ['gateways', 'language', 'env.js']),
   arrow(`${src}/language`, src, ['language', 'deviceSettings.js']),

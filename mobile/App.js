@@ -10,10 +10,10 @@ import { Provider, useDispatch } from 'react-redux';
 import { useAnnounce } from './src/components/common/announce';
 import { CrashBoundary } from './src/components/common/crashBoundary';
 import { KeyboardProvider } from './src/components/common/keyboard';
-import { OFFLINE_TEXT, OnlineContext } from './src/components/common/offlineBanner';
+import { OnlineContext } from './src/components/common/offlineBanner';
 import { ToastHost } from './src/components/common/toast';
 import { reportCrash } from './src/gateways/crash';
-import { startLanguage, useReader } from './src/language';
+import { startLanguage, t, useReader } from './src/language';
 import { RootStack } from './src/navigation/rootStack';
 import { appStore, dropCache, useOffline, useSession } from './src/store';
 import {
@@ -42,7 +42,7 @@ function Shell() {
   const ready = worded && phase !== 'starting' && Boolean(fontsLoaded || fontError);
 
   useEffect(() => void startLanguage(), []);
-  useAnnounce(offline ? OFFLINE_TEXT : null);
+  useAnnounce(worded && offline ? t('states.offline') : null);
   useEffect(() => {
     if (ready) hide();
   }, [ready]);

@@ -1,6 +1,7 @@
 // What a member may type, declared once for the app's forms and the server's routes.
 import * as z from 'zod/mini';
 import { OPEN_FILTERS } from './filters.js';
+import { phrase } from './languages/phrase.js';
 import { DAILY_LIMITS, LIMITS } from './limits.js';
 import { readCode, readEmail, readHeight, textLength } from './typing.js';
 import {
@@ -23,7 +24,7 @@ const text = ({ max, missing, tidy = (typed) => typed }) =>
   z.string(missing).check(
     z.overwrite((typed) => tidy(storable(typed)).trim()),
     z.refine((value) => !missing || hasInk(value), missing),
-    z.refine((value) => textLength(value) <= max, `Use at most ${max} characters.`),
+    z.refine((value) => textLength(value) <= max, phrase('fields.tooLong', { max })),
   );
 
 const wholeNumber = (min, max, message) =>
@@ -31,7 +32,7 @@ const wholeNumber = (min, max, message) =>
 
 const setOf = (item) => z.array(item).check(z.overwrite((items) => [...new Set(items)]));
 
-const EMAIL_MESSAGE = 'Enter an email address, like name@example.org.';
+const EMAIL_MESSAGE = 'fields.email';
 // One mailbox only: nothing that a mail header would read as a list, a comment or a quoted name.
 const EMAIL = /^[^\s\p{C}@,;:<>()[\]"\\]+@(?:[\p{L}\p{N}-]+\.)+[\p{L}\p{N}-]{2,}$/u;
 export const email = z
@@ -42,12 +43,12 @@ export const email = z
     z.regex(EMAIL, EMAIL_MESSAGE),
   );
 
-const CODE_MESSAGE = `Enter the ${LIMITS.codeDigits} digits from the email.`;
+const CODE_MESSAGE = phrase('fields.code', { digits: LIMITS.codeDigits });
 export const code = z
   .string(CODE_MESSAGE)
   .check(z.overwrite(readCode), z.regex(new RegExp(`^\\d{${LIMITS.codeDigits}}$`), CODE_MESSAGE));
 
-const HEIGHT_MESSAGE = `Enter a height from ${LIMITS.heightMin} to ${LIMITS.heightMax} cm.`;
+const HEIGHT_MESSAGE = phrase('fields.height', { min: LIMITS.heightMin, max: LIMITS.heightMax });
 const centimetres = wholeNumber(LIMITS.heightMin, LIMITS.heightMax, HEIGHT_MESSAGE);
 const typedHeight = z.pipe(
   z.pipe(
@@ -57,38 +58,36 @@ const typedHeight = z.pipe(
   centimetres,
 );
 
-const gender = z.enum(GENDERS, 'Choose a gender.');
+const gender = z.enum(GENDERS, 'fields.gender');
 const state = z
-  .string('Choose a state.')
-  .check(z.trim(), z.toUpperCase(), z.regex(/^[A-Z]{2}$/, 'Choose a state.'));
-const intentions = setOf(
-  z.enum(Object.values(INTENTIONS).flat(), 'Choose intentions from the list.'),
-);
-const lifestyle = setOf(z.enum(LIFESTYLE, 'Choose lifestyle tags from the list.'));
+  .string('fields.state')
+  .check(z.trim(), z.toUpperCase(), z.regex(/^[A-Z]{2}$/, 'fields.state'));
+const intentions = setOf(z.enum(Object.values(INTENTIONS).flat(), 'fields.intentions'));
+const lifestyle = setOf(z.enum(LIFESTYLE, 'fields.lifestyle'));
 
-const causes = setOf(z.enum(CAUSES, 'Choose causes from the list.')).check(
-  z.maxLength(LIMITS.causes, `Choose at most ${LIMITS.causes} causes.`),
+const causes = setOf(z.enum(CAUSES, 'fields.causes')).check(
+  z.maxLength(LIMITS.causes, phrase('fields.tooManyCauses', { max: LIMITS.causes })),
 );
 const answers = z
   .array(
     z.object({
-      prompt: z.enum(PROMPTS, 'Choose prompts from the list.'),
-      text: text({ max: LIMITS.answer, missing: 'Write an answer, or remove its prompt.' }),
+      prompt: z.enum(PROMPTS, 'fields.prompts'),
+      text: text({ max: LIMITS.answer, missing: 'fields.answer' }),
     }),
   )
   .check(
-    z.maxLength(LIMITS.answers, `Answer at most ${LIMITS.answers} prompts.`),
+    z.maxLength(LIMITS.answers, phrase('fields.tooManyAnswers', { max: LIMITS.answers })),
     z.refine(
       (all) => new Set(all.map(({ prompt }) => prompt)).size === all.length,
-      'Answer each prompt only once.',
+      'fields.answerOnce',
     ),
   );
 
 export const profileFields = {
-  displayName: text({ max: LIMITS.nameMax, missing: 'Enter your name.', tidy: oneLine }).check(
+  displayName: text({ max: LIMITS.nameMax, missing: 'fields.name', tidy: oneLine }).check(
     z.refine(
       (name) => textLength(name) >= LIMITS.nameMin,
-      `Use at least ${LIMITS.nameMin} characters.`,
+      phrase('fields.tooShort', { min: LIMITS.nameMin }),
     ),
   ),
   gender,
@@ -103,17 +102,17 @@ export const profileFields = {
   state,
   modes: z
     .object({ dating: z.boolean(), friendship: z.boolean() })
-    .check(z.refine((on) => on.dating || on.friendship, 'Turn on dating, friendship or both.')),
+    .check(z.refine((on) => on.dating || on.friendship, 'fields.modes')),
 };
 
 export const profileForm = z.object(profileFields);
 
-export const dailyLimit = z.literal(DAILY_LIMITS, 'Choose 1, 3 or 5 profiles a day.');
+export const dailyLimit = z.literal(DAILY_LIMITS, 'fields.dailyLimit');
 
 const age = wholeNumber(
   LIMITS.ageMin,
   LIMITS.ageFilterMax,
-  `Choose an age from ${LIMITS.ageMin} to ${LIMITS.ageFilterMax}.`,
+  phrase('fields.age', { min: LIMITS.ageMin, max: LIMITS.ageFilterMax }),
 );
 
 const filterFields = {
@@ -123,7 +122,7 @@ const filterFields = {
   heightMin: z.nullable(centimetres),
   heightMax: z.nullable(centimetres),
   distanceKm: z.nullable(
-    wholeNumber(1, LIMITS.distanceMaxKm, `Choose a distance from 1 to ${LIMITS.distanceMaxKm} km.`),
+    wholeNumber(1, LIMITS.distanceMaxKm, phrase('fields.distance', { max: LIMITS.distanceMaxKm })),
   ),
   states: setOf(state),
   intentions,
@@ -146,33 +145,40 @@ export const filtersForm = z
     ),
   )
   .check(
-    inOrder('ageMin', 'ageMax', 'The oldest age cannot be below the youngest.'),
-    inOrder('heightMin', 'heightMax', 'The tallest height cannot be below the shortest.'),
+    inOrder('ageMin', 'ageMax', 'fields.ageOrder'),
+    inOrder('heightMin', 'heightMax', 'fields.heightOrder'),
   );
 
-export const messageText = text({ max: LIMITS.message, missing: 'Write a message first.' });
+export const messageText = text({ max: LIMITS.message, missing: 'fields.message' });
 
 export const note = z._default(text({ max: LIMITS.note }), '');
 
 export const reportFields = {
   context: z.enum(REPORT_CONTEXTS),
-  reason: z.enum(REPORT_REASONS, 'Choose a reason.'),
+  reason: z.enum(REPORT_REASONS, 'fields.reason'),
   note,
 };
 
 export const reportForm = z.object(reportFields);
 
 export const appealForm = z.object({
-  text: text({ max: LIMITS.note, missing: 'Tell the moderators why they should look again.' }),
+  text: text({ max: LIMITS.note, missing: 'fields.appeal' }),
 });
 
 export const ideaForm = z.object({
-  title: text({ max: LIMITS.ideaTitle, missing: 'Give your idea a title.', tidy: oneLine }),
+  title: text({ max: LIMITS.ideaTitle, missing: 'fields.ideaTitle', tidy: oneLine }),
   text: z._default(text({ max: LIMITS.ideaText }), ''),
 });
 
-export const deletionForm = z.object({
-  confirm: z
-    .string('Type DELETE to confirm.')
-    .check(z.trim(), z.regex(/^DELETE$/, 'Type DELETE to confirm.')),
-});
+/** A screen asks for `word` in its reader's language. The server is always sent DELETE. */
+export function deletionFormFor(word) {
+  const message = phrase('fields.confirmWord', { word });
+  const typed = z.string(message).check(
+    z.trim(),
+    z.refine((text) => [word, 'DELETE'].includes(text), message),
+    z.overwrite(() => 'DELETE'),
+  );
+  return z.object({ confirm: typed });
+}
+
+export const deletionForm = deletionFormFor('DELETE');

@@ -1,9 +1,17 @@
-import { CAUSES, INTENTIONS, LIFESTYLE, MINUTE, PROMPTS } from '@left-leaning-dating/rules';
+import {
+  CAUSES,
+  INTENTIONS,
+  LANGUAGES,
+  LIFESTYLE,
+  MINUTE,
+  PROMPTS,
+} from '@left-leaning-dating/rules';
 import { code, email } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
+import { languageOf } from '../languages.js';
 import { passGate } from '../services/entry/ageGate.js';
 import { checkHealth } from '../services/operator/operator.js';
-import { REGIONS } from '../services/common/regions.js';
+import { statesIn } from '../services/common/regions.js';
 import { signOut } from '../services/entry/sessions.js';
 import { sendCode, verifyCode } from '../services/entry/signIn.js';
 import { timeZone } from './inputs.js';
@@ -32,8 +40,9 @@ export function entryRoutes(route, ctx) {
   route(
     'GET /config',
     { summary: 'The fixed lists and the operator', access: 'visitor', gives: shapes.config },
-    ({ protocol, host }) => ({
-      states: REGIONS[region],
+    ({ protocol, host, headers }) => ({
+      languages: LANGUAGES,
+      states: statesIn(region, languageOf({ headers })),
       intentions: INTENTIONS,
       lifestyle: LIFESTYLE,
       causes: CAUSES,

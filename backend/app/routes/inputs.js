@@ -1,17 +1,17 @@
 // Pieces of requests that no form types. What members type is in the shared rules.
-import { MODES } from '@left-leaning-dating/rules';
+import { MODES, phrase } from '@left-leaning-dating/rules';
 import { z } from 'zod';
 import { isTimeZone } from '../services/common/calendar.js';
 
 /** A malformed id is simply one that does not exist. */
 export const id = z
-  .string('Give an id.')
+  .string('fields.id')
   .overwrite((given) => (/^[\w-]{1,64}$/.test(given) ? given : '-'));
 
 export const byId = z.object({ id });
 
 export const printable = (name, most) => {
-  const error = `Give a ${name} of 1 to ${most} printable characters.`;
+  const error = phrase('fields.printable', { name, max: most });
   return z
     .string(error)
     .max(most, error)
@@ -20,17 +20,16 @@ export const printable = (name, most) => {
 
 export const clientId = printable('clientId', 100);
 
-export const mode = z.enum(MODES, 'The mode is dating or friendship.');
+export const mode = z.enum(MODES, 'fields.mode');
 
 export const byMode = z.object({ mode });
 
 export const timeZone = z
-  .string('Give a time zone, like America/Chicago.')
+  .string('fields.timeZone')
   .max(64)
-  .refine(isTimeZone, 'That time zone is unknown. Give one like America/Chicago.');
+  .refine(isTimeZone, 'fields.unknownTimeZone');
 
-const cursorLike = (pattern) =>
-  z.string().regex(pattern, 'That cursor is not one that this list gave.');
+const cursorLike = (pattern) => z.string().regex(pattern, 'fields.cursor');
 
 export const paged = z.object({
   cursor: cursorLike(/^\d{1,15}\.[\w-]{1,64}$/)
@@ -48,5 +47,5 @@ export const messageWindow = z
   })
   .refine(({ after, before }) => !(after && before), {
     path: ['before'],
-    error: 'Give after or before, not both.',
+    error: 'fields.afterOrBefore',
   });

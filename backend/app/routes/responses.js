@@ -31,6 +31,7 @@ export const failure = z.object({
 });
 
 export const config = z.object({
+  languages: texts,
   states: z.array(z.object({ code: text, name: text })),
   intentions: z.record(z.enum(MODES), texts),
   lifestyle: texts,

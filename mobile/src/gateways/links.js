@@ -1,6 +1,7 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 import { env } from '../env';
+import { t } from '../language';
 import { absoluteUrl } from './http';
 
 export const SITE_PAGES = {
@@ -13,7 +14,7 @@ export const SITE_PAGES = {
 const outcome = (opening) =>
   opening.then(
     () => ({}),
-    () => ({ error: { message: 'No app on this device can open that.' } }),
+    () => ({ error: { message: t('errors.cannotOpen') } }),
   );
 
 export const openPage = (url) => outcome(openBrowserAsync(absoluteUrl(url, env.serverUrl)));

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { Screen } from '../components/common/screen';
 import { Failure, Loading } from '../components/common/stateView';
+import { localError } from '../language';
 
-const UNREACHABLE = { code: 'offline', message: 'Check your connection and try again.' };
+const UNREACHABLE = localError('offline', 'states.checkConnection');
 
 let screens = null;
 

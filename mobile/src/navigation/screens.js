@@ -7,6 +7,7 @@ import MatchMoment from '../components/deck/matchMoment';
 import OpeningScreen from '../components/entry/openingScreen';
 import SignInScreen from '../components/entry/signInScreen';
 import WelcomeScreen from '../components/entry/welcomeScreen';
+import LanguageWatch from '../components/settings/languageWatch';
 import { lazyScreen } from './lazyScreen';
 import { withAccount } from './withAccount';
 
@@ -54,4 +55,5 @@ export const overlays = {
   PushBanner,
   MatchMoment,
   LocationWatch,
+  LanguageWatch,
 };

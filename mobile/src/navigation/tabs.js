@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../language';
 import { Icon } from '../components/common/icon';
 import { useAccount, useChatsBadge, useLikeCounts } from '../store';
 import { themedStyles, type, useTheme } from '../theme';
@@ -32,12 +33,14 @@ function useBadges() {
 
 function tabOptions(name, waiting) {
   const badge = waiting > MOST_IN_BADGE ? `${MOST_IN_BADGE}+` : waiting;
+  const tab = t(`navigation.tabs.${name}`);
   return {
+    title: tab,
     tabBarIcon: ({ focused, color }) => (
       <Icon name={focused ? ICONS[name] : `${ICONS[name]}-outline`} size={24} color={color} />
     ),
     tabBarBadge: badge || undefined,
-    tabBarAccessibilityLabel: badge ? `${name}, ${badge} waiting` : name,
+    tabBarAccessibilityLabel: badge ? t('navigation.waiting', { tab, badge }) : tab,
   };
 }
 

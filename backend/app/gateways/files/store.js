@@ -10,8 +10,7 @@ export function fileStore({ put, get, remove }) {
     try {
       return await operation(key, bytes);
     } catch (cause) {
-      const message = 'Photos and voice clips are unavailable right now. Try again in a moment.';
-      throw new AppError('unavailable', message, { cause });
+      throw new AppError('unavailable', 'errors.files', { cause });
     }
   };
   return { put: guarded(put), get: guarded(get), remove: guarded(remove) };

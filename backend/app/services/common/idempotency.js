@@ -1,7 +1,7 @@
 import { AppError } from '../../errors.js';
 
 /** Thrown to roll a transaction back when what it writes turns out to be stored already. */
-export const alreadyStored = () => new AppError('already_decided', 'This was already sent.');
+export const alreadyStored = () => new AppError('already_decided', 'errors.alreadySent');
 
 /**
  * Runs `store`, and looks for an earlier result only if it is refused. So a first sending costs no

@@ -22,6 +22,6 @@ export async function memberChanged(ctx, memberId) {
 
 export async function requireProfile(ctx, memberId) {
   const profile = await profiles.find(ctx.db, memberId);
-  if (!profile) throw new AppError('profile_needed', 'Set up your profile first.');
+  if (!profile) throw new AppError('profile_needed', 'errors.profileNeeded');
   return profile;
 }

@@ -5,6 +5,7 @@ import { space } from '../../theme';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
+import { LanguageChoice } from '../common/languageChoice';
 import { ListRow } from '../common/listRow';
 import { Notice } from '../common/notice';
 import { Screen } from '../common/screen';
@@ -27,6 +28,7 @@ export default function WelcomeScreen({ navigation }) {
   return (
     <Screen
       back={false}
+      actions={<LanguageChoice button />}
       footer={
         <>
           {expired && <Notice icon="time-outline">{ended}</Notice>}

@@ -1,4 +1,5 @@
 import { openContact, openPage, SITE_PAGES } from '../../gateways/links';
+import { t } from '../../language';
 import { useConfig } from '../../store';
 import { useTheme } from '../../theme';
 import { Icon } from '../common/icon';
@@ -21,22 +22,34 @@ function OutsideRow({ url, open = openPage, ...row }) {
 export function AboutPanel() {
   const { ideasUrl, operator } = useConfig().data ?? {};
   return (
-    <Panel title="About">
+    <Panel title={t('settings.about.title')}>
       {ideasUrl ? (
         <OutsideRow
           icon="bulb-outline"
-          title="Ideas"
-          text="Suggest and vote on what we build next."
+          title={t('settings.about.ideas')}
+          text={t('settings.about.ideasHint')}
           url={ideasUrl}
         />
       ) : null}
-      <OutsideRow icon="document-text-outline" title="Terms" url={SITE_PAGES.terms} />
-      <OutsideRow icon="lock-closed-outline" title="Privacy policy" url={SITE_PAGES.privacy} />
-      <OutsideRow icon="shield-outline" title="Child safety" url={SITE_PAGES.childSafety} />
+      <OutsideRow
+        icon="document-text-outline"
+        title={t('settings.about.terms')}
+        url={SITE_PAGES.terms}
+      />
+      <OutsideRow
+        icon="lock-closed-outline"
+        title={t('settings.about.privacy')}
+        url={SITE_PAGES.privacy}
+      />
+      <OutsideRow
+        icon="shield-outline"
+        title={t('settings.about.childSafety')}
+        url={SITE_PAGES.childSafety}
+      />
       {operator?.contact ? (
         <OutsideRow
           icon="mail-outline"
-          title="Contact us"
+          title={t('settings.about.contact')}
           text={operator.contact}
           url={operator.contact}
           open={openContact}

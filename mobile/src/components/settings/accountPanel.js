@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { saveJson } from '../../gateways/files';
+import { localError, t } from '../../language';
 import { signOut, useExportAccountMutation } from '../../store';
 import { AppText } from '../common/appText';
 import { ListRow } from '../common/listRow';
@@ -9,7 +10,7 @@ import { Panel } from '../common/panel';
 import { Confirm } from '../common/sheet';
 import { toastOutcome } from '../common/toast';
 
-const NOT_SAVED = { message: "Your data couldn't be saved on this device. Try again." };
+const NOT_SAVED = localError('not_saved', 'settings.account.notSaved');
 
 /** What every member can do with their account, suspended or not. */
 export function AccountPanel({ email }) {
@@ -28,15 +29,15 @@ export function AccountPanel({ email }) {
   }
 
   return (
-    <Panel title="Account">
+    <Panel title={t('settings.account.title')}>
       <AppText variant="label" tone="muted">
-        Signed in as {email}
+        {t('settings.account.signedInAs', { email })}
       </AppText>
       <ListRow
         icon="download-outline"
-        title="Export my data"
+        title={t('settings.account.export')}
         text={
-          exporting.isLoading ? 'Gathering it now' : 'Everything we hold about you, in one file.'
+          exporting.isLoading ? t('settings.account.exporting') : t('settings.account.exportHint')
         }
         right={null}
         disabled={exporting.isLoading}
@@ -44,21 +45,21 @@ export function AccountPanel({ email }) {
       />
       <ListRow
         icon="log-out-outline"
-        title="Sign out"
+        title={t('settings.account.signOut')}
         right={null}
         onPress={() => setLeaving(true)}
       />
       <ListRow
         danger
         icon="trash-outline"
-        title="Delete account"
+        title={t('settings.deletion.title')}
         onPress={() => navigation.navigate('DeleteAccount')}
       />
       <Confirm
         visible={leaving}
-        title="Sign out?"
-        text="This device forgets your account, and anything that has not been sent yet."
-        confirmLabel="Yes, sign out"
+        title={t('settings.account.signOutTitle')}
+        text={t('settings.account.signOutText')}
+        confirmLabel={t('settings.account.signOutYes')}
         onConfirm={() => dispatch(signOut())}
         onClose={() => setLeaving(false)}
       />

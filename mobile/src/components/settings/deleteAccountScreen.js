@@ -1,5 +1,6 @@
-import { DAY, DELETED_NAME, LIFETIMES } from '@left-leaning-dating/rules';
-import { deletionForm } from '@left-leaning-dating/rules/schemas';
+import { DAY, LIFETIMES } from '@left-leaning-dating/rules';
+import { deletionFormFor } from '@left-leaning-dating/rules/schemas';
+import { t } from '../../language';
 import { useEraseAccountMutation } from '../../store';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
@@ -10,46 +11,51 @@ import { Screen } from '../common/screen';
 import { showToast } from '../common/toast';
 import { useForm } from '../common/useForm';
 
-const WHAT_STAYS = [
-  `Messages that you sent stay, under the name "${DELETED_NAME}".`,
-  `If you were reported, that evidence is erased ${LIFETIMES.evidence / DAY} days after the case closes.`,
-  `A one-way code made from your email stays for ${LIFETIMES.deletedEmailHash / DAY} days, or for as long as a ban lasts. Without a ban you can sign up again.`,
+const whatStays = () => [
+  t('settings.deletion.messagesStay', { name: t('names.deleted') }),
+  t('settings.deletion.evidenceStays', { days: LIFETIMES.evidence / DAY }),
+  t('settings.deletion.hashStays', { days: LIFETIMES.deletedEmailHash / DAY }),
 ];
 
 export default function DeleteAccountScreen() {
   const [eraseAccount] = useEraseAccountMutation();
+  const word = t('settings.deletion.word');
   const form = useForm({
     initial: { confirm: '' },
-    schema: deletionForm,
+    schema: deletionFormFor(word),
     async onSubmit(confirmation) {
       const answer = await eraseAccount(confirmation);
-      if (!answer.error) showToast('Your account is deleted. Take care.');
+      if (!answer.error) showToast(t('settings.deletion.done'));
       return answer;
     },
   });
 
   return (
-    <Screen title="Delete account">
-      <Notice tone="danger" icon="warning-outline" title="This can't be undone">
-        Your profile, photos, voice clip, likes, passes, email, birth date and location are erased,
-        and your matches close.
+    <Screen title={t('settings.deletion.title')}>
+      <Notice tone="danger" icon="warning-outline" title={t('settings.deletion.warning')}>
+        {t('settings.deletion.erased')}
       </Notice>
-      <Panel title="What stays">
-        {WHAT_STAYS.map((line) => (
+      <Panel title={t('settings.deletion.stays')}>
+        {whatStays().map((line) => (
           <AppText key={line} variant="label" tone="soft">
             {line}
           </AppText>
         ))}
       </Panel>
       <Field
-        label="Type DELETE to confirm"
+        label={t('settings.deletion.type', { word })}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
         {...form.field('confirm')}
       />
       <ErrorText>{form.problem}</ErrorText>
-      <Button kind="danger" label="Delete my account" busy={form.busy} onPress={form.submit} />
+      <Button
+        kind="danger"
+        label={t('settings.deletion.button')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
     </Screen>
   );
 }

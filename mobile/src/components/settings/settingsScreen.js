@@ -1,5 +1,7 @@
+import { t } from '../../language';
 import { useLocation } from '../../store';
 import { ErrorText } from '../common/field';
+import { LanguageChoice } from '../common/languageChoice';
 import { ListRow } from '../common/listRow';
 import { ModeSwitches } from '../common/modeSwitches';
 import { Panel } from '../common/panel';
@@ -26,27 +28,26 @@ export default function SettingsScreen({ account: { email, profile }, navigation
 
   async function switchLocation(on) {
     if (on) navigation.navigate('LocationPrompt');
-    else if (await location.turnOff())
-      showToast('Your location is erased, and the distance filter is off.');
+    else if (await location.turnOff()) showToast(t('settings.locationErased'));
   }
 
   return (
-    <Screen title="Settings">
-      <Panel title="I'm here for">
+    <Screen title={t('settings.title')}>
+      <Panel title={t('settings.modes')}>
         <ModeSwitches {...modes} />
       </Panel>
-      <Panel title="Privacy">
+      <Panel title={t('settings.privacy')}>
         <SettingSwitch
           profile={profile}
           name="hidden"
           icon="eye-off-outline"
-          label="Hide my profile"
-          hint="Stay out of decks and keep your conversations."
+          label={t('settings.hide')}
+          hint={t('settings.hideHint')}
         />
         <SwitchRow
           icon="location-outline"
-          label="Location"
-          hint="Rounded, and used only for distance."
+          label={t('settings.location')}
+          hint={t('settings.locationHint')}
           value={location.isOn && !location.busy}
           onChange={switchLocation}
         />
@@ -55,14 +56,17 @@ export default function SettingsScreen({ account: { email, profile }, navigation
           profile={profile}
           name="notifications"
           icon="notifications-outline"
-          label="Notifications"
-          hint="They never show a name or a message."
+          label={t('settings.notifications')}
+          hint={t('settings.notificationsHint')}
         />
         <ListRow
           icon="ban-outline"
-          title="Blocked members"
+          title={t('settings.blocked')}
           onPress={() => navigation.navigate('Blocks')}
         />
+      </Panel>
+      <Panel title={t('settings.device')}>
+        <LanguageChoice />
       </Panel>
       <AboutPanel />
       <AccountPanel email={email} />

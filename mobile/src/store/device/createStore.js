@@ -1,7 +1,8 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
+import { onLanguageChange } from '../../language';
 import { answersSlice } from '../api/savedReads';
-import { api } from '../api/api';
+import { api, refresh } from '../api/api';
 import { bannerSlice } from '../chats/banner';
 import { connectionSlice } from '../session/connection';
 import { startCourier } from '../outbox/sender';
@@ -73,7 +74,9 @@ export function createStore(gateways) {
     onPush: (payload) => store.dispatch(receivePush(payload)),
   });
 
-  let stops = [device.link.start(), startCourier(store)];
+  // The server words some of its answers, such as the names of states and rooms.
+  const stopRewording = onLanguageChange(() => store.dispatch(refresh()));
+  let stops = [device.link.start(), startCourier(store), stopRewording];
   const ready = readDevice(device).then(({ state, rows }) => {
     if (!stops) return;
     store.dispatch(restored(state));

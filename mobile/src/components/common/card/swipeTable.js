@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -6,7 +5,7 @@ import { radius, shadow, space, themedStyles } from '../../../theme';
 import { Button } from '../button';
 import { useLargeText } from '../largeText';
 import { Logo } from '../logo';
-import { liftToasts } from '../toast';
+import { ToastFloor } from '../toastFloor';
 import { cardFrame } from './card';
 import { SideHint } from './sideHint';
 import { CARD_MARGIN, SwipeCard } from './swipeCard';
@@ -24,7 +23,6 @@ export function SwipeTable({ card, between, hinted, ...swiping }) {
   const roomy = !useLargeText();
   const top = useRef(null);
   const [resting, setResting] = useState(false);
-  useFocusEffect(liftToasts);
 
   useEffect(() => {
     if (!resting) return undefined;
@@ -46,24 +44,26 @@ export function SwipeTable({ card, between, hinted, ...swiping }) {
         </View>
         {card && <SwipeCard key={card.id} ref={top} card={card} {...swiping} />}
       </View>
-      {hinted && <SideHint />}
-      {/* Not `disabled`, which would take a keyboard's or a screen reader's focus away. */}
-      <View style={[styles.buttons, (resting || !card) && styles.resting]}>
-        <Button
-          label="Like"
-          icon={roomy && 'heart'}
-          onPress={() => press('like')}
-          style={styles.button}
-        />
-        {between}
-        <Button
-          label="Pass"
-          icon={roomy && 'close'}
-          kind="secondary"
-          onPress={() => press('pass')}
-          style={[styles.button, styles.pass]}
-        />
-      </View>
+      <ToastFloor>
+        {hinted && <SideHint />}
+        {/* Not `disabled`, which would take a keyboard's or a screen reader's focus away. */}
+        <View style={[styles.buttons, (resting || !card) && styles.resting]}>
+          <Button
+            label="Like"
+            icon={roomy && 'heart'}
+            onPress={() => press('like')}
+            style={styles.button}
+          />
+          {between}
+          <Button
+            label="Pass"
+            icon={roomy && 'close'}
+            kind="secondary"
+            onPress={() => press('pass')}
+            style={[styles.button, styles.pass]}
+          />
+        </View>
+      </ToastFloor>
     </GestureHandlerRootView>
   );
 }
