@@ -1,30 +1,42 @@
 import { IDEA_STATUSES } from '@left-leaning-dating/rules';
 import { ideaForm } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
-import { listIdeas, setIdeaStatus, setVote, submitIdea } from '../services/ideas/ideas.js';
-import { byId, paged } from './inputs.js';
-import * as shapes from './responses.js';
+import { listIdeas, setVote, submitIdea } from '../services/ideas/ideas.js';
+import { markIdea } from '../services/moderation/onTheSpot.js';
+import { byId, clientId, oneOf, paged } from './inputs.js';
+import { listOf } from './responses.js';
 
-const marking = z.object({
-  status: z.enum(IDEA_STATUSES, 'The status is open, planned, built or hidden.'),
+const submission = z.object({ ...ideaForm.shape, clientId: clientId.optional() });
+
+const marking = z.object({ status: oneOf(IDEA_STATUSES) });
+
+const gives = z.object({
+  id: z.string(),
+  title: z.string(),
+  text: z.string(),
+  votes: z.number(),
+  voted: z.boolean(),
+  own: z.boolean(),
+  status: z.enum(IDEA_STATUSES),
+  author: z.object({ id: z.string(), displayName: z.string().nullable() }).optional(),
 });
 
 export function ideaRoutes(route, ctx) {
-  const gives = shapes.idea;
-
   route(
     'GET /ideas',
-    { summary: 'Ideas, most voted first', query: paged, gives: shapes.listOf(gives) },
+    { summary: 'Ideas, most voted first and built ones last', query: paged, gives: listOf(gives) },
     ({ caller, query }) => listIdeas(ctx, caller, query.cursor),
   );
 
-  route('POST /ideas', { summary: 'Submit an idea', body: ideaForm, gives }, ({ caller, body }) =>
-    submitIdea(ctx, caller, body),
+  route(
+    'POST /ideas',
+    { summary: 'Submit an idea', stores: { cap: 'ideas' }, body: submission, gives },
+    ({ caller, body }) => submitIdea(ctx, caller, body),
   );
 
   route(
     'PUT /ideas/:id/vote',
-    { summary: 'Vote for an idea', params: byId, gives },
+    { summary: 'Vote for an idea', stores: { cap: 'votes' }, params: byId, gives },
     ({ caller, params }) => setVote(ctx, caller, params.id, true),
   );
 
@@ -36,7 +48,14 @@ export function ideaRoutes(route, ctx) {
 
   route(
     'PATCH /ideas/:id',
-    { summary: 'Mark or hide an idea', access: 'moderator', params: byId, body: marking, gives },
-    ({ caller, params, body }) => setIdeaStatus(ctx, caller, params.id, body.status),
+    {
+      summary: 'Mark or hide an idea',
+      access: 'moderator',
+      stores: { onePer: 'change of status' },
+      params: byId,
+      body: marking,
+      gives,
+    },
+    ({ caller, params, body }) => markIdea(ctx, caller, params.id, body.status),
   );
 }

@@ -2,12 +2,17 @@ import { reportFields } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
 import { block, listBlocks, unblock } from '../services/safety/blocks.js';
 import { fileReport } from '../services/safety/reports.js';
-import { id, paged } from './inputs.js';
+import { clientId, id, paged } from './inputs.js';
 import * as shapes from './responses.js';
 
 const byUser = z.object({ userId: id });
 
-const report = z.object({ targetUserId: id, refId: id.nullish(), ...reportFields });
+const report = z.object({
+  targetUserId: id.nullish(),
+  refId: id.nullish(),
+  clientId: clientId.optional(),
+  ...reportFields,
+});
 
 export function safetyRoutes(route, ctx) {
   route('POST /blocks', { summary: 'Block someone', body: byUser }, ({ caller, body }) =>
@@ -28,7 +33,7 @@ export function safetyRoutes(route, ctx) {
 
   route(
     'POST /reports',
-    { summary: 'Report someone', body: report, gives: shapes.made },
+    { summary: 'Report someone', stores: { cap: 'openReports' }, body: report, gives: shapes.made },
     ({ caller, body }) => fileReport(ctx, caller.id, body),
   );
 }

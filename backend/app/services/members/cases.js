@@ -1,20 +1,22 @@
 // Opening and closing cases. The member whom a case is about must be locked.
-import { LIFETIMES } from '@left-leaning-dating/rules';
+import { LIFETIMES, isAboutAge } from '@left-leaning-dating/rules';
 import * as cases from '../../models/cases.js';
 import { orderedId } from '../common/ids.js';
+import { joinGroup, pictureMarks } from './caseGroups.js';
 
-const isUnderage = (reasons) => reasons.includes('underage') || reasons.includes('looks_underage');
+const isOpen = (moderationCase) => moderationCase.status === 'open';
 
 export async function openCase(ctx, fields) {
   const createdAt = ctx.clock.now();
-  const opened = { id: orderedId(createdAt), createdAt, ...fields };
-  await cases.insert(ctx.db, { ...opened, underage: isUnderage(fields.reasons) });
+  const underage = fields.reasons.some(isAboutAge);
+  const opened = { id: orderedId(createdAt), createdAt, underage, ...fields };
+  await cases.insert(ctx.db, opened);
   return opened;
 }
 
 export function addReasons(ctx, moderationCase, added) {
   const reasons = [...new Set([...moderationCase.reasons, ...added])];
-  return cases.setReasons(ctx.db, moderationCase, reasons, isUnderage(reasons));
+  return cases.setReasons(ctx.db, moderationCase, reasons, reasons.some(isAboutAge));
 }
 
 export const closeCase = (ctx, id, status) =>
@@ -25,24 +27,13 @@ async function withdraw(ctx, id) {
 }
 
 export const openCasesAbout = async (ctx, userId, kind) =>
-  (await cases.about(ctx.db, userId, kind)).filter(
-    (moderationCase) => moderationCase.status === 'open',
-  );
+  (await cases.about(ctx.db, userId, kind)).filter(isOpen);
 
 /** Takes cases that nothing is left to decide in off the queue. */
 export async function withdrawCases(ctx, userId, kind, which = () => true) {
   for (const moderationCase of (await openCasesAbout(ctx, userId, kind)).filter(which))
     await withdraw(ctx, moderationCase.id);
 }
-
-export const closePhotoCases = (ctx, photo) =>
-  photo.held &&
-  withdrawCases(
-    ctx,
-    photo.userId,
-    'photo',
-    (moderationCase) => moderationCase.mediaId === photo.id,
-  );
 
 /** Open reports about one person form one case, so any newer case is folded into this one. */
 export async function reopenCase(ctx, moderationCase) {
@@ -54,11 +45,47 @@ export async function reopenCase(ctx, moderationCase) {
     await cases.merge(ctx.db, other.id, moderationCase.id);
     await withdraw(ctx, other.id);
   }
-  if (newer.length)
-    await addReasons(
-      ctx,
-      moderationCase,
-      newer.flatMap((other) => other.reasons),
-    );
-  await cases.update(ctx.db, moderationCase.id, { status: 'open', eraseAt: null });
+  await cases.update(ctx.db, moderationCase.id, { status: 'open', eraseAt: null, groupId: null });
+  await addReasons(
+    ctx,
+    moderationCase,
+    newer.flatMap((other) => other.reasons),
+  );
+  await joinGroup(ctx, moderationCase.id);
 }
+
+const casesOfPhoto = async (ctx, photo) =>
+  (await cases.about(ctx.db, photo.userId, 'photo')).filter(({ mediaId }) => mediaId === photo.id);
+
+/**
+ * A photo has one open case, which keeps its file and every flag that it ever had. `resembles` is the
+ * id of the photo that it copies.
+ */
+export async function openPhotoCase(ctx, { photo, reasons, secondLook = false, resembles }) {
+  const earlier = await casesOfPhoto(ctx, photo);
+  const flags = [...new Set([...reasons, ...earlier.flatMap((it) => it.reasons)])];
+  const fields = { kind: 'photo', targetUserId: photo.userId, mediaId: photo.id, reasons: flags };
+  const moderationCase = earlier.find(isOpen) ?? (await openCase(ctx, fields));
+  await addReasons(ctx, moderationCase, flags);
+  if (secondLook) await cases.update(ctx.db, moderationCase.id, { secondLook: 1 });
+  await cases.keepMedia(ctx.db, moderationCase.id, [photo.id]);
+  await joinGroup(ctx, moderationCase.id, pictureMarks('photo', photo, resembles));
+  return moderationCase;
+}
+
+/** Puts the photo's latest case back in the queue, unless one is there. */
+export async function reopenPhotoCase(ctx, photo) {
+  const earlier = await casesOfPhoto(ctx, photo);
+  if (earlier.length && !earlier.some(isOpen)) await reopenCase(ctx, earlier.at(-1));
+  await openPhotoCase(ctx, { photo, reasons: [] });
+}
+
+/** A doubt about age is about the account, so that case stays whatever becomes of the photo. */
+export const closePhotoCases = (ctx, photo) =>
+  photo.held &&
+  withdrawCases(
+    ctx,
+    photo.userId,
+    'photo',
+    ({ mediaId, underage }) => mediaId === photo.id && !underage,
+  );

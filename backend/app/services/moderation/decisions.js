@@ -1,121 +1,85 @@
-import { PHOTO_FLAG_LABELS, REPORT_REASON_LABELS } from '@left-leaning-dating/rules';
+import { reasonsSuggestedBy } from '@left-leaning-dating/rules';
 import { AppError, invalid } from '../../errors.js';
 import * as cases from '../../models/cases.js';
-import * as decisions from '../../models/decisions.js';
 import * as media from '../../models/media.js';
-import * as users from '../../models/users.js';
-import { closeCase, reopenCase } from '../members/cases.js';
+import { APPROVED, settlePhoto } from '../media/photos.js';
+import { closeCase } from '../members/cases.js';
 import { evidenceIn } from './evidence.js';
-import { orderedId } from '../common/ids.js';
-import { APPROVED, HELD, settlePhoto } from '../media/photos.js';
-import { decisionView, notAbout } from './queue.js';
-import { ban, liftBan } from './suspensions.js';
-import { putBack, takeDown } from './takedowns.js';
-import { withMembersLocked } from '../common/transactions.js';
+import { logDecision, onCase, standingIn } from './log.js';
+import { tell } from './notices.js';
+import { ban } from './suspensions.js';
+import { lists, takeDown } from './takedowns.js';
 
-const photoIds = (items) => items.filter((item) => item.kind === 'photo').map((item) => item.id);
+const idsOf = (items, ...kinds) =>
+  items.filter((item) => kinds.includes(item.kind)).map((item) => item.id);
 
-/** The member is always told why: without a note, by the case's own reasons. */
-function reasonFrom(moderationCase) {
-  const labels = moderationCase.kind === 'photo' ? PHOTO_FLAG_LABELS : REPORT_REASON_LABELS;
-  return `This broke our community rules (${moderationCase.reasons.map((id) => labels[id].toLowerCase()).join('; ')}).`;
+function requireDecidable({ status, kind }, { action, keepOpen }) {
+  if (status !== 'open') throw new AppError('already_decided', 'staffErrors.alreadyDecided');
+  if (kind === 'appeal' && action !== 'dismiss')
+    throw invalid({ action: 'staffErrors.appealActions' });
+  if (keepOpen && (kind !== 'report' || action !== 'remove'))
+    throw invalid({ keepOpen: 'staffErrors.keepOpen' });
 }
 
-function chosenContent(content, { action, contentIds }) {
-  if (action === 'dismiss') return [];
-  const unknown = contentIds?.find((id) => !content.some((item) => item.id === id));
-  if (unknown) throw invalid({ contentIds: 'Only content from this case can be removed.' });
+/** A decision that closes a case covers only the reports that its moderator saw. None ever leaves a case. */
+function requireSeen(reports, { reportIds, reportCount = Infinity, keepOpen }) {
+  const seen = new Set(reportIds ?? reports.map(({ id }) => id));
+  const unseen = reports.length > reportCount || reports.some(({ id }) => !seen.has(id));
+  if (unseen && !keepOpen) throw new AppError('case_changed', 'staffErrors.caseChanged');
+}
+
+function chosenContent(content, standing, { action, contentIds }) {
+  if (contentIds?.some((id) => !content.some((item) => item.id === id)))
+    throw invalid({ contentIds: 'staffErrors.foreignContent' });
   const chosen = content.filter((item) =>
     contentIds?.length ? contentIds.includes(item.id) : item.reported,
   );
-  if (action === 'remove' && !chosen.length)
-    throw invalid({ contentIds: 'Choose what to remove.' });
-  return chosen;
+  const fresh = chosen.filter((item) => !standing.some((decision) => lists(decision, item)));
+  if (action !== 'remove' || fresh.length) return fresh;
+  throw chosen.length
+    ? new AppError('already_decided', 'staffErrors.alreadyRemoved')
+    : invalid({ contentIds: 'staffErrors.chooseContent' });
 }
 
-async function log(ctx, moderatorId, moderationCase, entry) {
-  const createdAt = ctx.clock.now();
-  const id = orderedId(createdAt);
-  await decisions.insert(ctx.db, {
-    id,
-    caseId: moderationCase.id,
-    targetUserId: moderationCase.targetUserId,
-    moderatorId,
-    createdAt,
-    ...entry,
-  });
-  return id;
+/** The member is always told why: with neither a preset nor a note, by the case's own reasons. */
+function reasonsFor(moderationCase, { reason, note }) {
+  if (reason) return [reason];
+  return note ? [] : reasonsSuggestedBy(moderationCase.reasons);
 }
 
-/** Runs `work` on the case as it stands once its member is locked, so no two moderators overlap. */
-async function onCase(ctx, moderatorId, caseId, work) {
-  const { targetUserId } = notAbout(moderatorId, await cases.find(ctx.db, caseId));
-  return withMembersLocked(ctx, [targetUserId], async (ctx) => {
-    const moderationCase = notAbout(moderatorId, await cases.find(ctx.db, caseId));
-    const decisionId = await work(ctx, moderationCase, await users.find(ctx.db, targetUserId));
-    return decisionView(await decisions.find(ctx.db, decisionId));
-  });
+async function dismiss(ctx, { moderatorId, moderationCase, user, standing }, { note = '' }) {
+  await closeCase(ctx, moderationCase.id, standing.length ? 'actioned' : 'dismissed');
+  const { id } = await logDecision(ctx, moderatorId, moderationCase, { action: 'dismiss', note });
+  // A case about age may hold a photo that was rejected or deleted, which stays so.
+  const photo = moderationCase.mediaId && (await media.find(ctx.db, moderationCase.mediaId));
+  if (photo?.status === 'pending') {
+    await settlePhoto(ctx, photo.id, APPROVED);
+    await media.unbarPicture(ctx.db, photo.id);
+    await tell(ctx, user, { id }, [{ kind: 'approved', item: photo }]);
+  }
+  return { id };
+}
+
+async function act(ctx, { moderatorId, moderationCase, user, standing, content }, ruling) {
+  const { action, note = '' } = ruling;
+  const chosen = chosenContent(content, standing, ruling);
+  if (!ruling.keepOpen) await closeCase(ctx, moderationCase.id, 'actioned');
+  await cases.keepMedia(ctx.db, moderationCase.id, idsOf(chosen, 'photo', 'voice'));
+  const { removed, told } = await takeDown(ctx, user, chosen);
+  const entry = { action, note, reasons: reasonsFor(moderationCase, ruling), removed };
+  const decision = await logDecision(ctx, moderatorId, moderationCase, entry);
+  await media.bar(ctx.db, decision.id, 'removed', idsOf(chosen, 'photo'));
+  await tell(ctx, user, decision, told);
+  if (action === 'suspend') await ban(ctx, user, decision.id, idsOf(content, 'photo'));
+  return decision;
 }
 
 export const decide = (ctx, moderatorId, caseId, ruling) =>
   onCase(ctx, moderatorId, caseId, async (ctx, moderationCase, user) => {
-    const { action } = ruling;
-    if (moderationCase.status !== 'open')
-      throw new AppError('already_decided', 'This case has already been decided.');
-    if (moderationCase.kind === 'appeal' && action !== 'dismiss') {
-      throw invalid({ action: 'Dismiss an appeal, or grant it by reversing the suspension.' });
-    }
-    const { content } = await evidenceIn(ctx, moderationCase);
-    const chosen = chosenContent(content, ruling);
-    const note = ruling.note || (action === 'dismiss' ? '' : reasonFrom(moderationCase));
-    await closeCase(ctx, moderationCase.id, action === 'dismiss' ? 'dismissed' : 'actioned');
-
-    const removed = chosen.length ? await takeDown(ctx, user, chosen, note) : [];
-    const id = await log(ctx, moderatorId, moderationCase, { action, note, removed });
-    await cases.keepMedia(ctx.db, moderationCase.id, photoIds(chosen));
-    await media.bar(ctx.db, id, 'removed', photoIds(chosen));
-    if (action === 'suspend') await ban(ctx, user, id, photoIds(content));
-    if (action === 'dismiss' && moderationCase.kind === 'photo') {
-      await settlePhoto(ctx, moderationCase.mediaId, APPROVED);
-      await media.unbarPicture(ctx.db, moderationCase.mediaId);
-    }
-    return id;
+    requireDecidable(moderationCase, ruling);
+    const { reports, content } = await evidenceIn(ctx, moderationCase);
+    requireSeen(reports, ruling);
+    const standing = await standingIn(ctx, moderationCase);
+    const file = { moderatorId, moderationCase, user, standing, content };
+    return (ruling.action === 'dismiss' ? dismiss : act)(ctx, file, ruling);
   });
-
-/** A dismissal is reversed by putting its case back in the queue, while there is something to decide. */
-async function undoDismissal(ctx, moderationCase, user) {
-  const decidable = {
-    report: () => moderationCase.eraseAt !== null,
-    photo: async () => (await media.find(ctx.db, moderationCase.mediaId))?.status === 'approved',
-    appeal: () => user.status === 'suspended' && user.suspensionId === moderationCase.suspensionId,
-  };
-  if (!(await decidable[moderationCase.kind]()))
-    throw new AppError('already_decided', 'Nothing is left to decide in this case.');
-  if (moderationCase.kind === 'photo') await settlePhoto(ctx, moderationCase.mediaId, HELD);
-  await reopenCase(ctx, moderationCase);
-}
-
-async function undoAction(ctx, moderationCase, user, decision) {
-  await liftBan(ctx, decision.id);
-  await media.unbarDecision(ctx.db, decision.id);
-  await putBack(ctx, user, decision.removed);
-  await cases.update(ctx.db, moderationCase.id, { status: 'dismissed' });
-}
-
-export async function reverse(ctx, moderatorId, decisionId, note) {
-  const { caseId } = notAbout(moderatorId, await decisions.find(ctx.db, decisionId));
-  return onCase(ctx, moderatorId, caseId, async (ctx, moderationCase, user) => {
-    const decision = await decisions.find(ctx.db, decisionId);
-    if (decision.reversed)
-      throw new AppError('already_decided', 'This decision has already been reversed.');
-    if (decision.action === 'reverse') throw invalid({ id: 'A reversal cannot be reversed.' });
-    await decisions.markReversed(ctx.db, decisionId);
-    await (decision.action === 'dismiss' ? undoDismissal : undoAction)(
-      ctx,
-      moderationCase,
-      user,
-      decision,
-    );
-    return log(ctx, moderatorId, moderationCase, { action: 'reverse', note, removed: [] });
-  });
-}

@@ -1,105 +1,78 @@
 // What staff can read and remove in a case: only what was reported or held, as it was then.
 import * as cases from '../../models/cases.js';
 import * as decisions from '../../models/decisions.js';
+import * as ideas from '../../models/ideas.js';
 import * as matches from '../../models/matches.js';
+import * as reports from '../../models/reports.js';
 import * as rooms from '../../models/rooms.js';
-import { mediaUrl } from '../common/mediaUrls.js';
-import { isoTime } from '../common/pagination.js';
-import { TEXT_FIELDS } from './takedowns.js';
 import { withMembersLocked } from '../common/transactions.js';
+import { writtenBy } from '../safety/evidenceCopy.js';
+import { TEXT_FIELDS } from './content.js';
 
-/** Each different wording of a field is an item of its own: `bio`, then `bio:2`. */
-const wordings = (kind, texts) =>
-  [...new Set(texts.filter(Boolean))].map((text, index) => ({
-    id: index ? `${kind}:${index + 1}` : kind,
-    kind,
-    text,
-  }));
+const distinct = (items, keyOf) => [...new Map(items.map((it) => [keyOf(it), it])).values()];
 
-function contentIn(moderationCase, reports) {
-  if (moderationCase.kind === 'photo')
-    return [{ id: moderationCase.mediaId, kind: 'photo', reported: true }];
-  const copies = reports.map((report) => report.evidence).filter(Boolean);
-  const reportedIds = new Set(reports.map((report) => report.refId));
-  const messages = copies
-    .flatMap((copy) => copy.messages)
-    .filter((message) => message.senderId === moderationCase.targetUserId)
-    .map(({ id, text }) => ({ id, kind: 'message', text, reported: reportedIds.has(id) }));
+/** Each different wording is an item of its own: `bio`, then `bio:2`. */
+const wordings = (kind, found) =>
+  distinct(
+    found.filter(({ text }) => text),
+    JSON.stringify,
+  ).map((wording, index) => ({ id: index ? `${kind}:${index + 1}` : kind, kind, ...wording }));
+
+function contentIn({ kind, mediaId, targetUserId }, filed) {
+  if (kind === 'photo') return [{ id: mediaId, kind, reported: true }];
+  const copies = filed.map((report) => report.evidence).filter(Boolean);
+  const profiles = copies.map((copy) => copy.profile).filter(Boolean);
+  const reportedIds = new Set(filed.map((report) => report.refId));
   const items = [
     ...copies.flatMap((copy) => copy.media),
     ...Object.entries(TEXT_FIELDS).flatMap(([kind, { field }]) =>
       wordings(
         kind,
-        copies.map((copy) => copy.profile?.[field]),
+        profiles.map((profile) => ({ text: profile[field] })),
       ),
     ),
-    ...messages,
+    ...wordings(
+      'answer',
+      profiles.flatMap((profile) => profile.answers ?? []),
+    ),
+    ...copies
+      .flatMap((copy) => writtenBy(targetUserId, copy))
+      .map(({ id, text }) => ({ id, kind: 'message', text })),
+    ...copies.filter((copy) => copy.idea).map(({ idea }) => ({ ...idea, kind: 'idea' })),
   ];
-  return [...new Map(items.map((item) => [item.id, item])).values()];
+  return distinct(items, (item) => item.id).map((item) => ({
+    ...item,
+    reported: (item.kind === 'message' || item.kind === 'idea') && reportedIds.has(item.id),
+  }));
 }
 
 export async function evidenceIn(ctx, moderationCase) {
-  const reports = await cases.reportsIn(ctx.db, moderationCase.id);
-  const erased = moderationCase.status !== 'open' && moderationCase.eraseAt === null;
-  return { reports, content: erased ? [] : contentIn(moderationCase, reports) };
+  const filed = await reports.inCase(ctx.db, moderationCase.id);
+  const content = moderationCase.evidenceErased ? [] : contentIn(moderationCase, filed);
+  return { reports: filed, content };
 }
 
-/** Numbers the people who speak in a case, so that staff can follow a room without learning who. */
-function pseudonyms(moderationCase, reports) {
-  const bystanders = reports.flatMap(({ evidence, reporterId }) =>
-    (evidence?.messages ?? [])
-      .map(({ senderId }) => senderId)
-      .filter((id) => id !== moderationCase.targetUserId && id !== reporterId),
-  );
-  return new Map([...new Set(bystanders)].map((id, index) => [id, `Member ${index + 1}`]));
-}
-
-function reportView(moderationCase, { evidence, ...report }, others) {
-  const nameFor = (senderId) => {
-    if (senderId === moderationCase.targetUserId)
-      return evidence.profile?.displayName ?? 'Reported member';
-    return senderId === report.reporterId ? 'Reporter' : others.get(senderId);
-  };
-  return {
-    ...report,
-    createdAt: isoTime(report.createdAt),
-    profile: evidence?.profile ?? null,
-    messages: (evidence?.messages ?? []).map(({ id, senderId, text, sentAt }) => ({
-      id,
-      senderName: nameFor(senderId),
-      fromTarget: senderId === moderationCase.targetUserId,
-      reported: id === report.refId,
-      text,
-      sentAt: isoTime(sentAt),
-    })),
-  };
-}
-
-export async function evidenceView(ctx, moderationCase) {
-  const { reports, content } = await evidenceIn(ctx, moderationCase);
-  const others = pseudonyms(moderationCase, reports);
-  return {
-    reports: reports.map((report) => reportView(moderationCase, report, others)),
-    content: content.map(({ id, kind, text = null }) => ({
-      id,
-      kind,
-      text,
-      url: kind === 'photo' || kind === 'voice' ? mediaUrl(ctx, id, 'staff') : null,
-    })),
-  };
+/** What was taken down goes with the evidence. A decision keeps only ids, so that it goes on holding them down. */
+async function forgetRemoved(db, decision) {
+  const ids = decision.reversed ? [] : decision.removed.map((item) => item.id);
+  await matches.eraseRemovedText(db, ids);
+  await rooms.eraseRemovedText(db, ids);
+  await ideas.eraseRemoved(db, ids);
+  const bare = decision.removed.map(({ id, kind, was }) => ({ id, kind, was }));
+  await decisions.setRemoved(db, decision.id, bare);
 }
 
 export async function eraseOldEvidence(ctx) {
   for (;;) {
-    const due = await cases.dueForErasure(ctx.db, ctx.clock.now());
+    const now = ctx.clock.now();
+    const due = await cases.dueForErasure(ctx.db, now);
     if (!due.length) return;
     for (const { id, targetUserId } of due) {
       await withMembersLocked(ctx, [targetUserId], async ({ db }) => {
-        if (!(await cases.find(db, id))?.eraseAt) return;
+        if (!(await cases.dueForErasure(db, now, id)).length) return;
         await cases.eraseEvidence(db, id);
-        const removedIds = (await decisions.forgetRemoved(db, id)).map((item) => item.id);
-        await matches.eraseRemovedText(db, removedIds);
-        await rooms.eraseRemovedText(db, removedIds);
+        for (const decision of await decisions.inCase(db, id))
+          if (decision.removed.length) await forgetRemoved(db, decision);
       });
     }
   }

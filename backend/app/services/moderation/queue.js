@@ -1,52 +1,37 @@
-// What moderators read. Nobody sees a case or a decision about themselves.
-import { CASE_KINDS, DELETED_NAME } from '@left-leaning-dating/rules';
-import { notFound } from '../../errors.js';
+import { CASE_KINDS, SECOND } from '@left-leaning-dating/rules';
 import * as cases from '../../models/cases.js';
 import * as decisions from '../../models/decisions.js';
-import * as users from '../../models/users.js';
-import { evidenceView } from './evidence.js';
-import { isoTime, listOf } from '../common/pagination.js';
+import * as queue from '../../models/queue.js';
+import { listOf } from '../common/pagination.js';
+import { withMembersLocked } from '../common/transactions.js';
+import { notAbout } from './log.js';
+import { caseView, decisionView, moderatorName } from './views.js';
 
-// Photos can be uploaded, and a moderator named, before a profile exists.
-const nameOr = (name, status) => name ?? (status === 'deleted' ? DELETED_NAME : 'New member');
+// The app says so every 15 seconds, so this outlasts one lost request.
+const VIEWING_LASTS = 40 * SECOND;
 
-const caseView = (moderationCase) => ({
-  ...moderationCase,
-  targetName: nameOr(moderationCase.targetName, moderationCase.targetStatus),
-  createdAt: isoTime(moderationCase.createdAt),
-});
+export const otherViewers = (ctx, reader) => queue.otherViewers(ctx.db, reader.id, ctx.clock.now());
 
-export const decisionView = (decision) => ({
-  ...caseView(decision),
-  moderatorName: decision.moderatorName ?? 'A moderator',
-  reversed: Boolean(decision.reversed),
-});
+export const countCases = (ctx, reader) => queue.countOpen(ctx.db, reader.id, CASE_KINDS);
 
-export function notAbout(moderatorId, record) {
-  if (!record || record.targetUserId === moderatorId) throw notFound();
-  return record;
+export async function listCases(ctx, reader, query) {
+  const viewers = await otherViewers(ctx, reader);
+  const rows = await queue.page(ctx.db, reader.id, query);
+  return listOf(rows, (row) => caseView(ctx, reader, row, viewers));
 }
 
-export const countCases = (ctx, moderatorId) => cases.countOpen(ctx.db, moderatorId, CASE_KINDS);
+export const listDecisions = async (ctx, reader, cursor) =>
+  listOf(await decisions.page(ctx.db, reader.id, cursor), (row) => decisionView(reader.t, row));
 
-export const listCases = async (ctx, moderatorId, query) =>
-  listOf(await cases.openPage(ctx.db, { ...query, moderatorId }), caseView);
-
-export const listDecisions = async (ctx, moderatorId, cursor) =>
-  listOf(await decisions.page(ctx.db, moderatorId, cursor), decisionView);
-
-/** An appeal is judged on the evidence of the case that ended in the suspension. */
-async function evidenceSource(ctx, moderationCase) {
-  if (moderationCase.kind !== 'appeal') return moderationCase;
-  return cases.find(ctx.db, (await decisions.find(ctx.db, moderationCase.suspensionId)).caseId);
+/** Notes that the moderator has the case open, and gives who else has. It reserves nothing. */
+export async function startViewing(ctx, reader, id) {
+  const { targetUserId } = notAbout(reader.id, await cases.find(ctx.db, id));
+  await withMembersLocked(ctx, [targetUserId], async ({ db }) => {
+    notAbout(reader.id, await cases.find(db, id));
+    await queue.setViewing(db, reader.id, id, ctx.clock.now() + VIEWING_LASTS);
+  });
+  const others = (await otherViewers(ctx, reader)).filter(({ caseId }) => caseId === id);
+  return { openBy: others.map(({ name }) => moderatorName(reader.t, name)) };
 }
 
-export async function readCase(ctx, moderatorId, id) {
-  const moderationCase = notAbout(moderatorId, await cases.find(ctx.db, id));
-  return {
-    ...caseView(moderationCase),
-    ...(await evidenceView(ctx, await evidenceSource(ctx, moderationCase))),
-    suspensionId: (await users.find(ctx.db, moderationCase.targetUserId)).suspensionId,
-    history: (await decisions.about(ctx.db, moderationCase.targetUserId)).map(decisionView),
-  };
-}
+export const stopViewing = (ctx, reader, id) => queue.stopViewing(ctx.db, reader.id, id);

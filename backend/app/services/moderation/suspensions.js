@@ -4,14 +4,16 @@ import { AppError } from '../../errors.js';
 import * as cases from '../../models/cases.js';
 import * as decisions from '../../models/decisions.js';
 import * as entry from '../../models/entry.js';
+import * as ideas from '../../models/ideas.js';
 import * as media from '../../models/media.js';
 import * as users from '../../models/users.js';
-import { openCase, withdrawCases } from '../members/cases.js';
+import { openCase } from '../members/cases.js';
 import { closeMatches } from '../chats/matches.js';
 import { memberChanged } from '../members/members.js';
 import { leaveAllRooms, refreshRoom } from '../chats/rooms.js';
 import { closeSockets } from '../entry/sessions.js';
 import { withMembersLocked } from '../common/transactions.js';
+import { explanationOf } from './notices.js';
 
 /** Takes the member out of every conversation and room, and off every socket. */
 export async function cutOff(ctx, userId, closeCode) {
@@ -32,12 +34,7 @@ async function applyBans(ctx, emailHash) {
       suspensionId,
       status: before.status === 'deleted' ? 'deleted' : living,
     });
-    await withdrawCases(
-      ctx,
-      id,
-      'appeal',
-      (moderationCase) => moderationCase.suspensionId !== suspensionId,
-    );
+    await ideas.setWithheld(ctx.db, id, Boolean(suspensionId));
     if (suspensionId) await cutOff(ctx, id, CLOSE_CODES.suspended);
     await memberChanged(ctx, id);
   }
@@ -62,9 +59,9 @@ const appealAgainst = async (ctx, user) =>
     (moderationCase) => moderationCase.suspensionId === user.suspensionId,
   );
 
-export async function suspensionOf(ctx, user) {
+export async function suspensionOf(ctx, t, user) {
   if (user.status !== 'suspended') return null;
-  const { note } = await decisions.find(ctx.db, user.suspensionId);
+  const note = explanationOf(t, await decisions.find(ctx.db, user.suspensionId));
   const appeal = await appealAgainst(ctx, user);
   return { note, appeal: appeal ? (appeal.status === 'open' ? 'open' : 'dismissed') : null };
 }
@@ -73,9 +70,9 @@ export const appeal = (ctx, memberId, text) =>
   withMembersLocked(ctx, [memberId], async (ctx) => {
     const user = await users.find(ctx.db, memberId);
     if (user.status !== 'suspended')
-      throw new AppError('forbidden', 'Your account is not suspended.');
+      throw new AppError('forbidden', 'suspended.errors.notSuspended');
     if (await appealAgainst(ctx, user))
-      throw new AppError('already_decided', 'You have already appealed.');
+      throw new AppError('already_decided', 'suspended.errors.alreadyAppealed');
     await openCase(ctx, {
       kind: 'appeal',
       targetUserId: memberId,

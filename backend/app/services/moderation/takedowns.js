@@ -1,105 +1,55 @@
-// Taking one piece of a member's content down, and putting it back. The member must be locked.
-import { FRAMES, REMOVED_NAME } from '@left-leaning-dating/rules';
+// Several decisions may take the same item down. Each notes how it found the item (`was`), so the item
+// comes back, as it first stood, only when the last of them is reversed. The member must be locked.
 import * as decisions from '../../models/decisions.js';
-import * as matches from '../../models/matches.js';
-import * as media from '../../models/media.js';
-import * as profiles from '../../models/profiles.js';
-import * as rooms from '../../models/rooms.js';
-import { orderedId } from '../common/ids.js';
 import { memberChanged } from '../members/members.js';
-import { APPROVED, rejectedFor, settlePhoto } from '../media/photos.js';
-import { refreshRoom } from '../chats/rooms.js';
-import { discard } from '../media/uploads.js';
-import { markStale, publish, sendFrame } from '../common/events.js';
+import { CONTENT, TEXT_FIELDS } from './content.js';
 
-/** Every field of a card that its owner words freely, with what stands there once it is removed. */
-export const TEXT_FIELDS = {
-  name: { field: 'displayName', standIn: REMOVED_NAME },
-  genderLabel: { field: 'genderLabel', standIn: null },
-  bio: { field: 'bio', standIn: '' },
-};
+const ALREADY_DOWN = 'down';
 
-/** A field that its owner has rewritten since is left as it is. */
-const profileField = ({ field, standIn }) => ({
-  remove: (ctx, { text }, userId) => profiles.replace(ctx.db, userId, field, text, standIn),
-  restore: (ctx, { text }, userId) => profiles.replace(ctx.db, userId, field, standIn, text),
-});
+// A profile's words have no id of their own, beyond one case.
+const isProfileText = ({ kind }) => kind in TEXT_FIELDS || kind === 'answer';
 
-const CONTENT = {
-  ...Object.fromEntries(Object.entries(TEXT_FIELDS).map(([kind, it]) => [kind, profileField(it)])),
+const isSame = (a, b) =>
+  a.kind === b.kind &&
+  (isProfileText(a) ? a.text === b.text && a.prompt === b.prompt : a.id === b.id);
 
-  photo: {
-    remove: async (ctx, { id }) => Boolean(await settlePhoto(ctx, id, rejectedFor('removed'))),
-    restore: (ctx, { id }) => settlePhoto(ctx, id, APPROVED),
-  },
+export const lists = (decision, item) => decision.removed.some((other) => isSame(item, other));
 
-  voice: {
-    async remove(ctx, { id }) {
-      const clip = await media.find(ctx.db, id);
-      if (clip.status === 'deleted') return false;
-      await discard(ctx, clip);
-      return true;
-    },
-    async restore(ctx, { id }, userId) {
-      const replaced = (await media.ownedBy(ctx.db, userId, 'voice')).length > 0;
-      return !replaced && media.update(ctx.db, id, { status: 'approved', eraseAt: null });
-    },
-  },
-
-  message: {
-    async remove(ctx, { id }) {
-      const frame = { type: FRAMES.messageHidden, messageId: id };
-      const inMatch = await matches.setMessageRemoved(ctx.db, id, true);
-      if (inMatch) {
-        await sendFrame(ctx, matches.pairOf(inMatch), { ...frame, matchId: inMatch.matchId });
-      } else {
-        const { roomId } = await rooms.setMessageRemoved(ctx.db, id, true);
-        await publish(ctx, { room: roomId, frame: { ...frame, roomId } });
-      }
-      return true;
-    },
-    async restore(ctx, { id }) {
-      const inMatch = await matches.setMessageRemoved(ctx.db, id, false);
-      if (inMatch) await markStale(ctx, matches.pairOf(inMatch), 'messages', 'matches');
-      else await refreshRoom(ctx, (await rooms.setMessageRemoved(ctx.db, id, false)).roomId);
-      return true;
-    },
-  },
-};
-
-async function notify(ctx, user, kind, items, note) {
-  if (user.status === 'deleted') return;
-  const createdAt = ctx.clock.now();
-  for (const content of new Set(items.map((item) => item.kind))) {
-    await decisions.insertNotice(ctx.db, {
-      id: orderedId(createdAt),
-      userId: user.id,
-      kind,
-      content,
-      note,
-      createdAt,
-    });
+/** Gives what the decision's `removed` is to hold, and what to tell the member of each item. */
+export async function takeDown(ctx, user, items) {
+  const standing = await decisions.standingAgainst(ctx.db, user.id);
+  const [removed, told] = [[], []];
+  for (const { id, kind, text, prompt } of items) {
+    const item = { id, kind, text, prompt };
+    const found = await CONTENT[kind].remove(ctx, item, user.id);
+    const listed = standing.some((decision) => lists(decision, item));
+    // Only a reversal brings a message back, so one that is listed was down.
+    const was = kind === 'message' && listed ? null : found;
+    removed.push({ ...item, was: was || ALREADY_DOWN });
+    told.push({ item, kind: was || listed ? 'removed' : 'warned' });
   }
   await memberChanged(ctx, user.id);
+  return { removed, told };
 }
 
-async function applyEach(ctx, step, user, items) {
-  const changed = [];
-  for (const item of items)
-    if (await CONTENT[item.kind][step](ctx, item, user.id)) changed.push(item);
-  return changed;
+async function handOver(ctx, later, item) {
+  const inherits = (other) => isSame(item, other) && other.was === ALREADY_DOWN;
+  later.removed = later.removed.map((it) => (inherits(it) ? { ...it, was: item.was } : it));
+  await decisions.setRemoved(ctx.db, later.id, later.removed);
 }
 
-/** Gives the items that were still up, which are the ones that a reversal puts back. */
-export async function takeDown(ctx, user, items, note) {
-  const removed = await applyEach(ctx, 'remove', user, items);
-  await notify(ctx, user, 'removed', items, note);
-  return removed;
-}
-
-export async function putBack(ctx, user, items) {
-  // Of a deleted account, only messages remain.
-  const remaining =
-    user.status === 'deleted' ? items.filter((item) => item.kind === 'message') : items;
-  await notify(ctx, user, 'restored', await applyEach(ctx, 'restore', user, remaining), '');
+/** For a decision that has been marked as reversed. Gives what to tell the member. */
+export async function putBack(ctx, user, decision) {
+  const standing = await decisions.standingAgainst(ctx.db, user.id);
+  const told = [];
+  for (const item of decision.removed.filter(({ was }) => was !== ALREADY_DOWN)) {
+    const later = standing.find((other) => other.id > decision.id && lists(other, item));
+    // Of a deleted account, only messages remain.
+    const remains = user.status !== 'deleted' || item.kind === 'message';
+    if (later) await handOver(ctx, later, item);
+    else if (remains && (await CONTENT[item.kind].restore(ctx, item, user.id)))
+      told.push({ item, kind: item.was === 'held' ? 'held' : 'restored' });
+  }
+  await memberChanged(ctx, user.id);
+  return told;
 }

@@ -1,0 +1,109 @@
+// What a moderator does to a room message or an idea that they come across. They report it themselves,
+// so it has a case, evidence and a line in the log like any other.
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { MOST_CASES_TOGETHER } from '@left-leaning-dating/rules';
+import { invalid, notFound } from '../../errors.js';
+import * as decisions from '../../models/decisions.js';
+import * as ideas from '../../models/ideas.js';
+import * as reports from '../../models/reports.js';
+import * as rooms from '../../models/rooms.js';
+import * as users from '../../models/users.js';
+import { onceOnly } from '../common/idempotency.js';
+import { slicesOf } from '../common/slices.js';
+import { transact, withMembersLocked } from '../common/transactions.js';
+import { setIdeaStatus } from '../ideas/ideas.js';
+import { gistOf } from '../members/caseGroups.js';
+import { authorOf, ideaText } from '../safety/evidenceCopy.js';
+import { earlierReport, storeReport } from '../safety/reports.js';
+import { decide } from './decisions.js';
+import { reverse } from './reversals.js';
+
+// How far back copies of a text are looked for, in posts.
+const POSTS_SEARCHED = 10_000;
+const AFTER_EVERY_ID = '~';
+
+async function ownReport(ctx, moderatorId, { context, refId, clientId }) {
+  const targetUserId = await authorOf(ctx, { context, refId });
+  if (targetUserId === moderatorId) throw invalid({ refId: 'staffErrors.ownContent' });
+  return { targetUserId, context, refId, clientId, reason: 'other', note: '' };
+}
+
+/** Its case stands apart from any open one, whose reports this moderator has not seen. */
+export async function decideOnTheSpot(ctx, moderatorId, { action, reason, note, ...post }) {
+  const store = async () => {
+    const report = await ownReport(ctx, moderatorId, post);
+    return withMembersLocked(ctx, [moderatorId, report.targetUserId], async (ctx) => {
+      const { caseId } = await storeReport(ctx, moderatorId, report, {
+        byStaff: true,
+        apart: true,
+      });
+      return decide(ctx, moderatorId, caseId, { action, reason, note });
+    });
+  };
+  return onceOnly(store, async () => {
+    const earlier = await earlierReport(ctx, moderatorId, post.clientId);
+    return earlier && (await decisions.inCase(ctx.db, earlier.caseId))[0];
+  });
+}
+
+const POSTS = {
+  room: { find: rooms.findMessage, before: reports.roomPostsBefore, textOf: ({ text }) => text },
+  idea: { find: ideas.find, before: ideas.postedBefore, textOf: ideaText },
+};
+
+/** For each other author of the same text, their latest such post. */
+async function copiesOf(ctx, { context, refId }) {
+  const { find, before, textOf } = POSTS[context];
+  const gist = gistOf(textOf(await find(ctx.db, refId)));
+  const byAuthor = new Map();
+  let searched = 0;
+  const read = (last, size) => before(ctx.db, last?.id ?? AFTER_EVERY_ID, size);
+  for await (const posts of slicesOf(read)) {
+    for (const post of posts)
+      if (!byAuthor.has(post.authorId) && gistOf(textOf(post)) === gist)
+        byAuthor.set(post.authorId, post.id);
+    if ((searched += posts.length) >= POSTS_SEARCHED) break;
+  }
+  return byAuthor;
+}
+
+const reportOnce = (ctx, moderatorId, report) =>
+  withMembersLocked(ctx, [moderatorId, report.targetUserId], async (ctx) => {
+    const waiting = await reports.openBy(ctx.db, moderatorId);
+    const earlier = waiting.find(({ refId }) => refId === report.refId);
+    return earlier ?? storeReport(ctx, moderatorId, report, { byStaff: true });
+  });
+
+/** Reports a post, and each active member who posted the same text. Gives a case of their group. */
+export async function gatherCopies(ctx, moderatorId, post) {
+  const first = await ownReport(ctx, moderatorId, post);
+  const { caseId } = await reportOnce(ctx, moderatorId, first);
+  let gathered = 1;
+  for (const [targetUserId, refId] of await copiesOf(ctx, post)) {
+    if (gathered === MOST_CASES_TOGETHER) break;
+    if ([moderatorId, first.targetUserId].includes(targetUserId)) continue;
+    if ((await users.find(ctx.db, targetUserId)).status === 'suspended') continue;
+    await reportOnce(ctx, moderatorId, { ...first, targetUserId, refId });
+    gathered += 1;
+    await letOthersRun();
+  }
+  return { id: caseId };
+}
+
+/** Hiding another's idea is a removal, and showing it again reverses that, so both are in the log. */
+export const markIdea = (ctx, moderator, id, status) =>
+  transact(ctx, async (ctx) => {
+    const idea = await ideas.find(ctx.db, id);
+    if (!idea) throw notFound();
+    if (status !== 'hidden') {
+      for (const { id: decisionId, action, removed } of await decisions.standingAgainst(
+        ctx.db,
+        idea.authorId,
+      ))
+        if (action === 'remove' && removed.length === 1 && removed[0].id === id)
+          await reverse(ctx, moderator.id, decisionId);
+    } else if (idea.status !== 'hidden' && idea.authorId !== moderator.id) {
+      await decideOnTheSpot(ctx, moderator.id, { context: 'idea', refId: id, action: 'remove' });
+    }
+    return setIdeaStatus(ctx, moderator, id, status);
+  });
