@@ -13,7 +13,7 @@ export const listFor = async (db, userId) =>
   }));
 
 export const drop = (db, id, userId) =>
-  db.run`delete from notices where id = ${id} and user_id = ${userId}`;
+  db.one`delete from notices where id = ${id} and user_id = ${userId} returning decision_id`;
 
 export const dropOfDecision = (db, userId, decisionId) =>
   db.run`delete from notices where user_id = ${userId} and decision_id = ${decisionId}`;

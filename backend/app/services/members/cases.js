@@ -2,6 +2,7 @@
 import { LIFETIMES, isAboutAge } from '@left-leaning-dating/rules';
 import * as cases from '../../models/cases.js';
 import { orderedId } from '../common/ids.js';
+import { notifyModerators } from '../notifications/scheduled.js';
 import { joinGroup, pictureMarks } from './caseGroups.js';
 
 const isOpen = (moderationCase) => moderationCase.status === 'open';
@@ -11,12 +12,16 @@ export async function openCase(ctx, fields) {
   const underage = fields.reasons.some(isAboutAge);
   const opened = { id: orderedId(createdAt), createdAt, underage, ...fields };
   await cases.insert(ctx.db, opened);
+  await notifyModerators(ctx, opened);
   return opened;
 }
 
-export function addReasons(ctx, moderationCase, added) {
+export async function addReasons(ctx, moderationCase, added) {
   const reasons = [...new Set([...moderationCase.reasons, ...added])];
-  return cases.setReasons(ctx.db, moderationCase, reasons, reasons.some(isAboutAge));
+  const underage = reasons.some(isAboutAge);
+  await cases.setReasons(ctx.db, moderationCase, reasons, underage);
+  if (underage && !moderationCase.underage)
+    await notifyModerators(ctx, { id: moderationCase.id, underage });
 }
 
 export const closeCase = (ctx, id, status) =>
@@ -46,6 +51,7 @@ export async function reopenCase(ctx, moderationCase) {
     await withdraw(ctx, other.id);
   }
   await cases.update(ctx.db, moderationCase.id, { status: 'open', eraseAt: null, groupId: null });
+  await notifyModerators(ctx, moderationCase);
   await addReasons(
     ctx,
     moderationCase,

@@ -6,7 +6,7 @@ import { APPROVED, settlePhoto } from '../media/photos.js';
 import { closeCase } from '../members/cases.js';
 import { evidenceIn } from './evidence.js';
 import { logDecision, onCase, standingIn } from './log.js';
-import { tell } from './notices.js';
+import { alert, tell } from './notices.js';
 import { ban } from './suspensions.js';
 import { lists, takeDown } from './takedowns.js';
 
@@ -50,6 +50,7 @@ function reasonsFor(moderationCase, { reason, note }) {
 async function dismiss(ctx, { moderatorId, moderationCase, user, standing }, { note = '' }) {
   await closeCase(ctx, moderationCase.id, standing.length ? 'actioned' : 'dismissed');
   const { id } = await logDecision(ctx, moderatorId, moderationCase, { action: 'dismiss', note });
+  if (moderationCase.kind === 'appeal') await alert(ctx, user, id);
   // A case about age may hold a photo that was rejected or deleted, which stays so.
   const photo = moderationCase.mediaId && (await media.find(ctx.db, moderationCase.mediaId));
   if (photo?.status === 'pending') {
@@ -70,6 +71,7 @@ async function act(ctx, { moderatorId, moderationCase, user, standing, content }
   const decision = await logDecision(ctx, moderatorId, moderationCase, entry);
   await media.bar(ctx.db, decision.id, 'removed', idsOf(chosen, 'photo'));
   await tell(ctx, user, decision, told);
+  if (!told.length) await alert(ctx, user, decision.id);
   if (action === 'suspend') await ban(ctx, user, decision.id, idsOf(content, 'photo'));
   return decision;
 }

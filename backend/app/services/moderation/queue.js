@@ -4,6 +4,7 @@ import * as decisions from '../../models/decisions.js';
 import * as queue from '../../models/queue.js';
 import { listOf } from '../common/pagination.js';
 import { withMembersLocked } from '../common/transactions.js';
+import { noteSeen } from '../notifications/notifications.js';
 import { notAbout } from './log.js';
 import { caseView, decisionView, moderatorName } from './views.js';
 
@@ -15,6 +16,7 @@ export const otherViewers = (ctx, reader) => queue.otherViewers(ctx.db, reader.i
 export const countCases = (ctx, reader) => queue.countOpen(ctx.db, reader.id, CASE_KINDS);
 
 export async function listCases(ctx, reader, query) {
+  await noteSeen(ctx, reader.id, 'queue');
   const viewers = await otherViewers(ctx, reader);
   const rows = await queue.page(ctx.db, reader.id, query);
   return listOf(rows, (row) => caseView(ctx, reader, row, viewers));

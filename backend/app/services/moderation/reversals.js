@@ -3,12 +3,11 @@ import { AppError, invalid } from '../../errors.js';
 import * as cases from '../../models/cases.js';
 import * as decisions from '../../models/decisions.js';
 import * as media from '../../models/media.js';
-import * as notices from '../../models/notices.js';
 import * as users from '../../models/users.js';
 import { closeCase, reopenCase, reopenPhotoCase } from '../members/cases.js';
 import { holdAgain } from './content.js';
 import { logDecision, notAbout, onCase, standingIn } from './log.js';
-import { tell } from './notices.js';
+import { takeBackNotices, tell } from './notices.js';
 import { liftBan } from './suspensions.js';
 import { lists, putBack } from './takedowns.js';
 
@@ -70,7 +69,7 @@ export async function reverse(ctx, moderatorId, decisionId, note = '') {
     if (decision.reversed) throw new AppError('already_decided', 'staffErrors.alreadyReversed');
     if (decision.action === 'reverse') throw invalid({ id: 'staffErrors.reversalIsFinal' });
     await decisions.markReversed(ctx.db, decisionId);
-    await notices.dropOfDecision(ctx.db, user.id, decisionId);
+    await takeBackNotices(ctx, user, decisionId);
     const undo = decision.action === 'dismiss' ? undoDismissal : undoAction;
     await undo(ctx, moderationCase, user, decision);
     const granted = decision.action === 'suspend' && (await lift(ctx, moderatorId, decision));
