@@ -5,6 +5,7 @@ export * from './filters.js';
 export * from './languages/index.js';
 export * from './languages/phrase.js';
 export * from './limits.js';
+export * from './moderation.js';
 export * from './protocol.js';
 export * from './typing.js';
 export * from './vocabulary.js';

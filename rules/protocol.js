@@ -15,6 +15,7 @@ export const ERROR_STATUS = {
   photo_limit: 409,
   limit_reached: 409,
   already_decided: 409,
+  case_changed: 409,
   too_large: 413,
   unsupported_media: 415,
   rate_limited: 429,

@@ -3,16 +3,9 @@ import * as z from 'zod/mini';
 import { OPEN_FILTERS } from './filters.js';
 import { phrase } from './languages/phrase.js';
 import { DAILY_LIMITS, LIMITS } from './limits.js';
+import { REPORT_CONTEXTS, REPORT_REASONS } from './moderation.js';
 import { readCode, readEmail, readHeight, textLength } from './typing.js';
-import {
-  CAUSES,
-  GENDERS,
-  INTENTIONS,
-  LIFESTYLE,
-  PROMPTS,
-  REPORT_CONTEXTS,
-  REPORT_REASONS,
-} from './vocabulary.js';
+import { CAUSES, GENDERS, INTENTIONS, LIFESTYLE, PROMPTS } from './vocabulary.js';
 
 // Neither database can store a NUL or half of a surrogate pair.
 const storable = (text) => text.replace(/\0/g, '').replace(/\p{Cs}/gu, '\uFFFD');

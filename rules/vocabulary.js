@@ -117,11 +117,6 @@ export const INTENTIONS = {
   friendship: Object.keys(FRIENDSHIP_INTENTIONS),
 };
 export const LIFESTYLE = Object.keys(LIFESTYLE_LABELS);
-export const REPORT_REASONS = Object.keys(REPORT_REASON_LABELS);
-export const REPORT_CONTEXTS = ['card', 'conversation', 'room'];
-export const CASE_KINDS = ['report', 'photo', 'appeal'];
-export const CASE_ACTIONS = ['dismiss', 'remove', 'suspend'];
-export const IDEA_STATUSES = ['open', 'planned', 'built', 'hidden'];
 
 export const intentionsIn = (mode, intentions) =>
   intentions.filter((id) => INTENTIONS[mode].includes(id));

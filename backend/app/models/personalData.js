@@ -1,5 +1,6 @@
 // Everything stored about one member, for their export and their deletion.
 import { sql } from 'kysely';
+import { setWithheld } from './ideas.js';
 
 export async function collect(db, id) {
   return {
@@ -17,7 +18,10 @@ export async function collect(db, id) {
     roomMessages:
       await db.all`select room_id, text, sent_at from room_messages where sender_id = ${id} order by id`,
     blocks: await db.all`select blocked_id, created_at from blocks where blocker_id = ${id}`,
-    reports: await db.all`select c.target_user_id, r.context, r.reason, r.note, r.created_at
+    // Members are never told who wrote an idea.
+    reports:
+      await db.all`select case when r.context <> 'idea' then c.target_user_id end as target_user_id,
+      r.context, r.reason, r.note, r.created_at
       from reports r join cases c on c.id = r.case_id where r.reporter_id = ${id} order by r.id`,
     appeals:
       await db.all`select text, status, created_at from cases where target_user_id = ${id} and kind = 'appeal'`,
@@ -46,12 +50,13 @@ const OWNED = [
   ['notices', 'user_id'],
   ['notifications', 'user_id'],
   ['mailings', 'user_id'],
+  ['case_viewers', 'moderator_id'],
   ['idea_votes', 'user_id'],
   ['ideas', 'author_id'],
 ];
 
 export async function erase(db, id) {
-  await db.run`update ideas set votes = votes - 1 where id in (select idea_id from idea_votes where user_id = ${id})`;
+  await setWithheld(db, id, true);
   for (const [table, column] of OWNED) {
     await db.run`delete from ${sql.table(table)} where ${sql.ref(column)} = ${id}`;
   }

@@ -1,12 +1,9 @@
 import { appealForm, deletionForm } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
-import {
-  accountOf,
-  deleteAccount,
-  dismissNotice,
-  exportAccount,
-} from '../services/profile/account.js';
+import { languageOf } from '../languages.js';
+import { accountOf, deleteAccount, exportAccount } from '../services/profile/account.js';
 import { registerDevice, unregisterDevices } from '../services/entry/sessions.js';
+import { dismissNotice } from '../services/moderation/notices.js';
 import { appeal } from '../services/moderation/suspensions.js';
 import { byId, printable } from './inputs.js';
 import * as shapes from './responses.js';
@@ -19,16 +16,14 @@ const device = z.object({
 export function accountRoutes(route, ctx) {
   const access = 'anyMember';
 
-  route(
-    'GET /account',
-    { summary: 'The own account', access, gives: shapes.account },
-    ({ caller }) => accountOf(ctx, caller.id),
+  route('GET /account', { summary: 'The own account', access, gives: shapes.account }, (request) =>
+    accountOf(ctx, request.caller.id, languageOf(request)),
   );
 
   route(
     'GET /account/export',
     { summary: 'All own data', access, gives: shapes.accountExport },
-    ({ caller }) => exportAccount(ctx, caller.id),
+    (request) => exportAccount(ctx, request.caller.id, languageOf(request)),
   );
 
   route(

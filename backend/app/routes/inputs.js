@@ -18,6 +18,9 @@ export const printable = (name, most) => {
     .regex(/^[^\p{Cc}\p{Cs}]+$/u, error);
 };
 
+export const oneOf = (choices) =>
+  z.enum(choices, phrase('staffErrors.oneOf', { choices: choices.join(', ') }));
+
 export const clientId = printable('clientId', 100);
 
 export const mode = z.enum(MODES, 'fields.mode');

@@ -1,12 +1,5 @@
 // What may leave the server. A field that is not named here is dropped from the response.
-import {
-  CASE_ACTIONS,
-  CASE_KINDS,
-  DISTANCE_BANDS,
-  GENDERS,
-  IDEA_STATUSES,
-  MODES,
-} from '@left-leaning-dating/rules';
+import { DISTANCE_BANDS, GENDERS, MODES } from '@left-leaning-dating/rules';
 import { z } from 'zod';
 
 const text = z.string();
@@ -191,67 +184,3 @@ export const room = z.object({
 });
 
 export const made = z.object({ id: text });
-
-const aboutMember = { id: text, targetUserId: text, targetName: text, createdAt: text };
-
-export const caseCounts = z.record(z.enum(CASE_KINDS), whole);
-
-export const caseSummary = z.object({
-  ...aboutMember,
-  kind: z.enum(CASE_KINDS),
-  status: z.enum(['open', 'actioned', 'dismissed', 'withdrawn']),
-  underage: yesOrNo,
-  reasons: texts,
-  reporters: whole,
-});
-
-export const decision = z.object({
-  ...aboutMember,
-  caseId: text,
-  caseKind: z.enum(CASE_KINDS),
-  moderatorName: text,
-  action: z.enum([...CASE_ACTIONS, 'reverse']),
-  note: text,
-  reversed: yesOrNo,
-});
-
-const report = z.object({
-  id: text,
-  reporterId: text,
-  context: text,
-  reason: text,
-  note: text,
-  createdAt: text,
-  profile: z
-    .object({ age: whole, ...selfDescription })
-    .partial({ pronouns: true, causes: true, answers: true })
-    .nullable(),
-  messages: z.array(
-    z.object({
-      id: text,
-      senderName: text,
-      fromTarget: yesOrNo,
-      reported: yesOrNo,
-      text,
-      sentAt: text,
-    }),
-  ),
-});
-
-export const caseDetail = caseSummary.extend({
-  targetStatus: z.enum(['active', 'suspended', 'deleted']),
-  text: maybeText,
-  suspensionId: maybeText,
-  content: z.array(z.object({ id: text, kind: text, text: maybeText, url: maybeText })),
-  reports: z.array(report),
-  history: z.array(decision),
-});
-
-export const idea = z.object({
-  id: text,
-  title: text,
-  text,
-  votes: whole,
-  voted: yesOrNo,
-  status: z.enum(IDEA_STATUSES),
-});

@@ -2,6 +2,9 @@
 
 /** Stored values that a migration rewrites or drops, as `table.columnInCamelCase`. */
 export const CHANGED_COLUMNS = {
+  'decisions.removed': 'Each item gains how it stood before, for a reversal to go back to.',
+  'decisions.note': 'A default reason becomes ids in `reasons`, worded for each reader.',
+  'notices.note': 'As for decisions.',
   'matches.remindAt': 'An unstarted match gains the reminder that follows a day with no message.',
 };
 
@@ -9,4 +12,7 @@ export const CHANGED_COLUMNS = {
 export const CHANGED_TABLES = {};
 
 /** Each is a pattern for "person path.to.the.value" in what members read. */
-export const CHANGED_READS = [];
+export const CHANGED_READS = [
+  // A default reason is now a whole sentence.
+  /^(admirer \/account\.notices|moderator \/moderation\/decisions\.items)\.0\.note$/,
+];

@@ -90,11 +90,15 @@ export const expectations = (s) => ({
   'GET /moderation/counts': [STAFF],
   'GET /moderation/cases': [STAFF],
   'GET /moderation/cases/:id': [STAFF, `/moderation/cases/${s.caseId}`],
+  'GET /moderation/cases/:id/group': [STAFF, `/moderation/cases/${s.caseId}/group`],
+  'PUT /moderation/cases/:id/viewing': [STAFF, `/moderation/cases/${s.caseId}/viewing`],
+  'DELETE /moderation/cases/:id/viewing': [STAFF, `/moderation/cases/${s.caseId}/viewing`],
   'POST /moderation/cases/:id/decision': [
     STAFF,
     `/moderation/cases/${s.caseId}/decision`,
     { action: 'dismiss' },
   ],
+  'POST /moderation/decisions': [STAFF, null, { action: 'dismiss', cases: [{ id: s.caseId }] }],
   'GET /moderation/decisions': [STAFF],
   'POST /moderation/decisions/:id/reversal': [
     STAFF,
@@ -107,6 +111,12 @@ export const expectations = (s) => ({
   'PUT /ideas/:id/vote': [ACTIVE, `/ideas/${s.ideaId}/vote`],
   'DELETE /ideas/:id/vote': [ACTIVE, `/ideas/${s.ideaId}/vote`],
   'PATCH /ideas/:id': [STAFF, `/ideas/${s.ideaId}`, { status: 'planned' }],
+  'POST /moderation/posts/copies': [STAFF, null, { context: 'idea', refId: s.ideaId }],
+  'POST /moderation/posts/decision': [
+    STAFF,
+    null,
+    { context: 'idea', refId: s.ideaId, action: 'remove' },
+  ],
 
   'POST /auth/signout': [ANY_MEMBER],
   'DELETE /account': [ANY_MEMBER, null, { confirm: 'DELETE' }],

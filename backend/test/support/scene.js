@@ -62,6 +62,7 @@ async function addStaffWork(world, { member, partner, moderator, suspended }, ro
     contentIds: [content.find(({ kind }) => kind === 'bio').id],
   });
   const suspension = await decide(suspended, { action: 'suspend' });
+  await ok(moderator.put(`/moderation/cases/${caseOf(partner)}/viewing`));
   return { caseId: caseOf(partner), decisionId: suspension.id };
 }
 

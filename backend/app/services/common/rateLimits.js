@@ -22,6 +22,10 @@ export const DEFAULT_LIMITS = {
   hiddenFrom: 200,
   sessions: 20,
   devices: 5,
+  ideas: 200,
+  votes: 2000,
+  openReports: 500,
+  reportsInACase: 50,
 };
 
 /** Counted in the database, and so exact across nodes. */

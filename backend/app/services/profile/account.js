@@ -1,6 +1,6 @@
 import { CLOSE_CODES, MODES } from '@left-leaning-dating/rules';
 import { signedOut } from '../../errors.js';
-import * as decisions from '../../models/decisions.js';
+import { translatorFor } from '../../languages.js';
 import * as entry from '../../models/entry.js';
 import * as personalData from '../../models/personalData.js';
 import * as sessions from '../../models/sessions.js';
@@ -12,10 +12,10 @@ import { syncDeckRows } from '../members/deckRows.js';
 import { isoTime } from '../common/pagination.js';
 import { ownPhotos } from '../media/photos.js';
 import { filtersOf, ownProfile } from './profiles.js';
+import { noticesOf } from '../moderation/notices.js';
 import { cutOff, suspensionOf } from '../moderation/suspensions.js';
 import { discardAll, ownVoice, tryErasing } from '../media/uploads.js';
 import { logFailure } from '../common/failures.js';
-import { markStale } from '../common/events.js';
 import { withMembersLocked } from '../common/transactions.js';
 
 const withIsoTimes = (row) =>
@@ -32,14 +32,15 @@ async function livingUser(ctx, memberId) {
   return user;
 }
 
-export async function accountOf(ctx, memberId) {
+export async function accountOf(ctx, memberId, language) {
+  const t = translatorFor(language);
   const user = await livingUser(ctx, memberId);
   const [profile, photos, voice, notices, suspension] = await Promise.all([
     ownProfile(ctx, memberId),
     ownPhotos(ctx, memberId),
     ownVoice(ctx, memberId),
-    decisions.noticesFor(ctx.db, memberId),
-    suspensionOf(ctx, user),
+    noticesOf(ctx, t, memberId),
+    suspensionOf(ctx, t, user),
   ]);
   return {
     ...user,
@@ -49,29 +50,24 @@ export async function accountOf(ctx, memberId) {
     profile,
     photos,
     voice,
-    notices: notices.map(withIsoTimes),
+    notices,
     suspension,
   };
 }
 
-export async function exportAccount(ctx, memberId) {
+export async function exportAccount(ctx, memberId, language) {
   const records = Object.entries(await personalData.collect(ctx.db, memberId));
   const filters = await Promise.all(
     MODES.map(async (mode) => [mode, await filtersOf(ctx, memberId, mode)]),
   );
   return {
-    ...(await accountOf(ctx, memberId)),
+    ...(await accountOf(ctx, memberId, language)),
     filters: Object.fromEntries(filters),
     records: {
       ...Object.fromEntries(records.map(([name, rows]) => [name, rows.map(withIsoTimes)])),
       devices: await sessions.devicesOf(ctx.db, memberId),
     },
   };
-}
-
-export async function dismissNotice(ctx, memberId, id) {
-  await decisions.dropNotice(ctx.db, id, memberId);
-  await markStale(ctx, [memberId], 'account');
 }
 
 const BARE = {
