@@ -30,10 +30,10 @@ export function birthdayAt(birthDate, age) {
   return rolledDate(year + age, month, day);
 }
 
-/** What is wrong with a birth date as a date, or null. Being under 18 is not a field error. */
+/** What is wrong with a birth date as a date, as a phrase, or null. Being under 18 is not a field error. */
 export function birthDateProblem(birthDate, today) {
-  if (!isCalendarDate(birthDate)) return 'That date does not exist. Check the day and the month.';
-  if (birthDate > today) return 'That date is in the future.';
-  if (ageOn(birthDate, today) > LIMITS.ageMax) return 'That is too long ago. Check the year.';
+  if (!isCalendarDate(birthDate)) return 'gate.noSuchDate';
+  if (birthDate > today) return 'gate.futureDate';
+  if (ageOn(birthDate, today) > LIMITS.ageMax) return 'gate.tooLongAgo';
   return null;
 }

@@ -27,18 +27,18 @@ onBothEngines('the adults-only gate', {}, (world) => {
     assert.deepEqual(await tablesHolding(world.ctx, '2009-01-07'), []);
   });
 
-  test('the hold ends on the 18th birthday or after 180 days, whichever is sooner', async () => {
+  test('the hold ends with the month of the 18th birthday, which it does not give away, or after 180 days, whichever is sooner', async () => {
     await ok((await gateFor('soon@example.org'))('2009-01-08'));
     await ok((await gateFor('child@example.org'))('2015-06-01'));
     const statuses = async () => [
       (await world.signIn('soon@example.org')).status,
       (await world.signIn('child@example.org')).status,
     ];
-    world.clock.advance(35 * HOUR);
+    world.clock.set('2027-01-31T23:00:00Z');
     assert.deepEqual(await statuses(), ['blocked', 'blocked']);
     world.clock.advance(HOUR);
     assert.deepEqual(await statuses(), ['new', 'blocked']);
-    world.clock.advance(179 * DAY);
+    world.clock.advance(155 * DAY);
     assert.deepEqual(await statuses(), ['new', 'new']);
   });
 
@@ -74,12 +74,29 @@ onBothEngines('the adults-only gate', {}, (world) => {
     assert.equal((await ok(declare('1990-01-01'))).status, 'member');
   });
 
-  test('a sign-up token makes one account, however often it is sent', async () => {
-    const declare = await gateFor('twice@example.org');
-    const outcomes = await Promise.all(
-      Array.from({ length: 6 }, () => outcome(declare('1990-01-01'))),
-    );
-    assert.deepEqual(outcomes.sort(), ['ok', ...Array(5).fill('unauthorized')]);
+  test('a sign-up token makes one account, and repeats its answer only to the same date', async () => {
+    const [declare, other] = [
+      await gateFor('twice@example.org'),
+      await gateFor('twice@example.org'),
+    ];
+    const answers = await Promise.all(Array.from({ length: 6 }, () => ok(declare('1990-01-01'))));
+    assert.equal(new Set(answers.map(({ token }) => token)).size, 1);
+    assert.equal(await outcome(declare('1991-01-01')), 'unauthorized');
+    assert.equal(await outcome(other('1990-01-01')), 'unauthorized');
+    await ok(clientOf(world.url, answers[0].token).post('/auth/signout'));
+    assert.equal(await outcome(declare('1990-01-01')), 'unauthorized');
+  });
+
+  test("the store's signal closes the gate to an adult's date, and opens it to nobody", async () => {
+    const adult = await gateFor('signalled@example.org');
+    assert.deepEqual(await ok(adult('1990-01-01', { storeSaysMinor: true })), {
+      status: 'blocked',
+    });
+    assert.deepEqual(await ok(adult('1990-01-01')), { status: 'blocked' });
+    const minor = await gateFor('vouched@example.org');
+    assert.deepEqual(await ok(minor('2012-01-01', { storeSaysMinor: false })), {
+      status: 'blocked',
+    });
   });
 
   test('no route changes the birth date or the role', async () => {

@@ -1,28 +1,16 @@
-// What stands between an email and an account: codes, sign-up tokens, holds and bans.
+// What stands between an email and an account: sign-up tokens, holds and bans.
 
-export const saveCode = (db, emailHash, code) =>
-  db.upsert('codes', { emailHash }, { ...code, tries: 0 });
-
-/** Counts the try before anything is compared, so parallel guesses cannot share one. */
-export const countTry = (db, emailHash) =>
-  db.one`update codes set tries = tries + 1 where email_hash = ${emailHash} returning *`;
-
-export const spendCode = (db, emailHash, codeHash) =>
-  db.run`delete from codes where email_hash = ${emailHash} and code_hash = ${codeHash}`;
-
-export const dropCode = (db, emailHash) =>
-  db.one`delete from codes where email_hash = ${emailHash} returning tries`;
-
-export const insertSignUp = (db, signUp) => db.insert('signUps', signUp);
+export const insertSignUp = (db, signUp) => db.insertNew('signUps', signUp);
 
 export const findSignUp = (db, tokenHash, now) =>
   db.one`select * from sign_ups where token_hash = ${tokenHash} and expires_at > ${now}`;
 
-export const forgetSignUpEmail = (db, emailHash) =>
-  db.update('signUps', { emailHash }, { email: null });
+/** The tokens stay, so that a repeat gets the same answer, but can make no account. */
+export const spendSignUps = (db, match) =>
+  db.update('signUps', match, { email: null, asker: null });
 
-export const dropSignUps = (db, emailHash) =>
-  db.run`delete from sign_ups where email_hash = ${emailHash}`;
+export const dropSpentSignUps = (db, emailHash) =>
+  db.run`delete from sign_ups where email_hash = ${emailHash} and email is null`;
 
 export const saveHold = (db, emailHash, expiresAt) =>
   db.upsert('holds', { emailHash }, { expiresAt });
@@ -38,14 +26,14 @@ export const isBarred = async (db, emailHash, now) =>
 
 export const insertBan = (db, ban) => db.insert('bans', ban);
 
-export const dropBan = (db, decisionId) =>
-  db.one`delete from bans where decision_id = ${decisionId} returning *`;
+/** A ban has a row for each mailbox of its person's. Gives them. */
+export const dropBans = (db, decisionId) =>
+  db.all`delete from bans where decision_id = ${decisionId} returning *`;
 
 export const firstBan = (db, emailHash) =>
   db.one`select * from bans where email_hash = ${emailHash} order by decision_id limit 1`;
 
-export async function dropExpired(db, { now, codesBefore }) {
-  await db.run`delete from codes where expires_at <= ${codesBefore}`;
+export async function dropExpired(db, now) {
   await db.run`delete from sign_ups where expires_at <= ${now}`;
   await db.run`delete from holds where expires_at <= ${now}`;
 }

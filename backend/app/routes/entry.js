@@ -12,12 +12,21 @@ import { languageOf } from '../languages.js';
 import { passGate } from '../services/entry/ageGate.js';
 import { checkHealth } from '../services/operator/operator.js';
 import { statesIn } from '../services/common/regions.js';
-import { signOut } from '../services/entry/sessions.js';
+import { revoke, signOut } from '../services/entry/sessions.js';
 import { sendCode, verifyCode } from '../services/entry/signIn.js';
-import { timeZone } from './inputs.js';
+import { clientId, printable, timeZone } from './inputs.js';
+import { networkOf } from './network.js';
 import * as shapes from './responses.js';
 
-const DATE_MESSAGE = 'Give the date as YYYY-MM-DD.';
+const DATE_MESSAGE = 'gate.dateFormat';
+
+const asking = z.object({ email, clientId: clientId.optional() });
+
+const answering = asking.extend({ code, platform: printable('platform', 20).optional() });
+
+const revocation = z.object({
+  tokenSha256: z.string('signIn.needsDigest').regex(/^[\da-f]{64}$/i, 'signIn.needsDigest'),
+});
 
 const declaration = z.object({
   birthDate: z
@@ -25,7 +34,8 @@ const declaration = z.object({
     .trim()
     .regex(/^\d{4}-\d{2}-\d{2}$/, DATE_MESSAGE),
   timeZone,
-  acceptTerms: z.literal(true, 'Accept the terms to continue.'),
+  acceptTerms: z.literal(true, 'gate.needsTerms'),
+  storeSaysMinor: z.boolean().optional(),
 });
 
 export function entryRoutes(route, ctx) {
@@ -59,10 +69,20 @@ export function entryRoutes(route, ctx) {
     {
       summary: 'Mail a one-time code',
       access: 'visitor',
-      body: z.object({ email }),
-      rateLimit: { max: ctx.limits.addressCodesInTenMinutes, timeWindow: 10 * MINUTE },
+      stores: { cap: 'codesAnHour' },
+      body: asking,
+      rateLimit: {
+        max: ctx.limits.addressCodesInTenMinutes,
+        timeWindow: 10 * MINUTE,
+        keyGenerator: networkOf,
+      },
     },
-    ({ body }) => sendCode(ctx, body.email),
+    (request) =>
+      sendCode(ctx, {
+        ...request.body,
+        network: networkOf(request),
+        language: languageOf(request),
+      }),
   );
 
   route(
@@ -70,19 +90,32 @@ export function entryRoutes(route, ctx) {
     {
       summary: 'Trade a code for a token',
       access: 'visitor',
-      body: z.object({ email, code }),
+      stores: { cap: 'sessions' },
+      body: answering,
       gives: shapes.entry,
     },
-    ({ body }) => verifyCode(ctx, body),
+    (request) => verifyCode(ctx, { ...request.body, network: networkOf(request) }),
   );
 
   route(
     'POST /auth/birthdate',
-    { summary: 'Pass the age gate', access: 'signUp', body: declaration, gives: shapes.entry },
+    {
+      summary: 'Pass the age gate',
+      access: 'signUp',
+      stores: { onePer: 'email' },
+      body: declaration,
+      gives: shapes.entry,
+    },
     ({ caller, body }) => passGate(ctx, caller, body),
   );
 
   route('POST /auth/signout', { summary: 'End this session', access: 'anyMember' }, ({ caller }) =>
     signOut(ctx, caller),
+  );
+
+  route(
+    'POST /auth/revoke',
+    { summary: "End a session by its token's hash", access: 'visitor', body: revocation },
+    ({ body }) => revoke(ctx, body.tokenSha256),
   );
 }

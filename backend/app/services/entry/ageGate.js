@@ -5,42 +5,46 @@ import {
   ageOn,
   birthDateProblem,
   birthdayAt,
+  dateParts,
   isAdultAge,
 } from '@left-leaning-dating/rules';
 import { invalid, signedOut } from '../../errors.js';
 import * as entry from '../../models/entry.js';
 import * as users from '../../models/users.js';
-import { dayStart, localDate } from '../common/calendar.js';
-import { hashToken } from '../common/hashes.js';
+import { localDate } from '../common/calendar.js';
+import { hashToken, keyedHash } from '../common/hashes.js';
 import { randomId } from '../common/ids.js';
-import { startSession } from './sessions.js';
 import { transact } from '../common/transactions.js';
+import { inherit } from './mailboxes.js';
+import { findSession, startSession } from './sessions.js';
 
 const BLOCKED = { status: 'blocked' };
 
-async function standingSignUp(ctx, tokenHash) {
-  const signUp = await entry.findSignUp(ctx.db, tokenHash, ctx.clock.now());
+export async function signUpFor(ctx, token = '') {
+  const signUp = await entry.findSignUp(ctx.db, hashToken(token), ctx.clock.now());
   if (!signUp) throw signedOut();
-  return signUp;
+  return { ...signUp, token };
 }
 
-export const signUpFor = (ctx, token) => standingSignUp(ctx, hashToken(token ?? ''));
-
-async function hold(ctx, emailHash, { birthDate, timeZone }) {
-  const comesOfAge = dayStart(timeZone, birthdayAt(birthDate, LIMITS.ageMin));
-  await entry.saveHold(
-    ctx.db,
-    emailHash,
-    Math.min(ctx.clock.now() + LIFETIMES.underageHold, comesOfAge),
-  );
-  await entry.forgetSignUpEmail(ctx.db, emailHash);
-  return BLOCKED;
+/** The end of the month, not the day, so that a stored expiry gives no birth date away. */
+function adultBy(birthDate) {
+  const [year, month] = dateParts(birthdayAt(birthDate, LIMITS.ageMin));
+  return Date.UTC(year, month);
 }
 
-async function admit(ctx, { email, emailHash }, { birthDate, timeZone }) {
+/** Keeps a minor's mailbox from the gate. Without their birth date, it is for the longest time. */
+export async function hold(ctx, emailHash, birthDate) {
+  const longest = ctx.clock.now() + LIFETIMES.underageHold;
+  const expiresAt = birthDate ? Math.min(longest, adultBy(birthDate)) : longest;
+  await entry.saveHold(ctx.db, emailHash, expiresAt);
+  await entry.spendSignUps(ctx.db, { emailHash });
+}
+
+async function admit(ctx, signUp, { birthDate, timeZone }, token) {
+  const { email, emailHash } = signUp;
   const now = ctx.clock.now();
   const id = randomId();
-  await entry.dropSignUps(ctx.db, emailHash);
+  await entry.spendSignUps(ctx.db, { email });
   await users.insert(ctx.db, {
     id,
     email,
@@ -52,22 +56,34 @@ async function admit(ctx, { email, emailHash }, { birthDate, timeZone }) {
     createdAt: now,
     termsAcceptedAt: now,
   });
-  return { status: 'member', token: await startSession(ctx, id) };
+  await inherit(ctx, id, emailHash);
+  return startSession(ctx, id, token, signUp);
 }
 
-export function passGate(ctx, { tokenHash, emailHash }, declared) {
-  const today = localDate(declared.timeZone, ctx.clock.now());
-  const problem = birthDateProblem(declared.birthDate, today);
+/** `storeSaysMinor` is the phone's store's age signal. It can close the gate, and never opens it. */
+export function passGate(ctx, { token: signUpToken, emailHash }, declared) {
+  const { birthDate, timeZone, storeSaysMinor } = declared;
+  const today = localDate(timeZone, ctx.clock.now());
+  const problem = birthDateProblem(birthDate, today);
   if (problem) throw invalid({ birthDate: problem });
+  // The same answer to the same request, so that one that was lost can be asked for again.
+  const token = keyedHash(ctx, 'session', signUpToken, birthDate);
 
   return transact(ctx, async (ctx) => {
     // Two dates sent at once are judged one after the other.
     await ctx.db.lock(emailHash);
-    const signUp = await standingSignUp(ctx, tokenHash);
+    const signUp = await signUpFor(ctx, signUpToken);
+    if (await findSession(ctx, token)) return { status: 'member', token };
     if (await entry.isBarred(ctx.db, emailHash, ctx.clock.now())) return BLOCKED;
     if (!signUp.email) throw signedOut();
-    return isAdultAge(ageOn(declared.birthDate, today))
-      ? admit(ctx, signUp, declared)
-      : hold(ctx, emailHash, declared);
+    const adult = isAdultAge(ageOn(birthDate, today));
+    if (adult && !storeSaysMinor) return admit(ctx, signUp, declared, token);
+    await hold(ctx, emailHash, adult ? null : birthDate);
+    return BLOCKED;
   });
 }
+
+/** Whether an account may be opened at this address, or moved to it. Call with the mailbox locked. */
+export const isFree = async (ctx, email, emailHash) =>
+  !(await users.findByEmail(ctx.db, email)) &&
+  !(await entry.isBarred(ctx.db, emailHash, ctx.clock.now()));

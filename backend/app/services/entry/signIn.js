@@ -1,75 +1,81 @@
-import { randomInt } from 'node:crypto';
-import { LIFETIMES, LIMITS, MINUTE, TOO_MANY_TRIES } from '@left-leaning-dating/rules';
-import { AppError } from '../../errors.js';
+import { DAY, LIFETIMES, MINUTE } from '@left-leaning-dating/rules';
+import { translatorFor } from '../../languages.js';
+import * as codes from '../../models/codes.js';
 import * as entry from '../../models/entry.js';
+import * as mailboxes from '../../models/mailboxes.js';
 import * as users from '../../models/users.js';
-import { refund, spend } from '../common/rateLimits.js';
-import { hashEmail, hashToken, keyedHash, sameHash } from '../common/hashes.js';
+import { hashAddress, hashEmail, hashToken, keyedHash } from '../common/hashes.js';
 import { newToken } from '../common/ids.js';
-import { startSession } from './sessions.js';
-import { transact } from '../common/transactions.js';
+import { guess, isRefusal, mailCode, spendCode, withGuesses, wrongCode } from './codes.js';
+import { adoptOldHashes } from './mailboxes.js';
+import { endIdleSessions, findSession, startSession } from './sessions.js';
 
-const randomCode = () =>
-  String(randomInt(10 ** LIMITS.codeDigits)).padStart(LIMITS.codeDigits, '0');
+const DEVICE_KNOWN_FOR = 365 * DAY;
+
+/** With the email in it, so that the database does not link two accounts on one device. */
+export const deviceAt = (ctx, email, clientId) => keyedHash(ctx, 'device', email, clientId);
+
+async function askerOf(ctx, { email, clientId, network }) {
+  if (!clientId) return { id: keyedHash(ctx, 'network', email, network), network, anonymous: true };
+  const id = deviceAt(ctx, email, clientId);
+  return { id, network, trusted: await codes.isKnown(ctx.db, id) };
+}
 
 // Anyone may be looking at the inbox, so the mail names neither the app nor what it is for.
-const codeMail = (to, code) => ({
-  to,
-  subject: 'Your sign-in code',
-  text: `Your code is ${code}\n\nIt works once, for ${LIFETIMES.code / MINUTE} minutes. If you did not ask for it, ignore this message.\n`,
+const codeMail = (t) => (code) => ({
+  subject: t('signInMail.subject'),
+  text: t('signInMail.text', { code, minutes: LIFETIMES.code / MINUTE }),
 });
 
 /** Never looks at who is a member, so its answer and its timing cannot tell. */
-export async function sendCode(ctx, email) {
-  const emailHash = hashEmail(ctx, email);
-  await spend(ctx, 'codesAnHour', emailHash);
-  const code = ctx.demo?.code ?? randomCode();
-  await entry.saveCode(ctx.db, emailHash, {
-    codeHash: keyedHash(ctx, 'code', email, code),
-    expiresAt: ctx.clock.now() + LIFETIMES.code,
-  });
-  try {
-    await ctx.mail.send(codeMail(email, code));
-  } catch (error) {
-    // The unsent code is voided before its count is given back, or an outage would buy free guesses.
-    const unsent = await entry.dropCode(ctx.db, emailHash);
-    if (unsent?.tries === 0) await refund(ctx, 'codesAnHour', emailHash);
-    throw error;
-  }
+export async function sendCode(ctx, request) {
+  const asker = await askerOf(ctx, request);
+  await mailCode(ctx, { email: request.email, asker }, codeMail(translatorFor(request.language)));
 }
 
-const wrongCode = () =>
-  new AppError('wrong_code', 'That code is not right. Check the latest email.');
+/** `repeat` is of a code that was used: it gives again what still stands, and starts no session twice. */
+async function enter(ctx, { email, token, device, repeat }) {
+  const now = ctx.clock.now();
+  const emailHash = hashEmail(ctx, email);
+  const tokenHash = hashToken(token);
+  await ctx.db.lock(emailHash);
+  const user = await users.findByEmail(ctx.db, email);
+  if (user && repeat)
+    return (await findSession(ctx, token)) ? { status: 'member', token } : wrongCode();
+  if (user) return startSession(ctx, user.id, token, device);
 
-/** Every wrong guess gets one answer, or guessing would show who has just asked for a code. */
-async function checkCode(ctx, email, emailHash, code) {
-  const codeHash = keyedHash(ctx, 'code', email, code);
-  const sent = await entry.countTry(ctx.db, emailHash);
-  if (!sent || !sameHash(sent.codeHash, codeHash)) throw wrongCode();
-  if (sent.expiresAt <= ctx.clock.now())
-    throw new AppError('expired_code', 'That code has expired. Ask for a new one.');
-  if (sent.tries > LIMITS.codeTries)
-    throw new AppError('wrong_code', TOO_MANY_TRIES, { triesLeft: 0 });
-  return codeHash;
+  await adoptOldHashes(ctx, email);
+  if (await entry.isBarred(ctx.db, emailHash, now)) return { status: 'blocked' };
+  const expiresAt = now + LIFETIMES.signUp;
+  await entry.insertSignUp(ctx.db, { tokenHash, email, emailHash, ...device, expiresAt });
+  return { status: 'new', token };
 }
 
-export async function verifyCode(ctx, { email, code }) {
-  const emailHash = hashEmail(ctx, email);
-  const codeHash = await checkCode(ctx, email, emailHash, code);
-  return transact(ctx, async (ctx) => {
-    await ctx.db.lock(emailHash);
-    if (!(await entry.spendCode(ctx.db, emailHash, codeHash))) throw wrongCode();
-    const user = await users.findByEmail(ctx.db, email);
-    if (user) return { status: 'member', token: await startSession(ctx, user.id) };
-    const now = ctx.clock.now();
-    if (await entry.isBarred(ctx.db, emailHash, now)) return { status: 'blocked' };
-    const token = newToken();
-    await entry.insertSignUp(ctx.db, {
-      tokenHash: hashToken(token),
-      email,
-      emailHash,
-      expiresAt: now + LIFETIMES.signUp,
-    });
-    return { status: 'new', token };
+export async function verifyCode(ctx, request) {
+  const { email, code, clientId, platform } = request;
+  const asker = await askerOf(ctx, request);
+  return withGuesses(ctx, async (ctx) => {
+    const row = await guess(ctx, { email, asker }, code);
+    if (isRefusal(row)) return row;
+    await spendCode(ctx, row, { repeatable: Boolean(clientId) });
+    // Made from what the device alone holds, so that a repeat gives the token whose answer was lost.
+    const token = clientId ? keyedHash(ctx, 'token', row.id, clientId, code) : newToken();
+    const device = { platform, asker: clientId && asker.id };
+    return enter(ctx, { email, token, device, repeat: row.used });
   });
+}
+
+/** For an address that an account no longer has. */
+export async function forgetAddress(ctx, { email, emailHash }) {
+  await codes.dropFor(ctx.db, hashAddress(ctx, email));
+  await entry.dropSpentSignUps(ctx.db, emailHash);
+}
+
+export async function clearExpiredEntry(ctx) {
+  const now = ctx.clock.now();
+  // A late code is told apart from a wrong one for a day.
+  await codes.dropOld(ctx.db, { expiredBefore: now - DAY, signedInBefore: now - DEVICE_KNOWN_FOR });
+  await entry.dropExpired(ctx.db, now);
+  await mailboxes.forget(ctx.db, now - LIFETIMES.deletedEmailHash);
+  await endIdleSessions(ctx);
 }

@@ -1,4 +1,5 @@
 import { birthDateProblem, calendarDate, isCalendarDate } from '@left-leaning-dating/rules';
+import { word } from '../../language';
 import { dateInWords } from '../common/dateWords';
 
 // How each month's name starts, in English and in Portuguese.
@@ -56,5 +57,5 @@ export function readBirthDate(typed, today) {
     const problem = `That could be ${choices.map(dateInWords).join(' or ')}. Which did you mean?`;
     return { problem, choices };
   }
-  return { problem: birthDateProblem(dates.find(isCalendarDate) ?? dates[0], today) };
+  return { problem: word(birthDateProblem(dates.find(isCalendarDate) ?? dates[0], today)) };
 }

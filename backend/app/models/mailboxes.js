@@ -1,0 +1,50 @@
+// Which accounts a mailbox has or lately had, and the reverse.
+import { sql } from 'kysely';
+import { some } from './fragments.js';
+
+/** The hashes of the account's mailbox and of those that it has left. */
+export const hashesOf = async (db, userId) =>
+  (
+    await db.all`select email_hash from users where id = ${userId} and email_hash is not null
+      union select email_hash from former_mailboxes where user_id = ${userId}`
+  ).map((row) => row.emailHash);
+
+/** Every account, deleted ones too, that has or had one of these mailboxes. */
+export const holdersOf = (db, hashes) => db.all`
+  select id, status from users where email_hash ${db.among(hashes)}
+  union select u.id, u.status from former_mailboxes f join users u on u.id = f.user_id
+  where f.email_hash ${db.among(hashes)}`;
+
+export const leave = (db, userId, emailHash, leftAt) =>
+  db.upsert('formerMailboxes', { userId, emailHash }, { leftAt });
+
+/** A block keeps a hash, so that it holds for a new account. So does an open report, which may end in a ban. */
+const unwanted = (column) => sql`not ${some`blocks where blocked_id = ${sql.raw(column)}`}
+  and not ${some`cases where target_user_id = ${sql.raw(column)} and status = 'open'`}`;
+
+/** Forgets the mailboxes of accounts that were deleted, or that left them, before this time. */
+export async function forget(db, before) {
+  await db.run`update users set email_hash = null, deleted_at = null
+    where deleted_at <= ${before} and ${unwanted('users.id')}`;
+  await db.run`delete from former_mailboxes
+    where left_at <= ${before} and ${unwanted('former_mailboxes.user_id')}`;
+}
+
+/** Moves whatever is stored under the `old` hashes to `emailHash`. */
+export async function rehash(db, old, emailHash) {
+  const stale = sql`email_hash ${db.among(old)}`;
+  for (const table of ['users', 'sign_ups', 'bans']) {
+    await db.run`update ${sql.table(table)} set email_hash = ${emailHash} where ${stale}`;
+  }
+  const holds = await db.all`delete from holds where ${stale} or email_hash = ${emailHash}
+    returning expires_at`;
+  if (holds.length) {
+    const expiresAt = Math.max(...holds.map((hold) => hold.expiresAt));
+    await db.insert('holds', { emailHash, expiresAt });
+  }
+}
+
+export const emailsAfter = (db, id, most) => db.all`
+  select id, email from users where id > ${id} and email is not null order by id limit ${most}`;
+
+export const emailsAtGate = (db) => db.all`select email from sign_ups where email is not null`;
