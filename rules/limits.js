@@ -27,6 +27,8 @@ export const LIMITS = {
   note: 1000,
   ideaTitle: 100,
   ideaText: 1000,
+  hiddenFrom: 200,
+  hiddenFromLabel: 60,
   codeDigits: 6,
   codeTries: 5,
   page: 50,

@@ -20,9 +20,9 @@ test('someone born on 29 February turns 18 on 1 March', () => {
 });
 
 test('an impossible, future or ancient birth date has its own message', () => {
-  assert.match(birthDateProblem('1990-02-30', '2027-01-06'), /does not exist/);
+  assert.match(birthDateProblem('1990-02-30', '2027-01-06'), /noSuchDate/);
   assert.match(birthDateProblem('2027-01-07', '2027-01-06'), /future/);
-  assert.match(birthDateProblem('1906-01-06', '2027-01-06'), /too long ago/);
+  assert.match(birthDateProblem('1906-01-06', '2027-01-06'), /tooLongAgo/);
   assert.equal(birthDateProblem('1906-01-07', '2027-01-06'), null);
 });
 

@@ -175,3 +175,8 @@ export function deletionFormFor(word) {
 }
 
 export const deletionForm = deletionFormFor('DELETE');
+
+export const hiddenFromForm = z.object({
+  email,
+  label: z.nullish(text({ max: LIMITS.hiddenFromLabel, tidy: oneLine })),
+});

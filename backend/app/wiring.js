@@ -13,6 +13,7 @@ import { fingerprintDistance } from './gateways/photos/fingerprint.js';
 import { operatorPush } from './gateways/push.js';
 import { cleanVoice } from './gateways/voice.js';
 import { createApp } from './index.js';
+import { rehashMailboxes } from './services/operator/oldHashes.js';
 import { checkRegion } from './services/operator/operator.js';
 import { closerFor } from './stopping.js';
 
@@ -100,6 +101,7 @@ export async function startServer(config, options = {}) {
     await closeGateways(gateways);
   };
   try {
+    await rehashMailboxes(app.ctx);
     await app.listen({ host: config.host, port: config.port });
   } catch (error) {
     await close();

@@ -1,6 +1,6 @@
 // The sockets of this node, and who among them hears each event. An event holds any of:
 //   frame, with `to` (member ids) or with `room` and `from` (the sender, whose blocks apply)
-//   membership: {userId, roomId, on}     blocked: {pair, on}     end: {userId, tokenHash?, code}
+//   membership: {userId, roomId, on}     sight: {viewerId, personId, unseen}     end: {userId, tokenHash?, code}
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@left-leaning-dating/rules';
 
@@ -100,14 +100,13 @@ export class Hub {
     this.#members.delete(link.userId);
   }
 
-  #handle({ frame, to, room, from, membership, blocked, end }) {
+  #handle({ frame, to, room, from, membership, sight, end }) {
     if (membership && this.#members.has(membership.userId)) {
       this.#setMembership(this.#members.get(membership.userId), membership.roomId, membership.on);
     }
-    blocked?.pair.forEach((id, side) => {
-      if (this.#members.has(id))
-        toggle(this.#members.get(id).blocked, blocked.pair[1 - side], blocked.on);
-    });
+    if (sight && this.#members.has(sight.viewerId)) {
+      toggle(this.#members.get(sight.viewerId).blocked, sight.personId, sight.unseen);
+    }
     if (frame) {
       const text = JSON.stringify(frame);
       const hearers = to ? to.map((id) => this.#members.get(id)) : (this.#rooms.get(room) ?? []);

@@ -13,9 +13,13 @@ export const PAGE = sql.lit(LIMITS.page + 1);
  */
 export const some = (...rows) => sql`((select 1 from ${sql(...rows)} limit 1) is not null)`;
 
-export const noBlockBetween = (memberId, column) => sql`
+/** No block stands between the two, and the person in `column` does not hide from the member. */
+export const maySee = (memberId, column) => sql`
   not ${some`blocks where blocker_id = ${memberId} and blocked_id = ${sql.raw(column)}`}
-  and not ${some`blocks where blocked_id = ${memberId} and blocker_id = ${sql.raw(column)}`}`;
+  and not ${some`blocks where blocked_id = ${memberId} and blocker_id = ${sql.raw(column)}`}
+  and not ${some`concealments where viewer_id = ${memberId} and person_id = ${sql.raw(column)}`}`;
+
+export const noBlockBetween = maySee;
 
 /** The main photo is the first approved one. */
 export const mainPhotoOf = (column) =>

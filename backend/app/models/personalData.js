@@ -18,6 +18,14 @@ export async function collect(db, id) {
     roomMessages:
       await db.all`select room_id, text, sent_at from room_messages where sender_id = ${id} order by id`,
     blocks: await db.all`select blocked_id, created_at from blocks where blocker_id = ${id}`,
+    hiddenFrom:
+      await db.all`select label, created_at from hidden_from where user_id = ${id} order by id`,
+    sessions: await db.all`select platform, used_at from sessions where user_id = ${id}`,
+    knownDevices: await db.all`select signed_in_at from known_devices where user_id = ${id}`,
+    formerMailboxes: await db.all`select left_at from former_mailboxes where user_id = ${id}`,
+    emailChanges: await db.all`select email, due_at from email_changes where user_id = ${id}`,
+    corrections:
+      await db.all`select kind, created_at from corrections where user_id = ${id} order by id`,
     // Members are never told who wrote an idea.
     reports:
       await db.all`select case when r.context <> 'idea' then c.target_user_id end as target_user_id,
@@ -47,6 +55,11 @@ const OWNED = [
   ['leads', 'person_id'],
   ['hidden_messages', 'user_id'],
   ['blocks', 'blocker_id'],
+  ['hidden_from', 'user_id'],
+  ['concealments', 'viewer_id'],
+  ['concealments', 'person_id'],
+  ['known_devices', 'user_id'],
+  ['email_changes', 'user_id'],
   ['notices', 'user_id'],
   ['notifications', 'user_id'],
   ['mailings', 'user_id'],

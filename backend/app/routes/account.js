@@ -44,8 +44,10 @@ export function accountRoutes(route, ctx) {
     ({ caller, params }) => dismissNotice(ctx, caller.id, params.id),
   );
 
-  route('PUT /devices', { summary: 'Register a push token', body: device }, ({ caller, body }) =>
-    registerDevice(ctx, caller, body),
+  route(
+    'PUT /devices',
+    { summary: 'Register a push token', stores: { cap: 'devices' }, body: device },
+    ({ caller, body }) => registerDevice(ctx, caller, body),
   );
 
   route('DELETE /devices', { summary: "Unregister this session's push tokens" }, ({ caller }) =>

@@ -5,6 +5,7 @@ import {
   backgroundMemberFor,
   moderatorFor,
 } from '../services/entry/sessions.js';
+import { networkOf } from './network.js';
 import { done, failure } from './responses.js';
 
 /** Who may call a route. One that names none is for active members only. */
@@ -35,10 +36,11 @@ export function closeByDefault(app, ctx) {
   });
 }
 
-async function pay({ budget }, { caller, ip }, reply, cost) {
+async function pay({ budget }, request, reply, cost) {
+  const { caller } = request;
   if (caller?.id) return reply.raw.once('close', await budget.takeTurn(caller.id, cost));
   // Many people share an address, so its requests do not wait for one another to end.
-  await budget.inTurn(ip, cost, () => {});
+  await budget.inTurn(networkOf(request), cost, () => {});
 }
 
 const OK = { ok: true };

@@ -3,6 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import { LIMITS } from '@left-leaning-dating/rules';
 import { rateLimited } from '../services/common/rateLimits.js';
 import { accountRoutes } from './account.js';
+import { blockRoutes } from './blocks.js';
 import { closeByDefault, routesOn } from './defineRoute.js';
 import { chatRoutes } from './chats.js';
 import { deckRoutes } from './deck.js';
@@ -25,6 +26,7 @@ const ROUTE_GROUPS = [
   deckRoutes,
   chatRoutes,
   notificationRoutes,
+  blockRoutes,
   safetyRoutes,
   moderationRoutes,
   ideaRoutes,

@@ -1,11 +1,9 @@
 // Work that falls due with time. Every node runs all of it: each job claims its own rows.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { DAY, LIFETIMES, MINUTE, SECOND } from '@left-leaning-dating/rules';
+import { MINUTE, SECOND } from '@left-leaning-dating/rules';
 import * as counters from '../models/counters.js';
-import * as entry from '../models/entry.js';
-import * as users from '../models/users.js';
 import { logFailure } from './common/failures.js';
-import { endIdleSessions } from './entry/sessions.js';
+import { clearExpiredEntry } from './entry/signIn.js';
 import { eraseDeletedMedia } from './media/uploads.js';
 import { markBirthdays } from './members/deckRows.js';
 import { eraseOldEvidence } from './moderation/evidence.js';
@@ -18,11 +16,8 @@ const REST = 50;
 
 /** In this order. One that fails does not keep the rest from running. */
 const CLEARING = [
-  // A late code is told apart from a wrong one for a day.
-  ({ db }, now) => entry.dropExpired(db, { now, codesBefore: now - DAY }),
+  (ctx) => clearExpiredEntry(ctx),
   ({ db }, now) => counters.dropExpired(db, now),
-  ({ db }, now) => users.forgetDeleted(db, now - LIFETIMES.deletedEmailHash),
-  (ctx) => endIdleSessions(ctx),
   (ctx) => eraseOldEvidence(ctx),
   ({ db }) => db.scrub(),
   (ctx) => eraseDeletedMedia(ctx),

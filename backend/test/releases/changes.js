@@ -6,6 +6,8 @@ export const CHANGED_COLUMNS = {
   'decisions.note': 'A default reason becomes ids in `reasons`, worded for each reader.',
   'notices.note': 'As for decisions.',
   'matches.remindAt': 'An unstarted match gains the reminder that follows a day with no message.',
+  'codes.emailHash': 'Renamed addressHash, since every other emailHash is now of a mailbox.',
+  'holds.expiresAt': "Moved from a minor's 18th birthday to the end of that month.",
 };
 
 /** Tables whose rows a migration drops or moves. */

@@ -33,6 +33,7 @@ export const expectations = (s) => ({
   ],
   'POST /auth/code': [everyone(), null, { email: SECRETS.email }],
   'POST /auth/verify': [everyone(400), null, { email: SECRETS.email, code: 'abcdef' }],
+  'POST /auth/revoke': [everyone(), null, { tokenSha256: '0'.repeat(64) }],
 
   'GET /account': [ANY_MEMBER],
   'GET /account/export': [ANY_MEMBER],
@@ -85,6 +86,10 @@ export const expectations = (s) => ({
   ],
   'POST /blocks': [ACTIVE, null, { userId: s.partner.id }],
   'GET /blocks': [ACTIVE],
+  'POST /hidden-from': [ACTIVE, null, { email: SECRETS.email, label: 'Boss' }],
+  'POST /hidden-from/list': [ACTIVE, null, { people: [{ email: 'aunt@example.org' }] }],
+  'GET /hidden-from': [ACTIVE],
+  'DELETE /hidden-from/:id': [ACTIVE, '/hidden-from/none'],
   'DELETE /blocks/:userId': [ACTIVE, `/blocks/${s.partner.id}`],
 
   'GET /moderation/counts': [STAFF],

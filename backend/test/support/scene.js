@@ -1,4 +1,5 @@
 // A small community with something in every table.
+import { addAccountWork } from './accountScene.js';
 import { clientOf, ok } from './client.js';
 import { dealEarlier, swipeOn } from './members.js';
 import { distinctPicture, voiceClip } from './pictures.js';
@@ -89,6 +90,7 @@ export async function setScene(world) {
   await ok(member.upload(await voiceClip(2), 'voice'));
   await ok(member.upload(await distinctPicture(1, { width: 120, height: 150 })));
   await ok(passed.post('/blocks', { userId: admirer.id }));
+  await addAccountWork(world, people);
   const idea = await ok(member.post('/ideas', { title: 'Events', text: 'Picnics' }));
   await ok(partner.put(`/ideas/${idea.id}/vote`));
   const { message, roomMessage } = await addTalk(people, matchId);

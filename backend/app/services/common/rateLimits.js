@@ -1,10 +1,14 @@
-import { DAY, HOUR, MINUTE, SECOND } from '@left-leaning-dating/rules';
+import { DAY, HOUR, LIMITS, MINUTE, SECOND } from '@left-leaning-dating/rules';
 import { AppError } from '../../errors.js';
 import * as counters from '../../models/counters.js';
 
 /** Tests and benchmarks may hand the factory others. docs/limits.md explains each. */
 export const DEFAULT_LIMITS = {
   codesAnHour: 10,
+  mailboxCodesAnHour: 30,
+  codeMailsAnHour: 30,
+  guessesADay: 20,
+  emailGuessesADay: 100,
   messagesAMinute: 120,
   uploadsAnHour: 60,
   reportsAnHour: 30,
@@ -19,7 +23,7 @@ export const DEFAULT_LIMITS = {
 
   // The most that one member keeps.
   blocks: 5000,
-  hiddenFrom: 200,
+  hiddenFrom: LIMITS.hiddenFrom,
   sessions: 20,
   devices: 5,
   ideas: 200,
@@ -31,6 +35,10 @@ export const DEFAULT_LIMITS = {
 /** Counted in the database, and so exact across nodes. */
 const ALLOWANCES = {
   codesAnHour: { window: HOUR, what: 'codes for this email' },
+  mailboxCodesAnHour: { window: HOUR, what: 'codes for this email' },
+  codeMailsAnHour: { window: HOUR, what: 'codes for this email' },
+  guessesADay: { window: DAY, what: 'wrong codes' },
+  emailGuessesADay: { window: DAY, what: 'wrong codes' },
   messagesAMinute: { window: MINUTE, what: 'messages' },
   uploadsAnHour: { window: HOUR, what: 'uploads' },
   reportsAnHour: { window: HOUR, what: 'reports' },

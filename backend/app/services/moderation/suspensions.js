@@ -5,6 +5,7 @@ import * as cases from '../../models/cases.js';
 import * as decisions from '../../models/decisions.js';
 import * as entry from '../../models/entry.js';
 import * as ideas from '../../models/ideas.js';
+import * as mailboxes from '../../models/mailboxes.js';
 import * as media from '../../models/media.js';
 import * as users from '../../models/users.js';
 import { openCase } from '../members/cases.js';
@@ -23,7 +24,7 @@ export async function cutOff(ctx, userId, closeCode) {
 }
 
 /** Brings every account with this email in line with its bans, also one made since a deletion. */
-async function applyBans(ctx, emailHash) {
+export async function applyBans(ctx, emailHash) {
   await ctx.db.lock(emailHash);
   const suspensionId = (await entry.firstBan(ctx.db, emailHash))?.decisionId ?? null;
   for (const { id } of await users.withEmailHash(ctx.db, emailHash)) {
@@ -43,15 +44,17 @@ async function applyBans(ctx, emailHash) {
 export async function ban(ctx, user, decisionId, evidencePhotoIds) {
   const photoIds = (await media.ownedBy(ctx.db, user.id, 'photo')).map((photo) => photo.id);
   await media.bar(ctx.db, decisionId, 'suspended', [...photoIds, ...evidencePhotoIds]);
-  if (!user.emailHash) return;
-  await entry.insertBan(ctx.db, { decisionId, emailHash: user.emailHash });
-  await applyBans(ctx, user.emailHash);
+  // Also those that they have lately left, or a change of email would be a way out.
+  for (const emailHash of await mailboxes.hashesOf(ctx.db, user.id)) {
+    await entry.insertBan(ctx.db, { decisionId, emailHash });
+    await applyBans(ctx, emailHash);
+  }
 }
 
 /** Closed matches stay closed: reopening them would tell the other people what had happened. */
 export async function liftBan(ctx, decisionId) {
-  const lifted = await entry.dropBan(ctx.db, decisionId);
-  if (lifted) await applyBans(ctx, lifted.emailHash);
+  for (const { emailHash } of await entry.dropBans(ctx.db, decisionId))
+    await applyBans(ctx, emailHash);
 }
 
 const appealAgainst = async (ctx, user) =>

@@ -8,6 +8,7 @@ import * as users from '../../models/users.js';
 import { hashEmail } from '../common/hashes.js';
 import { randomId } from '../common/ids.js';
 import { markStale } from '../common/events.js';
+import { adoptOldHashes } from '../entry/mailboxes.js';
 
 /** Stored states are codes of one region, and would mean other places in another. */
 export async function checkRegion({ db, config }) {
@@ -27,6 +28,7 @@ export async function setRole(ctx, email, role) {
 }
 
 export async function liftHold(ctx, email) {
+  await adoptOldHashes(ctx, readEmail(email));
   if (!(await entry.dropHold(ctx.db, hashEmail(ctx, readEmail(email))))) {
     throw new SetupError(`There is no hold on ${email}.`);
   }

@@ -1,12 +1,12 @@
 import { CLOSE_CODES, MODES } from '@left-leaning-dating/rules';
 import { signedOut } from '../../errors.js';
 import { translatorFor } from '../../languages.js';
-import * as entry from '../../models/entry.js';
 import * as personalData from '../../models/personalData.js';
 import * as sessions from '../../models/sessions.js';
 import * as users from '../../models/users.js';
 import { ageOf } from '../common/calendar.js';
 import { eraseAbandoned } from '../chats/matches.js';
+import { forgetAddress } from '../entry/signIn.js';
 import { withdrawCases } from '../members/cases.js';
 import { syncDeckRows } from '../members/deckRows.js';
 import { isoTime } from '../common/pagination.js';
@@ -83,14 +83,14 @@ const BARE = {
 /** Leaves a bare id for the messages that stay, and the email's hash for a while, for late reports. */
 export async function deleteAccount(ctx, memberId) {
   await withMembersLocked(ctx, [memberId], async (ctx) => {
-    const { emailHash } = await livingUser(ctx, memberId);
+    const user = await livingUser(ctx, memberId);
     await cutOff(ctx, memberId, CLOSE_CODES.sessionEnded);
     await discardAll(ctx, memberId, 'photo');
     await discardAll(ctx, memberId, 'voice');
     await withdrawCases(ctx, memberId, 'appeal');
     await eraseAbandoned(ctx, memberId);
     await personalData.erase(ctx.db, memberId);
-    await entry.dropCode(ctx.db, emailHash);
+    await forgetAddress(ctx, user);
     await users.update(ctx.db, memberId, { ...BARE, deletedAt: ctx.clock.now() });
     await syncDeckRows(ctx, [memberId]);
   });

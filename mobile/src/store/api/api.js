@@ -4,6 +4,7 @@ import { request } from '../session/request';
 /** The topics of the server's `stale` frame, and those that only the app's own changes touch. */
 const TOPICS = [
   ...['account', 'deck', 'likes', 'passes', 'matches', 'rooms', 'blocks'],
+  ...['hiddenFrom', 'sessions'],
   ...['config', 'filters', 'people', 'moderation'],
 ];
 
