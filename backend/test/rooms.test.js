@@ -85,6 +85,43 @@ onBothEngines('a room', {}, (world) => {
     ]);
   });
 
+  test('two people with one name have tags of their own, which are others in another room', async () => {
+    const [a, b] = (await gathering(world, 2)).people;
+    await ok(b.patch('/profile', { displayName: a.displayName }));
+    await a.link.ask({ type: 'room.join', roomId: 'food' });
+    const said = [a.say('1'), a.say('2'), b.say('3'), a.say('4', { roomId: 'food' })];
+    const [first, again, other, elsewhere] = (await Promise.all(said)).map(
+      ({ message }) => message,
+    );
+    assert.equal(again.senderTag, first.senderTag);
+    assert.equal(new Set([first, other, elsewhere].map(({ senderTag }) => senderTag)).size, 3);
+  });
+
+  test('a socket that names the rooms on its screen hears posts in those alone', async () => {
+    const { roomId, people } = await gathering(world, 2);
+    const [a, b] = people;
+    const plain = await b.socket();
+    await b.link.ask({ type: 'room.watch', roomIds: [] });
+    await a.say('Unwatched');
+    await b.link.ask({ type: 'room.watch', roomIds: [roomId] });
+    await a.say('Watched');
+    assert.deepEqual(await b.heard(), ['Watched']);
+    assert.equal((await plain.next('room.message')).message.text, 'Unwatched');
+  });
+
+  test("the first rooms are in the reader's language, and the operator's as they were typed", async () => {
+    const { roomId, people } = await gathering(world, 1);
+    const themesIn = async (language) => {
+      const headers = { authorization: `Bearer ${people[0].token}`, 'accept-language': language };
+      const { items } = await (await fetch(`${world.url}/rooms`, { headers })).json();
+      return ['mutual-aid', roomId].map((wanted) => items.find(({ id }) => id === wanted).theme);
+    };
+    const [english, typed] = await themesIn('en');
+    assert.equal(english, 'Mutual aid');
+    assert.deepEqual(await themesIn('pt-BR'), ['Apoio mútuo', typed]);
+    assert.deepEqual(await themesIn('es-MX'), ['Apoyo mutuo', typed]);
+  });
+
   test('the operator adds and retires rooms', async () => {
     const {
       roomId,

@@ -3,14 +3,20 @@ import { messageWindow, nameOf, noBlockBetween, some } from './fragments.js';
 
 const SENDER_NAME = nameOf('m.sender_id');
 
+/** What a room's restrictions ask about a member. */
+const standingOf = (memberId) => sql`(select role from users where id = ${memberId}) as role,
+  (select created_at from users where id = ${memberId}) as joined_app_at`;
+
 export const insert = (db, { id, theme, description }) => db.run`
   insert into rooms (id, theme, description, position)
   select ${id}, ${theme}, ${description}, coalesce(max(position), 0) + 1 from rooms`;
 
 export const retire = (db, id) => db.update('rooms', { id, retired: 0 }, { retired: 1 });
 
+export const restrict = (db, id, changes) => db.update('rooms', { id, retired: 0 }, changes);
+
 export const listFor = (db, memberId) => db.all`
-  select id, theme, description, member_count,
+  select id, theme, description, built_in, member_count, slow_until, closed_to_new_until, ${standingOf(memberId)},
     cast(exists (select 1 from room_members where user_id = ${memberId} and room_id = rooms.id) as integer) as joined
   from rooms where retired = 0 order by position`;
 
@@ -32,7 +38,8 @@ export const advance = (db, roomId, senderId) => db.one`
   update rooms set last_seq = last_seq + 1
   where id = ${roomId} and retired = 0
     and exists (select 1 from room_members where user_id = ${senderId} and room_id = ${roomId})
-  returning last_seq, (select display_name from profiles where user_id = ${senderId}) as sender_name`;
+  returning id, last_seq, slow_until, closed_to_new_until, ${standingOf(senderId)},
+    (select display_name from profiles where user_id = ${senderId}) as sender_name`;
 
 export const insertMessage = (db, message) => db.insertNew('roomMessages', message);
 
@@ -45,10 +52,10 @@ export const findMessageByClientId = (db, senderId, clientId) => db.one`
 export const seqOf = async (db, roomId, id) =>
   (await db.one`select seq from room_messages where id = ${id} and room_id = ${roomId}`)?.seq;
 
-const shownTo = (memberId) => sql`case when m.removed = 1 then false else
-  (select suspension_id from users where id = m.sender_id) is null
+const shownTo = (memberId) => sql`m.removed = 0 and m.withheld = 0
+  and (select suspension_id from users where id = m.sender_id) is null
   and ${noBlockBetween(memberId, 'm.sender_id')}
-  and not ${some`hidden_messages where user_id = ${memberId} and message_id = m.id`} end`;
+  and not ${some`hidden_messages where user_id = ${memberId} and message_id = m.id`}`;
 
 export const messages = (db, roomId, memberId, window) => db.all`
   select m.*, ${SENDER_NAME} as sender_name from room_messages m
@@ -66,3 +73,18 @@ export const setMessageRemoved = (db, id, removed) =>
 
 export const eraseRemovedText = (db, ids) =>
   db.run`update room_messages set text = '' where id ${db.among(ids)} and removed = 1`;
+
+/** Brings up to `most` of the member's posts in line with whether they are suspended. */
+export async function markPosts(db, senderId, most) {
+  const { suspensionId } = await db.one`select suspension_id from users where id = ${senderId}`;
+  const withheld = Number(suspensionId !== null);
+  return db.all`update room_messages set withheld = ${withheld} where id in (
+      select id from room_messages where sender_id = ${senderId} and withheld = ${1 - withheld} limit ${most})
+    returning room_id`;
+}
+
+export const setUnsettled = (db, id, unsettled) =>
+  db.update('users', { id }, { postsUnsettled: Number(unsettled) });
+
+export const unsettledPosters = (db) =>
+  db.all`select id from users where posts_unsettled = 1 limit 100`;

@@ -1,6 +1,6 @@
 // The frames that a signed-in socket may send: each one's schema, its one service call,
 // and its `cost` and `stores`, as for a route.
-import { FRAMES } from '@left-leaning-dating/rules';
+import { FRAMES, ROOM_RULES } from '@left-leaning-dating/rules';
 import { messageText } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
 import { postToMatch } from '../services/chats/messages.js';
@@ -14,21 +14,13 @@ const draft = z
     clientId,
     matchId: id.nullish(),
     roomId: id.nullish(),
-    kind: z.enum(['text', 'farewell'], 'The kind is text or farewell.').default('text'),
+    kind: z.enum(['text', 'farewell'], 'frames.badKind').default('text'),
     text: z.optional(messageText),
   })
   .check(
-    rule('matchId', 'Name a matchId or a roomId.', ({ matchId, roomId }) => !matchId !== !roomId),
-    rule(
-      'kind',
-      'A farewell closes a conversation, not a room.',
-      ({ kind, roomId }) => kind === 'text' || !roomId,
-    ),
-    rule(
-      'text',
-      'Write a message first.',
-      ({ kind, text }) => kind === 'farewell' || text !== undefined,
-    ),
+    rule('matchId', 'frames.needsPlace', ({ matchId, roomId }) => !matchId !== !roomId),
+    rule('kind', 'frames.farewellToRoom', ({ kind, roomId }) => kind === 'text' || !roomId),
+    rule('text', 'frames.needsText', ({ kind, text }) => kind === 'farewell' || text !== undefined),
   );
 
 const membership = (on) => ({
@@ -45,6 +37,14 @@ export const MEMBER_FRAMES = {
   [FRAMES.ping]: { cost: 'read', schema: z.object({}), handle: () => ({ type: FRAMES.pong }) },
   [FRAMES.roomJoin]: membership(true),
   [FRAMES.roomLeave]: membership(false),
+  [FRAMES.roomWatch]: {
+    cost: 'read',
+    schema: z.object({ clientId, roomIds: z.array(id).max(ROOM_RULES.watched) }),
+    handle(ctx, memberId, { clientId, roomIds }, link) {
+      link.watching = roomIds;
+      return { type: FRAMES.ack, clientId };
+    },
+  },
   [FRAMES.messageSend]: {
     cost: 'write',
     stores: { cap: 'messagesAMinute' },

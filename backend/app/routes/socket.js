@@ -20,7 +20,7 @@ function readFrame(data) {
   try {
     return Object(JSON.parse(data));
   } catch {
-    throw invalid({ frame: 'A frame must be JSON.' });
+    throw invalid({ frame: 'frames.notJson' });
   }
 }
 
@@ -30,7 +30,7 @@ function understand(data) {
   try {
     frame = readFrame(data);
     const known = typeof frame.type === 'string' && Object.hasOwn(MEMBER_FRAMES, frame.type);
-    if (!known) throw invalid({ type: 'That frame type is unknown.' });
+    if (!known) throw invalid({ type: 'frames.unknown' });
     const { cost, schema, handle } = MEMBER_FRAMES[frame.type];
     const { value, error } = validate(schema, frame);
     if (error) throw error;
@@ -44,13 +44,15 @@ function understand(data) {
 class Connection {
   #ctx;
   #socket;
+  #stream;
   #link = null;
   #inOrder = pLimit(1);
   #waiting = 0;
 
-  constructor(ctx, socket) {
+  constructor(ctx, socket, stream) {
     this.#ctx = ctx;
     this.#socket = socket;
+    this.#stream = stream;
     ctx.hub.watch(socket);
     // Not the code for an ended session: a slow network must not sign anyone out.
     const deadline = setTimeout(() => this.#link || socket.close(TRY_AGAIN), AUTH_WAIT);
@@ -83,7 +85,7 @@ class Connection {
   }
 
   #send(frame) {
-    this.#ctx.hub.send(this.#socket, JSON.stringify(frame));
+    this.#ctx.hub.send(this.#link, frame);
   }
 
   async #signIn(data) {
@@ -91,7 +93,7 @@ class Connection {
     try {
       const { type, token } = readFrame(data);
       if (type !== FRAMES.auth || typeof token !== 'string')
-        throw invalid({ type: 'Send the auth frame first.' });
+        throw invalid({ type: 'frames.authFirst' });
       const { id, tokenHash } = await activeMemberFor(ctx, token);
       await this.#paid('write', () => this.#listen(id, tokenHash, token), id);
     } catch (error) {
@@ -101,7 +103,7 @@ class Connection {
 
   async #listen(userId, tokenHash, token) {
     const ctx = this.#ctx;
-    this.#link = { socket: this.#socket, userId, tokenHash };
+    this.#link = { socket: this.#socket, stream: this.#stream, userId, tokenHash };
     ctx.hub.add(this.#link);
     // A session that ended before the hub knew of this socket sent it no event, so look once more.
     await activeMemberFor(ctx, token);
@@ -132,5 +134,9 @@ export function socketRoute(app, ctx) {
     schema: { hide: true },
     config: { access: 'visitor', cost: 'file' },
   };
-  app.get('/socket', options, (socket) => void new Connection(ctx, socket));
+  app.get(
+    '/socket',
+    options,
+    (socket, request) => void new Connection(ctx, socket, request.raw.socket),
+  );
 }

@@ -79,6 +79,7 @@ export const expectations = (s) => ({
   'POST /unsubscribe/:id': [everyone(404), '/unsubscribe/none'],
   'GET /rooms': [ACTIVE],
   'GET /rooms/:id/messages': [[401, 401, 403, 403, 200, 403], '/rooms/books/messages'],
+  'PATCH /rooms/:id': [STAFF, '/rooms/work', { slowHours: 1 }],
   'POST /reports': [
     OWNER,
     null,
@@ -137,6 +138,7 @@ export const frameExpectations = (s) => ({
   ping: [['pong', 'pong', 'pong'], {}],
   'message.send': [['not_found', 'ack', 'not_found'], { matchId: s.matchId, text: 'Hello' }],
   'room.join': [['ack', 'ack', 'ack'], { roomId: 'food' }],
+  'room.watch': [['ack', 'ack', 'ack'], { roomIds: ['books'] }],
   'room.leave': [['ack', 'ack', 'ack'], { roomId: 'food' }],
 });
 

@@ -1,30 +1,58 @@
-import { DELETED_NAME, FRAMES } from '@left-leaning-dating/rules';
+import { FRAMES } from '@left-leaning-dating/rules';
 import { AppError, notFound } from '../../errors.js';
+import { translatorFor } from '../../languages.js';
 import * as rooms from '../../models/rooms.js';
 import { spend } from '../common/rateLimits.js';
+import { keyedHash } from '../common/hashes.js';
 import { orderedId } from '../common/ids.js';
 import { asActiveMember, requireProfile } from '../members/members.js';
 import { isoTime, messagePage } from '../common/pagination.js';
 import { alreadyStored, onceOnly } from '../common/idempotency.js';
 import { publish } from '../common/events.js';
 import { transact } from '../common/transactions.js';
+import { admitPost, inForce, isClosedTo, requireOpenTo } from './roomRules.js';
 
-const roomMessageView = (row) => ({
+// No two of these look alike.
+const TAG_SIGNS = 'ACDEFHJKMNPRTWXY34679';
+
+/** Tells apart two people with one name. It cannot be chosen, and is another in every room. */
+function tagOf(ctx, { roomId, senderId }) {
+  const bytes = Buffer.from(keyedHash(ctx, 'room tag', roomId, senderId), 'base64url');
+  return Array.from(bytes.subarray(0, 4), (byte) => TAG_SIGNS[byte % TAG_SIGNS.length]).join('');
+}
+
+const roomMessageView = (ctx, row) => ({
   id: row.id,
   roomId: row.roomId,
   seq: row.seq,
   senderId: row.senderId,
-  senderName: row.senderName ?? DELETED_NAME,
+  senderName: row.senderName ?? translatorFor()('names.deleted'),
+  senderTag: tagOf(ctx, row),
+  senderDeleted: row.senderName === null,
   clientId: row.clientId,
   text: row.text,
   sentAt: isoTime(row.sentAt),
 });
 
-export const listRooms = async (ctx, memberId) => ({
-  items: (await rooms.listFor(ctx.db, memberId)).map((room) => ({
-    ...room,
+function roomView(ctx, room, t) {
+  const { id, builtIn } = room;
+  const timeIfInForce = (until) => (inForce(ctx, until) ? isoTime(until) : null);
+  return {
+    id,
+    theme: builtIn ? t(`rooms.builtIn.${id}.theme`) : room.theme,
+    description: builtIn ? t(`rooms.builtIn.${id}.description`) : room.description,
+    memberCount: room.memberCount,
     joined: Boolean(room.joined),
-  })),
+    slowUntil: timeIfInForce(room.slowUntil),
+    closedToNewUntil: timeIfInForce(room.closedToNewUntil),
+    closedToYou: isClosedTo(ctx, room),
+  };
+}
+
+export const listRooms = async (ctx, memberId, language) => ({
+  items: (await rooms.listFor(ctx.db, memberId)).map((room) =>
+    roomView(ctx, room, translatorFor(language)),
+  ),
   next: null,
 });
 
@@ -34,7 +62,7 @@ async function requireRoom(ctx, memberId, roomId) {
   return room;
 }
 
-const notJoined = () => new AppError('forbidden', 'Join this room first.');
+const notJoined = () => new AppError('forbidden', 'rooms.joinFirst');
 
 async function saveMembership(ctx, userId, roomId, on) {
   await rooms.setMembership(ctx.db, userId, roomId, on);
@@ -47,8 +75,11 @@ async function saveMembership(ctx, userId, roomId, on) {
 
 export const setMembership = (ctx, memberId, roomId, on) =>
   asActiveMember(ctx, memberId, async (ctx) => {
-    await requireRoom(ctx, memberId, roomId);
-    if (on) await requireProfile(ctx, memberId);
+    const room = await requireRoom(ctx, memberId, roomId);
+    if (on && !room.joined) {
+      await requireProfile(ctx, memberId);
+      requireOpenTo(ctx, room);
+    }
     await saveMembership(ctx, memberId, roomId, on);
   });
 
@@ -70,6 +101,7 @@ async function store(ctx, senderId, { clientId, roomId, text }) {
     await requireRoom(ctx, senderId, roomId);
     throw notJoined();
   }
+  await admitPost(ctx, senderId, room, text);
   const sentAt = ctx.clock.now();
   const row = {
     id: orderedId(sentAt),
@@ -81,7 +113,7 @@ async function store(ctx, senderId, { clientId, roomId, text }) {
     sentAt,
   };
   if (!(await rooms.insertMessage(ctx.db, row))) throw alreadyStored();
-  const message = roomMessageView({ ...row, senderName: room.senderName });
+  const message = roomMessageView(ctx, { ...row, senderName: room.senderName });
   await publish(ctx, {
     room: roomId,
     from: senderId,
@@ -95,7 +127,7 @@ export const postToRoom = (ctx, senderId, draft) =>
     () => transact(ctx, (ctx) => store(ctx, senderId, draft)),
     async () => {
       const earlier = await rooms.findMessageByClientId(ctx.db, senderId, draft.clientId);
-      return earlier && roomMessageView(earlier);
+      return earlier && roomMessageView(ctx, earlier);
     },
   );
 
@@ -104,6 +136,6 @@ export async function roomHistory(ctx, memberId, roomId, query) {
   return messagePage(query, {
     seqOf: (id) => rooms.seqOf(ctx.db, roomId, id),
     read: (window) => rooms.messages(ctx.db, roomId, memberId, window),
-    view: roomMessageView,
+    view: (row) => roomMessageView(ctx, row),
   });
 }

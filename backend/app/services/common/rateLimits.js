@@ -1,4 +1,4 @@
-import { DAY, HOUR, LIMITS, MINUTE, SECOND } from '@left-leaning-dating/rules';
+import { DAY, HOUR, LIMITS, MINUTE, SECOND, phrase } from '@left-leaning-dating/rules';
 import { AppError } from '../../errors.js';
 import * as counters from '../../models/counters.js';
 
@@ -13,11 +13,12 @@ export const DEFAULT_LIMITS = {
   uploadsAnHour: 60,
   reportsAnHour: 30,
   roomMessagesAMinute: 20,
+  roomRepeats: 1,
   ideasADay: 5,
   addressCodesInTenMinutes: 300,
+  mailsASecond: 20,
 
   // The budget, in points.
-  mailsASecond: 20,
   requestsAMinute: 6000,
   requestsASecond: 400,
 
@@ -34,27 +35,23 @@ export const DEFAULT_LIMITS = {
 
 /** Counted in the database, and so exact across nodes. */
 const ALLOWANCES = {
-  codesAnHour: { window: HOUR, what: 'codes for this email' },
-  mailboxCodesAnHour: { window: HOUR, what: 'codes for this email' },
-  codeMailsAnHour: { window: HOUR, what: 'codes for this email' },
-  guessesADay: { window: DAY, what: 'wrong codes' },
-  emailGuessesADay: { window: DAY, what: 'wrong codes' },
+  codesAnHour: { window: HOUR, what: 'codes' },
+  mailboxCodesAnHour: { window: HOUR, what: 'codes' },
+  codeMailsAnHour: { window: HOUR, what: 'codes' },
+  guessesADay: { window: DAY, what: 'wrongCodes' },
+  emailGuessesADay: { window: DAY, what: 'wrongCodes' },
   messagesAMinute: { window: MINUTE, what: 'messages' },
   uploadsAnHour: { window: HOUR, what: 'uploads' },
   reportsAnHour: { window: HOUR, what: 'reports' },
-  roomMessagesAMinute: { window: MINUTE, what: 'room messages' },
+  roomMessagesAMinute: { window: MINUTE, what: 'roomMessages' },
   ideasADay: { window: DAY, what: 'ideas' },
 };
 
+/** `what` names a sentence under `limits.tooMany` in the catalogue. */
 export function rateLimited(what, waitMs) {
-  const minutes = Math.ceil(waitMs / MINUTE);
-  return new AppError(
-    'rate_limited',
-    `Too many ${what}. Try again in ${minutes > 1 ? `${minutes} minutes` : 'a minute'}.`,
-    {
-      retryAfter: Math.ceil(waitMs / SECOND),
-    },
-  );
+  const [range, unit] = waitMs > 2 * HOUR ? ['hour', HOUR] : ['minute', MINUTE];
+  const wording = phrase(`limits.tooMany.${what}`, { wait: Math.ceil(waitMs / unit), range });
+  return new AppError('rate_limited', wording, { retryAfter: Math.ceil(waitMs / SECOND) });
 }
 
 /** Counts one use for each subject. Gives the error for each who is past the limit. */
@@ -79,8 +76,5 @@ export const refund = (ctx, name, subject) => counters.uncount(ctx.db, subject, 
 /** Refuses one more where the member keeps `count` already. Count with the member locked. */
 export function requireSpace(ctx, name, count) {
   if (count >= ctx.limits[name])
-    throw new AppError(
-      'limit_reached',
-      `You can keep up to ${ctx.limits[name]}. Remove one first.`,
-    );
+    throw new AppError('limit_reached', phrase('limits.full', { most: ctx.limits[name] }));
 }

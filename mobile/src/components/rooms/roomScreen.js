@@ -1,15 +1,22 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { ROOM_RULES, SECOND } from '@left-leaning-dating/rules';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { joinRoom, leaveRoom, useRooms, useThread } from '../../store';
+import { t } from '../../language';
+import { joinRoom, leaveRoom, useAccount } from '../../store';
+import { space } from '../../theme';
 import { AppText } from '../common/appText';
 import { BarButton } from '../common/barButton';
 import { ChatView } from '../common/chat/chatView';
 import { ErrorText } from '../common/field';
+import { Notice } from '../common/notice';
 import { Screen } from '../common/screen';
 import { Confirm } from '../common/sheet';
 import { QueryView, StateView } from '../common/stateView';
-import { memberCountOf } from './memberCount';
+import { CalmButton } from './calmButton';
+import { useRoom } from './hooks/useRoom';
+import { useRoomThread } from './hooks/useRoomThread';
 
 /** Runs a change of membership. The screen itself changes when it succeeds. */
 function useChange(change, room) {
@@ -28,13 +35,13 @@ function Doorway({ room }) {
     <Screen title={room.theme}>
       <StateView
         icon="people-outline"
-        title={memberCountOf(room)}
+        title={t('rooms.members', { count: room.memberCount })}
         text={room.description}
-        action={{ label: 'Join room', busy, onPress: run }}
+        action={room.closedToYou ? undefined : { label: t('rooms.join'), busy, onPress: run }}
       >
         <ErrorText>{error}</ErrorText>
         <AppText variant="label" tone="muted" center>
-          People here see your name and what you write, never your profile.
+          {room.closedToYou ? t('rooms.closedToYou') : t('rooms.whatOthersSee')}
         </AppText>
       </StateView>
     </Screen>
@@ -46,12 +53,12 @@ function LeaveButton({ room }) {
   const { run, ...progress } = useChange(leaveRoom, room);
   return (
     <>
-      <BarButton label="Leave" onPress={() => setAsking(true)} />
+      <BarButton label={t('rooms.leave.button')} onPress={() => setAsking(true)} />
       <Confirm
         visible={asking}
-        title="Leave this room?"
-        text="What you wrote stays. You can join again at any time."
-        confirmLabel="Leave room"
+        title={t('rooms.leave.title')}
+        text={t('rooms.leave.text')}
+        confirmLabel={t('rooms.leave.confirm')}
         onConfirm={run}
         onClose={() => setAsking(false)}
         {...progress}
@@ -62,7 +69,8 @@ function LeaveButton({ room }) {
 
 function RoomChat({ room }) {
   const navigation = useNavigation();
-  const thread = useThread({ roomId: room.id }, useIsFocused());
+  const isStaff = useAccount().data?.role === 'moderator';
+  const thread = useRoomThread(room.id, Boolean(room.slowUntil) && !isStaff);
   const openSafety = useCallback(
     ({ id, senderId, senderName }) =>
       navigation.navigate('Safety', {
@@ -72,11 +80,34 @@ function RoomChat({ room }) {
       }),
     [navigation],
   );
+  const actions = (
+    <>
+      {isStaff && <CalmButton room={room} />}
+      <LeaveButton room={room} />
+    </>
+  );
+  const closed = (
+    <Notice icon="lock-closed-outline" style={styles.closed}>
+      {t('rooms.closedToYou')}
+    </Notice>
+  );
   return (
-    <Screen scroll={false} title={room.theme} actions={<LeaveButton room={room} />}>
+    <Screen scroll={false} title={room.theme} actions={actions}>
+      {room.slowUntil && !room.closedToYou && (
+        <AppText
+          variant="caption"
+          tone="soft"
+          center
+          maxFontSizeMultiplier={1.3}
+          style={styles.slowed}
+        >
+          {t('rooms.slowed', { seconds: ROOM_RULES.slowGap / SECOND })}
+        </AppText>
+      )}
       <ChatView
         thread={thread}
-        empty={{ title: 'Start the conversation', text: room.description }}
+        empty={{ title: t('rooms.start'), text: room.description }}
+        ending={room.closedToYou && closed}
         onOptions={openSafety}
       />
     </Screen>
@@ -84,20 +115,24 @@ function RoomChat({ room }) {
 }
 
 export default function RoomScreen({ route }) {
-  const rooms = useRooms();
-  const room = rooms.items.find(({ id }) => id === route.params.roomId);
+  const { room, ...rooms } = useRoom(route.params.roomId);
   if (room) return room.joined ? <RoomChat room={room} /> : <Doorway room={room} />;
   return (
-    <Screen title="Room">
+    <Screen title={t('rooms.room')}>
       <QueryView query={rooms}>
         {() => (
           <StateView
             icon="people-outline"
-            title="This room has closed"
-            text="Go back to find another."
+            title={t('rooms.gone.title')}
+            text={t('rooms.gone.text')}
           />
         )}
       </QueryView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  slowed: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+  closed: { margin: space.md },
+});

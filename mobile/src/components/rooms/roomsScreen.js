@@ -1,3 +1,4 @@
+import { t } from '../../language';
 import { useRooms } from '../../store';
 import { radius, shadow, space, themedStyles } from '../../theme';
 import { AppText } from '../common/appText';
@@ -5,20 +6,21 @@ import { Tag, Tags } from '../common/chips';
 import { PagedList } from '../common/pagedList';
 import { Screen } from '../common/screen';
 import { Tappable } from '../common/tappable';
-import { memberCountOf } from './memberCount';
 
 function RoomRow({ room, onPress }) {
   const styles = useStyles();
-  const spoken = [room.theme, memberCountOf(room), room.joined && 'joined', room.description];
+  const members = t('rooms.members', { count: room.memberCount });
+  const words = { theme: room.theme, members, description: room.description };
+  const spoken = room.joined ? t('rooms.spokenJoined', words) : t('rooms.spoken', words);
   return (
-    <Tappable aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.room}>
+    <Tappable aria-label={spoken} onPress={onPress} style={styles.room}>
       <AppText bold>{room.theme}</AppText>
       <AppText variant="label" tone="soft" style={styles.description}>
         {room.description}
       </AppText>
       <Tags>
-        <Tag icon="people" label={memberCountOf(room)} tone="muted" />
-        {room.joined && <Tag icon="checkmark" label="Joined" />}
+        <Tag icon="people" label={members} tone="muted" />
+        {room.joined && <Tag icon="checkmark" label={t('rooms.joined')} />}
       </Tags>
     </Tappable>
   );
@@ -26,7 +28,7 @@ function RoomRow({ room, onPress }) {
 
 export default function RoomsScreen({ navigation }) {
   return (
-    <Screen tab title="Rooms" scroll={false}>
+    <Screen tab title={t('rooms.title')} scroll={false}>
       <PagedList
         query={useRooms()}
         renderItem={({ item }) => (
@@ -34,8 +36,8 @@ export default function RoomsScreen({ navigation }) {
         )}
         empty={{
           icon: 'people-outline',
-          title: 'No rooms yet',
-          text: 'Themed rooms will appear here when they open.',
+          title: t('rooms.none.title'),
+          text: t('rooms.none.text'),
         }}
       />
     </Screen>

@@ -1,2 +1,0 @@
-export const memberCountOf = ({ memberCount }) =>
-  `${memberCount.toLocaleString('en-US')} ${memberCount === 1 ? 'member' : 'members'}`;
