@@ -10,3 +10,4 @@ export * from './protocol.js';
 export * from './typing.js';
 export * from './vocabulary.js';
 export * from './wording.js';
+export * from './rooms.js';

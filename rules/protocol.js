@@ -14,6 +14,8 @@ export const ERROR_STATUS = {
   mode_off: 409,
   photo_limit: 409,
   limit_reached: 409,
+  repeated_text: 409,
+  room_slowed: 409,
   already_decided: 409,
   case_changed: 409,
   too_large: 413,
@@ -41,6 +43,7 @@ export const FRAMES = {
   messageSend: 'message.send',
   roomJoin: 'room.join',
   roomLeave: 'room.leave',
+  roomWatch: 'room.watch',
 
   ready: 'ready',
   pong: 'pong',

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { languageOf } from '../languages.js';
 import { listMatches, markRead, matchFor, removeMatch } from '../services/chats/matches.js';
 import { matchHistory } from '../services/chats/messages.js';
-import { listRooms, roomHistory } from '../services/chats/rooms.js';
 import { byId, messageWindow, paged } from './inputs.js';
 import * as shapes from './responses.js';
 
@@ -49,20 +48,5 @@ export function chatRoutes(route, ctx) {
       body: z.object({ seq: z.int32().min(0) }),
     },
     ({ caller, params, body }) => markRead(ctx, caller.id, params.id, body.seq),
-  );
-
-  route('GET /rooms', { summary: 'The rooms', gives: shapes.listOf(shapes.room) }, ({ caller }) =>
-    listRooms(ctx, caller.id),
-  );
-
-  route(
-    'GET /rooms/:id/messages',
-    {
-      summary: "A room's messages",
-      params: byId,
-      query: messageWindow,
-      gives: shapes.listOf(shapes.roomMessage),
-    },
-    ({ caller, params, query }) => roomHistory(ctx, caller.id, params.id, query),
   );
 }

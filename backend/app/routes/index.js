@@ -14,6 +14,7 @@ import { mediaLinkRoute } from './mediaLinks.js';
 import { moderationRoutes } from './moderation.js';
 import { notificationRoutes } from './notifications.js';
 import { profileRoutes } from './profile.js';
+import { roomRoutes } from './rooms.js';
 import { safetyRoutes } from './safety.js';
 import { socketRoute } from './socket.js';
 import { unsubscribeRoutes } from './unsubscribePage.js';
@@ -25,6 +26,7 @@ const ROUTE_GROUPS = [
   mediaRoutes,
   deckRoutes,
   chatRoutes,
+  roomRoutes,
   notificationRoutes,
   blockRoutes,
   safetyRoutes,

@@ -154,7 +154,13 @@ export const message = z.object({
   removed: yesOrNo,
 });
 
-export const roomMessage = z.object({ ...anyMessage, roomId: text, senderName: text });
+export const roomMessage = z.object({
+  ...anyMessage,
+  roomId: text,
+  senderName: text,
+  senderTag: text,
+  senderDeleted: yesOrNo,
+});
 
 export const match = z.object({
   id: text,
@@ -181,6 +187,9 @@ export const room = z.object({
   description: text,
   memberCount: whole,
   joined: yesOrNo,
+  slowUntil: text.nullable(),
+  closedToNewUntil: text.nullable(),
+  closedToYou: yesOrNo,
 });
 
 export const made = z.object({ id: text });

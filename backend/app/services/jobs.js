@@ -2,6 +2,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, SECOND } from '@left-leaning-dating/rules';
 import * as counters from '../models/counters.js';
+import { settleRoomPosts } from './chats/roomStanding.js';
 import { logFailure } from './common/failures.js';
 import { clearExpiredEntry } from './entry/signIn.js';
 import { eraseDeletedMedia } from './media/uploads.js';
@@ -32,6 +33,7 @@ async function clearExpired(ctx) {
 const JOBS = [
   { name: 'photo checks', every: 0, run: (ctx) => ctx.photoChecks.wake() },
   { name: 'reminders', every: 0, step: raiseReminders },
+  { name: 'room posts', every: 0, run: settleRoomPosts },
   { name: 'scheduled notifications', every: 0, step: raiseScheduled },
   { name: 'birthdays', every: 0, run: markBirthdays },
   { name: 'clearing', every: 5 * MINUTE, run: clearExpired },

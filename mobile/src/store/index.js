@@ -32,6 +32,7 @@ export {
   useReverseDecisionMutation,
   useUnblockMutation,
 } from './api/safety';
+export { useRestrictRoomMutation } from './api/rooms';
 export { useDrawableCard, useLikeCounts, useStateName, useSwipes } from './hooks/cards';
 export { useDeck, useLikes } from './hooks/deck';
 export { useBanner, useMode, useOffline, usePreference, useSession } from './hooks/device';

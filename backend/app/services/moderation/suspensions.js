@@ -11,6 +11,7 @@ import * as users from '../../models/users.js';
 import { openCase } from '../members/cases.js';
 import { closeMatches } from '../chats/matches.js';
 import { memberChanged } from '../members/members.js';
+import { roomStandingChanged } from '../chats/roomStanding.js';
 import { leaveAllRooms, refreshRoom } from '../chats/rooms.js';
 import { closeSockets } from '../entry/sessions.js';
 import { withMembersLocked } from '../common/transactions.js';
@@ -37,6 +38,7 @@ export async function applyBans(ctx, emailHash) {
     });
     await ideas.setWithheld(ctx.db, id, Boolean(suspensionId));
     if (suspensionId) await cutOff(ctx, id, CLOSE_CODES.suspended);
+    await roomStandingChanged(ctx, id);
     await memberChanged(ctx, id);
   }
 }

@@ -13,7 +13,9 @@ import { setPreference } from '../api/preferences';
 import { suspensionMet } from '../session/request';
 import { ignoreFailure } from '../session/storageKeys';
 import { sessionEnded } from '../session/session';
-import { messageHidden } from '../chats/threads';
+import { connectionChanged } from '../session/connection';
+import { watchOpenRooms } from '../chats/rooms';
+import { messageHidden, threadLeft, threadOpened } from '../chats/threads';
 
 export function createReactions(device) {
   const { middleware, startListening } = createListenerMiddleware();
@@ -36,6 +38,10 @@ export function createReactions(device) {
     dispatch(repeatReads(listed));
     dispatch(recheckUnlisted(listed));
     return dispatch(readAhead());
+  });
+
+  on(isAnyOf(threadOpened, threadLeft, connectionChanged), ({ payload }, { dispatch }) => {
+    if (payload.roomId || payload.socket === 'live') dispatch(watchOpenRooms());
   });
 
   const { block, unblock, report } = safetyApi.endpoints;
