@@ -21,6 +21,7 @@ export const LIMITS = {
   distanceMaxKm: 500,
   photos: 6,
   photoSide: 1600,
+  photoLeastSide: 32,
   photoPixels: 50_000_000,
   voiceSeconds: 30,
   message: 1000,
@@ -47,6 +48,7 @@ export const LIFETIMES = {
   idleSession: 90 * DAY,
   underageHold: 180 * DAY,
   replyReminder: 3 * DAY,
+  secondLook: 30 * DAY,
   evidence: 90 * DAY,
   deletedEmailHash: 90 * DAY,
 };

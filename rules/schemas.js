@@ -1,22 +1,19 @@
 // What a member may type, declared once for the app's forms and the server's routes.
 import * as z from 'zod/mini';
 import { OPEN_FILTERS } from './filters.js';
+import { isUnclearHeight, readHeight } from './height.js';
 import { phrase } from './languages/phrase.js';
 import { DAILY_LIMITS, LIMITS } from './limits.js';
 import { REPORT_CONTEXTS, REPORT_REASONS } from './moderation.js';
-import { readCode, readEmail, readHeight, textLength } from './typing.js';
+import { oneLine, tidyText } from './text.js';
+import { readCode, readEmail, textLength } from './typing.js';
 import { CAUSES, GENDERS, INTENTIONS, LIFESTYLE, PROMPTS } from './vocabulary.js';
-
-// Neither database can store a NUL or half of a surrogate pair.
-const storable = (text) => text.replace(/\0/g, '').replace(/\p{Cs}/gu, '\uFFFD');
-const hasInk = (text) => /[^\s\p{Cc}\p{Cf}\u115F\u1160\u2800\u3164\uFFA0]/u.test(text);
-const oneLine = (text) => text.replace(/[\u202A-\u202E\u2066-\u2069]/g, '').replace(/\s+/g, ' ');
 
 /** Free text, trimmed. `missing` is the message for an empty value; without it, empty is fine. */
 const text = ({ max, missing, tidy = (typed) => typed }) =>
   z.string(missing).check(
-    z.overwrite((typed) => tidy(storable(typed)).trim()),
-    z.refine((value) => !missing || hasInk(value), missing),
+    z.overwrite((typed) => tidyText(tidy(typed))),
+    z.refine((value) => !missing || value !== '', missing),
     z.refine((value) => textLength(value) <= max, phrase('fields.tooLong', { max })),
   );
 
@@ -45,8 +42,11 @@ const HEIGHT_MESSAGE = phrase('fields.height', { min: LIMITS.heightMin, max: LIM
 const centimetres = wholeNumber(LIMITS.heightMin, LIMITS.heightMax, HEIGHT_MESSAGE);
 const typedHeight = z.pipe(
   z.pipe(
-    z.union([z.number(), z.string()], HEIGHT_MESSAGE),
-    z.transform((typed) => readHeight(String(typed))),
+    z
+      .union([z.number(), z.string()], HEIGHT_MESSAGE)
+      .check(z.refine((typed) => !isUnclearHeight(String(typed)), 'profile.height.unclear')),
+    // A bare number from a program is never feet.
+    z.transform((typed) => readHeight(typeof typed === 'number' ? `${typed} cm` : typed)),
   ),
   centimetres,
 );

@@ -1,3 +1,4 @@
+import { shownText } from '@left-leaning-dating/rules';
 import { Platform, StyleSheet, Text } from 'react-native';
 import { type, useTheme } from '../../theme';
 import { scaledText } from './textScale';
@@ -11,6 +12,8 @@ const ROLES = {
 export function AppText({ variant = 'body', tone = 'text', bold, center, style, ...rest }) {
   const { colors } = useTheme();
   const props = { ...ROLES[variant], ...rest };
+  // What was stored before the server tidied text is drawn by the same rule.
+  if (typeof props.children === 'string') props.children = shownText(props.children);
   return (
     <Text
       {...props}
