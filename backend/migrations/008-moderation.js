@@ -7,6 +7,7 @@ const DIALECTS = {
 
 const statements = ({ key, byKey }) => `
 alter table cases add column group_id ${key};
+alter table cases add column resembles_id ${key};
 alter table cases add column second_look integer not null default 0;
 create index cases_open_by_group on cases (group_id, priority, id) where status = 'open' and group_id is not null;
 create index cases_by_suspension on cases (suspension_id) where suspension_id is not null;

@@ -73,5 +73,5 @@ export async function eraseEvidence(db, id) {
   await db.update('reports', { caseId: id }, { evidence: null, note: '' });
   await db.run`delete from case_media where case_id = ${id}`;
   await db.run`delete from case_marks where case_id = ${id}`;
-  await update(db, id, { text: null, eraseAt: null });
+  await update(db, id, { text: null, resemblesId: null, eraseAt: null });
 }

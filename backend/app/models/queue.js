@@ -54,6 +54,11 @@ export function inGroupOf(db, moderatorId, { id, groupId }) {
   );
 }
 
+/** A photo that its owner still has, with who they are. */
+export const photoWithOwner = (db, id) => db.one`
+  select m.id, ${nameOf('m.user_id')} as name, u.created_at as joined_at
+  from media m join users u on u.id = m.user_id where m.id = ${id} and m.status <> 'deleted'`;
+
 export function countOpen(db, moderatorId, kinds) {
   const count = (kind) =>
     sql`${countUpToMost(

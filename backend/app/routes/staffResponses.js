@@ -113,7 +113,7 @@ export const caseDetail = caseSummary.extend({
   evidenceErased: yesOrNo,
   suspensionId: maybeText,
   suspensions: whole,
-  resembles: z.object({ name: text, joinedAt: maybeText, url: text }).nullable(),
+  resembles: z.object({ name: text, joinedAt: text, url: text }).nullable(),
   content: z.array(contentItem),
   reports: z.array(report),
   history: z.array(decision),

@@ -73,7 +73,10 @@ export async function openPhotoCase(ctx, { photo, reasons, secondLook = false, r
   const fields = { kind: 'photo', targetUserId: photo.userId, mediaId: photo.id, reasons: flags };
   const moderationCase = earlier.find(isOpen) ?? (await openCase(ctx, fields));
   await addReasons(ctx, moderationCase, flags);
-  if (secondLook) await cases.update(ctx.db, moderationCase.id, { secondLook: 1 });
+  await cases.update(ctx.db, moderationCase.id, {
+    secondLook: Number(secondLook || Boolean(moderationCase.secondLook)),
+    resemblesId: resembles ?? earlier.findLast((it) => it.resemblesId)?.resemblesId ?? null,
+  });
   await cases.keepMedia(ctx.db, moderationCase.id, [photo.id]);
   await joinGroup(ctx, moderationCase.id, pictureMarks('photo', photo, resembles));
   return moderationCase;

@@ -77,6 +77,17 @@ async function evidenceSource(ctx, moderationCase) {
   return cases.find(ctx.db, (await decisions.find(ctx.db, moderationCase.suspensionId)).caseId);
 }
 
+/** The other member's photo that a held one resembles. */
+async function originalOf(ctx, t, { resemblesId }) {
+  const photo = resemblesId && (await queue.photoWithOwner(ctx.db, resemblesId));
+  if (!photo) return null;
+  return {
+    name: photo.name ?? t('caseNames.new'),
+    joinedAt: isoTime(photo.joinedAt),
+    url: mediaUrl(ctx, photo.id, 'staff'),
+  };
+}
+
 export async function readCase(ctx, reader, id) {
   const row = notAbout(reader.id, await queue.find(ctx.db, reader.id, id));
   const { suspensionId } = await users.find(ctx.db, row.targetUserId);
@@ -87,7 +98,7 @@ export async function readCase(ctx, reader, id) {
     text: row.secondLook ? reader.t('caseFile.secondLookAsked') : row.text,
     suspensionId,
     suspensions: await decisions.countSuspensionsWith(ctx.db, suspensionId),
-    resembles: null,
+    resembles: await originalOf(ctx, reader.t, row),
     history: history.map((decision) => decisionView(reader.t, decision)),
   };
 }
