@@ -1,38 +1,12 @@
-import { CONSENT_NOTICE, DAY, FAREWELL_TEXT, MINUTE, PUSH_TEXTS } from '@left-leaning-dating/rules';
+import { DAY, MINUTE, PUSH_TEXTS } from '@left-leaning-dating/rules';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { fill, launchApp, openApp, openAppOnLine, spokenMessages, tap } from '../../../test/app';
-import { storedTexts, whenLive } from '../../../test/line';
+import { fill, launchApp, openApp, tap } from '../../../test/app';
+import { expectSpoken, matchWith, openConversation, write } from '../../../test/conversation';
+import { storedTexts } from '../../../test/line';
 import { serverForFile } from '../../../test/server';
 
 const world = serverForFile({ limits: { messagesAMinute: 1000 } });
-
-async function matchWith(ana, displayName, mode) {
-  const person = await world.member({ displayName });
-  const matchId = await world.match(ana, person, mode);
-  await ana.post(`/matches/${matchId}/read`, { seq: 0 });
-  return { ...person, target: { matchId }, write: (...texts) => person.say({ matchId }, ...texts) };
-}
-
-async function openConversation(...texts) {
-  const ana = await world.member();
-  const ben = await matchWith(ana, 'Ben');
-  if (texts.length) await ben.write(...texts);
-  const { phone, line } = await openAppOnLine(world, ana);
-  await tap(/^Chats/);
-  await tap(/^Ben, Dating/);
-  await screen.findByText(CONSENT_NOTICE);
-  await whenLive(phone);
-  return { ana, ben, phone, line };
-}
-
-async function write(text) {
-  await fill('Message', text);
-  await tap('Send');
-}
-
-const expectSpoken = (...patterns) =>
-  waitFor(() => expect(spokenMessages()).toEqual(patterns.map((it) => expect.stringMatching(it))));
 
 test('with no matches, the list says how to get one', async () => {
   await openApp(world, await world.member());
@@ -42,10 +16,10 @@ test('with no matches, the list says how to get one', async () => {
 
 test('the list has new matches first and closed ones last, and reading clears the badge', async () => {
   const ana = await world.member();
-  const cleo = await matchWith(ana, 'Cleo', 'friendship');
-  const ben = await matchWith(ana, 'Ben');
+  const cleo = await matchWith(world, ana, 'Cleo', 'friendship');
+  const ben = await matchWith(world, ana, 'Ben');
   await ben.write('Hello');
-  const dev = await matchWith(ana, 'Dev');
+  const dev = await matchWith(world, ana, 'Dev');
   await ana.ask({ type: 'message.send', ...dev.target, kind: 'farewell' });
   await openApp(world, ana);
 
@@ -64,7 +38,7 @@ test('the list has new matches first and closed ones last, and reading clears th
 });
 
 test('a screen reader meets messages oldest first, each with sender and status', async () => {
-  const { ben, line } = await openConversation();
+  const { ben, line } = await openConversation(world);
   await ben.write('First');
   await expectSpoken(/First/);
   await write('Second');
@@ -75,18 +49,19 @@ test('a screen reader meets messages oldest first, each with sender and status',
   await waitFor(() =>
     expect(announced()).toEqual(expect.arrayContaining(['Ben: First', 'Ben: Third'])),
   );
-  line.cut();
+  line.answer = ({ text }) => text && { error: { code: 'rate_limited', message: 'Slow down.' } };
   await write('Fourth');
 
   await expectSpoken(/First/, /Second/, /^Ben: Third/, /^You: Fourth\. Not sent, retry$/);
   expect(screen.getByTestId('messages')).not.toHaveProp('inverted');
-  line.down = false;
-  await tap('Not sent, retry');
+  const retry = await screen.findByRole('button', { name: 'Not sent, retry' });
+  line.answer = null;
+  fireEvent.press(retry);
   await expectSpoken(/First/, /Second/, /Third/, /^You: Fourth.*Sent$/);
 });
 
 test('history, the queue and a draft all open after a cold start offline', async () => {
-  const { ana, ben, phone, line } = await openConversation('Hello');
+  const { ana, ben, phone, line } = await openConversation(world, 'Hello');
   await expectSpoken(/Hello/);
   line.cut();
   await write('Queued');
@@ -97,8 +72,8 @@ test('history, the queue and a draft all open after a cold start offline', async
 
   await launchApp(phone, line.adapt);
   await tap(/^Chats/);
-  await tap(/^Ben, Dating, Not sent: Queued/);
-  await expectSpoken(/Hello/, /Queued\. Not sent, retry/);
+  await tap(/^Ben, Dating, Waiting to send: Queued/);
+  await expectSpoken(/Hello/, /Queued\. Waiting to send/);
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('Half a thought');
   line.mend();
   await waitFor(async () =>
@@ -107,7 +82,7 @@ test('history, the queue and a draft all open after a cold start offline', async
 });
 
 test('blank and over-long messages cannot be sent, and an emoji counts as one', async () => {
-  const { ana, ben } = await openConversation();
+  const { ana, ben } = await openConversation(world);
   await fill('Message', ' \n ');
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   await fill('Message', '🌹'.repeat(1001));
@@ -123,7 +98,7 @@ test('blank and over-long messages cannot be sent, and an emoji counts as one', 
 });
 
 test('a refused message and an overtaken draft stay until they are discarded', async () => {
-  const { ben, line } = await openConversation('Hello');
+  const { ben, line } = await openConversation(world, 'Hello');
   line.cut();
   await write('Too late');
   await expectSpoken(/Hello/, /Too late/);
@@ -138,7 +113,7 @@ test('a refused message and an overtaken draft stay until they are discarded', a
 });
 
 test('a message that the server keeps failing on can be skipped, and keeps its text', async () => {
-  const { ana, ben, line } = await openConversation();
+  const { ana, ben, line } = await openConversation(world);
   line.answer = ({ text }) => text === 'Cursed' && { error: { code: 'internal', message: 'Oops' } };
   await write('Cursed');
   await expectSpoken(/Cursed/);
@@ -147,33 +122,37 @@ test('a message that the server keeps failing on can be skipped, and keeps its t
   expect(await storedTexts(ana, ben.target)).toEqual([]);
 
   await tap('Skip it');
-  await expectSpoken(/Behind it.*Sent$/, /Cursed\. Not sent$/);
+  await expectSpoken(/Cursed\. Not sent$/, /Behind it.*Sent$/);
+  await tap('Back');
+  await tap(/^Ben, Dating, You: Behind it/);
   await tap('Discard this message');
   await expectSpoken(/Behind it/);
 });
 
 test('a farewell is shown before it goes, and closes the composer', async () => {
-  const { ana, ben } = await openConversation();
+  const { ana, ben } = await openConversation(world);
   await tap('Conversation menu');
   await tap(/^Send farewell/);
-  await screen.findByText(FAREWELL_TEXT);
+  await screen.findByText(/^Thank you for your time/);
   expect(await storedTexts(ana, ben.target)).toEqual([]);
   await tap('Send and close');
   await screen.findByText('This conversation is closed.');
   expect(screen.queryByLabelText('Message')).toBeNull();
 });
 
-test('blocking from the menu closes the conversation and leaves it readable', async () => {
-  await openConversation('Hello');
+test('blocking closes the conversation, leaves it readable, and hides its preview', async () => {
+  await openConversation(world, 'Hello');
   await tap('Conversation menu');
   await tap('Block');
   await tap('Block Ben');
   await screen.findByText('This conversation is closed.');
   await expectSpoken(/^Ben: Hello/);
+  await tap('Back');
+  await screen.findByRole('button', { name: /^Ben, Dating, closed, You blocked this person/ });
 });
 
 test('a banner is quiet for the open conversation, and opens another', async () => {
-  const { ana, ben, phone } = await openConversation('Hello');
+  const { ana, ben, phone } = await openConversation(world, 'Hello');
   const banners = new Set();
   phone.store.subscribe(() => banners.add(phone.store.getState().banner?.matchId));
   await ben.write('Again');
@@ -192,7 +171,7 @@ test('a banner is quiet for the open conversation, and opens another', async () 
 });
 
 test('scrolling up brings earlier messages', async () => {
-  await openConversation(...Array.from({ length: 55 }, (_, n) => `Line ${n}`));
+  await openConversation(world, ...Array.from({ length: 55 }, (_, n) => `Line ${n}`));
   await screen.findByText('Line 5');
   expect(screen.queryByText('Line 4')).toBeNull();
   const sizes = { contentSize: { height: 3000 }, layoutMeasurement: { height: 600 } };
@@ -205,7 +184,7 @@ test('scrolling up brings earlier messages', async () => {
 });
 
 test('a reminder tags the conversation, and a reply takes the tag away', async () => {
-  await openConversation('Hello');
+  await openConversation(world, 'Hello');
   await tap('Back');
   await world.advance(3 * DAY + MINUTE);
   await world.runJobs();

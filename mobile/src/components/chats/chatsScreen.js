@@ -1,16 +1,19 @@
 import { StyleSheet } from 'react-native';
-import { useMatchList, useUnsentByMatch } from '../../store';
+import { t } from '../../language';
+import { useMatchList, useStranded, useUnsentByMatch } from '../../store';
 import { space } from '../../theme';
 import { AppText } from '../common/appText';
+import { StrandedMessages } from '../common/chat/strandedMessages';
+import { useToday } from '../common/chat/times';
 import { PagedList } from '../common/pagedList';
 import { Screen } from '../common/screen';
 import { MatchRow } from './matchRow';
 
-const SECTIONS = { unstarted: 'New matches', active: 'Conversations', closed: 'Closed' };
-
 export default function ChatsScreen({ navigation }) {
   const matches = useMatchList();
   const unsentFor = useUnsentByMatch();
+  const stranded = useStranded('matchId', matches.data);
+  const today = useToday();
 
   const renderItem = ({ item: match, index }) => (
     <>
@@ -23,28 +26,30 @@ export default function ChatsScreen({ navigation }) {
           bold
           style={styles.section}
         >
-          {SECTIONS[match.state]}
+          {t(`chats.list.sections.${match.state}`)}
         </AppText>
       )}
       <MatchRow
         match={match}
-        {...unsentFor(match.id)}
+        today={today}
+        {...unsentFor(match)}
         onPress={() => navigation.navigate('Conversation', { matchId: match.id })}
       />
     </>
   );
 
   return (
-    <Screen tab title="Chats" scroll={false}>
+    <Screen tab title={t('chats.list.title')} scroll={false}>
       <PagedList
         query={matches}
         renderItem={renderItem}
+        ListHeaderComponent={stranded.items.length ? <StrandedMessages {...stranded} /> : null}
         contentContainerStyle={styles.list}
         empty={{
           icon: 'chatbubbles-outline',
-          title: 'No chats yet',
-          text: 'When you and someone else like each other, you can talk here.',
-          action: { label: 'Go to the deck', onPress: () => navigation.navigate('Deck') },
+          title: t('chats.list.emptyTitle'),
+          text: t('chats.list.emptyText'),
+          action: { label: t('chats.list.toDeck'), onPress: () => navigation.navigate('Deck') },
         }}
       />
     </Screen>

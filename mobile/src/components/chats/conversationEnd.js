@@ -1,4 +1,5 @@
 import { ScrollView, View } from 'react-native';
+import { t } from '../../language';
 import { space, themedStyles } from '../../theme';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
@@ -7,9 +8,7 @@ import { Button } from '../common/button';
 /** Takes the composer's place. A draft that the closing overtook stays, to be copied. */
 export function ConversationEnd({ closed, draft, onDiscard }) {
   const styles = useStyles();
-  const words = closed
-    ? 'This conversation is closed.'
-    : 'This conversation closes once your farewell is sent.';
+  const words = closed ? t('chats.errors.closed') : t('chats.farewell.onItsWay');
   useAnnounce(words);
   return (
     <View style={styles.end}>
@@ -19,9 +18,9 @@ export function ConversationEnd({ closed, draft, onDiscard }) {
       {draft.trim() !== '' && (
         <ScrollView style={styles.draft}>
           <AppText variant="label" tone="muted" selectable center>
-            {`Your unsent draft: ${draft}`}
+            {t('chats.unsentDraft', { text: draft })}
           </AppText>
-          <Button compact kind="ghost" label="Discard draft" onPress={onDiscard} />
+          <Button compact kind="ghost" label={t('chats.discardDraft')} onPress={onDiscard} />
         </ScrollView>
       )}
     </View>

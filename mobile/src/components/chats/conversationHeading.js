@@ -1,6 +1,7 @@
 import { MODE_LABELS } from '@left-leaning-dating/rules';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../language';
 import { space, TOUCH } from '../../theme';
 import { AppText } from '../common/appText';
 import { Avatar } from '../common/avatar';
@@ -19,7 +20,7 @@ export function ConversationHeading({ match: { person, mode, state } }) {
           {person.displayName}
         </AppText>
         <AppText variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {`${MODE_LABELS[mode]} · ${closed ? 'Closed' : 'View profile'}`}
+          {[MODE_LABELS[mode], closed ? t('chats.closed') : t('chats.viewProfile')].join(' · ')}
         </AppText>
       </View>
     </>
@@ -27,7 +28,7 @@ export function ConversationHeading({ match: { person, mode, state } }) {
   if (closed) return <View style={styles.heading}>{content}</View>;
   return (
     <Tappable
-      aria-label={`${person.displayName}, view profile`}
+      aria-label={t('chats.viewProfileOf', { name: person.displayName })}
       onPress={() => navigation.navigate('Person', { id: person.id, mode })}
       style={styles.heading}
     >

@@ -1,85 +1,136 @@
-import { FAREWELL_TEXT } from '@left-leaning-dating/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { queueFarewell } from '../../store';
+import { t } from '../../language';
+import { queueFarewell, useRemoveMatchMutation } from '../../store';
 import { AppText } from '../common/appText';
-import { Button } from '../common/button';
-import { ErrorText } from '../common/field';
 import { IconButton } from '../common/iconButton';
 import { ListRow } from '../common/listRow';
 import { Notice } from '../common/notice';
-import { Sheet } from '../common/sheet';
+import { Question, Sheet } from '../common/sheet';
 
-function Farewell({ match, onDone }) {
+function Farewell({ match, onClose }) {
   const dispatch = useDispatch();
   const [{ busy, error }, setAttempt] = useState({});
   async function send() {
     setAttempt({ busy: true });
     const answer = await dispatch(queueFarewell(match.id));
     if (answer.error) setAttempt(answer);
-    else onDone();
+    else onClose();
   }
   return (
+    <Question
+      text={t('chats.farewell.willRead', { name: match.person.displayName })}
+      confirmLabel={t('chats.farewell.confirm')}
+      cancelLabel={t('chats.farewell.cancel')}
+      busy={busy}
+      error={error?.message}
+      onConfirm={send}
+      onClose={onClose}
+    >
+      <Notice>{t('chats.farewell.text')}</Notice>
+      <AppText tone="soft">{t('chats.farewell.forGood')}</AppText>
+    </Question>
+  );
+}
+
+function Removal({ match, onClose }) {
+  const navigation = useNavigation();
+  const [remove, { isLoading, error }] = useRemoveMatchMutation();
+  async function confirm() {
+    const answer = await remove(match.id);
+    if (!answer.error && navigation.isFocused()) navigation.goBack();
+  }
+  return (
+    <Question
+      danger
+      text={t('chats.remove.text')}
+      confirmLabel={t('chats.remove.confirm')}
+      busy={isLoading}
+      error={error?.message}
+      onConfirm={confirm}
+      onClose={onClose}
+    />
+  );
+}
+
+function Choices({ match, open, onStep, onClose }) {
+  const navigation = useNavigation();
+  const { id, displayName } = match.person;
+  const leaveFor = (screen, params) => () => {
+    onClose();
+    navigation.navigate(screen, params);
+  };
+  const safety = { person: { id, displayName }, context: 'conversation', refId: match.id };
+  return (
     <>
-      <AppText tone="soft">{`${match.person.displayName} will read:`}</AppText>
-      <Notice>{FAREWELL_TEXT}</Notice>
-      <AppText tone="soft">This closes the conversation for both of you, for good.</AppText>
-      <ErrorText>{error?.message}</ErrorText>
-      <Button label="Send and close" busy={busy} onPress={send} />
-      <Button label="Keep talking" kind="ghost" onPress={onDone} />
+      <ListRow
+        icon="shield-checkmark-outline"
+        title={t('meeting.title')}
+        text={t('meeting.summary')}
+        onPress={leaveFor('MeetingUp', { matchId: match.id, name: displayName })}
+      />
+      {open && (
+        <ListRow
+          icon="hand-left-outline"
+          title={t('chats.menu.farewell')}
+          text={t('chats.menu.farewellText')}
+          onPress={() => onStep('farewell')}
+        />
+      )}
+      <ListRow
+        icon="flag-outline"
+        title={t('chats.menu.report')}
+        onPress={leaveFor('Safety', { ...safety, start: 'report' })}
+      />
+      {!match.blocked && (
+        <ListRow
+          danger
+          icon="ban-outline"
+          title={t('chats.menu.block')}
+          onPress={leaveFor('Safety', { ...safety, start: 'block' })}
+        />
+      )}
+      {match.state === 'closed' && (
+        <ListRow
+          danger
+          icon="trash-outline"
+          title={t('chats.menu.remove')}
+          onPress={() => onStep('remove')}
+        />
+      )}
     </>
   );
 }
 
-/** Both steps share one sheet: iOS will not present a modal while another is being dismissed. */
+const STEPS = {
+  menu: { Content: Choices },
+  farewell: { Content: Farewell, title: 'chats.farewell.title' },
+  remove: { Content: Removal, title: 'chats.remove.title' },
+};
+
+/** The steps share one sheet: iOS will not present a modal while another is being dismissed. */
 export function ConversationMenu({ match, open }) {
-  const navigation = useNavigation();
   const [step, setStep] = useState(null);
   const close = () => setStep(null);
-  const { id, displayName } = match.person;
-  const sayingFarewell = open && step === 'farewell';
+  // The other person may close the conversation while the farewell is being considered.
+  const { Content, title } = STEPS[!step || (step === 'farewell' && !open) ? 'menu' : step];
 
   function show() {
     Keyboard.dismiss();
     setStep('menu');
   }
 
-  const toSafety = (start) => () => {
-    close();
-    navigation.navigate('Safety', {
-      person: { id, displayName },
-      context: 'conversation',
-      refId: match.id,
-      start,
-    });
-  };
-
   return (
     <>
-      <IconButton icon="ellipsis-vertical" label="Conversation menu" onPress={show} />
+      <IconButton icon="ellipsis-vertical" label={t('chats.menu.label')} onPress={show} />
       <Sheet
         visible={step !== null}
-        title={sayingFarewell ? 'Send a farewell?' : displayName}
+        title={title ? t(title) : match.person.displayName}
         onClose={close}
       >
-        {sayingFarewell ? (
-          <Farewell match={match} onDone={close} />
-        ) : (
-          <>
-            {open && (
-              <ListRow
-                icon="hand-left-outline"
-                title="Send farewell"
-                text="A polite note that closes the conversation"
-                onPress={() => setStep('farewell')}
-              />
-            )}
-            <ListRow icon="flag-outline" title="Report" onPress={toSafety('report')} />
-            <ListRow icon="ban-outline" title="Block" danger onPress={toSafety('block')} />
-          </>
-        )}
+        <Content match={match} open={open} onStep={setStep} onClose={close} />
       </Sheet>
     </>
   );

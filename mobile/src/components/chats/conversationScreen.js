@@ -1,6 +1,6 @@
-import { CONSENT_NOTICE } from '@left-leaning-dating/rules';
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
+import { t } from '../../language';
 import { useMatch, useThread } from '../../store';
 import { space } from '../../theme';
 import { AppText } from '../common/appText';
@@ -22,10 +22,10 @@ function Conversation({ match }) {
   const open = !closed && !closing;
   const empty = open
     ? {
-        title: `Say hello to ${name}`,
-        text: 'Both of your decks are paused until one of you writes.',
+        title: t('chats.empty.title', { name }),
+        text: t('chats.empty.paused'),
       }
-    : { title: 'No messages' };
+    : { title: t('chats.empty.closed') };
 
   return (
     <Screen
@@ -36,7 +36,7 @@ function Conversation({ match }) {
       <Notice style={styles.notice}>
         {/* Pinned, so at the largest text sizes it must still leave room for the messages. */}
         <AppText variant="caption" tone="soft" maxFontSizeMultiplier={1.4}>
-          {CONSENT_NOTICE}
+          {t('chats.consentNotice')}
         </AppText>
       </Notice>
       <ChatView
@@ -62,7 +62,7 @@ export default function ConversationScreen({ route }) {
   const query = useMatch(route.params.matchId);
   if (query.data) return <Conversation key={query.data.id} match={query.data} />;
   return (
-    <Screen title="Conversation">
+    <Screen title={t('chats.conversation')}>
       <QueryView query={query} />
     </Screen>
   );

@@ -1,39 +1,41 @@
 import { MODE_LABELS } from '@left-leaning-dating/rules';
 import { View } from 'react-native';
+import { t } from '../../language';
 import { latestActivity } from '../../store';
 import { radius, shadow, space, themedStyles } from '../../theme';
 import { AppText } from '../common/appText';
 import { Avatar } from '../common/avatar';
 import { shortWhen } from '../common/chat/times';
-import { STATUS_WORDS, textOf } from '../common/chat/words';
+import { textOf } from '../common/chat/words';
 import { Tag } from '../common/chips';
 import { useLargeText } from '../common/largeText';
 import { Tappable } from '../common/tappable';
 
-const WAITING = 'Waiting for your reply';
-
 // Enough for two lines; a screen reader need not hear a thousand characters for each row.
 const PREVIEW_LENGTH = 120;
 
-function previewOf({ state, person, lastMessage, unread }, queued, draft) {
+function previewOf({ state, person, lastMessage, unread, blocked }, queued, draft) {
+  if (blocked) return t('chats.preview.blocked');
   if (queued && !unread) {
-    const label = queued.status === 'sending' ? STATUS_WORDS.sending : STATUS_WORDS.refused;
-    return `${label}: ${queued.text ?? 'your farewell'}`;
+    const text = queued.text ?? t('chats.preview.yourFarewell');
+    return t(`chats.preview.unsent.${queued.status}`, { text });
   }
-  if (draft && !unread && state !== 'closed') return `Draft: ${draft}`;
-  if (!lastMessage) return state === 'closed' ? 'Closed' : 'Say hello';
+  if (draft && !unread && state !== 'closed') return t('chats.preview.draft', { text: draft });
+  if (!lastMessage) return state === 'closed' ? t('chats.closed') : t('chats.preview.sayHello');
   const own = lastMessage.senderId !== person.id;
-  if (lastMessage.kind === 'farewell') return own ? 'You said farewell' : 'Said farewell';
-  return `${own ? 'You: ' : ''}${textOf(lastMessage)}`;
+  if (lastMessage.kind === 'farewell')
+    return own ? t('chats.preview.ownFarewell') : t('chats.preview.theirFarewell');
+  const text = textOf(lastMessage);
+  return own ? t('chats.preview.own', { text }) : text;
 }
 
-export function MatchRow({ match, queued, draft, onPress }) {
+export function MatchRow({ match, queued, draft, today, onPress }) {
   const styles = useStyles();
   const { person, state, unread, waitingForReply } = match;
   const preview = [...previewOf(match, queued, draft).replace(/\s+/g, ' ')]
     .slice(0, PREVIEW_LENGTH)
     .join('');
-  const when = shortWhen(latestActivity(match));
+  const when = shortWhen(latestActivity(match), today);
   const mode = MODE_LABELS[match.mode];
   const closed = state === 'closed';
   const largeText = useLargeText();
@@ -41,9 +43,9 @@ export function MatchRow({ match, queued, draft, onPress }) {
   const spoken = [
     person.displayName,
     mode,
-    closed && 'closed',
-    unread && 'unread',
-    waitingForReply && WAITING,
+    closed && t('chats.preview.spokenClosed'),
+    unread && t('chats.preview.spokenUnread'),
+    waitingForReply && t('chats.preview.waitingForReply'),
     preview,
     when,
   ];
@@ -84,7 +86,9 @@ export function MatchRow({ match, queued, draft, onPress }) {
           <AppText variant="caption" tone="muted">
             {mode}
           </AppText>
-          {waitingForReply && <Tag label={WAITING} icon="time-outline" />}
+          {waitingForReply && (
+            <Tag label={t('chats.preview.waitingForReply')} icon="time-outline" />
+          )}
         </View>
       </View>
     </Tappable>

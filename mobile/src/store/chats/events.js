@@ -2,15 +2,10 @@
 import { FRAMES } from '@left-leaning-dating/rules';
 import { refresh } from '../api/api';
 import { showBanner } from './banner';
-import { catchUp, catchUpOpenThreads } from './history';
-import { matchArrived, matchClosed } from './matches';
-import {
-  historiesOutdated,
-  messageArrived,
-  messageHidden,
-  selectThread,
-  threadKey,
-} from './threads';
+import { catchUp, outdateHistories } from './history';
+import { readMatch } from './matchList';
+import { matchArrived, matchClosed, readStored } from './matches';
+import { messageArrived, messageHidden, selectThread, threadKey } from './threads';
 
 export const receiveMatch = (match) => (dispatch) => {
   dispatch(matchArrived(match));
@@ -22,15 +17,17 @@ export const receiveMessage = (message) => (dispatch, getState) => {
   const match = getState().matches.byId[matchId];
   dispatch(messageArrived(message));
   if (!matchId) return;
-  if (!match) dispatch(refresh(['matches', 'deck']));
-  else if (match.state === 'unstarted') dispatch(refresh(['deck']));
+  if (!match) dispatch(readMatch(matchId));
+  if (!match || match.state === 'unstarted') dispatch(refresh(['deck']));
   if (selectThread(getState(), message).synced.seq < seq) dispatch(catchUp({ matchId }));
 };
 
-export const outdateHistories = () => (dispatch) => {
-  dispatch(historiesOutdated());
-  dispatch(catchUpOpenThreads());
-};
+/** `read` or `roomId`, where the frame has one, says all that has changed. */
+function receiveStale({ topics, read, roomId }) {
+  if (read) return [readStored(read)];
+  const histories = topics.includes('messages') ? [outdateHistories(roomId && { roomId })] : [];
+  return [refresh(topics), ...histories];
+}
 
 /** The one listener for pushes, whichever gateway brought them. */
 export const receivePush =
@@ -50,10 +47,7 @@ const HANDLERS = {
   [FRAMES.messageHidden]: ({ messageId, matchId, roomId }) => [
     messageHidden({ messageId, matchId, roomId }),
   ],
-  [FRAMES.stale]: ({ topics }) => [
-    refresh(topics),
-    ...(topics.includes('messages') ? [outdateHistories()] : []),
-  ],
+  [FRAMES.stale]: receiveStale,
 };
 
 /** A frame of a type that this version does not know is ignored. */

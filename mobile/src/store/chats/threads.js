@@ -1,5 +1,5 @@
 // A thread is the history of one conversation or room, named by `{matchId}` or `{roomId}`.
-import { createSlice, current, isDraft } from '@reduxjs/toolkit';
+import { createAction, createSlice, current, isDraft } from '@reduxjs/toolkit';
 import { LIMITS } from '@left-leaning-dating/rules';
 import { restored } from '../session/session';
 
@@ -7,6 +7,11 @@ export const threadKey = ({ matchId, roomId }) =>
   matchId ? `matches/${matchId}` : `rooms/${roomId}`;
 
 export const draftKey = (target) => `draft:${threadKey(target)}`;
+
+export const planKey = (target) => `${draftKey(target)}/plan`;
+
+/** `{matchId, removed}`: the device lets go of a match and its messages. */
+export const matchForgotten = createAction('matches/forgotten');
 
 const EMPTY_THREAD = {
   messages: [],
@@ -17,6 +22,8 @@ const EMPTY_THREAD = {
   loaded: false,
   // Whether the latest page was read since the thread was opened.
   fresh: false,
+  // Whether some of what an open thread holds has since been hidden, restored or renamed.
+  outdated: false,
   error: null,
 };
 
@@ -40,6 +47,7 @@ export const latestPageOf = (thread) => ({
   messages: thread.messages.slice(-LIMITS.page),
   hasOlder: thread.hasOlder || thread.messages.length > LIMITS.page,
   fresh: false,
+  outdated: false,
   error: null,
 });
 
@@ -112,17 +120,25 @@ export const threadsSlice = createSlice({
       threadIn(state, target).error = error;
     },
 
-    /** After a block or a staff decision, no stored history can be trusted. */
-    historiesOutdated(state) {
+    /**
+     * Of one room, or else of all threads. A conversation stays on the device, since whatever is
+     * hidden in one comes as an event of its own.
+     */
+    historiesOutdated(state, { payload: only }) {
       const open = state.open.map(threadKey);
       for (const key of Object.keys(state.byKey)) {
-        if (open.includes(key)) state.byKey[key].fresh = false;
-        else delete state.byKey[key];
+        if (only && key !== threadKey(only)) continue;
+        if (open.includes(key)) state.byKey[key].outdated = true;
+        else if (key.startsWith('rooms/')) delete state.byKey[key];
       }
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(restored, (state, { payload }) => ({ ...state, byKey: payload.threads })),
+    builder
+      .addCase(restored, (state, { payload }) => ({ ...state, byKey: payload.threads }))
+      .addCase(matchForgotten, (state, { payload }) => {
+        delete state.byKey[threadKey(payload)];
+      }),
 });
 
 export const {

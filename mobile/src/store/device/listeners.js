@@ -5,17 +5,16 @@ import { accountApi } from '../api/account';
 import { chatsApi } from '../api/chats';
 import { deviceTimeZone } from '../api/entry';
 import { safetyApi } from '../api/safety';
-import { outdateHistories } from '../chats/events';
-import { readAhead } from '../chats/history';
-import { recheckUnlisted, repeatReads } from '../chats/matches';
-import { retryOutbox, settleUnsent } from '../outbox/outbox';
+import { outdateHistories } from '../chats/history';
+import { settleList } from '../chats/matchList';
+import { discardUnsentIn, retryOutbox, settleUnsent } from '../outbox/outbox';
 import { setPreference } from '../api/preferences';
 import { suspensionMet } from '../session/request';
 import { ignoreFailure } from '../session/storageKeys';
 import { sessionEnded } from '../session/session';
 import { connectionChanged } from '../session/connection';
 import { watchOpenRooms } from '../chats/rooms';
-import { messageHidden, threadLeft, threadOpened } from '../chats/threads';
+import { matchForgotten, messageHidden, threadLeft, threadOpened } from '../chats/threads';
 
 export function createReactions(device) {
   const { middleware, startListening } = createListenerMiddleware();
@@ -33,11 +32,19 @@ export function createReactions(device) {
     if (getState().connection.socket === 'down') device.link.wake();
   });
 
-  on(chatsApi.endpoints.matches.matchFulfilled, ({ payload }, { dispatch }) => {
-    const listed = payload.pages.flatMap((page) => page.items);
-    dispatch(repeatReads(listed));
-    dispatch(recheckUnlisted(listed));
-    return dispatch(readAhead());
+  const { matches, match, removeMatch } = chatsApi.endpoints;
+  on(matches.matchFulfilled, ({ payload, meta }, { dispatch }) => {
+    if (!meta.arg.direction) return dispatch(settleList(payload, meta.requestId));
+  });
+
+  on(match.matchRejected, ({ payload: error, meta }, { dispatch }) => {
+    if (error?.code === 'not_found')
+      dispatch(matchForgotten({ matchId: meta.arg.originalArgs, removed: true }));
+  });
+
+  on(removeMatch.matchFulfilled, ({ meta: { arg } }, { dispatch }) => {
+    dispatch(discardUnsentIn({ matchId: arg.originalArgs }));
+    dispatch(matchForgotten({ matchId: arg.originalArgs, removed: true }));
   });
 
   on(isAnyOf(threadOpened, threadLeft, connectionChanged), ({ payload }, { dispatch }) => {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { chatsApi } from '../api/chats';
 import { selectMatch, selectMatches } from '../chats/matches';
-import { selectQueued } from '../outbox/outbox';
+import { isIn, overtakes, selectQueued } from '../outbox/outbox';
 import { draftKey, threadKey } from '../chats/threads';
 import { useList, useRead } from './reads';
 
@@ -39,15 +39,16 @@ export function useChatsBadge() {
   return useSelector(countWaiting);
 }
 
-/** A function from a match's id to `{queued, draft}`: its last item in the outbox, and its draft. */
+/** A function from a match to `{queued, draft}`: its last item in the outbox, and its draft. */
 export function useUnsentByMatch() {
   const queued = useSelector(selectQueued);
   const preferences = useSelector((state) => state.preferences);
   return useMemo(
-    () => (matchId) => ({
-      queued: queued.filter((item) => item.target?.matchId === matchId).at(-1),
-      draft: preferences[draftKey({ matchId })]?.trim(),
-    }),
+    () =>
+      ({ id: matchId, lastMessage }) => ({
+        queued: queued.filter(isIn({ matchId })).findLast((item) => !overtakes(lastMessage, item)),
+        draft: preferences[draftKey({ matchId })]?.trim(),
+      }),
     [queued, preferences],
   );
 }

@@ -1,17 +1,31 @@
 // The one queue for swipes and messages. An item is on the device's disk before it is shown, and
-// leaves only when the server has stored it or the member discards it. ./courier.js sends.
+// leaves only when the server has stored it or the member discards it. ./sender.js sends.
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { localError } from '../../language';
+import { setPreference } from '../api/preferences';
+import { lastSeq } from '../chats/matches';
+import { draftKey, planKey, selectThread, threadKey } from '../chats/threads';
 import { selectOffline } from '../session/connection';
 import { ignoreFailure, ROWS } from '../session/storageKeys';
 import { restored, unsentSettled } from '../session/session';
 import { unsentReturned } from '../session/unsent';
 
-const NOT_SAVED = {
-  code: 'storage',
-  message: "We couldn't save that on this device. Free some space and try again.",
+const NOT_SAVED = localError('storage', 'outbox.notSaved');
+
+// A refusal is stored, and may be read in another language than it came in.
+const REFUSALS = {
+  skipped: localError('skipped', 'outbox.skipped'),
+  match_closed: localError('match_closed', 'chats.errors.closed'),
+  not_found: localError('not_found', 'errors.notFound'),
 };
 
-const SKIPPED = { code: 'skipped', message: 'You chose to skip it.' };
+const firstToGo = (items) => items.find(({ refusal }) => !refusal);
+
+/** 1.0.0 did not store `tried`. Items go one at a time, so only the first can have left. */
+const takeIn = (state, { payload: { outbox } }) => ({
+  ...state,
+  items: outbox.map((item) => ({ tried: item === firstToGo(outbox), ...item })),
+});
 
 export const outboxSlice = createSlice({
   name: 'outbox',
@@ -22,7 +36,7 @@ export const outboxSlice = createSlice({
     itemQueued(state, { payload }) {
       state.items.push(payload);
     },
-    itemRefused(state, { payload }) {
+    itemChanged(state, { payload }) {
       state.items = state.items.map((item) =>
         item.clientId === payload.clientId ? payload : item,
       );
@@ -40,14 +54,11 @@ export const outboxSlice = createSlice({
       state.stalled = null;
     },
   },
-  extraReducers: (builder) =>
-    builder
-      .addCase(restored, (state, { payload }) => ({ ...state, items: payload.outbox }))
-      .addCase(unsentReturned, (state, { payload }) => ({ ...state, items: payload.outbox })),
+  extraReducers: (builder) => builder.addCase(restored, takeIn).addCase(unsentReturned, takeIn),
 });
 
 export const { itemStuck, outboxStalled, retryOutbox } = outboxSlice.actions;
-const { itemQueued, itemRefused, itemRemoved } = outboxSlice.actions;
+const { itemQueued, itemChanged, itemRemoved } = outboxSlice.actions;
 
 const rowOf = (clientId) => ROWS.outbox + clientId;
 
@@ -58,7 +69,7 @@ const enqueue = (fields) => (dispatch, getState, device) => {
     if (sessionOver()) return { error: NOT_SAVED };
     // Also the order of sending, so it must rise even where the clock is set back.
     const queuedAt = Math.max(Date.now(), (getState().outbox.items.at(-1)?.queuedAt ?? 0) + 1);
-    const item = { ...fields, clientId: device.newId(), queuedAt };
+    const item = { ...fields, clientId: device.newId(), queuedAt, tried: false };
     try {
       await device.storage.write(rowOf(item.clientId), item);
     } catch {
@@ -86,11 +97,55 @@ export const discardQueued = (clientId) => (dispatch, _, device) => {
   return ignoreFailure(device.storage.remove(rowOf(clientId)));
 };
 
-export const refuseQueued = (item, refusal) => (dispatch, _, device) => {
-  const refused = { ...item, refusal };
-  dispatch(itemRefused(refused));
-  return ignoreFailure(device.storage.write(rowOf(item.clientId), refused));
+const rewrite = (item) => (dispatch, _, device) => {
+  dispatch(itemChanged(item));
+  return ignoreFailure(device.storage.write(rowOf(item.clientId), item));
 };
+
+/** From here on the server may have it, so it can no longer be cancelled, even after a restart. */
+export const markTried = (item) => rewrite({ ...item, tried: true });
+
+function newestSeqIn(state, target) {
+  const match = state.matches.byId[target.matchId];
+  return Math.max(
+    selectThread(state, target).messages.at(-1)?.seq ?? 0,
+    match ? lastSeq(match) : 0,
+  );
+}
+
+/** A refused message keeps its place in the thread, after the message numbered `afterSeq`. */
+export const refuseQueued = (item, refusal) => (dispatch, getState) => {
+  const afterSeq = item.target && newestSeqIn(getState(), item.target);
+  return dispatch(rewrite({ ...item, refusal, afterSeq }));
+};
+
+/** Whether a stored message came after this item was refused. 1.0.0's items have only their time. */
+export const overtakes = (message, { refusal, afterSeq, queuedAt }) =>
+  Boolean(message && refusal) &&
+  (afterSeq === undefined ? Date.parse(message.sentAt) > queuedAt : message.seq > afterSeq);
+
+/** Takes back an item that has never left the device, and gives it. Its text returns to the draft. */
+export const cancelQueued = (clientId) => (dispatch, getState) => {
+  const item = getState().outbox.items.find((it) => it.clientId === clientId && !it.tried);
+  if (!item) return undefined;
+  if (item.text) {
+    const beforeDraft = (draft) => (draft ? `${item.text}\n${draft}` : item.text);
+    dispatch(setPreference(draftKey(item.target), beforeDraft));
+  }
+  dispatch(discardQueued(clientId));
+  return item;
+};
+
+export const isIn = (target) => (item) =>
+  item.target && threadKey(item.target) === threadKey(target);
+
+export const discardUnsentIn = (target) => (dispatch, getState) => {
+  for (const key of [draftKey(target), planKey(target)]) dispatch(setPreference(key, undefined));
+  for (const item of getState().outbox.items.filter(isIn(target)))
+    dispatch(discardQueued(item.clientId));
+};
+
+export const selectNextToGo = (state) => firstToGo(state.outbox.items);
 
 /** The item that the server keeps failing on, and that holds up any behind it. */
 export const selectStuck = ({ outbox }) =>
@@ -99,7 +154,7 @@ export const selectStuck = ({ outbox }) =>
 /** Lets the rest go. The item stays, like a refused one, until it is discarded. */
 export const skipStuck = () => (dispatch, getState) => {
   const item = selectStuck(getState());
-  if (item) dispatch(refuseQueued(item, SKIPPED));
+  if (item) dispatch(refuseQueued(item, { code: 'skipped' }));
   dispatch(retryOutbox());
 };
 
@@ -115,12 +170,17 @@ export const settleUnsent = (memberId) => async (dispatch, getState, device) => 
   await ignoreFailure(Promise.all([...writes, device.storage.remove(ROWS.unsent)]));
 };
 
-/** The items, each with a `status` of `sending`, `failed` (for now) or `refused` (for good). */
+/**
+ * The items, each with a `status`: `waiting` (never tried, and can be cancelled), `sending`,
+ * `failed` (tried, and will be again) or `refused` (for good).
+ */
 export const selectQueued = createSelector(
   [(state) => state.outbox, selectOffline],
   ({ items, stalled }, offline) =>
     items.map((item) => {
-      if (item.refusal) return { ...item, status: 'refused', error: item.refusal };
-      return { ...item, status: stalled || offline ? 'failed' : 'sending', error: stalled };
+      const { refusal, tried } = item;
+      if (refusal) return { ...item, status: 'refused', error: REFUSALS[refusal.code] ?? refusal };
+      const held = tried ? 'failed' : 'waiting';
+      return { ...item, status: stalled || offline ? held : 'sending', error: stalled };
     }),
 );

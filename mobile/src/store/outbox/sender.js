@@ -5,7 +5,15 @@ import { backoff } from '../../gateways/backoff';
 import { swipeStored } from '../api/savedReads';
 import { refresh } from '../api/api';
 import { receiveMatch, receiveMessage } from '../chats/events';
-import { discardQueued, itemStuck, outboxStalled, refuseQueued, retryOutbox } from './outbox';
+import {
+  discardQueued,
+  itemStuck,
+  markTried,
+  outboxStalled,
+  refuseQueued,
+  retryOutbox,
+  selectNextToGo,
+} from './outbox';
 import { request } from '../session/request';
 
 const isFinal = ({ code }) => code in ERROR_STATUS && !isRetryable(code);
@@ -13,8 +21,13 @@ const isServerFault = ({ code }) => ERROR_STATUS[code] >= 500;
 
 const SWIPE_TOPICS = ['deck', 'likes', 'passes'];
 
+// An item is `moot` once what it was for has come about some other way.
 const KINDS = {
   swipe: {
+    canGo: (connection) => connection.reachable,
+    moot: ({ action, person, mode }, matches) =>
+      action === 'like' &&
+      Object.values(matches).some((match) => match.person.id === person.id && match.mode === mode),
     send: ({ clientId, person, mode, action }) =>
       request({
         method: 'POST',
@@ -28,6 +41,10 @@ const KINDS = {
     afterRefusal: SWIPE_TOPICS,
   },
   message: {
+    canGo: (connection) => connection.socket === 'live',
+    moot: ({ kind, target, refusal }, matches) =>
+      kind === 'farewell' &&
+      (refusal?.code === 'match_closed' || matches[target.matchId]?.state === 'closed'),
     send:
       ({ clientId, target, text, kind }) =>
       (_dispatch, _getState, { link }) =>
@@ -38,19 +55,22 @@ const KINDS = {
 };
 
 /** Watches the store and sends whatever can go. Returns the function that stops it. */
-export function startCourier({ dispatch, getState, subscribe }) {
+export function startSender({ dispatch, getState, subscribe }) {
   let busy = false;
   let stopped = false;
   let failures = 0;
   let nextTry;
 
-  const nextItem = () => getState().outbox.items.find(({ refusal }) => !refusal);
+  const nextItem = () => selectNextToGo(getState());
 
   async function deliver(item) {
     const kind = KINDS[item.type];
     const { token } = getState().session;
+    const isOver = () => stopped || getState().session.token !== token;
+    if (!item.tried) await dispatch(markTried(item));
+    if (isOver()) return;
     const { data, error } = await dispatch(kind.send(item));
-    if (stopped || getState().session.token !== token) return;
+    if (isOver()) return;
     // Skipped or discarded while it was under way.
     if (error && nextItem()?.clientId !== item.clientId) return;
 
@@ -62,7 +82,7 @@ export function startCourier({ dispatch, getState, subscribe }) {
     }
     failures = 0;
     if (error) {
-      dispatch(refuseQueued(item, error));
+      dispatch(refuseQueued(nextItem(), error));
       dispatch(refresh(kind.afterRefusal));
     } else {
       kind.stored(dispatch, data, item);
@@ -71,10 +91,12 @@ export function startCourier({ dispatch, getState, subscribe }) {
   }
 
   async function sendNext() {
-    const { outbox, connection } = getState();
-    if (busy || stopped || outbox.stalled) return;
+    if (busy || stopped) return;
+    const { outbox, connection, matches } = getState();
+    const moot = outbox.items.find((it) => KINDS[it.type].moot(it, matches.byId));
+    if (moot) return dispatch(discardQueued(moot.clientId));
     const item = nextItem();
-    if (!item || (item.type === 'message' && connection.socket !== 'live')) return;
+    if (!item || outbox.stalled || !KINDS[item.type].canGo(connection)) return;
     busy = true;
     clearTimeout(nextTry);
     try {

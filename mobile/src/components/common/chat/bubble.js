@@ -1,39 +1,11 @@
 import { View } from 'react-native';
-import { radius, space, themedStyles, TOUCH, useTheme } from '../../../theme';
+import { formatTime, t } from '../../../language';
+import { radius, space, themedStyles, useTheme } from '../../../theme';
 import { AppText } from '../appText';
-import { Icon } from '../icon';
 import { IconButton } from '../iconButton';
 import { useLargeText } from '../largeText';
-import { Tappable } from '../tappable';
-import { useTextScale } from '../textScale';
-import { clockTime } from './times';
-import { STATUS_WORDS, textOf } from './words';
-
-function Problem({ entry, onRetry, onDiscard }) {
-  const { colors } = useTheme();
-  const styles = useStyles();
-  const scale = useTextScale();
-  const refused = entry.status === 'refused';
-  return (
-    <View style={styles.problem}>
-      {refused && (
-        <AppText variant="caption" tone="danger" style={styles.reason}>
-          {`${STATUS_WORDS.refused}. ${entry.error.message}`}
-        </AppText>
-      )}
-      <Tappable
-        aria-label={refused ? 'Discard this message' : STATUS_WORDS.failed}
-        onPress={() => (refused ? onDiscard(entry.clientId) : onRetry())}
-        style={styles.remedy}
-      >
-        {!refused && <Icon name="refresh" size={14 * scale} color={colors.danger} />}
-        <AppText variant="caption" tone={refused ? 'brandDark' : 'danger'} bold>
-          {refused ? 'Discard' : STATUS_WORDS.failed}
-        </AppText>
-      </Tappable>
-    </View>
-  );
-}
+import { Unsent } from './unsent';
+import { statusOf, textOf } from './words';
 
 /**
  * One message, which a screen reader hears as one stop. `continues` means that the same person
@@ -44,11 +16,12 @@ export function Bubble({ entry, sender, continues, onOptions, ...remedies }) {
   const styles = useStyles();
   const { own, status, removed } = entry;
   const largeText = useLargeText();
-  const unsent = status === 'failed' || status === 'refused';
+  const unsent = status !== 'sent' && status !== 'sending';
   const filled = own && !unsent && !removed;
   const inGroup = Boolean(onOptions) && !own;
-  const when = status === 'sent' ? clockTime(entry.sentAt) : null;
-  const progress = own ? STATUS_WORDS[status] : null;
+  const when = status === 'sent' ? formatTime(entry.sentAt) : null;
+  const progress = own ? statusOf(entry) : null;
+  const text = textOf(entry);
   const caption = [when, progress].filter(Boolean);
   return (
     <View style={[continues ? styles.close : styles.apart, own && styles.toRight]}>
@@ -56,7 +29,7 @@ export function Bubble({ entry, sender, continues, onOptions, ...remedies }) {
         <View
           accessible
           role="article"
-          aria-label={`${sender}: ${textOf(entry)}. ${caption.join(', ')}`}
+          aria-label={t('chats.message.spoken', { sender, text, caption: caption.join(', ') })}
           style={[
             styles.bubble,
             largeText && styles.wide,
@@ -71,7 +44,7 @@ export function Bubble({ entry, sender, continues, onOptions, ...remedies }) {
             </AppText>
           )}
           <AppText selectable tone={filled ? 'onBrand' : 'text'} style={removed && styles.removed}>
-            {textOf(entry)}
+            {text}
           </AppText>
           {!unsent && (
             <AppText variant="caption" tone={filled ? 'onBrand' : 'muted'} style={styles.caption}>
@@ -82,14 +55,14 @@ export function Bubble({ entry, sender, continues, onOptions, ...remedies }) {
         {inGroup && (
           <IconButton
             icon="ellipsis-horizontal"
-            label={`Report or block ${sender}`}
+            label={t('chats.message.options', { name: sender })}
             size={18}
             color={colors.muted}
             onPress={() => onOptions(entry)}
           />
         )}
       </View>
-      {unsent && <Problem entry={entry} {...remedies} />}
+      {unsent && <Unsent entry={entry} {...remedies} />}
     </View>
   );
 }
@@ -116,14 +89,4 @@ const useStyles = themedStyles((colors) => ({
   unsent: { borderColor: colors.brand, borderStyle: 'dashed', backgroundColor: colors.tint },
   removed: { fontStyle: 'italic', color: colors.muted },
   caption: { alignSelf: 'flex-end' },
-  problem: { flexDirection: 'row', gap: space.md },
-  reason: { flexShrink: 1, paddingTop: space.xs, textAlign: 'right' },
-  remedy: {
-    minHeight: TOUCH,
-    minWidth: TOUCH,
-    flexDirection: 'row',
-    gap: space.xs,
-    // At the top of its target, so that it belongs to the bubble above and not the one below.
-    paddingTop: space.xs,
-  },
 }));

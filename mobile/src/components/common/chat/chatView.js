@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { t } from '../../../language';
 import { Button } from '../button';
 import { useOnline } from '../offlineBanner';
 import { Failure, Loading, StateView } from '../stateView';
@@ -42,7 +43,7 @@ export function ChatView({ thread, empty, ending, ...list }) {
         <Button
           compact
           kind="ghost"
-          label="Some messages may be missing. Try again"
+          label={t('chats.history.missingTryAgain')}
           onPress={thread.reload}
         />
       )}

@@ -1,6 +1,7 @@
 import { LIMITS, textLength } from '@left-leaning-dating/rules';
 import { useRef, useState } from 'react';
 import { Platform, TextInput, View } from 'react-native';
+import { t } from '../../../language';
 import { space, themedStyles, TOUCH, type, useTheme } from '../../../theme';
 import { AppText } from '../appText';
 import { ErrorText } from '../field';
@@ -9,9 +10,6 @@ import { scaledText } from '../textScale';
 
 const COUNT_FROM = LIMITS.message - 100;
 
-// No maxLength: it would silently cut a pasted text, and it counts an emoji as two.
-const TOO_LONG = `Use at most ${LIMITS.message} characters.`;
-
 /** `onSend` resolves to `{error}` where the text could not be queued. */
 export function Composer({ value, onChange, onSend }) {
   const { colors } = useTheme();
@@ -19,6 +17,7 @@ export function Composer({ value, onChange, onSend }) {
   const [problem, setProblem] = useState(null);
   const sending = useRef(false);
   const length = textLength(value);
+  // No maxLength: it would silently cut a pasted text, and it counts an emoji as two.
   const tooLong = length > LIMITS.message;
   const ready = length > 0 && !tooLong;
 
@@ -40,12 +39,14 @@ export function Composer({ value, onChange, onSend }) {
 
   return (
     <View style={styles.composer}>
-      <ErrorText>{tooLong ? TOO_LONG : problem}</ErrorText>
+      <ErrorText>
+        {tooLong ? t('chats.composer.tooLong', { most: LIMITS.message }) : problem}
+      </ErrorText>
       <View style={styles.row}>
         <TextInput
           multiline
-          aria-label="Message"
-          placeholder="Message"
+          aria-label={t('chats.composer.label')}
+          placeholder={t('chats.composer.label')}
           placeholderTextColor={colors.muted}
           value={value}
           onChangeText={onChange}
@@ -64,7 +65,7 @@ export function Composer({ value, onChange, onSend }) {
           )}
           <IconButton
             icon="arrow-up"
-            label="Send"
+            label={t('chats.composer.send')}
             color={colors.onBrand}
             disabled={!ready}
             onPress={send}

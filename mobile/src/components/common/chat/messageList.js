@@ -1,15 +1,14 @@
-import { memo, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
-import { shadow, space, themedStyles } from '../../../theme';
-import { AppText } from '../appText';
+import { t } from '../../../language';
+import { radius, shadow, space, themedStyles } from '../../../theme';
 import { Button } from '../button';
 import { IconButton } from '../iconButton';
-import { Bubble } from './bubble';
+import { Divider, MessageRow, rowsOf } from './messageRow';
 import { SteadyScrollView } from './steadyScrollView';
-import { dayName, daysBetween } from './times';
+import { useToday } from './times';
 import { useChatScroll } from './useChatScroll';
 import { useWindow } from './useWindow';
-import { senderOf } from './words';
 
 function useOlderPages({ hasOlder, loadOlder }) {
   const [status, setStatus] = useState('idle');
@@ -25,34 +24,50 @@ function useOlderPages({ hasOlder, loadOlder }) {
   return { status, load };
 }
 
-/** `before` is the entry above: null at the very start, and undefined where it is not loaded. */
-const Row = memo(function Row({ entry, before, otherName, ...handlers }) {
+/** Reports what the reader has reached, and counts what others wrote since they scrolled away. */
+function useUnreadBelow({ entries, reachedEnd }, following) {
+  const newest = entries.findLast(({ seq }) => seq)?.seq ?? 0;
+  const [reached, setReached] = useState(newest);
+  if (following && reached !== newest) setReached(newest);
+  useEffect(() => {
+    if (following) reachedEnd();
+  }, [following, reachedEnd]);
+  return following ? 0 : entries.filter(({ own, seq }) => !own && seq > reached).length;
+}
+
+function Jump({ unread, onPress }) {
   const styles = useStyles();
-  const newDay = before ? daysBetween(before.sentAt, entry.sentAt) > 0 : before === null;
-  const sameSender = entry.own ? before?.own : before?.senderId === entry.senderId;
-  return (
-    <View collapsable={false}>
-      {newDay && (
-        <AppText variant="caption" tone="muted" bold center style={styles.day}>
-          {dayName(entry.sentAt)}
-        </AppText>
-      )}
-      <Bubble
-        entry={entry}
-        sender={senderOf(entry, otherName)}
-        continues={!newDay && sameSender}
-        {...handlers}
-      />
-    </View>
+  return unread ? (
+    <Button
+      compact
+      icon="arrow-down"
+      label={t('chats.history.newBelow', { count: unread })}
+      maxScale={1.4}
+      onPress={onPress}
+      style={[styles.jump, styles.news]}
+    />
+  ) : (
+    <IconButton
+      icon="chevron-down"
+      label={t('chats.history.toLatest')}
+      onPress={onPress}
+      style={[styles.jump, styles.quiet]}
+    />
   );
-});
+}
 
 export function MessageList({ thread, otherName, onOptions, ref }) {
   const styles = useStyles();
-  const { entries, hasOlder, retry, discard } = thread;
+  const { entries, hasOlder, completeTo, retry, cancel, discard } = thread;
   const older = useOlderPages(thread);
   const span = useWindow(entries);
   const { start, end } = span;
+  const today = useToday();
+  const unread = useUnreadBelow(thread, span.following);
+  const rows = useMemo(
+    () => rowsOf({ entries, hasOlder, completeTo }, start, end),
+    [entries, hasOlder, completeTo, start, end],
+  );
 
   function showEarlier() {
     span.moveUp();
@@ -80,37 +95,32 @@ export function MessageList({ thread, otherName, onOptions, ref }) {
               kind="ghost"
               label={
                 older.status === 'failed'
-                  ? "Couldn't load more. Try again"
-                  : 'Show earlier messages'
+                  ? t('chats.history.earlierFailed')
+                  : t('chats.history.earlier')
               }
               busy={older.status === 'loading'}
               onPress={showEarlier}
             />
           )}
         </View>
-        {entries.slice(start, end).map((entry, index) => (
-          <Row
-            key={entry.key}
-            entry={entry}
-            before={entries[start + index - 1] ?? (hasOlder ? undefined : null)}
+        {rows.map((row) => (
+          <MessageRow
+            key={row.entry.key}
+            {...row}
+            today={today}
             otherName={otherName}
             onOptions={onOptions}
             onRetry={retry}
+            onCancel={cancel}
             onDiscard={discard}
           />
         ))}
         {span.hasLater && (
-          <Button compact kind="ghost" label="Show later messages" onPress={span.moveDown} />
+          <Button compact kind="ghost" label={t('chats.history.later')} onPress={span.moveDown} />
         )}
+        {thread.mayHaveNewer && !span.hasLater && <Divider>{t('chats.history.offline')}</Divider>}
       </SteadyScrollView>
-      {!span.following && (
-        <IconButton
-          icon="chevron-down"
-          label="Go to the latest message"
-          onPress={jumpToEnd}
-          style={styles.jump}
-        />
-      )}
+      {!span.following && <Jump unread={unread} onPress={jumpToEnd} />}
     </View>
   );
 }
@@ -123,12 +133,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg,
     paddingBottom: space.md,
   },
-  day: { marginTop: space.lg },
-  jump: {
-    position: 'absolute',
-    right: space.md,
-    bottom: space.md,
-    backgroundColor: colors.card,
-    ...shadow.floating,
-  },
+  jump: { position: 'absolute', right: space.md, bottom: space.md, ...shadow.floating },
+  quiet: { backgroundColor: colors.card },
+  news: { borderRadius: radius.round },
 }));

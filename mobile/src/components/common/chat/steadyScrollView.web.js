@@ -1,5 +1,6 @@
 import { Component } from 'react';
 import { ScrollView } from 'react-native';
+import { t } from '../../../language';
 
 const bottomOf = (node) => node.getBoundingClientRect().bottom;
 
@@ -29,6 +30,6 @@ class Anchor extends Component {
 export const SteadyScrollView = ({ firstKey, ...props }) => (
   <Anchor firstKey={firstKey} list={props.ref}>
     {/* The list must take the focus for the keyboard to scroll it. */}
-    <ScrollView role="region" aria-label="Messages" tabIndex={0} {...props} />
+    <ScrollView role="region" aria-label={t('chats.history.label')} tabIndex={0} {...props} />
   </Anchor>
 );

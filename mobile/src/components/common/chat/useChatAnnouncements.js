@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
+import { t } from '../../../language';
 import { announce, useAnnounce } from '../announce';
-import { senderOf, STATUS_WORDS, textOf } from './words';
+import { refusalOf, senderOf, statusOf, textOf } from './words';
 
 /** Reads out what arrives after the history has loaded, and what could not be sent. */
 export function useChatAnnouncements({ entries, loaded }, otherName) {
@@ -12,10 +13,11 @@ export function useChatAnnouncements({ entries, loaded }, otherName) {
     heard.current ??= seq;
     if (seq <= heard.current) return;
     heard.current = seq;
-    announce(`${senderOf(latest, otherName)}: ${textOf(latest)}`);
+    announce(
+      t('chats.message.arrived', { sender: senderOf(latest, otherName), text: textOf(latest) }),
+    );
   }, [latest, loaded, otherName]);
 
-  const { status, error } = entries.at(-1) ?? {};
-  useAnnounce(status === 'failed' && STATUS_WORDS.failed);
-  useAnnounce(status === 'refused' && `${STATUS_WORDS.refused}. ${error.message}`);
+  const unsent = entries.findLast(({ status }) => status !== 'sent' && status !== 'sending');
+  useAnnounce(unsent && (unsent.status === 'refused' ? refusalOf(unsent) : statusOf(unsent)));
 }

@@ -3,8 +3,7 @@ import { useState } from 'react';
 const STEP = 50;
 const MOST = 3 * STEP;
 
-/** The index of the first entry at or after `seq`. Entries of the outbox have none, and come last. */
-const indexAt = (entries, seq) => entries.findIndex((entry) => !(entry.seq < seq));
+const indexAt = (entries, place) => entries.findIndex((entry) => entry.place >= place);
 
 /**
  * The entries to draw, from `start` up to `end`: at most 150, however many are loaded. It follows
@@ -18,7 +17,7 @@ export function useWindow(entries) {
   const start = held < 0 ? latest : held;
   const end = Math.min(entries.length, start + MOST);
   // From the very first, the window takes in each older page as it comes.
-  const seqAt = (index) => (index <= 0 ? 0 : (entries[index].seq ?? Infinity));
+  const placeAt = (index) => (index <= 0 ? 0 : entries[index].place);
 
   return {
     start,
@@ -26,8 +25,8 @@ export function useWindow(entries) {
     hasLater: end < entries.length,
     following: heldAt === null,
     follow: () => setHeldAt(null),
-    hold: () => setHeldAt((seq) => seq ?? seqAt(start)),
-    moveUp: () => setHeldAt(seqAt(start - STEP)),
-    moveDown: () => setHeldAt(seqAt(start + STEP)),
+    hold: () => setHeldAt((place) => place ?? placeAt(start)),
+    moveUp: () => setHeldAt(placeAt(start - STEP)),
+    moveDown: () => setHeldAt(placeAt(start + STEP)),
   };
 }

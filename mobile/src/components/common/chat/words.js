@@ -1,10 +1,14 @@
-export const STATUS_WORDS = {
-  sending: 'Sending',
-  sent: 'Sent',
-  failed: 'Not sent, retry',
-  refused: 'Not sent',
-};
+import { t } from '../../../language';
 
-export const textOf = (message) => (message.removed ? 'Removed by a moderator' : message.text);
+/** A message as its reader sees it. A farewell is stored as its kind, and worded here. */
+export function textOf({ removed, kind, text }) {
+  if (removed) return t('chats.message.removed');
+  return kind === 'farewell' ? t('chats.farewell.text') : text;
+}
 
-export const senderOf = (entry, otherName) => (entry.own ? 'You' : (entry.senderName ?? otherName));
+export const senderOf = (entry, otherName) =>
+  entry.own ? t('chats.message.you') : (entry.senderName ?? otherName);
+
+export const statusOf = ({ status }) => t(`outbox.status.${status}`);
+
+export const refusalOf = ({ error }) => t('outbox.refusedBecause', { reason: error.message });
