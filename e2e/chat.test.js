@@ -120,7 +120,7 @@ test('offline, a swipe and messages wait, survive a restart and arrive in order'
   await openConversation(page, 'Ben');
   await write(page, 'On the train');
   await write(page, 'In a tunnel');
-  await bubble(page, /In a tunnel\. Not sent, retry$/).waitFor();
+  await bubble(page, /In a tunnel\. Waiting to send$/).waitFor();
   await checkScreen(page, 'conversation-offline');
   await say(ben, target, 'Hello?');
 
