@@ -1,4 +1,3 @@
-import { MODE_LABELS } from '@left-leaning-dating/rules';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../language';
@@ -20,7 +19,9 @@ export function ConversationHeading({ match: { person, mode, state } }) {
           {person.displayName}
         </AppText>
         <AppText variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-          {[MODE_LABELS[mode], closed ? t('chats.closed') : t('chats.viewProfile')].join(' · ')}
+          {[t(`profile.modes.${mode}`), closed ? t('chats.closed') : t('chats.viewProfile')].join(
+            ' · ',
+          )}
         </AppText>
       </View>
     </>

@@ -11,6 +11,7 @@ import { QueryView } from '../common/stateView';
 import { ConversationEnd } from './conversationEnd';
 import { ConversationHeading } from './conversationHeading';
 import { ConversationMenu } from './conversationMenu';
+import { FirstWords } from './firstWords';
 
 function Conversation({ match }) {
   const thread = useThread({ matchId: match.id }, useIsFocused());
@@ -20,12 +21,6 @@ function Conversation({ match }) {
     ({ kind, status }) => kind === 'farewell' && status !== 'refused',
   );
   const open = !closed && !closing;
-  const empty = open
-    ? {
-        title: t('chats.empty.title', { name }),
-        text: t('chats.empty.paused'),
-      }
-    : { title: t('chats.empty.closed') };
 
   return (
     <Screen
@@ -43,7 +38,9 @@ function Conversation({ match }) {
         // With no message yet there is no history to wait for, also offline.
         thread={{ ...thread, loaded: thread.loaded || !match.lastMessage }}
         otherName={name}
-        empty={empty}
+        empty={
+          open ? { content: <FirstWords match={match} /> } : { title: t('chats.empty.closed') }
+        }
         ending={
           !open && (
             <ConversationEnd

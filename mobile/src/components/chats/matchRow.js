@@ -1,4 +1,3 @@
-import { MODE_LABELS } from '@left-leaning-dating/rules';
 import { View } from 'react-native';
 import { t } from '../../language';
 import { latestActivity } from '../../store';
@@ -36,7 +35,7 @@ export function MatchRow({ match, queued, draft, today, onPress }) {
     .slice(0, PREVIEW_LENGTH)
     .join('');
   const when = shortWhen(latestActivity(match), today);
-  const mode = MODE_LABELS[match.mode];
+  const mode = t(`profile.modes.${match.mode}`);
   const closed = state === 'closed';
   const largeText = useLargeText();
   const lines = largeText ? 2 : 1;

@@ -10,13 +10,14 @@ import { MessageList } from './messageList';
 import { useChatAnnouncements } from './useChatAnnouncements';
 
 function NoMessages({ thread, empty }) {
-  if (thread.loaded) return <StateView icon="chatbubbles-outline" {...empty} />;
+  if (thread.loaded) return empty.content ?? <StateView icon="chatbubbles-outline" {...empty} />;
   return thread.error ? <Failure error={thread.error} onRetry={thread.reload} /> : <Loading />;
 }
 
 /**
  * The history and the composer, for a conversation or a room. `thread` comes from the store's
- * useThread, and `ending` takes the composer's place where nothing more can be written.
+ * useThread. `empty` has a StateView's words, or its own `content`. `ending` takes the composer's
+ * place where nothing more can be written.
  */
 export function ChatView({ thread, empty, ending, ...list }) {
   const messages = useRef(null);
