@@ -1,5 +1,5 @@
-import { SECOND } from '@left-leaning-dating/rules';
-import { currentLanguage, localError } from '../language';
+import { DELETED_NAME, PAST_MATCH_NAME, REMOVED_NAME, SECOND } from '@left-leaning-dating/rules';
+import { currentLanguage, localError, t } from '../language';
 import { appendFile } from './formFile';
 
 const REQUEST_TIMEOUT = 20 * SECOND;
@@ -15,9 +15,19 @@ const FILE_GONE = localError('invalid', 'errors.fileGone');
 /** The server gives its own links as paths, which a phone has no page to resolve against. */
 export const absoluteUrl = (url, serverUrl) => (url?.startsWith?.('/') ? serverUrl + url : url);
 
-/** Parses the server's JSON, with every link made absolute. */
+// No member can take these names, so each one is its own code.
+const STAND_INS = new Map([
+  [DELETED_NAME, 'names.deleted'],
+  [PAST_MATCH_NAME, 'names.pastMatch'],
+  [REMOVED_NAME, 'names.member'],
+]);
+
+/** Parses the server's JSON, with every link made absolute and every stand-in name worded. */
 export const readJson = (text, serverUrl) =>
-  JSON.parse(text, (name, value) => (/url$/i.test(name) ? absoluteUrl(value, serverUrl) : value));
+  JSON.parse(text, (name, value) => {
+    if (/^(display|sender)Name$/.test(name) && STAND_INS.has(value)) return t(STAND_INS.get(value));
+    return /url$/i.test(name) ? absoluteUrl(value, serverUrl) : value;
+  });
 
 function readAnswer(status, text, serverUrl) {
   try {

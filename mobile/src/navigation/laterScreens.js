@@ -11,6 +11,7 @@ export const LATER_SCREENS = {
   Likes: () => require('../components/likes/likesScreen'),
   You: () => require('../components/profile/youScreen'),
   Conversation: () => require('../components/chats/conversationScreen'),
+  MeetingUp: () => require('../components/chats/meetingUpScreen'),
   Room: () => require('../components/rooms/roomScreen'),
   Filters: () => require('../components/deck/filtersScreen'),
   Passes: () => require('../components/deck/passesScreen'),

@@ -34,6 +34,7 @@ export const tabScreens = {
 /** Stacked above the tabs. */
 export const memberScreens = {
   Conversation: lazyScreen('Conversation'),
+  MeetingUp: lazyScreen('MeetingUp'),
   Room: lazyScreen('Room'),
   Filters: lazyScreen('Filters'),
   Passes: lazyScreen('Passes'),

@@ -19,6 +19,7 @@ export {
   useRemoveMediaMutation,
   useSaveProfileMutation,
 } from './api/account';
+export { useRemoveMatchMutation } from './api/chats';
 export { useSaveFiltersMutation, useUndoPassMutation } from './api/deck';
 export {
   useDeclareBirthDateMutation,
@@ -58,7 +59,9 @@ export {
   usePerson,
   useRooms,
 } from './hooks/reads';
-export { useThread } from './hooks/thread';
+export { useOpeners } from './hooks/openers';
+export { useStranded } from './hooks/outbox';
+export { usePlan, useThread } from './hooks/thread';
 export { joinRoom, leaveRoom } from './chats/rooms';
 export { latestActivity, markRead } from './chats/matches';
 export { hideBanner } from './chats/banner';

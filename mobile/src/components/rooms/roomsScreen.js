@@ -1,7 +1,8 @@
 import { t } from '../../language';
-import { useRooms } from '../../store';
+import { useRooms, useStranded } from '../../store';
 import { radius, shadow, space, themedStyles } from '../../theme';
 import { AppText } from '../common/appText';
+import { StrandedMessages } from '../common/chat/strandedMessages';
 import { Tag, Tags } from '../common/chips';
 import { PagedList } from '../common/pagedList';
 import { Screen } from '../common/screen';
@@ -27,10 +28,13 @@ function RoomRow({ room, onPress }) {
 }
 
 export default function RoomsScreen({ navigation }) {
+  const rooms = useRooms();
+  const stranded = useStranded('roomId', rooms.data && rooms.items.filter(({ joined }) => joined));
   return (
     <Screen tab title={t('rooms.title')} scroll={false}>
       <PagedList
-        query={useRooms()}
+        query={rooms}
+        ListHeaderComponent={stranded.items.length ? <StrandedMessages {...stranded} /> : null}
         renderItem={({ item }) => (
           <RoomRow room={item} onPress={() => navigation.navigate('Room', { roomId: item.id })} />
         )}

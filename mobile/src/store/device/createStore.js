@@ -5,7 +5,7 @@ import { answersSlice } from '../api/savedReads';
 import { api, refresh } from '../api/api';
 import { bannerSlice } from '../chats/banner';
 import { connectionSlice } from '../session/connection';
-import { startCourier } from '../outbox/sender';
+import { startSender } from '../outbox/sender';
 import { receivePush } from '../chats/events';
 import { createLink } from './socketSession';
 import { matchesSlice } from '../chats/matches';
@@ -76,7 +76,7 @@ export function createStore(gateways) {
 
   // The server words some of its answers, such as the names of states and rooms.
   const stopRewording = onLanguageChange(() => store.dispatch(refresh()));
-  let stops = [device.link.start(), startCourier(store), stopRewording];
+  let stops = [device.link.start(), startSender(store), stopRewording];
   const ready = readDevice(device).then(({ state, rows }) => {
     if (!stops) return;
     store.dispatch(restored(state));
