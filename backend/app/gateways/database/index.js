@@ -128,6 +128,7 @@ class Handle {
 }
 
 export async function openDatabase({ databaseUrl, sqliteFile }) {
+  if (databaseUrl) await (await import('./postgresChecks.js')).checkConnection(databaseUrl);
   const engine = databaseUrl
     ? (await import('./postgres.js')).postgresEngine(databaseUrl)
     : (await import('./sqlite.js')).sqliteEngine(sqliteFile);

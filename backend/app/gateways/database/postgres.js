@@ -20,7 +20,7 @@ const ABANDONED_AFTER_MS = 60_000;
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
-function asOutage(error) {
+export function asOutage(error) {
   if (error.code === '53100') return diskFull(error);
   const passing =
     !(error instanceof pg.DatabaseError) || /^(08|25006|28|3D|53|57|58)/.test(error.code);

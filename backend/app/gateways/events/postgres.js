@@ -2,51 +2,71 @@ import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 import { connectionOptions } from '../database/postgres.js';
 import { LocalEvents } from './local.js';
+import { CHANNEL, GAP, LEAVING, Relay, notify, pieceReader } from './relay.js';
 
-const CHANNEL = 'events';
 const RETRY_MS = 500;
 const PROBE_MS = 10_000;
+const BEAT_MS = 2000;
+/** A node unheard for this many of our own beats has died, perhaps between a commit and its relay. */
+const SILENT_BEATS = 5;
 
-const notify = (db, payloads) =>
-  db.send`select count(pg_notify(${CHANNEL}, payload)) from unnest(cast(${payloads} as text[])) payload`;
+/** These change who hears what, so every node must get them in the order of their commits. */
+const changesAudience = ({ membership, sight, end }) => membership || sight || end;
 
-/** Also carries each event to the other nodes, in the transaction that caused it. */
+/**
+ * Also carries each event to the other nodes. Commits that notify take turns across the whole database,
+ * each until it is on disk, so ordinary events follow their commit instead of joining it.
+ */
 export class PostgresEvents extends LocalEvents {
-  #node = `${randomBytes(6).toString('hex')} `;
+  #node = randomBytes(6).toString('hex');
   #url;
+  #relay;
   #client;
   #timer;
+  #beatMs;
+  #beating;
   #closed = false;
-  #waiting = [];
-  #notified = Promise.resolve();
+  /** Each other node, with the number of beats since it was last heard. */
+  #silences = new Map();
 
-  constructor(url) {
+  constructor(url, db, { beatMs = BEAT_MS } = {}) {
     super();
     this.#url = url;
+    this.#relay = new Relay((events) => notify(db, this.#node, events));
+    this.#beatMs = beatMs;
   }
 
   async publish(db, ...events) {
-    const payloads = events.map((event) => this.#node + JSON.stringify(event));
     super.publish(db, ...events);
-    await (db.inTransaction ? notify(db, payloads) : this.#notifyTogether(db, payloads));
+    if (events.some(changesAudience)) await notify(db, this.#node, events);
+    else db.afterCommit(() => this.#relay.add(events));
   }
 
-  /** Notifying commits take turns across the whole database, so those that wait here share one. */
-  #notifyTogether(db, payloads) {
-    if (this.#waiting.push(payloads) === 1) {
-      const flush = () => notify(db, this.#waiting.splice(0).flat());
-      this.#notified = this.#notified.then(flush, flush);
+  #beat() {
+    this.#relay.add([]);
+    for (const [node, beats] of this.#silences) this.#silences.set(node, beats + 1);
+    const dead = [...this.#silences].filter(([, beats]) => beats > SILENT_BEATS);
+    for (const [node] of dead) this.#silences.delete(node);
+    if (dead.length) this.emit('gap');
+  }
+
+  #hear(node, events) {
+    this.#silences.set(node, 0);
+    for (const event of events) {
+      if (event === LEAVING) this.#silences.delete(node);
+      else if (event === GAP) this.emit('gap');
+      else this.emit('event', event);
     }
-    return this.#notified;
   }
 
   async listen() {
     const client = new pg.Client({ ...connectionOptions(this.#url), query_timeout: PROBE_MS });
     const lost = () => this.#lose(client);
     client.on('error', lost).on('end', lost);
+    const read = pieceReader();
     client.on('notification', ({ payload }) => {
-      if (!payload.startsWith(this.#node))
-        this.emit('event', JSON.parse(payload.slice(this.#node.length)));
+      const [node] = payload.split(' ', 1);
+      if (node !== this.#node) this.#hear(node, read(payload));
     });
     try {
       await client.connect();
@@ -57,6 +77,8 @@ export class PostgresEvents extends LocalEvents {
     }
     if (this.#closed) return client.end();
     this.#client = client;
+    this.#beating ??= setInterval(() => this.#beat(), this.#beatMs);
+    this.#beat();
     // A link that died silently would otherwise look like a quiet one.
     this.#timer = setInterval(() => client.query('select 1').catch(lost), PROBE_MS);
   }
@@ -83,12 +105,14 @@ export class PostgresEvents extends LocalEvents {
   #drop() {
     const client = this.#client;
     this.#client = undefined;
+    this.#silences.clear();
     clearInterval(this.#timer);
     return client?.end();
   }
 
   async close() {
     this.#closed = true;
-    await this.#drop();
+    clearInterval(this.#beating);
+    await Promise.all([this.#relay.close(), this.#drop()]);
   }
 }
