@@ -44,10 +44,10 @@ export async function openMigrated(config) {
   }
 }
 
-async function openEvents({ databaseUrl }) {
+async function openEvents({ databaseUrl }, db) {
   if (!databaseUrl) return new LocalEvents();
   const { PostgresEvents } = await import('./gateways/events/postgres.js');
-  const events = new PostgresEvents(databaseUrl);
+  const events = new PostgresEvents(databaseUrl, db);
   await events.listen();
   return events;
 }
@@ -60,7 +60,7 @@ export async function openGateways(config, replaced) {
   const db = await openMigrated(config);
   // Only now, since a migration may rightly take long.
   db.engine.giveUpAfter(STATEMENT_PATIENCE);
-  const events = await openEvents(config);
+  const events = await openEvents(config, db);
   return {
     db,
     events,

@@ -36,7 +36,7 @@ export async function queryOnce(url, text, values) {
 }
 
 // PostgreSQL refuses to run as root.
-function unprivilegedUser() {
+export function unprivilegedUser() {
   if (process.getuid?.() !== 0) return {};
   const id = (flag) => Number(execFileSync('id', [flag, 'nobody'], { encoding: 'utf8' }));
   return { uid: id('-u'), gid: id('-g') };
