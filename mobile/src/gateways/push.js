@@ -1,9 +1,10 @@
 import { Platform } from 'react-native';
 import { newId } from './ids';
+import { localNotifications } from './localNotifications';
 
 /**
- * The local PushGateway: pushes come down the socket and become banners, so a closed app gets
- * none. docs/chat.md shows how to put a real service in its place.
+ * The local PushGateway: pushes come down the socket and become banners, and a closed app asks for
+ * them now and then. docs/notifications.md shows how to put a real service in its place.
  */
 export function localPush({ request, onPush }) {
   return {
@@ -14,7 +15,7 @@ export function localPush({ request, onPush }) {
       request({ method: 'PUT', path: '/devices', body: { pushToken, platform: Platform.OS } }),
 
     /** The server forgets the token with the session, and there is no service to tell. */
-    unregister: async () => {},
+    unregister: localNotifications.stopChecks,
 
     /** A `push` frame from the socket. */
     receive(payload) {

@@ -11,7 +11,7 @@ export const bannerSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(threadFocused, (banner, { payload: key }) =>
-      banner && threadKey(banner) === key ? null : banner,
+      banner?.matchId && threadKey(banner) === key ? null : banner,
     ),
 });
 

@@ -1,9 +1,9 @@
-import { PUSH_TEXTS, SECOND } from '@left-leaning-dating/rules';
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useSyncExternalStore } from 'react';
+import { NOTIFICATION_KINDS, SECOND } from '@left-leaning-dating/rules';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
+import { t } from '../../language';
 import { hideBanner, useBanner } from '../../store';
 import { radius, shadow, space, themedStyles, TOUCH, useTheme } from '../../theme';
 import { announce } from '../common/announce';
@@ -11,26 +11,31 @@ import { AppText } from '../common/appText';
 import { Icon } from '../common/icon';
 import { IconButton } from '../common/iconButton';
 import { Tappable } from '../common/tappable';
+import { requestOpen } from './openRequests';
+import { useIsStacked } from './places';
 
 const SHOWN_FOR = 6 * SECOND;
 
-const ICONS = { match: 'sparkles', message: 'chatbubble', reminder: 'time' };
+// Like the bar that it lies on, it leaves the room to the content.
+const TEXT_SCALE = 1.3;
 
-/** Whether a screen is stacked on the tabs. Outside the navigator, only its events tell. */
-function useHasBack(navigation) {
-  const subscribe = useCallback((told) => navigation.addListener('state', told), [navigation]);
-  return useSyncExternalStore(subscribe, () => navigation.getState()?.index > 0);
-}
+const ICONS = {
+  message: 'chatbubble',
+  reminder: 'time',
+  unstarted: 'time',
+  notice: 'shield',
+  queue: 'shield',
+};
 
 export default function PushBanner() {
   const { colors } = useTheme();
   const styles = useStyles();
   const banner = useBanner();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const hasBack = useHasBack(navigation);
+  const stacked = useIsStacked();
   const insets = useSafeAreaInsets();
-  const text = PUSH_TEXTS[banner?.kind];
+  const text =
+    NOTIFICATION_KINDS.includes(banner?.kind) && t(`notifications.banner.${banner.kind}`);
   const hide = () => dispatch(hideBanner());
 
   useEffect(() => {
@@ -44,18 +49,32 @@ export default function PushBanner() {
 
   function open() {
     hide();
-    navigation.navigate('Conversation', { matchId: banner.matchId }, { pop: true });
+    requestOpen(banner);
   }
 
   return (
-    <View style={[styles.banner, hasBack && styles.besideBack, { top: insets.top + space.xs }]}>
-      <Tappable aria-label={`${text} Open`} onPress={open} style={styles.open}>
-        <Icon name={ICONS[banner.kind]} size={20} color={colors.onBrand} />
-        <AppText variant="label" tone="onBrand" bold style={styles.text}>
+    <View style={[styles.banner, stacked && styles.betweenButtons, { top: insets.top + space.xs }]}>
+      <Tappable aria-label={t('notifications.open', { text })} onPress={open} style={styles.open}>
+        {!stacked && (
+          <Icon name={ICONS[banner.kind] ?? 'sparkles'} size={20} color={colors.onBrand} />
+        )}
+        <AppText
+          variant="label"
+          tone="onBrand"
+          bold
+          maxFontSizeMultiplier={TEXT_SCALE}
+          style={styles.text}
+        >
           {text}
         </AppText>
       </Tappable>
-      <IconButton icon="close" label="Dismiss" size={20} color={colors.onBrand} onPress={hide} />
+      <IconButton
+        icon="close"
+        label={t('notifications.dismiss')}
+        size={20}
+        color={colors.onBrand}
+        onPress={hide}
+      />
     </View>
   );
 }
@@ -72,7 +91,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.text,
     ...shadow.dialog,
   },
-  besideBack: { left: TOUCH + space.md },
+  // Back is on one side, and on the other the menu with Report and Block.
+  betweenButtons: { left: TOUCH + space.md, right: TOUCH + space.md },
   open: {
     flex: 1,
     minHeight: TOUCH,

@@ -1,0 +1,3 @@
+export const defineBackgroundCheck = () => {};
+
+export const onceOpened = (App) => App;
