@@ -65,7 +65,7 @@ test('A likes and closes the app; B matches and writes; A gets one mail, whose l
     await say(cleo, elsewhere, 'Over here');
     const banner = await control(page, 'You have a new message. Open').locator('..').boundingBox();
     const [back, menu] = await Promise.all(
-      ['Back', /options/i].map((name) => control(page, name).boundingBox()),
+      ['Back', 'Conversation menu'].map((name) => control(page, name).boundingBox()),
     );
     assert.ok(back.x + back.width <= banner.x && banner.x + banner.width <= menu.x);
   });

@@ -32,7 +32,7 @@ export function NotificationsPanel({ profile }) {
   const mail = useProfileSetting(profile, 'mail');
   const preview = useMailPreview();
   return (
-    <Panel title={t('notifications.title')}>
+    <Panel title={t('notifications.panel')}>
       <SwitchRow
         icon="notifications-outline"
         label={t('notifications.title')}
