@@ -82,7 +82,7 @@ test('a member who was promised codes only is asked once, is shown the real mail
   const dana = await member('Dana');
   await world.ctx.db.update('profiles', { userId: dana.id }, { mail: null });
   const page = await open(dana);
-  await see(page, 'Get an email when you miss something?');
+  await see(page, 'Shall we email you?');
   await see(page, `${world.url}/?waiting`);
   await see(page, 'From: hello@example.org');
   await checkScreen(page, 'mail-question');

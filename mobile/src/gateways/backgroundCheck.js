@@ -1,17 +1,16 @@
 // What the system runs now and then while the app is closed. It starts no store and opens no socket,
 // since either would count as a visit.
 import { BackgroundTaskResult } from 'expo-background-task';
-import { defineTask } from 'expo-task-manager';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { env } from '../env';
 import { startLanguage } from '../language';
 import { createHttp } from './http';
-import { CHECK_TASK, localNotifications } from './localNotifications';
+import { localNotifications } from './localNotifications';
 import { tokenVault } from './token';
 
 export function defineBackgroundCheck(serverUrl = env.serverUrl) {
-  defineTask(CHECK_TASK, async () => {
+  localNotifications.defineCheck(async () => {
     const [token] = await Promise.all([tokenVault.read(), startLanguage()]);
     const { data, error } = await createHttp(serverUrl).request({ path: '/notifications', token });
     if (data) await localNotifications.announce(data.items);

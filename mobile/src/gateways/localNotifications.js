@@ -3,10 +3,11 @@ import { mostPressing } from '@left-leaning-dating/rules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
+import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 import { t } from '../language';
 
-export const CHECK_TASK = 'check-notifications';
+const CHECK_TASK = 'check-notifications';
 
 /** The least that either system allows. */
 const CHECK_EVERY_MINUTES = 15;
@@ -40,6 +41,9 @@ export const localNotifications = {
   },
 
   openSettings: () => Linking.openSettings(),
+
+  /** Call it as the app's code loads: the system may run `check` with nothing else started. */
+  defineCheck: (check) => defineTask(CHECK_TASK, check),
 
   startChecks: () =>
     BackgroundTask.registerTaskAsync(CHECK_TASK, { minimumInterval: CHECK_EVERY_MINUTES }),

@@ -48,7 +48,7 @@ function PermissionQuestion({ onAnswered, ask }) {
       text={t('notifications.permissionQuestion.text')}
       confirmLabel={t('common.continue')}
       cancelLabel={t('notifications.permissionQuestion.no')}
-      onConfirm={() => ask().finally(onAnswered)}
+      onConfirm={() => ask().then(onAnswered)}
       onClose={onAnswered}
     />
   );

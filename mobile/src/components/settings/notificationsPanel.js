@@ -21,7 +21,7 @@ function PhonePermission() {
       <Button
         kind="ghost"
         label={t(`notifications.phone.${permission}`)}
-        onPress={permission === 'denied' ? localNotifications.openSettings : ask}
+        onPress={() => (permission === 'denied' ? localNotifications.openSettings() : ask())}
       />
     </Notice>
   );

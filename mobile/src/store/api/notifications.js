@@ -1,3 +1,4 @@
+import { localNotifications } from '../../gateways/localNotifications';
 import { api, change } from './api';
 
 export const notificationsApi = api.injectEndpoints({
@@ -15,6 +16,15 @@ export const notificationsApi = api.injectEndpoints({
     mailPreview: build.query({
       query: () => ({ path: '/notifications/mail' }),
       providesTags: ['config'],
+    }),
+    // Like every read, it is made again on each return to the app: the system's settings may have changed.
+    permission: build.query({
+      queryFn: async () => ({ data: await localNotifications.permission() }),
+      providesTags: ['permission'],
+    }),
+    askPermission: build.mutation({
+      queryFn: async () => ({ data: await localNotifications.askPermission() }),
+      invalidatesTags: ['permission'],
     }),
   }),
 });

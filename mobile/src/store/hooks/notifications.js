@@ -1,12 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { watched } from '../../deviceSettings';
-import { localNotifications } from '../../gateways/localNotifications';
 import { currentLanguage } from '../../language';
 import { notificationsApi } from '../api/notifications';
 import { useRead } from './reads';
 
-const { notifications, mailPreview } = notificationsApi.endpoints;
+const { notifications, mailPreview, permission, askPermission } = notificationsApi.endpoints;
 
 export const useUnseen = () => useRead(notifications);
 
@@ -14,19 +12,8 @@ export const useMailPreview = (options) => useRead(mailPreview, currentLanguage(
 
 export const useInFront = () => useSelector((state) => state.connection.inFront);
 
-const permission = watched(null);
-
-/**
- * `[standing, ask]`. The standing is null until it is known, and `unavailable` in a browser. It is
- * read again on each return to the app, since the system's settings may have changed it.
- */
-export function usePhonePermission() {
-  const inFront = useInFront();
-  useEffect(() => {
-    if (inFront) localNotifications.permission().then(permission.set);
-  }, [inFront]);
-  return [permission.useValue(), () => localNotifications.askPermission().then(permission.set)];
-}
+/** `[standing, ask]`. The standing is undefined until it is known, and `unavailable` in a browser. */
+export const usePhonePermission = () => [useRead(permission).data, askPermission.useMutation()[0]];
 
 const isLike = ({ type, action }) => type === 'swipe' && action === 'like';
 
