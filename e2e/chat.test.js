@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { CONSENT_NOTICE, DAY, FAREWELL_TEXT, MINUTE, PUSH_TEXTS } from '@left-leaning-dating/rules';
+import { CONSENT_NOTICE, DAY, FAREWELL_TEXT, MINUTE } from '@left-leaning-dating/rules';
 import { bubble, matched, openConversation, openTab, say } from './support/chat.js';
 import { control, see, tap } from './support/controls.js';
 import { checkScreen, drag, eventually, startStage } from './support/index.js';
@@ -32,7 +32,7 @@ test('Acceptance check 5: an unstarted match pauses both decks, and a message re
   await composer(hers).fill('Hello, Ben');
   await composer(hers).press('Enter');
 
-  await tap(his, `${PUSH_TEXTS.message} Open`);
+  await tap(his, 'You have a new message. Open');
   await write(his, 'Hello, Ana');
   await bubble(hers, /^Ben: Hello, Ana/).waitFor();
   for (const page of [hers, his]) {
@@ -194,7 +194,7 @@ test('a banner leaves Back free, and a message that keeps failing can be skipped
 
   const back = await control(page, 'Back').boundingBox();
   const [banner] = await Promise.all([
-    control(page, `${PUSH_TEXTS.message} Open`).boundingBox(),
+    control(page, 'You have a new message. Open').boundingBox(),
     say(cleo, elsewhere, 'Over here'),
   ]);
   assert.ok(banner.x >= back.x + back.width);
@@ -262,7 +262,7 @@ test('Acceptance check 11: three days without a reply bring the tag and one push
 
   world.clock.advance(2 * MINUTE);
   await world.runJobs();
-  await control(page, `${PUSH_TEXTS.reminder} Open`).waitFor();
+  await control(page, 'Someone is waiting for your reply. Open').waitFor();
   await control(page, /^Ben, .*Waiting for your reply/).waitFor();
   await checkScreen(page, 'chats');
 

@@ -62,7 +62,7 @@ test('Acceptance check 4: B swipes left on A, who liked B; B sees the match and 
 
   await see(page, "Let's go");
   await see(page, 'A like is not consent');
-  assert.equal((await phoneOfA.next('push')).payload.kind, 'match');
+  assert.equal((await phoneOfA.next(({ payload }) => payload?.matchId)).payload.kind, 'match');
   await checkScreen(page, 'match');
   await tap(page, 'Later');
   await see(page, 'Your deck is paused');

@@ -1,6 +1,8 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
+import { defineBackgroundCheck, onceOpened } from './src/gateways/backgroundCheck';
 import { startCrashReports } from './src/gateways/crash';
 
 startCrashReports();
-registerRootComponent(App);
+defineBackgroundCheck();
+registerRootComponent(onceOpened(App));

@@ -71,5 +71,9 @@ export const NOTIFICATION_KINDS = [
   'new_people',
 ];
 
+/** Of a list with the newest first, the one that a tap should open. */
+export const mostPressing = (notifications) =>
+  NOTIFICATION_KINDS.flatMap((kind) => notifications.filter((it) => it.kind === kind))[0];
+
 /** Close codes that the app acts on. After any other, it reconnects and catches up. */
 export const CLOSE_CODES = { sessionEnded: 4401, suspended: 4403 };

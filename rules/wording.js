@@ -15,10 +15,3 @@ export const REMOVED_NAME = 'Member';
 
 /** Stands in for a name that was chosen after its owner's match with the reader ended. */
 export const PAST_MATCH_NAME = 'Past match';
-
-/** Push wording is neutral: a glance at the phone tells nothing about who wrote, or what. */
-export const PUSH_TEXTS = {
-  match: 'You have something new.',
-  message: 'You have a new message.',
-  reminder: 'Someone is waiting for your reply.',
-};

@@ -12,6 +12,9 @@ const repaint = (fills) =>
 const VIOLET = '#6c5ce7';
 const onViolet = repaint({ left: '#ffffff', right: '#ff8fc2' });
 const silhouette = repaint({ left: '#fff', right: '#fff' });
+// Android shows this in the status bar, where a heart would say too much.
+const dot =
+  '<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 8 8"><circle cx="4" cy="4" r="4" fill="#fff"/></svg>';
 
 // `share` is how much of the side the logo takes. Android crops an adaptive icon to its middle 61%.
 const PICTURES = [
@@ -21,6 +24,7 @@ const PICTURES = [
   { name: 'icon', svg: onViolet, side: 1024, share: 0.68, ground: VIOLET },
   { name: 'adaptiveIcon', svg: onViolet, side: 1024, share: 0.48 },
   { name: 'monochromeIcon', svg: silhouette, side: 1024, share: 0.48 },
+  { name: 'notificationIcon', svg: dot, side: 96, share: 0.5 },
 ];
 
 for (const { name, svg, side, share, ground } of PICTURES) {

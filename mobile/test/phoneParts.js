@@ -64,3 +64,42 @@ export const localization = {
   ]),
   getCalendars: jest.fn(() => [{ uses24hourClock: false }]),
 };
+
+const tapListeners = new Set();
+
+/** `tray` holds what is on show, and `tap()` taps it. Permission is granted unless a test says otherwise. */
+export const notifications = {
+  AndroidImportance: { DEFAULT: 5 },
+  tray: new Map(),
+  lastTap: null,
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  setNotificationChannelAsync: jest.fn(async () => {}),
+  setBadgeCountAsync: jest.fn(async () => true),
+  scheduleNotificationAsync: jest.fn(async (it) => void notifications.tray.set(it.identifier, it)),
+  dismissNotificationAsync: async (identifier) => void notifications.tray.delete(identifier),
+  getLastNotificationResponse: () => notifications.lastTap,
+  clearLastNotificationResponse: () => void (notifications.lastTap = null),
+  addNotificationResponseReceivedListener(listener) {
+    tapListeners.add(listener);
+    return { remove: () => tapListeners.delete(listener) };
+  },
+  tap() {
+    const [request] = notifications.tray.values();
+    notifications.tray.clear();
+    notifications.lastTap = { notification: { request } };
+    tapListeners.forEach((listener) => listener(notifications.lastTap));
+  },
+};
+
+const tasks = new Map();
+
+/** Both expo-task-manager and expo-background-task. `run()` does what the system would. */
+export const backgroundTasks = {
+  BackgroundTaskResult: { Success: 1, Failed: 2 },
+  registered: new Set(),
+  defineTask: (name, task) => void tasks.set(name, task),
+  registerTaskAsync: async (name) => void backgroundTasks.registered.add(name),
+  unregisterTaskAsync: async (name) => void backgroundTasks.registered.delete(name),
+  run: () => Promise.all([...backgroundTasks.registered].map((name) => tasks.get(name)())),
+};

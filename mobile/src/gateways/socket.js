@@ -9,9 +9,17 @@ const PATIENCE = 10 * SECOND;
 /**
  * Keeps one signed-in socket open until `close()`, or until the server refuses the session.
  * `onStatus` hears `connecting`, `live` and `down`; one drop alone is not `down`, since the next
- * try usually works. `onRefused` hears the close code, and `onFrame` every event.
+ * try usually works. `onRefused` hears the close code, and `onFrame` every event. A link that
+ * drops while `isWanted()` is false stays down until `wake()`.
  */
-export function openSocket({ serverUrl, token, onStatus, onFrame, onRefused }) {
+export function openSocket({
+  serverUrl,
+  token,
+  onStatus,
+  onFrame,
+  onRefused,
+  isWanted = () => true,
+}) {
   const asked = new Map();
   let link = null;
   let live = false;
@@ -57,7 +65,7 @@ export function openSocket({ serverUrl, token, onStatus, onFrame, onRefused }) {
   function drop() {
     const wasLive = live;
     release();
-    later(connect, backoff(failures++));
+    later(() => isWanted() && connect(), backoff(failures++));
     onStatus(wasLive ? 'connecting' : 'down');
   }
 

@@ -109,6 +109,7 @@ export function RootStack() {
       </Stack.Navigator>
       {stage === 'member' &&
         Object.entries(overlays).map(([name, Overlay]) => <Overlay key={name} />)}
+      {stage === 'suspended' && <overlays.UnseenWatch />}
     </NavigationContainer>
   );
 }

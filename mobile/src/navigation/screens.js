@@ -1,12 +1,15 @@
 // Every screen, by route name. Each is the default export of its file. What a launch can open on
 // is imported here, and the rest is listed in ./laterScreens.
-import PushBanner from '../components/chats/pushBanner';
 import DeckScreen from '../components/deck/deckScreen';
 import LocationWatch from '../components/deck/locationWatch';
 import MatchMoment from '../components/deck/matchMoment';
 import OpeningScreen from '../components/entry/openingScreen';
 import SignInScreen from '../components/entry/signInScreen';
 import WelcomeScreen from '../components/entry/welcomeScreen';
+import OpenRequests from '../components/notifications/openRequests';
+import PushBanner from '../components/notifications/pushBanner';
+import NotificationQuestions from '../components/notifications/questions';
+import UnseenWatch from '../components/notifications/unseenWatch';
 import LanguageWatch from '../components/settings/languageWatch';
 import { lazyScreen } from './lazyScreen';
 import { withAccount } from './withAccount';
@@ -56,5 +59,8 @@ export const overlays = {
   PushBanner,
   MatchMoment,
   LocationWatch,
+  OpenRequests,
+  UnseenWatch,
+  NotificationQuestions,
   LanguageWatch,
 };

@@ -59,6 +59,14 @@ export {
   usePerson,
   useRooms,
 } from './hooks/reads';
+export {
+  useInFront,
+  useJustLiked,
+  useMailPreview,
+  usePhonePermission,
+  useUnseen,
+} from './hooks/notifications';
+export { fetchUnseen, markSeen } from './api/notifications';
 export { useOpeners } from './hooks/openers';
 export { useStranded } from './hooks/outbox';
 export { usePlan, useThread } from './hooks/thread';

@@ -1,4 +1,4 @@
-import { DAY, MINUTE, PUSH_TEXTS } from '@left-leaning-dating/rules';
+import { DAY, MINUTE } from '@left-leaning-dating/rules';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { fill, launchApp, openApp, tap } from '../../../test/app';
@@ -160,12 +160,12 @@ test('a banner is quiet for the open conversation, and opens another', async () 
   const matchId = await world.match(ana, cleo);
   await tap('Later');
   await cleo.say({ matchId }, 'Psst');
-  await screen.findByText(PUSH_TEXTS.message);
+  await screen.findByText('You have a new message.');
   await tap('Dismiss');
-  expect(screen.queryByText(PUSH_TEXTS.message)).toBeNull();
+  expect(screen.queryByText('You have a new message.')).toBeNull();
   await cleo.say({ matchId }, 'Over here');
 
-  await tap(`${PUSH_TEXTS.message} Open`);
+  await tap('You have a new message. Open');
   await expectSpoken(/^Cleo: Psst/, /^Cleo: Over here/);
   expect(banners).not.toContain(ben.target.matchId);
 });
@@ -188,7 +188,7 @@ test('a reminder tags the conversation, and a reply takes the tag away', async (
   await tap('Back');
   await world.advance(3 * DAY + MINUTE);
   await world.runJobs();
-  await tap(`${PUSH_TEXTS.reminder} Open`);
+  await tap('Someone is waiting for your reply. Open');
   await tap('Back');
   await tap(/^Ben, .*Waiting for your reply/);
   await write('Sorry!');

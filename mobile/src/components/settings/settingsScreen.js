@@ -11,6 +11,7 @@ import { showToast } from '../common/toast';
 import { AboutPanel } from './aboutPanel';
 import { AccountPanel } from './accountPanel';
 import { useProfileSetting } from './hooks/useProfileSetting';
+import { NotificationsPanel } from './notificationsPanel';
 
 function SettingSwitch({ profile, name, ...row }) {
   const { error, ...control } = useProfileSetting(profile, name);
@@ -52,19 +53,13 @@ export default function SettingsScreen({ account: { email, profile }, navigation
           onChange={switchLocation}
         />
         <ErrorText>{location.problem?.message}</ErrorText>
-        <SettingSwitch
-          profile={profile}
-          name="notifications"
-          icon="notifications-outline"
-          label={t('settings.notifications')}
-          hint={t('settings.notificationsHint')}
-        />
         <ListRow
           icon="ban-outline"
           title={t('settings.blocked')}
           onPress={() => navigation.navigate('Blocks')}
         />
       </Panel>
+      <NotificationsPanel profile={profile} />
       <Panel title={t('settings.device')}>
         <LanguageChoice />
       </Panel>

@@ -4,7 +4,7 @@ import { request } from '../session/request';
 /** The topics of the server's `stale` frame, and those that only the app's own changes touch. */
 const TOPICS = [
   ...['account', 'deck', 'likes', 'passes', 'matches', 'rooms', 'blocks'],
-  ...['hiddenFrom', 'sessions'],
+  ...['hiddenFrom', 'sessions', 'notifications', 'permission'],
   ...['config', 'filters', 'people', 'moderation'],
 ];
 
@@ -23,12 +23,12 @@ export const api = createApi({
 export const refresh = (topics = TOPICS) =>
   api.util.invalidateTags(topics.filter((topic) => TOPICS.includes(topic)));
 
-export const pagedList = (build, topic, path, paramName) =>
+export const pagedList = (build, topic, path, paramName, fixed) =>
   build.infiniteQuery({
     infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.next },
     query: ({ queryArg, pageParam }) => ({
       path,
-      params: { ...(paramName && { [paramName]: queryArg }), cursor: pageParam || null },
+      params: { ...(paramName && { [paramName]: queryArg }), ...fixed, cursor: pageParam || null },
     }),
     providesTags: [topic],
   });

@@ -20,7 +20,8 @@ export const deckApi = api.injectEndpoints({
       query: ({ id, mode }) => ({ path: `/people/${id}`, params: { mode } }),
       providesTags: ['people'],
     }),
-    likes: pagedList(build, 'likes', '/likes', 'mode'),
+    // The tab's count reads this too. The app says for itself when the member has looked.
+    likes: pagedList(build, 'likes', '/likes', 'mode', { peek: true }),
     passes: pagedList(build, 'passes', '/passes', 'mode'),
     undoPass: change(build, ['passes', 'deck', 'likes'], (id) => ({
       method: 'POST',

@@ -1,6 +1,7 @@
 // What the server's events do to the store.
 import { FRAMES } from '@left-leaning-dating/rules';
 import { refresh } from '../api/api';
+import { selectUnseen } from '../api/notifications';
 import { showBanner } from './banner';
 import { catchUp, outdateHistories } from './history';
 import { readMatch } from './matchList';
@@ -34,8 +35,13 @@ export const receivePush =
   ({ kind, matchId }) =>
   (dispatch, getState) => {
     if (kind === 'reminder') dispatch(refresh(['matches']));
-    if (getState().threads.focused !== threadKey({ matchId }))
-      dispatch(showBanner({ kind, matchId }));
+    const watching = matchId && getState().threads.focused === threadKey({ matchId });
+    if (!watching) dispatch(showBanner({ kind, matchId }));
+    // A message is seen by being read, and joins any unread before it.
+    const listed = selectUnseen(getState())?.some(
+      (it) => it.kind === kind && it.matchId === matchId,
+    );
+    if (kind !== 'message' || !(watching || listed)) dispatch(refresh(['notifications']));
   };
 
 const HANDLERS = {

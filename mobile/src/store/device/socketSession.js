@@ -20,6 +20,10 @@ export function createLink({ dispatch, getState, subscribe }, device) {
   const set = (change) => dispatch(connectionChanged(change));
   const probe = () => dispatch(request({ path: '/health', anonymous: true }));
 
+  // The system also wakes the app for background checks, and connecting then would count as a visit.
+  const isWanted = () =>
+    getState().connection.inFront || getState().outbox.items.some(({ refusal }) => !refusal);
+
   function catchUpAll() {
     dispatch(refresh());
     dispatch(catchUpOpenThreads());
@@ -43,7 +47,7 @@ export function createLink({ dispatch, getState, subscribe }, device) {
     socketToken = token;
     socket?.close();
     const onFrame = (frame) => dispatch(receiveFrame(frame));
-    socket = token && device.openSocket({ token, onStatus, onRefused, onFrame });
+    socket = token && device.openSocket({ token, onStatus, onRefused, onFrame, isWanted });
     set({ socket: token ? 'connecting' : 'idle' });
   }
 
@@ -54,7 +58,7 @@ export function createLink({ dispatch, getState, subscribe }, device) {
     const returned = state.connection.reachable && !wasReachable;
     wasReachable = state.connection.reachable;
     if (token !== socketToken) connectAs(token);
-    if (!returned) return;
+    if (!returned || !isWanted()) return;
     if (state.connection.socket === 'down') socket?.wake();
     catchUpAll();
   }
@@ -67,7 +71,7 @@ export function createLink({ dispatch, getState, subscribe }, device) {
   }
 
   function onNetwork(connected) {
-    if (connected) return wake();
+    if (connected) return isWanted() && wake();
     socket?.lose();
     set({ reachable: false });
   }
