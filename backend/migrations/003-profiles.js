@@ -1,12 +1,67 @@
 import { sql } from 'kysely';
+import { columnsOf } from '../app/gateways/photos/fingerprintKeys.js';
 
-const STATEMENTS = `
+const SECOND_LOOK = 30 * 24 * 60 * 60 * 1000;
+const PAGE = 2000;
+
+const COLUMNS = `
 alter table profiles add column pronouns text;
 alter table profiles add column causes text not null default '[]';
 alter table profiles add column answers text not null default '[]';
-alter table profiles add column language text
+alter table profiles add column language text;
+
+alter table media add column middle_key integer;
+alter table media add column square_key integer;
+alter table media add column refresh_at bigint;
+alter table barred_pictures add column middle_key integer;
+alter table barred_pictures add column square_key integer;
+create index barred_pictures_by_media on barred_pictures (media_id)
 `;
 
+// Photos are given their square's hash, and clips that may hold Opus are converted, by a job.
+// A photo's case keeps its file, now that a rejected photo's is erased.
+const rows = (now) => `
+update media set refresh_at = 0 where fingerprint is not null or content_type = 'audio/mp4';
+update media set erase_at = ${now + SECOND_LOOK} where status = 'rejected';
+insert into case_media (media_id, case_id)
+  select m.id, c.id from cases c join media m on m.id = c.media_id
+  where c.status = 'open' or c.erase_at is not null on conflict do nothing
+`;
+
+const INDEXES = `
+create index media_to_refresh on media (refresh_at) where refresh_at is not null;
+create index media_by_middle on media (middle_key) where middle_key is not null;
+create index media_by_square on media (square_key) where square_key is not null;
+create index barred_pictures_by_middle on barred_pictures (middle_key);
+create index barred_pictures_by_square on barred_pictures (square_key)
+`;
+
+async function run(db, statements) {
+  for (const statement of statements.split(';')) await sql.raw(statement).execute(db);
+}
+
+/** Gives each stored fingerprint the key that it is now found by. */
+async function addKeys(db, tableName, idColumn) {
+  const [table, id] = [sql.table(tableName), sql.ref(idColumn)];
+  for (let after = ''; after !== undefined;) {
+    const { rows: page } = await sql`select ${id} as id, fingerprint from ${table}
+      where ${id} > ${after} and fingerprint is not null order by ${id} limit ${PAGE}`.execute(db);
+    const keyed = page.flatMap((row) => {
+      const { middleKey } = columnsOf(row.fingerprint);
+      return middleKey === null ? [] : [sql`(${row.id}, ${sql.lit(middleKey)})`];
+    });
+    if (keyed.length) {
+      await sql`with given (given_id, given_key) as (values ${sql.join(keyed)})
+        update ${table} set middle_key = given_key from given where ${id} = given_id`.execute(db);
+    }
+    after = page.at(-1)?.id;
+  }
+}
+
 export async function up(db) {
-  for (const statement of STATEMENTS.split(';')) await sql.raw(statement).execute(db);
+  await run(db, COLUMNS);
+  await run(db, rows(Date.now()));
+  await addKeys(db, 'media', 'id');
+  await addKeys(db, 'barred_pictures', 'media_id');
+  await run(db, INDEXES);
 }

@@ -49,7 +49,12 @@ onBothEngines('photo checks', { gateways: { checker } }, (world) => {
     const links = [photo.url, photo.thumbUrl, (await cardPhotos(owner))[0].url];
     await reportCard(await newMember(), owner);
     const contentIds = action === 'remove' ? [photo.id] : [];
-    return { moderator, links, decision: await moderator.ruleOn(owner, { action, contentIds }) };
+    return {
+      owner,
+      moderator,
+      links,
+      decision: await moderator.ruleOn(owner, { action, contentIds }),
+    };
   }
 
   test("a second look at a rejected photo shows staff all of the checker's flags", async (t) => {
@@ -84,7 +89,7 @@ onBothEngines('photo checks', { gateways: { checker } }, (world) => {
 
   test('a removed picture gives 404, and is rejected in any disguise until the removal is reversed', async () => {
     const picture = await distinctPicture(3);
-    const { moderator, links, decision } = await ruledOn(picture, 'remove');
+    const { owner, moderator, links, decision } = await ruledOn(picture, 'remove');
     assert.deepEqual(await linkStatuses(world, ...links), [404, 404, 404]);
 
     const other = await newMember();
@@ -92,7 +97,7 @@ onBothEngines('photo checks', { gateways: { checker } }, (world) => {
       assert.equal(await verdictOn(other, copy), 'removed_before', name);
     }
     await ok(moderator.reverse(decision.id));
-    assert.equal(await verdictOn(other, picture), 'approved');
+    assert.equal(await verdictOn(owner, picture), 'approved');
   });
 
   test("a suspended account's picture is held when it comes back", async () => {

@@ -51,6 +51,20 @@ onBothEngines('the profile', {}, (world) => {
     );
   });
 
+  test("the product's own names are refused, in any language, case or look-alike letters", async () => {
+    const member = await world.member();
+    const named = (displayName) => member.patch('/profile', { displayName });
+    const reserved = `Moderator;STAFF;admin;Deleted user;left leaning dating;Suporte;MODERAÇÃO;Usuario eliminado;Member
+      ;МОDЕRАТОR;Mоdеrаtоr;Adrnin;AdmIn;Supp0rt;Ｓｔａｆｆ;𝐀𝐝𝐦𝐢𝐧;Mod\u200Derator;M o d e r a t o r;🛡️ Staff;| Admin |`;
+    for (const name of reserved.split(';'))
+      assert.match((await named(name)).body.error?.fields.displayName ?? name, /uses that name/);
+    for (const name of ['Stafford', 'Not a moderator', 'Adminah', 'Member 12', '李明', '🌹🌹'])
+      await ok(named(name));
+    const newcomer = await world.member({ profile: false });
+    const form = { ...PLAIN_PROFILE, displayName: 'Admin' };
+    assert.equal(await outcome(newcomer.put('/profile', form)), 'invalid');
+  });
+
   test('pronouns, causes and answers reach the card, and a request without them keeps them', async () => {
     const { causes, prompts } = await ok(world.visitor.get('/config'));
     const values = {

@@ -17,8 +17,8 @@ export async function cleanVoice(bytes) {
   const { clip, refusal } = await pool
     .run(() => bytes)
     .catch(() => {
-      throw new AppError('invalid', 'That recording is damaged or incomplete. Record it again.');
+      throw new AppError('invalid', 'voice.errors.damaged');
     });
-  if (refusal) throw new AppError(refusal.code, refusal.message);
+  if (refusal) throw new AppError(refusal.code, refusal.phrase);
   return { ...clip, bytes: Buffer.from(clip.bytes) };
 }

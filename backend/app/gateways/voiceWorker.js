@@ -1,9 +1,11 @@
-import { LIMITS } from '@left-leaning-dating/rules';
+import { LIMITS, phrase } from '@left-leaning-dating/rules';
 import * as bunny from 'mediabunny';
 import { AppError } from '../errors.js';
+import { opusToMp3 } from './opusToMp3.js';
 
-// It would print pieces of a damaged upload into the server's log.
+// The reader and the Opus decoder would print pieces of a damaged upload into the server's log.
 bunny.Logging.level = bunny.LogLevel.Silent;
+console.error = () => {};
 
 // Codecs pad a recording by a few frames.
 const LONGEST_SECONDS = LIMITS.voiceSeconds + 0.5;
@@ -29,52 +31,50 @@ function soundSeconds({ data, duration }, { codec, sampleRate }) {
   return (Math.round((duration * sampleRate) / 1024) === 2 ? 2048 : 1024) / sampleRate;
 }
 
-function containerFor(codec) {
-  // Browsers record Opus in WebM, which iPhones do not open, so it moves to MP4 too.
-  if (codec === 'aac' || codec === 'opus') {
-    return ['audio/mp4', new bunny.Mp4OutputFormat({ fastStart: 'in-memory' })];
-  }
-  if (codec === 'mp3') return ['audio/mpeg', new bunny.Mp3OutputFormat()];
-  if (codec === 'pcm-s16') return ['audio/wav', new bunny.WavOutputFormat()];
-  throw unsupported();
-}
+/** Writes packets into a fresh file of a container's format, as they are. */
+const copyingTo = (makeFormat) => async (packets, codec, decoderConfig) => {
+  const output = new bunny.Output({ format: makeFormat(), target: new bunny.BufferTarget() });
+  const source = new bunny.EncodedAudioPacketSource(codec);
+  output.addAudioTrack(source);
+  await output.start();
+  for (const packet of packets) await source.add(packet, { decoderConfig });
+  await output.finalize();
+  return output.target.buffer;
+};
 
-const unsupported = () =>
-  new AppError('unsupported_media', 'That is not a voice clip in AAC, Opus, MP3 or WAV.');
+/** By codec: what a clip is stored as, and how it is written. */
+const STORED = {
+  aac: ['audio/mp4', copyingTo(() => new bunny.Mp4OutputFormat({ fastStart: 'in-memory' }))],
+  mp3: ['audio/mpeg', copyingTo(() => new bunny.Mp3OutputFormat())],
+  'pcm-s16': ['audio/wav', copyingTo(() => new bunny.WavOutputFormat())],
+  opus: ['audio/mpeg', (packets) => opusToMp3(packets.map(({ data }) => data))],
+};
 
-const empty = () => new AppError('invalid', 'That recording is empty. Record it again.');
+const unsupported = () => new AppError('unsupported_media', 'voice.errors.format');
+const empty = () => new AppError('invalid', 'voice.errors.empty');
+const tooLong = () =>
+  new AppError('invalid', phrase('voice.errors.tooLong', { most: LIMITS.voiceSeconds }));
 
 async function copySound(input) {
   if (!(await input.canRead()) || (await input.getPrimaryVideoTrack())) throw unsupported();
   const track = await input.getPrimaryAudioTrack();
   if (!track) throw empty();
   const codec = await track.getCodec();
-  const [contentType, format] = containerFor(codec);
+  if (!STORED[codec]) throw unsupported();
   const decoderConfig = await track.getDecoderConfig();
 
-  const output = new bunny.Output({ format, target: new bunny.BufferTarget() });
-  const source = new bunny.EncodedAudioPacketSource(codec);
-  output.addAudioTrack(source);
-  await output.start();
-
+  const packets = [];
   let seconds = 0;
   for await (const packet of new bunny.EncodedPacketSink(track).packets()) {
     const duration = soundSeconds(packet, { codec, sampleRate: decoderConfig.sampleRate });
-    await source.add(new bunny.EncodedPacket(packet.data, 'key', seconds, duration), {
-      decoderConfig,
-    });
+    packets.push(new bunny.EncodedPacket(packet.data, 'key', seconds, duration));
     seconds += duration;
-    if (seconds > LONGEST_SECONDS) {
-      throw new AppError(
-        'invalid',
-        `A voice clip can last at most ${LIMITS.voiceSeconds} seconds.`,
-      );
-    }
+    if (seconds > LONGEST_SECONDS) throw tooLong();
   }
   if (seconds < SHORTEST_SECONDS) throw empty();
-  await output.finalize();
+  const [contentType, write] = STORED[codec];
   return {
-    bytes: output.target.buffer,
+    bytes: await write(packets, codec, decoderConfig),
     contentType,
     seconds: Math.min(LIMITS.voiceSeconds, Math.max(1, Math.round(seconds))),
   };
@@ -91,6 +91,6 @@ export default async function copyClip(bytes) {
     };
   } catch (error) {
     if (!(error instanceof AppError)) throw error;
-    return { refusal: { code: error.code, message: error.message } };
+    return { refusal: { code: error.code, phrase: error.phrase } };
   }
 }

@@ -1,3 +1,6 @@
+import { sql } from 'kysely';
+import { NOTHING, past } from './fragments.js';
+
 export const insert = (db, item) => db.insert('media', item);
 
 export const find = (db, id) => db.one`select * from media where id = ${id}`;
@@ -27,28 +30,25 @@ export const claimCheck = (db, now, leaseUntil) => db.one`
 export const postponeCheck = (db, id, { checkAt, attempts }) => db.run`
   update media set check_at = ${checkAt}, attempts = ${attempts} where id = ${id} and check_at is not null`;
 
-/** Deleted media that no case holds as evidence. */
-export const dueForErasure = (db, now) => db.all`
-  select id, kind from media where erase_at <= ${now}
+export const claimRefresh = (db, now, leaseUntil) => db.one`
+  update media set refresh_at = ${leaseUntil}
+  where refresh_at <= ${now}
+    and id = (select id from media where refresh_at <= ${now} order by refresh_at limit 1)
+  returning id, kind, content_type`;
+
+/** Deleted media, and rejected photos past their time, that no case holds: a slice of them after `last`. */
+export const dueForErasure = (db, { now, userId }, last, size) => db.all`
+  select id, user_id, kind, status, erase_at from media
+  where erase_at <= ${now} ${userId ? sql`and user_id = ${userId}` : NOTHING}
+    ${past(last && { key: last.eraseAt, id: last.id }, 'erase_at, id', '>')}
     and not exists (select 1 from case_media where media_id = media.id)
-  limit 200`;
+  order by erase_at, id limit ${size}`;
 
 export const drop = (db, id) => db.run`delete from media where id = ${id}`;
 
-/** In pages of about a millisecond's work, so that a long list does not hold up chat. */
-export async function* barredPictures(db) {
-  for (let last = { decisionId: '', mediaId: '' }; last;) {
-    const page = await db.all`select * from barred_pictures
-      where (decision_id, media_id) > (${last.decisionId}, ${last.mediaId})
-      order by decision_id, media_id limit 200`;
-    yield page;
-    last = page.at(-1);
-  }
-}
-
 export const bar = (db, decisionId, kind, mediaIds) => db.run`
-  insert into barred_pictures (decision_id, media_id, kind, fingerprint)
-  select ${decisionId}, id, ${kind}, fingerprint from media
+  insert into barred_pictures (decision_id, media_id, kind, fingerprint, middle_key, square_key)
+  select ${decisionId}, id, ${kind}, fingerprint, middle_key, square_key from media
   where id ${db.among(mediaIds)} and fingerprint is not null
   on conflict do nothing`;
 

@@ -10,7 +10,7 @@ import * as shapes from './responses.js';
 
 const FORM_OVERHEAD = 64 * 1024;
 
-const noFile = () => invalid({ file: 'Send the file as the multipart field "file".' });
+const noFile = () => invalid({ file: 'photos.errors.noFile' });
 
 async function uploadedBytes(request) {
   if (request.headers['content-length'] > LIMITS.uploadBytes + FORM_OVERHEAD)
@@ -49,7 +49,7 @@ export function mediaRoutes(route, ctx) {
     {
       summary: 'Upload a photo or a voice clip, as the multipart field "file"',
       query: z.object({
-        kind: z.enum(['photo', 'voice'], 'The kind is photo or voice.'),
+        kind: z.enum(['photo', 'voice'], 'photos.errors.kind'),
         clientId: clientId.optional(),
       }),
       gives: shapes.upload,

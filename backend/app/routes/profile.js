@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@left-leaning-dating/rules';
 import { dailyLimit, filtersForm, profileFields } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
 import * as profiles from '../services/profile/profiles.js';
@@ -11,7 +12,7 @@ const settings = z
     hidden: z.boolean(),
     notifications: z.boolean(),
     mail: z.boolean(),
-    language: z.enum(['en', 'pt-BR', 'es'], 'Choose a language from the list.'),
+    language: z.enum(LANGUAGES, 'profile.errors.language'),
   })
   .partial();
 

@@ -33,12 +33,12 @@ const KINDS = {
  */
 export async function voiceClip(
   seconds = 3,
-  { kind = 'm4a', claimedSeconds = seconds, artist, ...formatOptions } = {},
+  { kind = 'm4a', claimedSeconds = seconds, artist, container, ...formatOptions } = {},
 ) {
   const bunny = await import('mediabunny');
   const { format, codec, packet, packetSeconds, config } = KINDS[kind];
   const output = new bunny.Output({
-    format: new bunny[format](formatOptions),
+    format: new bunny[container ?? format](formatOptions),
     target: new bunny.BufferTarget(),
   });
   const source = new bunny.EncodedAudioPacketSource(codec);
@@ -55,3 +55,6 @@ export async function voiceClip(
   await output.finalize();
   return Buffer.from(output.target.buffer);
 }
+
+/** A browser's recording as the first release stored it. */
+export const opusInMp4 = () => voiceClip(3, { kind: 'webm', container: 'Mp4OutputFormat' });

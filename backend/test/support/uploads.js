@@ -7,7 +7,6 @@ export const HARMLESS_SIGNALS = {
   suggestive: 0,
   youngestAge: null,
   qrCode: false,
-  fingerprint: null,
 };
 
 export const photosOf = async (member) => (await ok(member.get('/account'))).photos;

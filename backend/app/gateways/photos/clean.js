@@ -1,4 +1,4 @@
-import { LIMITS } from '@left-leaning-dating/rules';
+import { LIMITS, phrase } from '@left-leaning-dating/rules';
 import pLimit from 'p-limit';
 import { AppError } from '../../errors.js';
 import { pictureFormat } from './format.js';
@@ -11,15 +11,20 @@ const ACCEPTED = ['JPEG', 'PNG', 'WebP', 'AVIF'];
 const FULL = { side: LIMITS.photoSide, leastSide: 1000, quality: 78, budget: 195_000 };
 const THUMB = { side: 420, leastSide: 280, quality: 72, budget: 24_000 };
 
+// A plain JPEG or PNG is read a strip at a time. Any other picture is held whole while it is decoded.
+const MOST_PIXELS_HELD = 51_000_000;
+
+const JPEG_END = Buffer.of(0xff, 0xd9);
+
 // One at a time bounds the memory of big uploads, and is still several times faster than the checker.
 const inTurn = pLimit(1);
 
 function checkFormat(bytes) {
-  if (bytes.length === 0) throw new AppError('invalid', 'That file is empty. Choose a photo.');
+  if (bytes.length === 0) throw new AppError('invalid', 'photos.errors.empty');
   const format = pictureFormat(bytes);
   if (ACCEPTED.includes(format)) return format;
-  const problem = format ? `${format} files are not supported.` : 'That file is not a picture.';
-  throw new AppError('unsupported_media', `${problem} Choose a JPEG, PNG, WebP or AVIF photo.`);
+  const problem = format ? phrase('photos.errors.format', { format }) : 'photos.errors.notAPicture';
+  throw new AppError('unsupported_media', problem);
 }
 
 const encode = (picture, side, quality) =>
@@ -38,16 +43,34 @@ async function encodeWithin(source, { side, leastSide, quality, budget }) {
   return (await encode(source(), Math.max(leastSide, smaller), quality)).data;
 }
 
+function checkSize({ width, height, format, isProgressive }) {
+  if (Math.min(width, height) < LIMITS.photoLeastSide)
+    throw new AppError(
+      'invalid',
+      phrase('photos.errors.tooSmall', { least: LIMITS.photoLeastSide }),
+    );
+  const refuseOver = (most, key) => {
+    if (width * height > most) throw new AppError('too_large', phrase(key, { most: most / 1e6 }));
+  };
+  refuseOver(LIMITS.photoPixels, 'photos.errors.tooLarge');
+  if (isProgressive || !['jpeg', 'png'].includes(format))
+    refuseOver(MOST_PIXELS_HELD, 'photos.errors.tooLargeForFormat');
+}
+
 async function encodeUpload(sharp, bytes) {
   // The header alone gives the size, so a huge picture is refused before it takes any memory.
-  const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
-  if (width * height > LIMITS.photoPixels) {
-    const most = LIMITS.photoPixels / 1e6;
-    throw new AppError('too_large', `That photo is over ${most} megapixels. Choose a smaller one.`);
-  }
-  // Some cameras write files that draw warnings, so only real damage fails.
-  const options = { autoOrient: true, failOn: 'error', limitInputPixels: LIMITS.photoPixels };
-  return encodeWithin(() => sharp(bytes, options).flatten({ background: 'white' }), FULL);
+  const header = await sharp(bytes, { limitInputPixels: false }).metadata();
+  checkSize(header);
+  const from = (source, failOn) => {
+    const options = { autoOrient: true, failOn, limitInputPixels: LIMITS.photoPixels };
+    return encodeWithin(() => sharp(source, options).flatten({ background: 'white' }), FULL);
+  };
+  // Some cameras write files that draw warnings, so only real damage fails. Some leave out the end
+  // marker: with one added, a picture that is whole draws no warning, and one that is cut short does.
+  return from(bytes, 'error').catch((error) => {
+    if (header.format !== 'jpeg') throw error;
+    return from(Buffer.concat([bytes, JPEG_END]), 'warning');
+  });
 }
 
 /** A fresh upright JPEG in sRGB and its thumbnail, with none of the upload's metadata. */
@@ -57,7 +80,7 @@ export async function cleanPhoto(bytes) {
   return inTurn(async () => {
     const full = await encodeUpload(sharp, bytes).catch((error) => {
       if (error instanceof AppError) throw error;
-      throw new AppError('invalid', `That ${format} file is damaged or incomplete. Try another.`);
+      throw new AppError('invalid', phrase('photos.errors.damaged', { format }));
     });
     return { full, thumb: await encodeWithin(() => sharp(full), THUMB) };
   });

@@ -1,89 +1,55 @@
-// A picture's fingerprint is ten 256-bit DCT hashes: five centred crops, each also mirrored.
-// It describes the whole picture's light and dark, and cannot be used to recognise a face.
+// A picture's fingerprint is eleven 256-bit DCT hashes: five centred crops, the same five mirrored,
+// and a centred square. It describes light and dark, and cannot be used to recognise a face.
+import { FREQUENCIES, HASH_BYTES } from './fingerprintKeys.js';
+import { spectraOf } from './spectrum.js';
 
-/** The side of the square grey picture that `fingerprintOf` takes. */
-export const FINGERPRINT_SIDE = 128;
+export const CROPS = [1, 0.95, 0.9, 0.85, 0.8];
 
-const CROPS = [1, 0.95, 0.9, 0.85, 0.8];
-const FREQUENCIES = 16;
-const HASH_BYTES = FREQUENCIES ** 2 / 8;
+/** The square's side, as a share of the picture's shorter one. Most crops leave it whole. */
+export const SQUARE = 0.7;
 
 // In grey levels. Below this a hash is mostly rounding noise, and blank pictures all look alike.
 const LEAST_DETAIL = 0.05;
 
-/** The cosines of each frequency across a centred crop, weighted by how much of a pixel is in it. */
-function cosinesAcross(crop) {
-  const length = FINGERPRINT_SIDE * crop;
-  const start = (FINGERPRINT_SIDE - length) / 2;
-  return Array.from({ length: FREQUENCIES }, (_, index) =>
-    Float64Array.from({ length: FINGERPRINT_SIDE }, (__, pixel) => {
-      const [from, to] = [pixel, pixel + 1].map((edge) =>
-        Math.min(1, Math.max(0, (edge - start) / length)),
-      );
-      const turn = Math.PI * (index + 1);
-      return (Math.sin(turn * to) - Math.sin(turn * from)) / turn;
-    }),
-  );
-}
+export const spanOf = (length, centre = 0.5) => [centre - length / 2, centre + length / 2];
+export const backwards = ([from, to]) => [to, from];
 
-function dot(weights, values) {
-  let sum = 0;
-  for (let at = 0; at < weights.length; at++) sum += weights[at] * values[at];
-  return sum;
-}
+/** A square's width and height as shares of a picture's, where `shape` is its width over its height. */
+export const squareIn = (shape, side) => [side * Math.min(1, 1 / shape), side * Math.min(1, shape)];
 
-function spectrumOf(grey, crop) {
-  const cosines = cosinesAcross(crop);
-  const rows = Array.from({ length: FINGERPRINT_SIDE }, (_, y) =>
-    grey.subarray(y * FINGERPRINT_SIDE, (y + 1) * FINGERPRINT_SIDE),
-  );
-  return cosines.flatMap((across) => {
-    const column = rows.map((row) => dot(across, row));
-    return cosines.map((down) => dot(down, column));
-  });
-}
+const quantile = (values, share) => values.toSorted()[values.length * share];
 
-// Mirroring a picture negates its odd horizontal frequencies; the first one here is 1.
-const mirrored = (spectrum) =>
-  spectrum.map((value, at) => (Math.floor(at / FREQUENCIES) % 2 ? value : -value));
-
-const quantile = (values, share) => values.toSorted((a, b) => a - b)[values.length * share];
-
-function hashOf(spectrum) {
+/** The hash of one rectangle of a grey picture, and whether it has detail enough to be told apart. */
+export function hashOf(grey, across, down) {
+  const [{ spectrum }] = spectraOf(grey, [across], [down], FREQUENCIES);
   const median = quantile(spectrum, 0.5);
   const hash = Buffer.alloc(HASH_BYTES);
-  spectrum.forEach((value, at) => {
+  for (let at = 0; at < spectrum.length; at++) {
+    const value = spectrum[(at % FREQUENCIES) * FREQUENCIES + Math.floor(at / FREQUENCIES)];
     if (value >= median) hash[at >> 3] |= 1 << (at & 7);
-  });
-  return hash;
+  }
+  return { hash, flat: quantile(spectrum.map(Math.abs), 0.75) < LEAST_DETAIL };
 }
 
 /** The fingerprint as base64, or null for a picture too flat to tell from others. */
-export function fingerprintOf(grey) {
-  const spectra = CROPS.map((crop) => spectrumOf(grey, crop));
-  if (quantile(spectra[0].map(Math.abs), 0.75) < LEAST_DETAIL) return null;
-  return Buffer.concat([...spectra, ...spectra.map(mirrored)].map(hashOf)).toString('base64');
+export function fingerprintOf({ grey, shape }) {
+  const spans = CROPS.map((crop) => spanOf(crop));
+  const crops = spans.map((span) => hashOf(grey, span, span));
+  if (crops[0].flat) return null;
+  const mirrored = spans.map((span) => hashOf(grey, backwards(span), span));
+  const square = hashOf(grey, ...squareIn(shape, SQUARE).map((length) => spanOf(length)));
+  const all = [...crops, ...mirrored, ...(square.flat ? [] : [square])];
+  return Buffer.concat(all.map(({ hash }) => hash)).toString('base64');
 }
 
-const BITS_IN = Uint8Array.from(
-  { length: 256 },
-  (_, byte) => byte.toString(2).replaceAll('0', '').length,
-);
-
-function nearestVariant(whole, variants) {
-  let nearest = Infinity;
-  for (let start = 0; start < variants.length; start += HASH_BYTES) {
-    let bits = 0;
-    for (let at = 0; at < HASH_BYTES; at++) bits += BITS_IN[whole[at] ^ variants[start + at]];
-    nearest = Math.min(nearest, bits);
-  }
-  return nearest;
+export function bitsIn(word) {
+  const pairs = word - ((word >>> 1) & 0x55555555);
+  const fours = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
+  return Math.imul((fours + (fours >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
 }
 
-/** Differing bits of 256, where either picture may be a crop or a mirror image of the other. */
-export function fingerprintDistance(a, b) {
-  if (!a || !b) return Infinity;
-  const first = Buffer.from(a, 'base64');
-  const second = Buffer.from(b, 'base64');
-  return Math.min(nearestVariant(first, second), nearestVariant(second, first));
+export function bitsApart(a, b) {
+  let bits = 0;
+  for (let at = 0; at < HASH_BYTES; at += 4) bits += bitsIn(a.readInt32LE(at) ^ b.readInt32LE(at));
+  return bits;
 }

@@ -1,5 +1,5 @@
-import { FINGERPRINT_SIDE } from './fingerprint.js';
 import { loadSharp } from './sharp.js';
+import { SIDE } from './spectrum.js';
 
 const CLASSIFIER_SIDE = 224;
 const FACES_SIDE = 512;
@@ -18,6 +18,13 @@ export async function pixelsOf(jpeg) {
     faces: await read(square(FACES_SIDE, 'contain')),
     // The code reader needs every pixel, and decodes them itself into memory that it reuses.
     jpeg,
-    fingerprint: await read((picture) => square(FINGERPRINT_SIDE, 'fill')(picture).greyscale()),
   };
+}
+
+/** What a fingerprint is made from: the picture stretched to a grey square, and its width over its height. */
+export async function smallGreyOf(jpeg) {
+  const picture = (await loadSharp())(jpeg);
+  const { width, height } = await picture.metadata();
+  const grey = await picture.resize(SIDE, SIDE, { fit: 'fill' }).greyscale().raw().toBuffer();
+  return { grey: Float64Array.from(grey), shape: width / height };
 }

@@ -1,4 +1,3 @@
-import { fingerprintOf } from './fingerprint.js';
 import { loadModels } from './models.js';
 
 let loading;
@@ -10,6 +9,5 @@ export default async function inspectPixels(pixels) {
     throw error;
   });
   const runModels = await loading;
-  if (!pixels) return null;
-  return { ...(await runModels(pixels)), fingerprint: fingerprintOf(pixels.fingerprint.data) };
+  return pixels && runModels(pixels);
 }

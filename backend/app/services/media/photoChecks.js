@@ -1,45 +1,39 @@
 // Pending photos are their own queue: a node leases one by moving its `checkAt` ahead, so a check
 // that dies with its node is taken up again when the lease ends.
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { SECOND } from '@left-leaning-dating/rules';
 import * as media from '../../models/media.js';
-import { openCase } from '../members/cases.js';
+import { openPhotoCase } from '../members/cases.js';
 import { fileKey } from '../common/mediaUrls.js';
 import { photoVerdict } from './photoVerdict.js';
 import { APPROVED, HELD, rejectedFor, settlePhoto } from './photos.js';
+import { resemblanceOf } from './resemblance.js';
 import { logFailure } from '../common/failures.js';
 import { withMembersLocked } from '../common/transactions.js';
 
 const LEASE = 15 * SECOND;
 const STORE_RETRY = 3 * SECOND;
 const MOST_ATTEMPTS = 3;
-const GAVE_UP = { outcome: 'held', flags: ['check_failed'], fingerprint: null };
+const GAVE_UP = { outcome: 'held', flags: ['check_failed'] };
 
-/** How near the picture comes to one that staff removed, and to one of a suspended account. */
-async function likenessOf(ctx, fingerprint) {
-  const nearest = { removed: Infinity, suspended: Infinity };
-  for await (const page of fingerprint ? media.barredPictures(ctx.db) : []) {
-    for (const { kind, fingerprint: other } of page)
-      nearest[kind] = Math.min(nearest[kind], ctx.pictureDistance(fingerprint, other));
-    await letOthersRun();
-  }
-  return { removedDistance: nearest.removed, suspendedDistance: nearest.suspended };
+async function judge(ctx, photo) {
+  const jpeg = await ctx.files.get(fileKey(photo.id, 'full'));
+  const [signals, found] = await Promise.all([
+    ctx.checker.inspect(jpeg),
+    resemblanceOf(ctx, photo, jpeg),
+  ]);
+  return { ...found, ...photoVerdict({ ...signals, ...found }, ctx.config.thresholds) };
 }
 
-async function judge(ctx, { id }) {
-  const signals = await ctx.checker.inspect(await ctx.files.get(fileKey(id, 'full')));
-  const { fingerprint } = signals;
-  const likeness = await likenessOf(ctx, fingerprint);
-  return { ...photoVerdict({ ...signals, ...likeness }, ctx.config.thresholds), fingerprint };
-}
-
-const applyVerdict = (ctx, { id, userId }, { outcome, flags, fingerprint }) =>
+const applyVerdict = (ctx, { id, userId }, { outcome, flags, columns, resembles }) =>
   withMembersLocked(ctx, [userId], async (ctx) => {
     if (!(await media.find(ctx.db, id))?.checkAt) return;
     const state = { approved: APPROVED, held: HELD, rejected: rejectedFor(...flags) }[outcome];
-    await settlePhoto(ctx, id, { ...state, fingerprint });
-    if (state === HELD)
-      await openCase(ctx, { kind: 'photo', targetUserId: userId, mediaId: id, reasons: flags });
+    await settlePhoto(ctx, id, { ...state, ...columns });
+    // A doubt about age concerns the account, so staff see it even if the photo is rejected.
+    if (state === HELD || flags.includes('looks_underage')) {
+      const photo = { id, userId, fingerprint: columns?.fingerprint };
+      await openPhotoCase(ctx, { photo, reasons: flags, resembles });
+    }
   });
 
 async function check(ctx, photo) {

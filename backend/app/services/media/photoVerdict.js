@@ -26,6 +26,7 @@ export function photoVerdict(signals, thresholds = DEFAULT_THRESHOLDS) {
     qr_code: qrCode,
     near_removed: removedDistance > thresholds.same && removedDistance <= thresholds.close,
     suspended_account: suspendedDistance <= thresholds.close,
+    another_member: Boolean(signals.resembles),
     // A score that is not a number passes every comparison above.
     check_failed: !Number.isFinite(explicit) || !Number.isFinite(suggestive),
   });

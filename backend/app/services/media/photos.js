@@ -1,7 +1,7 @@
-import { FRAMES } from '@left-leaning-dating/rules';
+import { FRAMES, LIFETIMES } from '@left-leaning-dating/rules';
 import { AppError, invalid, notFound } from '../../errors.js';
 import * as media from '../../models/media.js';
-import { closePhotoCases, openCase } from '../members/cases.js';
+import { closePhotoCases, openPhotoCase } from '../members/cases.js';
 import { mediaUrl } from '../common/mediaUrls.js';
 import { asActiveMember, memberChanged } from '../members/members.js';
 import { sendFrame } from '../common/events.js';
@@ -13,6 +13,7 @@ function photoView(ctx, photo) {
     photo.status === 'rejected' ? null : mediaUrl(ctx, photo.id, 'owner', size);
   return {
     id: photo.id,
+    clientId: photo.clientId,
     url: url('full'),
     thumbUrl: url('thumb'),
     order: photo.position,
@@ -41,7 +42,8 @@ export const rejectedFor = (reason, ...flags) => ({
 export async function settlePhoto(ctx, id, outcome) {
   const before = await media.find(ctx.db, id);
   if (!before || before.status === 'deleted') return null;
-  await media.update(ctx.db, id, { ...outcome, checkAt: null });
+  const eraseAt = outcome.status === 'rejected' ? ctx.clock.now() + LIFETIMES.secondLook : null;
+  await media.update(ctx.db, id, { ...outcome, checkAt: null, eraseAt });
   if (!outcome.held) await closePhotoCases(ctx, before);
   const photo = photoView(ctx, { ...before, ...outcome });
   await memberChanged(ctx, before.userId);
@@ -49,8 +51,16 @@ export async function settlePhoto(ctx, id, outcome) {
   return photo;
 }
 
-export async function numberPhotos(ctx, ids) {
+async function numberPhotos(ctx, ids) {
   for (const [position, id] of ids.entries()) await media.update(ctx.db, id, { position });
+}
+
+export async function closeGaps(ctx, memberId) {
+  const photos = await media.ownedBy(ctx.db, memberId, 'photo');
+  await numberPhotos(
+    ctx,
+    photos.map(({ id }) => id),
+  );
 }
 
 export const orderPhotos = (ctx, memberId, ids) =>
@@ -58,7 +68,7 @@ export const orderPhotos = (ctx, memberId, ids) =>
     const photos = await media.ownedBy(ctx.db, memberId, 'photo');
     if (ids.length !== photos.length || !photos.every(({ id }) => ids.includes(id))) {
       throw invalid({
-        ids: 'Name each of your photos once. They may have changed on another device.',
+        ids: 'photos.errors.order',
       });
     }
     await numberPhotos(ctx, ids);
@@ -70,17 +80,9 @@ export const askReview = (ctx, memberId, id) =>
   asActiveMember(ctx, memberId, async (ctx) => {
     const photo = (await media.ownedBy(ctx.db, memberId, 'photo')).find((own) => own.id === id);
     if (!photo) throw notFound();
-    if (!canAskReview(photo))
-      throw new AppError('already_decided', 'Only a rejected photo can be looked at again, once.');
-    await openCase(ctx, {
-      kind: 'photo',
-      targetUserId: memberId,
-      mediaId: id,
-      reasons: [
-        photo.reason === 'removed' ? 'removed_before' : photo.reason,
-        ...JSON.parse(photo.flags),
-      ],
-      text: 'The member asks for a person to look at this rejected photo again.',
-    });
+    if (!canAskReview(photo)) throw new AppError('already_decided', 'photos.errors.oneSecondLook');
+    const reason = photo.reason === 'removed' ? 'removed_before' : photo.reason;
+    const reasons = [reason, ...JSON.parse(photo.flags)];
+    await openPhotoCase(ctx, { photo, reasons, secondLook: true });
     return settlePhoto(ctx, id, { ...HELD, reviewAsked: 1 });
   });

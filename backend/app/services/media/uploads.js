@@ -1,43 +1,25 @@
-import { HOUR, LIMITS } from '@left-leaning-dating/rules';
+import { HOUR, LIMITS, phrase } from '@left-leaning-dating/rules';
 import { AppError, notFound } from '../../errors.js';
 import * as media from '../../models/media.js';
 import { spend } from '../common/rateLimits.js';
-import { closePhotoCases } from '../members/cases.js';
 import { randomId } from '../common/ids.js';
 import { fileKey, mediaUrl } from '../common/mediaUrls.js';
 import { asActiveMember, memberChanged } from '../members/members.js';
-import { numberPhotos } from './photos.js';
+import { SIZES, discard, discardAll, tryErasing } from './erasure.js';
+import { closeGaps } from './photos.js';
 import { alreadyStored, onceOnly } from '../common/idempotency.js';
 import { logFailure } from '../common/failures.js';
 
 async function freeSlot(ctx, memberId) {
   const { length } = await media.ownedBy(ctx.db, memberId, 'photo');
   if (length >= LIMITS.photos) {
-    throw new AppError(
-      'photo_limit',
-      `You can have ${LIMITS.photos} photos. Delete one to add another.`,
-    );
+    throw new AppError('photo_limit', phrase('photos.errors.full', { most: LIMITS.photos }));
   }
   return length;
 }
 
-/** Hides the item at once. `eraseDeletedMedia` removes its files, unless a case holds them. */
-export async function discard(ctx, item) {
-  await media.update(ctx.db, item.id, {
-    status: 'deleted',
-    checkAt: null,
-    eraseAt: ctx.clock.now(),
-  });
-  await closePhotoCases(ctx, item);
-}
-
-export async function discardAll(ctx, memberId, kind) {
-  for (const item of await media.ownedBy(ctx.db, memberId, kind)) await discard(ctx, item);
-}
-
 const KINDS = {
   photo: {
-    sizes: ['full', 'thumb'],
     async clean(ctx, memberId, bytes) {
       await freeSlot(ctx, memberId);
       return { contentType: 'image/jpeg', ...(await ctx.cleaner.photo(bytes)) };
@@ -49,7 +31,6 @@ const KINDS = {
     }),
   },
   voice: {
-    sizes: ['full'],
     async clean(ctx, memberId, bytes) {
       const { bytes: full, ...clip } = await ctx.cleaner.voice(bytes);
       return { ...clip, full };
@@ -60,20 +41,6 @@ const KINDS = {
     },
   },
 };
-
-export async function eraseDeletedMedia(ctx) {
-  for (;;) {
-    const due = await media.dueForErasure(ctx.db, ctx.clock.now());
-    if (!due.length) return;
-    for (const { id, kind } of due) {
-      await Promise.all(KINDS[kind].sizes.map((size) => ctx.files.remove(fileKey(id, size))));
-      await media.drop(ctx.db, id);
-    }
-  }
-}
-
-/** A store that is down does not fail the request: the clearing job tries again. */
-export const tryErasing = (ctx) => eraseDeletedMedia(ctx).catch(logFailure(ctx, 'erasing media'));
 
 async function writeFiles(ctx, id, sizes, cleaned) {
   // Both writes end before a failure is passed on, so that the erasing which follows finds them all.
@@ -92,7 +59,7 @@ async function earlierUpload(ctx, memberId, { kind, clientId }) {
 }
 
 async function store(ctx, memberId, { kind, clientId = null }, readBytes) {
-  const { sizes, clean, place } = KINDS[kind];
+  const { clean, place } = KINDS[kind];
   await spend(ctx, 'uploadsAnHour', memberId);
   const cleaned = await clean(ctx, memberId, await readBytes());
   const id = randomId();
@@ -102,7 +69,7 @@ async function store(ctx, memberId, { kind, clientId = null }, readBytes) {
   const row = { id, userId: memberId, kind, contentType, seconds, createdAt };
   await media.insert(ctx.db, { ...row, status: 'deleted', eraseAt: createdAt + HOUR });
   try {
-    await writeFiles(ctx, id, sizes, cleaned);
+    await writeFiles(ctx, id, SIZES[kind], cleaned);
     const status = await asActiveMember(ctx, memberId, async (ctx) => {
       if (await earlierUpload(ctx, memberId, { kind, clientId })) throw alreadyStored();
       const placed = await place(ctx, memberId);
@@ -111,12 +78,12 @@ async function store(ctx, memberId, { kind, clientId = null }, readBytes) {
       return placed.status;
     });
     if (kind === 'photo') ctx.photoChecks.wake();
-    else await tryErasing(ctx);
+    else await tryErasing(ctx, memberId);
     return receipt(ctx, { id, status });
   } catch (error) {
     await media
       .hastenErasure(ctx.db, id, createdAt)
-      .then(() => tryErasing(ctx), logFailure(ctx, 'erasing media'));
+      .then(() => tryErasing(ctx, memberId), logFailure(ctx, 'erasing media'));
     throw error;
   }
 }
@@ -142,11 +109,8 @@ export async function deleteMedia(ctx, memberId, id) {
     const item = await media.find(ctx.db, id);
     if (item?.userId !== memberId || item.status === 'deleted') throw notFound();
     await discard(ctx, item);
-    await numberPhotos(
-      ctx,
-      (await media.ownedBy(ctx.db, memberId, 'photo')).map((photo) => photo.id),
-    );
+    await closeGaps(ctx, memberId);
     await memberChanged(ctx, memberId);
   });
-  await tryErasing(ctx);
+  await tryErasing(ctx, memberId);
 }

@@ -7,6 +7,7 @@ import { asActiveMember, memberChanged, requireProfile } from '../members/member
 import { stateCodes } from '../common/regions.js';
 import { timeZoneChanged } from '../notifications/mailChannel.js';
 import { ownVoice } from '../media/uploads.js';
+import { isReservedName } from './reservedNames.js';
 
 const FIRST_SETTINGS = { dailyLimit: DEFAULT_DAILY_LIMIT, hidden: false, notifications: true };
 
@@ -40,6 +41,13 @@ const changeProfile = (ctx, memberId, change) =>
   });
 
 async function updateFields({ db, clock }, memberId, fields) {
+  // A name that is already theirs, such as the stand-in for a removed one, holds up no other change.
+  if (
+    fields.displayName &&
+    isReservedName(fields.displayName) &&
+    fields.displayName !== (await profiles.find(db, memberId))?.displayName
+  )
+    throw invalid({ displayName: 'profile.errors.reservedName' });
   if (fields.displayName) await profiles.noteRename(db, memberId, fields.displayName, clock.now());
   return profiles.update(db, memberId, fields);
 }

@@ -1,0 +1,33 @@
+import { SECOND } from '@left-leaning-dating/rules';
+import { workerPool } from '../workerPool.js';
+import { fingerprintOf } from './fingerprint.js';
+import { columnsOf } from './fingerprintKeys.js';
+import { smallGreyOf } from './pixels.js';
+
+// A search is too long for the thread that serves chat. This one leaves when idle, so nothing needs closing.
+const pool = workerPool({
+  filename: new URL('./likenessWorker.js', import.meta.url).href,
+  workers: 1,
+  timeoutMs: 30 * SECOND,
+  idleTimeout: 60 * SECOND,
+  resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 128 },
+});
+
+export const likeness = {
+  /** The columns that a photo's fingerprint is stored in. They are null for a flat picture. */
+  columns: async (jpeg) => columnsOf(fingerprintOf(await smallGreyOf(jpeg))),
+
+  /**
+   * Those `columns`; by region, the `keys` that the photo's originals would have; and `compare`,
+   * which gives a distance for each fingerprint in each of its lists.
+   */
+  async search(jpeg) {
+    const picture = await smallGreyOf(jpeg);
+    const columns = columnsOf(fingerprintOf(picture));
+    if (!columns.fingerprint) return { columns, keys: {} };
+    const { keys, looks } = await pool.run(() => ({ name: 'search', picture }));
+    const searched = { grey: picture.grey, fingerprint: columns.fingerprint, looks };
+    const compare = (lists) => pool.run(() => ({ name: 'compare', picture: searched, lists }));
+    return { columns, keys, compare };
+  },
+};

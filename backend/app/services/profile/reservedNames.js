@@ -1,0 +1,34 @@
+// Names that the product uses for itself, which no member may wear.
+import { APP_NAME, LANGUAGES } from '@left-leaning-dating/rules';
+import unhomoglyph from 'unhomoglyph';
+import { translatorFor } from '../../languages.js';
+
+/**
+ * What a name looks like: its skeleton by Unicode's confusables (UTS 39), without case, accents,
+ * spaces or ornaments. Capital I is confusable with l, so without case i is too.
+ */
+const lookOf = (name) =>
+  unhomoglyph(unhomoglyph(name.normalize('NFKD')).toLowerCase())
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{N}]|\p{Default_Ignorable_Code_Point}/gu, '')
+    .replaceAll('i', 'l');
+
+let reserved;
+
+function reservedLooks() {
+  const names = LANGUAGES.map(translatorFor).flatMap((t) => [
+    ...t('profile.reservedNames').split(','),
+    t('names.deleted'),
+    t('names.member'),
+    t('names.pastMatch'),
+  ]);
+  return new Set([APP_NAME, ...names].map(lookOf));
+}
+
+export function isReservedName(name) {
+  reserved ??= reservedLooks();
+  // An ornament such as | or ° may be a letter's look-alike, and some letters are one only as capitals.
+  const readings = [name, name.replace(/[^\p{L}\p{N}]/gu, '')];
+  return readings.flatMap((it) => [it, it.toUpperCase()]).some((it) => reserved.has(lookOf(it)));
+}
