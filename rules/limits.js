@@ -22,7 +22,7 @@ export const LIMITS = {
   photos: 6,
   photoSide: 1600,
   photoLeastSide: 32,
-  photoPixels: 50_000_000,
+  photoPixels: 200_000_000,
   voiceSeconds: 30,
   message: 1000,
   note: 1000,

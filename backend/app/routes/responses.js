@@ -92,6 +92,7 @@ export const profile = z.object({
 
 export const photo = z.object({
   id: text,
+  clientId: maybeText,
   url: maybeText,
   thumbUrl: maybeText,
   order: whole,

@@ -5,7 +5,8 @@ import * as counters from '../models/counters.js';
 import { settleRoomPosts } from './chats/roomStanding.js';
 import { logFailure } from './common/failures.js';
 import { clearExpiredEntry } from './entry/signIn.js';
-import { eraseDeletedMedia } from './media/uploads.js';
+import { eraseDueMedia } from './media/erasure.js';
+import { refreshMedia } from './media/refresh.js';
 import { markBirthdays } from './members/deckRows.js';
 import { eraseOldEvidence } from './moderation/evidence.js';
 import { raiseReminders, raiseScheduled } from './notifications/scheduled.js';
@@ -21,7 +22,7 @@ const CLEARING = [
   ({ db }, now) => counters.dropExpired(db, now),
   (ctx) => eraseOldEvidence(ctx),
   ({ db }) => db.scrub(),
-  (ctx) => eraseDeletedMedia(ctx),
+  (ctx) => eraseDueMedia(ctx),
 ];
 
 async function clearExpired(ctx) {
@@ -35,6 +36,7 @@ const JOBS = [
   { name: 'reminders', every: 0, step: raiseReminders },
   { name: 'room posts', every: 0, run: settleRoomPosts },
   { name: 'scheduled notifications', every: 0, step: raiseScheduled },
+  { name: 'refreshing media', every: MINUTE, step: refreshMedia },
   { name: 'birthdays', every: 0, run: markBirthdays },
   { name: 'clearing', every: 5 * MINUTE, run: clearExpired },
 ];

@@ -7,6 +7,7 @@ export const CHANGED_COLUMNS = {
   'notices.note': 'As for decisions.',
   'matches.remindAt': 'An unstarted match gains the reminder that follows a day with no message.',
   'codes.emailHash': 'Renamed addressHash, since every other emailHash is now of a mailbox.',
+  'media.eraseAt': 'A rejected photo is erased once no second look or case needs it.',
   'holds.expiresAt': "Moved from a minor's 18th birthday to the end of that month.",
 };
 

@@ -10,7 +10,7 @@ import * as rooms from '../../models/rooms.js';
 import { refreshRoom } from '../chats/rooms.js';
 import { markStale, publish, sendFrame } from '../common/events.js';
 import { APPROVED, HELD, rejectedFor, settlePhoto } from '../media/photos.js';
-import { discard } from '../media/uploads.js';
+import { discard } from '../media/erasure.js';
 import { reopenPhotoCase } from '../members/cases.js';
 
 /** Every field of a card that its owner words freely, with what stands there once it is removed. */

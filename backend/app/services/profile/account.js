@@ -14,7 +14,8 @@ import { ownPhotos } from '../media/photos.js';
 import { filtersOf, ownProfile } from './profiles.js';
 import { noticesOf } from '../moderation/notices.js';
 import { cutOff, suspensionOf } from '../moderation/suspensions.js';
-import { discardAll, ownVoice, tryErasing } from '../media/uploads.js';
+import { discardAll, tryErasing } from '../media/erasure.js';
+import { ownVoice } from '../media/uploads.js';
 import { logFailure } from '../common/failures.js';
 import { withMembersLocked } from '../common/transactions.js';
 
@@ -94,6 +95,6 @@ export async function deleteAccount(ctx, memberId) {
     await users.update(ctx.db, memberId, { ...BARE, deletedAt: ctx.clock.now() });
     await syncDeckRows(ctx, [memberId]);
   });
-  await tryErasing(ctx);
+  await tryErasing(ctx, memberId);
   await ctx.db.scrub().catch(logFailure(ctx, 'scrubbing'));
 }
