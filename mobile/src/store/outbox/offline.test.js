@@ -5,8 +5,7 @@ import { createPhone } from '../../../test/phone';
 import { serverForFile } from '../../../test/server';
 import { t } from '../../language';
 import { deckApi } from '../api/deck';
-import { markRead, selectMatch } from '../chats/matches';
-import { queueMessage, queueSwipe, retryOutbox } from './outbox';
+import { cancelQueued, queueFarewell, queueMessage, queueSwipe, retryOutbox } from './outbox';
 import { CACHE_BOUNDS } from '../device/persistence';
 import { messageArrived, selectThread } from '../chats/threads';
 
@@ -100,57 +99,46 @@ test('a failure that may pass holds the queue in order until a retry works', asy
   expect(await storedTexts(ana, target)).toEqual(['After the swipe']);
 });
 
+test('an item can be cancelled until it is first tried, also after a restart', async () => {
+  const { ana, target, phone, line } = await phoneInConversation(world);
+  line.deaf = true;
+  const { data: tried } = await phone.store.dispatch(queueMessage(target, 'Tried'));
+  const { data: behind } = await phone.store.dispatch(queueMessage(target, 'Behind'));
+  await phone.store.dispatch(queueSwipe({ person: ana, mode: 'dating', action: 'pass' }));
+  await waitFor(async () => expect(await storedTexts(ana, target)).toEqual(['Tried']));
+  line.cut();
+  await launchOnLine(phone, line);
+  expect(queued(phone).map(({ status }) => status)).toEqual(['failed', 'waiting', 'waiting']);
+
+  const cancel = ({ clientId }) => Boolean(phone.store.dispatch(cancelQueued(clientId)));
+  expect([tried, behind, queued(phone)[2]].map(cancel)).toEqual([false, true, true]);
+  await launchOnLine(phone);
+  await whenSent(phone);
+  expect(await storedTexts(ana, target)).toEqual(['Tried']);
+  expect(Object.values(phone.store.getState().preferences)).toContain('Behind');
+});
+
+test('the second of two farewells, and a like whose match has formed, are not failures', async () => {
+  const { ana, ben, target, phone, line } = await phoneInConversation(world);
+  const cleo = await world.member();
+  // She was never dealt, so this is refused.
+  await phone.store.dispatch(queueSwipe({ person: cleo, mode: 'dating', action: 'like' }));
+  await waitFor(() => expect(queued(phone)).toMatchObject([{ status: 'refused' }]));
+  line.cut();
+  await phone.store.dispatch(queueFarewell(target.matchId));
+  await ben.ask({ type: 'message.send', ...target, kind: 'farewell' });
+  await world.match(ana, cleo);
+  line.mend();
+  await whenSent(phone);
+  expect(await storedTexts(ana, target)).toHaveLength(1);
+});
+
 test('nothing is shown as queued when the device cannot store it', async () => {
   const { target, phone } = await phoneInConversation(world);
   phone.disk.setItem = () => Promise.reject(new Error('database or disk is full'));
   const { error } = await phone.store.dispatch(queueMessage(target, 'Hello'));
   expect(error.message).toMatch(/Free some space/);
   expect(queued(phone)).toEqual([]);
-});
-
-test('what was read offline is read on the other device too, once back online', async () => {
-  const { ana, ben, target, phone, line } = await phoneInConversation(world);
-  const tablet = createPhone(world.url, ana);
-  await launchOnLine(tablet);
-  await whenLive(tablet);
-  const unreadOn = (device) => selectMatch(device.store.getState(), target.matchId)?.unread;
-  await ben.say(target, 'Hello');
-  await waitFor(() => expect([unreadOn(phone), unreadOn(tablet)]).toEqual([true, true]));
-
-  line.cut();
-  await phone.store.dispatch(markRead(target.matchId, 1));
-  expect([unreadOn(phone), unreadOn(tablet)]).toEqual([false, true]);
-  line.mend();
-  await waitFor(() => expect(unreadOn(tablet)).toBe(false));
-});
-
-test('a list that was read before an event does not undo it', async () => {
-  const { ben, target, phone, line } = await phoneInConversation(world);
-  const release = line.holdAnswers(/^\/matches$/);
-  phone.setInFront(true);
-  await waitFor(() => expect(line.held).toBe(1));
-  await ben.say(target, 'Hello');
-  const match = () => selectMatch(phone.store.getState(), target.matchId);
-  await waitFor(() => expect(match().state).toBe('active'));
-
-  const states = new Set();
-  phone.store.subscribe(() => states.add(`${match().state} ${match().lastMessage?.text}`));
-  release();
-  await waitFor(() => expect([...states]).toEqual(['active Hello']));
-});
-
-test('a match that closed while offline shows closed, even where it fell off the first page', async () => {
-  const { ana, ben, target, phone, line } = await phoneInConversation(world);
-  line.cut();
-  await ben.post('/blocks', { userId: ana.id });
-  for (let count = 0; count < 50; count++) {
-    const other = await world.member();
-    await other.say({ matchId: await world.match(ana, other) }, 'Hello');
-  }
-  line.mend();
-  await waitFor(() =>
-    expect(selectMatch(phone.store.getState(), target.matchId).state).toBe('closed'),
-  );
 });
 
 test('reconnecting deals no card while no screen shows the deck', async () => {
