@@ -9,6 +9,7 @@ const WORLD_CALLS = [
   'runJobs',
   'restart',
   'advance',
+  'retireRoom',
   'file',
 ];
 

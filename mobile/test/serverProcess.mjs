@@ -3,6 +3,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
+import { retireRoom } from '../../backend/app/services/operator/operator.js';
 import * as pictureMakers from '../../backend/test/support/pictures.js';
 import { startWorld } from '../../backend/test/support/world.js';
 
@@ -38,6 +39,7 @@ const CALLS = {
     await writeFile(name, await pictures[maker](...rest));
     return pathToFileURL(name).href;
   },
+  retireRoom: async (id) => void (await retireRoom(world.ctx, id)),
   advance: (ms) => void world.clock.advance(ms),
   restart: async () => void (await world.restart()),
 };
