@@ -4,6 +4,18 @@ const BAND_EDGES_KM = [5, 10, 25, 50];
 
 export const DISTANCE_BANDS = [...BAND_EDGES_KM.map((km) => `<${km}`), '50+'];
 
+/** The only distance limits there are. Finer ones would let a viewer measure someone. */
+export const DISTANCE_LIMITS_KM = [...BAND_EDGES_KM, 100, 250, 500, 1000];
+
+/** Rounds up to the next limit. Null, for no limit, past the last. */
+export const distanceLimit = (km) =>
+  (km && DISTANCE_LIMITS_KM.find((limit) => limit >= km)) || null;
+
+export const MOVES_ALLOWED = [
+  { days: 1, most: 3 },
+  { days: 30, most: 10 },
+];
+
 export const radians = (degrees) => (degrees * Math.PI) / 180;
 
 /** Two decimals: about a kilometre. */

@@ -12,3 +12,23 @@ export const OPEN_FILTERS = {
   intentions: [],
   lifestyle: [],
 };
+
+/** The filters that an empty deck may suggest clearing, with their fields. "Show me" is never one. */
+const WIDENABLE_FIELDS = {
+  age: ['ageMin', 'ageMax'],
+  height: ['heightMin', 'heightMax'],
+  distance: ['distanceKm'],
+  states: ['states'],
+  intentions: ['intentions'],
+  lifestyle: ['lifestyle'],
+};
+
+export const WIDENABLE = Object.keys(WIDENABLE_FIELDS);
+
+export const narrows = (filters, name) =>
+  WIDENABLE_FIELDS[name].some((field) => String(filters[field]) !== String(OPEN_FILTERS[field]));
+
+export const widened = (filters, name) => ({
+  ...filters,
+  ...Object.fromEntries(WIDENABLE_FIELDS[name].map((field) => [field, OPEN_FILTERS[field]])),
+});

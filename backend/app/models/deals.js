@@ -1,6 +1,7 @@
 // One row for each card dealt. A viewer's latest row holds the day's count and the card in hand.
 import { sql } from 'kysely';
 import { some } from './fragments.js';
+import { movesOf } from './locations.js';
 import { filtersFrom } from './profiles.js';
 
 const hasLead = (kind) =>
@@ -11,25 +12,28 @@ const unstartedAs = (side) =>
 
 const STANDING = sql`cast(${hasLead('undone')} as integer) as has_undone,
   cast(${hasLead('liker')} as integer) as has_likers,
-  cast(${unstartedAs('low_id')} or ${unstartedAs('high_id')} as integer) as paused`;
+  cast(${unstartedAs('low_id')} or ${unstartedAs('high_id')} as integer) as paused,
+  cast(${some`empty_decks where user_id = p.user_id and mode = r.mode`} as integer) as was_empty`;
 
 /** All that a deck request needs to know of its viewer, in one query. Undefined before set-up. */
 export async function findViewer(db, userId, mode) {
   const row = await db.one`
-    select p.user_id, u.birth_date, u.time_zone, p.daily_limit, p.state, p.geo_lat, p.geo_lng,
+    select p.user_id, u.birth_date, u.time_zone, u.rested, p.daily_limit, p.state, p.geo_lat, p.geo_lng,
       p.${sql.raw(mode === 'dating' ? 'dating' : 'friendship')} as mode_on, r.turn, r.dry_at,
       (select choices from filters where user_id = p.user_id and mode = r.mode) as choices,
-      ${STANDING},
+      ${STANDING}, ${movesOf(userId)} as moves,
       (select min(age_until) from deck_rows) as next_birthday,
-      d.seq, d.person_id, d.day, d.day_ends_at, d.shown, d.liker, d.undecided
+      d.seq, d.person_id, d.liker, d.undecided, coalesce(d.day, s.day) as day,
+      coalesce(d.day_ends_at, s.day_ends_at) as day_ends_at, coalesce(d.shown, s.shown) as shown
     from profiles p join users u on u.id = p.user_id
     left join deck_rows r on r.user_id = p.user_id and r.mode = ${mode}
     left join deals d on d.viewer_id = p.user_id and d.mode = ${mode}
       and d.seq = (select max(seq) from deals where viewer_id = ${userId} and mode = ${mode})
+    left join spent_cards s on s.mailbox_hash = u.email_hash and s.mode = ${mode}
     where p.user_id = ${userId}`;
   if (!row) return undefined;
   const { seq, personId, day, dayEndsAt, shown, liker, undecided, choices, ...viewer } = row;
-  const last = seq === null ? null : { seq, personId, day, dayEndsAt, shown, liker, undecided };
+  const last = day === null ? null : { seq, personId, day, dayEndsAt, shown, liker, undecided };
   return { ...viewer, mode, filters: filtersFrom(choices), last };
 }
 
@@ -42,3 +46,19 @@ export const withdraw = (db, viewerId, mode, seq) =>
 export const markDecided = (db, viewerId, mode, personId) => db.run`
   update deals set undecided = 0
   where person_id = ${personId} and viewer_id = ${viewerId} and mode = ${mode} and undecided = 1`;
+
+export const markEmpty = (db, { userId, mode }, checkedAt) =>
+  db.insertNew('emptyDecks', { userId, mode, checkedAt });
+
+export const unmarkEmpty = (db, { userId, mode }) =>
+  db.send`delete from empty_decks where user_id = ${userId} and mode = ${mode}`;
+
+/** Leaves a day's count with the member's mailbox, for an account that it opens on that day. */
+export const saveSpent = (db, { userId, mode }, { day, dayEndsAt, shown }) => db.run`
+  insert into spent_cards (mailbox_hash, mode, day, day_ends_at, shown)
+  select email_hash, ${mode}, ${day}, ${dayEndsAt}, ${shown} from users where id = ${userId}
+  on conflict (mailbox_hash, mode) do update
+  set day = excluded.day, day_ends_at = excluded.day_ends_at, shown = excluded.shown`;
+
+export const dropSpent = (db, before) =>
+  db.run`delete from spent_cards where day_ends_at <= ${before}`;

@@ -1,7 +1,7 @@
 // Swipes, and leads: the people who go to the front of a deck, as a `liker` or an `undone` pass.
 import { LIMITS } from '@left-leaning-dating/rules';
 import { sql } from 'kysely';
-import { PAGE, mainPhotoOf, nameOf, noBlockBetween, past, some } from './fragments.js';
+import { NOTHING, PAGE, mainPhotoOf, nameOf, noBlockBetween, past, some } from './fragments.js';
 
 const ADULT = sql`age >= ${sql.lit(LIMITS.ageMin)}`;
 
@@ -19,10 +19,13 @@ export const insert = (db, swipe) => db.insert('swipes', { ...swipe, undone: 0 }
 export const findByClientId = (db, fromId, clientId) =>
   db.one`select * from swipes where from_id = ${fromId} and client_id = ${clientId}`;
 
-export const findPass = (db, id, fromId) =>
-  db.one`select * from swipes where id = ${id} and from_id = ${fromId} and action = 'pass'`;
+export const findOwn = (db, id, fromId) =>
+  db.one`select * from swipes where id = ${id} and from_id = ${fromId}`;
 
 export const markUndone = (db, id) => db.update('swipes', { id, undone: 0 }, { undone: 1 });
+
+export const turnToPass = (db, id, createdAt) =>
+  db.update('swipes', { id, action: 'like' }, { action: 'pass', createdAt });
 
 /** How a member stands towards a person in one mode. */
 export function relation(db, memberId, personId, mode) {
@@ -46,6 +49,10 @@ export const addLead = (db, lead) => db.insertNew('leads', lead);
 export const dropLeads = (db, viewerId, mode, personId) =>
   db.run`delete from leads where person_id = ${personId} and viewer_id = ${viewerId} and mode = ${mode}`;
 
+export const dropLiker = (db, viewerId, mode, personId) => db.run`
+  delete from leads
+  where person_id = ${personId} and viewer_id = ${viewerId} and mode = ${mode} and kind = 'liker'`;
+
 export const likers = (db, viewerId, mode, cursor) => db.all`
   select l.person_id as id, l.created_at as sort_key, l.person_id,
     ${nameOf('l.person_id')} as display_name, ${mainPhotoOf('l.person_id')} as photo_id
@@ -54,10 +61,15 @@ export const likers = (db, viewerId, mode, cursor) => db.all`
     ${past(cursor, 'l.created_at, l.person_id')} and ${visibleTo(viewerId, mode, 'l.person_id')}
   order by l.created_at desc, l.person_id desc limit ${PAGE}`;
 
-export const passes = (db, fromId, mode, cursor) => db.all`
+const LIKED_BACK = some`swipes back where back.from_id = s.to_id and back.mode = s.mode
+  and back.to_id = s.from_id and back.undone = 0 and back.action = 'like'`;
+
+/** The member's standing passes, or their likes that have made no match. */
+export const sent = (db, fromId, mode, action, cursor) => db.all`
   select s.id, s.created_at as sort_key, s.to_id as person_id,
     ${nameOf('s.to_id')} as display_name, ${mainPhotoOf('s.to_id')} as photo_id
   from swipes s
-  where s.from_id = ${fromId} and s.mode = ${mode} and s.undone = 0 and s.action = 'pass'
-    ${past(cursor, 's.created_at, s.id')} and ${visibleTo(fromId, mode, 's.to_id')}
+  where s.from_id = ${fromId} and s.mode = ${mode} and s.undone = 0 and s.action = ${action}
+    ${past(cursor, 's.created_at, s.id')} ${action === 'like' ? sql`and not ${LIKED_BACK}` : NOTHING}
+    and ${visibleTo(fromId, mode, 's.to_id')}
   order by s.created_at desc, s.id desc limit ${PAGE}`;

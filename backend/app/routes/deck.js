@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { openCard } from '../services/members/cards.js';
 import { deal } from '../services/deck/deck.js';
-import { listLikes, listPasses, swipe, undoPass } from '../services/deck/swipes.js';
+import { listLikes, listSent, swipe, undoPass, withdrawLike } from '../services/deck/swipes.js';
 import { byId, byMode, clientId, id, mode, pagedByMode } from './inputs.js';
 import * as shapes from './responses.js';
 
@@ -36,7 +36,23 @@ export function deckRoutes(route, ctx) {
       query: pagedByMode,
       gives: shapes.listOf(shapes.pass),
     },
-    ({ caller, query }) => listPasses(ctx, caller.id, query),
+    ({ caller, query }) => listSent(ctx, caller.id, 'pass', query),
+  );
+
+  route(
+    'GET /likes/sent',
+    {
+      summary: 'Likes that have made no match, newest first',
+      query: pagedByMode,
+      gives: shapes.listOf(shapes.pass),
+    },
+    ({ caller, query }) => listSent(ctx, caller.id, 'like', query),
+  );
+
+  route(
+    'POST /swipes/:id/withdraw',
+    { summary: 'Turn an unmatched like into a pass', params: byId },
+    ({ caller, params }) => withdrawLike(ctx, caller.id, params.id),
   );
 
   route(

@@ -1,37 +1,31 @@
 import { DEFAULT_DAILY_LIMIT, isAdultAge } from '@left-leaning-dating/rules';
 import { AppError, signedOut } from '../../errors.js';
 import * as deals from '../../models/deals.js';
-import * as deckRows from '../../models/deckRows.js';
+import * as deckSearch from '../../models/deckSearch.js';
+import * as locations from '../../models/locations.js';
 import * as matches from '../../models/matches.js';
 import * as users from '../../models/users.js';
-import { ageOf, dayEnd, localDate } from '../common/calendar.js';
-import { cardOf } from '../members/cards.js';
-import { markBirthdays, newTurn } from '../members/deckRows.js';
+import { ageOf } from '../common/calendar.js';
 import { isoTime } from '../common/pagination.js';
-import { nextInRotation } from './rotation.js';
 import { transact } from '../common/transactions.js';
-
-/** The viewer's day. It ends when both the zone it began in and the present zone say so. */
-function dayOf({ last, timeZone }, now) {
-  const endsAt = last && Math.max(last.dayEndsAt, dayEnd(timeZone, last.day));
-  if (last && now < endsAt) return { day: last.day, dayEndsAt: endsAt, shown: last.shown };
-  const day = localDate(timeZone, now);
-  return { day, dayEndsAt: dayEnd(timeZone, day), shown: 0 };
-}
+import { cardOf } from '../members/cards.js';
+import { dayOf } from './day.js';
+import { nextInRotation } from './rotation.js';
+import { filtersToWiden } from './widen.js';
 
 /** The undecided card, unless its person has stopped being eligible: then it is withdrawn, and stays counted. */
 async function cardInHand(ctx, viewer) {
   const { last } = viewer;
   if (!last?.undecided) return null;
-  if (await deckRows.isEligible(ctx.db, viewer, last.personId)) return last;
+  if (await deckSearch.isEligible(ctx.db, viewer, last.personId)) return last;
   await deals.withdraw(ctx.db, viewer.userId, viewer.mode, last.seq);
   return null;
 }
 
 /** An undone pass first; then likers, but never two in a row while anyone else is eligible. */
 async function nextPerson(ctx, viewer) {
-  const undone = () => viewer.hasUndone && deckRows.firstLead(ctx.db, viewer, 'undone');
-  const liker = () => viewer.hasLikers && deckRows.firstLead(ctx.db, viewer, 'liker');
+  const undone = () => viewer.hasUndone && deckSearch.firstLead(ctx.db, viewer, 'undone');
+  const liker = () => viewer.hasLikers && deckSearch.firstLead(ctx.db, viewer, 'liker');
   const stranger = () => nextInRotation(ctx, viewer);
   for (const search of viewer.last?.liker ? [undone, stranger, liker] : [undone, liker, stranger]) {
     const found = await search();
@@ -41,14 +35,22 @@ async function nextPerson(ctx, viewer) {
 }
 
 /** Counts the card. False where a parallel request got there first. */
-const record = (ctx, { userId, mode, last }, today, { personId, liker }) =>
+const record = (ctx, viewer, today, { personId, liker }) =>
   transact(ctx, async ({ db }) => {
+    const { userId, mode, last, now } = viewer;
     const seq = (last?.seq ?? 0) + 1;
     const deal = { ...today, viewerId: userId, mode, seq, personId, liker, shown: today.shown + 1 };
     if (!(await deals.insertNext(db, deal))) return false;
-    await deckRows.setTurn(db, personId, mode, newTurn());
+    await deckSearch.markShown(db, personId, mode, now);
+    await locations.addSighting(db, userId, personId, viewer.moves);
+    if (viewer.wasEmpty) await deals.unmarkEmpty(db, viewer);
     return true;
   });
+
+async function emptyDeck(ctx, viewer) {
+  if (!viewer.wasEmpty) await deals.markEmpty(ctx.db, viewer, viewer.now);
+  return { state: 'empty', widen: await filtersToWiden(ctx, viewer) };
+}
 
 /** What the deck shows now, or null where it changed meanwhile and must be read again. */
 async function draw(ctx, viewer, today) {
@@ -65,7 +67,7 @@ async function draw(ctx, viewer, today) {
   const counted = inHand && today.shown > 0;
   if (!counted && today.shown === viewer.dailyLimit) return { state: 'limit' };
   const person = inHand ?? (await nextPerson(ctx, viewer));
-  if (!person) return { state: 'empty' };
+  if (!person) return emptyDeck(ctx, viewer);
 
   const [card, recorded] = await Promise.all([
     cardOf(ctx, person.personId, viewer.mode, viewer),
@@ -83,20 +85,26 @@ const beforeSetup = (user) => ({
   dailyLimit: DEFAULT_DAILY_LIMIT,
 });
 
+async function viewerOf(ctx, memberId, mode) {
+  const viewer =
+    (await deals.findViewer(ctx.db, memberId, mode)) ??
+    beforeSetup(await users.find(ctx.db, memberId));
+  return { ...viewer, now: ctx.clock.now() };
+}
+
+/** Whether someone is there to be dealt to a deck that is not paused. It spends no card. */
+export async function wouldDeal(ctx, memberId, mode) {
+  const viewer = await viewerOf(ctx, memberId, mode);
+  return viewer.turn !== null && !viewer.paused && Boolean(await nextPerson(ctx, viewer));
+}
+
 export async function deal(ctx, memberId, mode) {
   for (;;) {
-    const now = ctx.clock.now();
-    const viewer =
-      (await deals.findViewer(ctx.db, memberId, mode)) ??
-      beforeSetup(await users.find(ctx.db, memberId));
+    const viewer = await viewerOf(ctx, memberId, mode);
     if (viewer.status === 'deleted') throw signedOut();
-    if (!isAdultAge(ageOf(viewer, now)))
+    if (!isAdultAge(ageOf(viewer, viewer.now)))
       throw new AppError('forbidden', 'The deck is for adults only.');
-    if (viewer.nextBirthday && viewer.nextBirthday <= now) {
-      await markBirthdays(ctx);
-      continue;
-    }
-    const today = dayOf(viewer, now);
+    const today = dayOf(viewer, viewer.now);
     const drawn = await draw(ctx, viewer, today);
     if (drawn) {
       const count = {
@@ -104,7 +112,7 @@ export async function deal(ctx, memberId, mode) {
         limit: viewer.dailyLimit,
         resetsAt: isoTime(today.dayEndsAt),
       };
-      return { card: null, unstarted: [], ...count, ...drawn };
+      return { card: null, unstarted: [], rested: Boolean(viewer.rested), ...count, ...drawn };
     }
   }
 }

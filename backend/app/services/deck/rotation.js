@@ -1,81 +1,61 @@
-// The fair rotation. Each row has a random `turn`, drawn again whenever it is shown. A search reads
-// a narrow random band of turns, then wider ones, and last the viewer's whole scope: so it reads few
-// rows while many people fit, and never misses the only one who does.
+// The order among strangers. Each tier is searched in a narrow random band of `turn`s, then in wider
+// ones, and last in whole: so few rows are read while many people fit, and the only one is never missed.
 import { randomInt } from 'node:crypto';
-import { MINUTE, SECOND } from '@left-leaning-dating/rules';
-import * as deckRows from '../../models/deckRows.js';
-import { areasWithin } from '../common/areas.js';
-import { positionOf } from '../members/cards.js';
-import { stateMask } from '../members/deckRows.js';
-import { stateCodes } from '../common/regions.js';
+import { PRESENCE_TIERS, SECOND } from '@left-leaning-dating/rules';
+import { TURNS, markDry } from '../../models/deckRows.js';
+import { firstStranger } from '../../models/deckSearch.js';
+import { censusOf } from './census.js';
+import { byTraits, daysBack, sidesOf } from './ranges.js';
 
-const FIRST_BAND_ROWS = 100;
+const FIRST_BAND_ROWS = 150;
 const BAND_GROWTH = 6;
-const WIDEST_BAND = deckRows.TURNS / 4;
-
-// Rough shares of all members in one state and in one area. They only size the first band.
-const STATE_SHARE = 1 / 25;
-const AREA_SHARE = 1 / 150;
-
-const SAMPLED = 64;
-const SIZE_LIFETIME = 10 * MINUTE;
-const SMALL_POOL = 5000;
 
 // Covers changes whose transaction was still open, or whose node's clock is behind, when a deck ran dry.
 const DRY_OVERLAP = 30 * SECOND;
 
-async function poolSize(ctx, mode) {
-  const now = ctx.clock.now();
-  const known = ctx.poolSizes.get(mode);
-  // A small pool may be growing fast, and costs next to nothing to count.
-  if (known && now - known.at < (known.size < SMALL_POOL ? SECOND : SIZE_LIFETIME))
-    return known.size;
-  const size = SAMPLED * (await deckRows.countBelowTurn(ctx.db, mode, deckRows.TURNS / SAMPLED));
-  ctx.poolSizes.set(mode, { size, at: now });
-  return size;
+function* steps(census, sides, now) {
+  for (const { side, daysAgo } of PRESENCE_TIERS) {
+    if (!sides[side]) continue;
+    const tier = { ...sides[side], days: daysBack(now, daysAgo) };
+    const all = census.rowsIn(tier);
+    const cost = census.costOf(tier, all);
+    for (let rows = FIRST_BAND_ROWS; rows < all; rows *= BAND_GROWTH) {
+      const width = Math.ceil((TURNS * rows) / all);
+      // A band may hang over either end, so that every turn is as likely to be inside as any other.
+      const from = randomInt(1 - width, TURNS);
+      const band = { ...tier, turns: [from, from + width] };
+      const bandCost = census.costOf(band, rows);
+      if (bandCost < cost / 2) yield { range: band, cost: bandCost };
+    }
+    yield { range: tier, cost };
+  }
 }
 
-function scopeOf({ region }, viewer) {
-  const { distanceKm, states } = viewer.filters;
-  const position = positionOf(viewer);
-  const areas =
-    position &&
-    distanceKm &&
-    areasWithin(position, distanceKm, stateCodes(region).indexOf(viewer.state));
-  if (areas) return { where: { areas }, share: areas.length * AREA_SHARE };
-  if (!states.length) return { where: {}, share: 1 };
-  return {
-    where: { states: states.map((state) => stateMask(region, state)) },
-    share: states.length * STATE_SHARE,
-  };
-}
-
-async function searchBands(ctx, viewer) {
-  const { where, share } = scopeOf(ctx.config, viewer);
-  const rows = (await poolSize(ctx, viewer.mode)) * Math.min(share, 1);
-  for (
-    let width = Math.ceil((deckRows.TURNS * FIRST_BAND_ROWS) / rows);
-    width <= WIDEST_BAND;
-    width *= BAND_GROWTH
-  ) {
-    // A band may hang over either end, so that every turn is as likely to be inside as any other.
-    const from = randomInt(1 - width, deckRows.TURNS);
-    const found = await deckRows.anyStranger(ctx.db, viewer, {
-      ...where,
-      turns: [from, from + width],
-    });
+/** Goes tier by tier only while that has cost less than half of ranking everyone in one query. */
+async function search(ctx, viewer, dryAt) {
+  const census = await censusOf(ctx, viewer.mode);
+  const sides = sidesOf(ctx.config, census, viewer);
+  const everyone = census.cheapest([
+    Object.values(sides),
+    [byTraits(viewer)],
+    ...(dryAt ? [[{ changedSince: dryAt - DRY_OVERLAP }]] : []),
+  ]);
+  let spent = 0;
+  for (const { range, cost } of steps(census, sides, viewer.now)) {
+    spent += cost;
+    if (spent > everyone.cost / 2) break;
+    const found = await firstStranger(ctx.db, viewer, [range], { passers: false });
     if (found) return found;
   }
-  return deckRows.anyStranger(ctx.db, viewer, where);
+  return firstStranger(ctx.db, viewer, everyone.ranges, { passers: true });
 }
 
 /** Once nobody fits, only rows that have changed since can: the viewer's own changes clear `dryAt`. */
 export async function nextInRotation(ctx, viewer) {
-  const now = ctx.clock.now();
-  const found = viewer.dryAt
-    ? await deckRows.anyStranger(ctx.db, viewer, { changedSince: viewer.dryAt - DRY_OVERLAP })
-    : await searchBands(ctx, viewer);
-  if (!found && (!viewer.dryAt || now - viewer.dryAt > DRY_OVERLAP))
-    await deckRows.markDry(ctx.db, viewer, now);
+  const { now } = viewer;
+  // A birthday that is not written yet is a change that no row shows.
+  const dryAt = viewer.nextBirthday > now ? viewer.dryAt : null;
+  const found = await search(ctx, viewer, dryAt);
+  if (!found && now - viewer.dryAt > DRY_OVERLAP) await markDry(ctx.db, viewer, now);
   return found;
 }

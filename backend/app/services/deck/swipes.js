@@ -1,6 +1,8 @@
 import { isAdultAge } from '@left-leaning-dating/rules';
 import { AppError, notFound } from '../../errors.js';
 import * as deals from '../../models/deals.js';
+import * as deckRows from '../../models/deckRows.js';
+import * as locations from '../../models/locations.js';
 import * as profiles from '../../models/profiles.js';
 import * as swipes from '../../models/swipes.js';
 import { ageOf } from '../common/calendar.js';
@@ -57,6 +59,7 @@ export const swipe = (ctx, memberId, { clientId, toId, mode, action }) =>
     });
     await deals.markDecided(db, memberId, mode, toId);
     await swipes.dropLeads(db, memberId, mode, toId);
+    if (liking) await locations.addSighting(db, toId, memberId);
     if (liking && !relation.theirAction) {
       await swipes.addLead(db, {
         viewerId: toId,
@@ -75,8 +78,8 @@ export const swipe = (ctx, memberId, { clientId, toId, mode, action }) =>
   });
 
 export async function undoPass(ctx, memberId, swipeId) {
-  const pass = await swipes.findPass(ctx.db, swipeId, memberId);
-  if (!pass) throw notFound();
+  const pass = await swipes.findOwn(ctx.db, swipeId, memberId);
+  if (pass?.action !== 'pass') throw notFound();
   const { toId, mode } = pass;
   await withMembersLocked(ctx, [memberId, toId], async (ctx) => {
     if (!(await swipes.markUndone(ctx.db, pass.id))) return;
@@ -88,14 +91,32 @@ export async function undoPass(ctx, memberId, swipeId) {
   });
 }
 
+/** The other person is sent nothing: a frame at this moment would tell them that they were passed. */
+export async function withdrawLike(ctx, memberId, swipeId) {
+  const like = await swipes.findOwn(ctx.db, swipeId, memberId);
+  if (!like) throw notFound();
+  if (like.action === 'pass') return;
+  const { toId, mode } = like;
+  await withMembersLocked(ctx, [memberId, toId], async (ctx) => {
+    const { db, clock } = ctx;
+    if ((await swipes.relation(db, memberId, toId, mode)).matchState)
+      throw new AppError('already_decided', 'You have matched, so this like cannot be withdrawn.');
+    if (!(await swipes.turnToPass(db, like.id, clock.now()))) return;
+    await swipes.dropLiker(db, toId, mode, memberId);
+    // A deck that ran dry left this member out as a liker.
+    await deckRows.markChanged(db, memberId, clock.now());
+    await markStale(ctx, [memberId], 'likes', 'passes');
+  });
+}
+
 /** `peek` is for a count on a tab: the member has not opened the list. */
 export async function listLikes(ctx, memberId, { mode, cursor, peek }) {
   if (!peek) await noteSeen(ctx, memberId, 'like', mode);
   return listOf(await swipes.likers(ctx.db, memberId, mode, cursor), (row) => personView(ctx, row));
 }
 
-export const listPasses = async (ctx, memberId, { mode, cursor }) =>
-  listOf(await swipes.passes(ctx.db, memberId, mode, cursor), (row) => ({
+export const listSent = async (ctx, memberId, action, { mode, cursor }) =>
+  listOf(await swipes.sent(ctx.db, memberId, mode, action, cursor), (row) => ({
     id: row.id,
     person: personView(ctx, row),
   }));

@@ -1,5 +1,5 @@
-// The deck searches rows that hold a member's facts and filters as numbers. This file alone writes them.
-import { randomInt } from 'node:crypto';
+// The deck searches rows that hold a member's facts and filters as numbers. This file makes them.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   EARTH_RADIUS_KM,
   GENDERS,
@@ -8,18 +8,20 @@ import {
   LIMITS,
   MODES,
   birthdayAt,
+  dayNumber,
   radians,
 } from '@left-leaning-dating/rules';
 import * as deckRows from '../../models/deckRows.js';
 import { areaOf } from '../common/areas.js';
 import { ageOf, dayStart } from '../common/calendar.js';
 import { positionOf } from './cards.js';
+import { newTurn } from '../entry/presence.js';
 import { stateCodes } from '../common/regions.js';
 import { withMembersLocked } from '../common/transactions.js';
 
 // Everyone has the lowest bit, and an empty filter asks for just that, so one test serves all filters.
 const ANYONE = 1;
-const NO_AGE_LIMIT = 999;
+const NO_AGE_LIMIT = LIMITS.ageMax + 10;
 
 const bits = (all, chosen) =>
   all.reduce((sum, id, index) => (chosen.includes(id) ? sum + 2 ** (index + 1) : sum), 0);
@@ -28,7 +30,14 @@ const wanting = (all, chosen) => bits(all, chosen) || ANYONE;
 
 export const stateMask = (region, state) => having(stateCodes(region), [state]);
 
-export const newTurn = () => randomInt(deckRows.TURNS);
+export const genderMask = (gender) => having(GENDERS, [gender]);
+
+export const boundsOf = (filters) => ({
+  ageMin: filters.ageMin,
+  ageMax: filters.ageMax === LIMITS.ageFilterMax ? NO_AGE_LIMIT : filters.ageMax,
+  heightMin: filters.heightMin ?? LIMITS.heightMin,
+  heightMax: filters.heightMax ?? LIMITS.heightMax,
+});
 
 function unitVector(position) {
   if (!position) return { x: null, y: null, z: null };
@@ -36,7 +45,7 @@ function unitVector(position) {
   return { x: Math.cos(lat) * Math.cos(lng), y: Math.cos(lat) * Math.sin(lng), z: Math.sin(lat) };
 }
 
-/** The rows of one member, from their profile with its `birthDate`, `timeZone` and `filters` by mode. */
+/** The rows of one member, from their profile with its `birthDate`, `timeZone`, `seenDay` and `filters` by mode. */
 export function deckRowsOf(member, { region, now }) {
   const states = stateCodes(region);
   const position = positionOf(member);
@@ -47,20 +56,18 @@ export function deckRowsOf(member, { region, now }) {
       userId: member.userId,
       mode,
       turn: newTurn(),
-      area: areaOf(position, states.indexOf(member.state)),
+      area: areaOf(position),
+      seenDay: member.seenDay ?? dayNumber(now),
       listed: Number(!member.hidden),
       age,
       ageUntil: dayStart(member.timeZone, birthdayAt(member.birthDate, age + 1)),
       heightCm: member.heightCm,
-      gender: having(GENDERS, [member.gender]),
+      gender: genderMask(member.gender),
       state: stateMask(region, member.state),
       intentions: having(INTENTIONS[mode], member.intentions),
       lifestyle: having(LIFESTYLE, member.lifestyle),
       ...unitVector(position),
-      ageMin: filters.ageMin,
-      ageMax: filters.ageMax === LIMITS.ageFilterMax ? NO_AGE_LIMIT : filters.ageMax,
-      heightMin: filters.heightMin ?? LIMITS.heightMin,
-      heightMax: filters.heightMax ?? LIMITS.heightMax,
+      ...boundsOf(filters),
       wantGenders: wanting(GENDERS, filters.genders),
       wantStates: wanting(states, filters.states),
       wantIntentions: wanting(INTENTIONS[mode], filters.intentions),
@@ -90,5 +97,6 @@ export async function markBirthdays(ctx) {
     const userIds = await deckRows.pastBirthday(ctx.db, ctx.clock.now());
     if (!userIds.length) return;
     await withMembersLocked(ctx, userIds, (ctx) => syncDeckRows(ctx, userIds));
+    await nextTurn();
   }
 }
