@@ -11,11 +11,6 @@ export const DISTANCE_LIMITS_KM = [...BAND_EDGES_KM, 100, 250, 500, 1000];
 export const distanceLimit = (km) =>
   (km && DISTANCE_LIMITS_KM.find((limit) => limit >= km)) || null;
 
-export const MOVES_ALLOWED = [
-  { days: 1, most: 3 },
-  { days: 30, most: 10 },
-];
-
 export const radians = (degrees) => (degrees * Math.PI) / 180;
 
 /** Two decimals: about a kilometre. */

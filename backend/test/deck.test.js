@@ -119,7 +119,7 @@ onBothEngines('the deck', { now: '2027-01-06T12:00:00Z' }, (world) => {
     await ok(other.patch('/profile', { state: state === 'WY' ? 'WI' : 'WY' }));
     assert.equal(await meets(5), false);
     await ok(other.put('/location', { lat: -16.8, lng: -179.95 }));
-    assert.deepEqual([await meets(7), await meets(8)], [false, true]);
+    assert.deepEqual([await meets(5), await meets(6)], [false, true]);
   });
 
   test('the deck asks for its mode first, then for a photo, and opens on approval', async () => {

@@ -16,8 +16,8 @@ export const markChanged = (db, userId, changedAt) =>
 export const markSeen = (db, userId, seenDay, turn) =>
   db.send`update deck_rows set seen_day = ${seenDay}, turn = ${turn} where user_id = ${userId}`;
 
-export const pastBirthday = async (db, now) =>
-  (await db.all`select user_id from deck_rows where age_until <= ${now} limit 100`).map(
+export const pastBirthday = async (db, now, most) =>
+  (await db.all`select user_id from deck_rows where age_until <= ${now} limit ${most}`).map(
     (row) => row.userId,
   );
 

@@ -9,24 +9,37 @@ const decision = z.object({
   clientId,
   toId: id,
   mode,
-  action: z.enum(['like', 'pass'], 'The action is like or pass.'),
+  action: z.enum(['like', 'pass'], 'swipes.errors.action'),
 });
 
 export function deckRoutes(route, ctx) {
   route(
     'GET /deck',
-    { summary: 'Deal a card and count it', query: byMode, gives: shapes.deck },
+    {
+      summary: 'Deal a card and count it',
+      cost: 'search',
+      stores: { onePer: 'card dealt' },
+      query: byMode,
+      gives: shapes.deck,
+    },
     ({ caller, query }) => deal(ctx, caller.id, query.mode),
   );
 
   route(
     'POST /swipes',
-    { summary: 'Like or pass', body: decision, gives: shapes.swipe },
+    {
+      summary: 'Like or pass',
+      stores: { onePer: 'decision on a card' },
+      body: decision,
+      gives: shapes.swipe,
+    },
     ({ caller, body }) => swipe(ctx, caller.id, body),
   );
 
-  route('POST /swipes/:id/undo', { summary: 'Undo a pass', params: byId }, ({ caller, params }) =>
-    undoPass(ctx, caller.id, params.id),
+  route(
+    'POST /swipes/:id/undo',
+    { summary: 'Undo a pass', stores: { onePer: 'pass' }, params: byId },
+    ({ caller, params }) => undoPass(ctx, caller.id, params.id),
   );
 
   route(

@@ -103,7 +103,7 @@ export async function deal(ctx, memberId, mode) {
     const viewer = await viewerOf(ctx, memberId, mode);
     if (viewer.status === 'deleted') throw signedOut();
     if (!isAdultAge(ageOf(viewer, viewer.now)))
-      throw new AppError('forbidden', 'The deck is for adults only.');
+      throw new AppError('forbidden', 'deck.errors.adultsOnly');
     const today = dayOf(viewer, viewer.now);
     const drawn = await draw(ctx, viewer, today);
     if (drawn) {

@@ -1,29 +1,33 @@
 // A viewer who could move freely would find someone from their distance bands. So moves are few, and
 // each ends all measuring between the mover and everyone they were shown before it (models/locations.js).
-import { DAY, MODES, MOVES_ALLOWED, SECOND, roundPosition } from '@left-leaning-dating/rules';
+import { DAY, MODES, SECOND, phrase, roundPosition } from '@left-leaning-dating/rules';
 import { AppError } from '../../errors.js';
 import * as locations from '../../models/locations.js';
 import * as profiles from '../../models/profiles.js';
 import { keyedHash } from '../common/hashes.js';
-import { positionOf } from '../members/cards.js';
+import { positionOf } from '../members/positions.js';
 import { asActiveMember, memberChanged, requireProfile } from '../members/members.js';
 
-const MOST_REMEMBERED = Math.max(...MOVES_ALLOWED.map(({ most }) => most));
+/** The longest first. */
+const MOVES_ALLOWED = [
+  { most: 10, within: 30 * DAY, refusal: 'location.errors.movesThisMonth' },
+  { most: 3, within: DAY, refusal: 'location.errors.movesToday' },
+];
 
 // What is left of a position once location is off: enough to know the same cell again.
 const cellHash = (ctx, memberId, { lat, lng }) => keyedHash(ctx, 'cell', memberId, lat, lng);
 
 function withMove({ moves, movedAt }, now) {
-  const waits = MOVES_ALLOWED.map(({ days, most }) => (movedAt.at(-most) ?? 0) + days * DAY - now);
-  const wait = Math.max(...waits);
+  const [{ most, refusal, wait }] = MOVES_ALLOWED.map((limit) => ({
+    ...limit,
+    wait: (movedAt.at(-limit.most) ?? 0) + limit.within - now,
+  })).sort((a, b) => b.wait - a.wait);
   if (wait > 0) {
-    throw new AppError(
-      'rate_limited',
-      'You can change your location 3 times a day and 10 times in 30 days. Try again later.',
-      { retryAfter: Math.ceil(wait / SECOND) },
-    );
+    throw new AppError('rate_limited', phrase(refusal, { most, count: Math.ceil(wait / DAY) }), {
+      retryAfter: Math.ceil(wait / SECOND),
+    });
   }
-  return { moves: moves + 1, movedAt: [...movedAt, now].slice(-MOST_REMEMBERED) };
+  return { moves: moves + 1, movedAt: [...movedAt, now].slice(-MOVES_ALLOWED[0].most) };
 }
 
 /** Rounded again here, whatever the device did. */

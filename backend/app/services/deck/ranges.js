@@ -2,7 +2,7 @@
 import { GENDERS, RESTS_AFTER_DAYS, dayNumber } from '@left-leaning-dating/rules';
 import { areasWithin } from '../common/areas.js';
 import { stateCodes } from '../common/regions.js';
-import { positionOf } from '../members/cards.js';
+import { positionOf } from '../members/positions.js';
 import { boundsOf, genderMask, stateMask } from '../members/deckRows.js';
 
 /** The days that were so long ago. The latest reaches into tomorrow, for a node whose clock is ahead. */

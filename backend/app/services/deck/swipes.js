@@ -18,11 +18,11 @@ import { withMembersLocked } from '../common/transactions.js';
 async function refuseLike(ctx, memberId, mode) {
   const profile = await profiles.find(ctx.db, memberId);
   if (profile && !isAdultAge(ageOf(profile, ctx.clock.now()))) {
-    throw new AppError('forbidden', 'Liking is for adults only.');
+    throw new AppError('forbidden', 'swipes.errors.adultsOnly');
   }
   if (profile && !profile.modes[mode])
-    throw new AppError('mode_off', `Turn on ${mode} to like someone here.`);
-  throw new AppError('photo_needed', 'You need an approved photo before you can like someone.');
+    throw new AppError('mode_off', `swipes.errors.modeOff.${mode}`);
+  throw new AppError('photo_needed', 'swipes.errors.photoNeeded');
 }
 
 // With both members locked, two likes at the same instant are judged in turn and make one match.
@@ -39,8 +39,7 @@ export const swipe = (ctx, memberId, { clientId, toId, mode, action }) =>
     const relation = await swipes.relation(db, memberId, toId, mode);
     if (!wasOffered(relation)) throw notFound();
     if (relation.ownAction === action) return { id: relation.ownSwipeId, match: null };
-    if (relation.ownAction)
-      throw new AppError('already_decided', 'You have already decided on this person.');
+    if (relation.ownAction) throw new AppError('already_decided', 'swipes.errors.decided');
     const liking = action === 'like';
     if (liking && !relation.takesPart) await refuseLike(ctx, memberId, mode);
 
@@ -100,7 +99,7 @@ export async function withdrawLike(ctx, memberId, swipeId) {
   await withMembersLocked(ctx, [memberId, toId], async (ctx) => {
     const { db, clock } = ctx;
     if ((await swipes.relation(db, memberId, toId, mode)).matchState)
-      throw new AppError('already_decided', 'You have matched, so this like cannot be withdrawn.');
+      throw new AppError('already_decided', 'swipes.errors.matched');
     if (!(await swipes.turnToPass(db, like.id, clock.now()))) return;
     await swipes.dropLiker(db, toId, mode, memberId);
     // A deck that ran dry left this member out as a liker.

@@ -1,5 +1,4 @@
 // The deck searches rows that hold a member's facts and filters as numbers. This file makes them.
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import {
   EARTH_RADIUS_KM,
   GENDERS,
@@ -14,14 +13,17 @@ import {
 import * as deckRows from '../../models/deckRows.js';
 import { areaOf } from '../common/areas.js';
 import { ageOf, dayStart } from '../common/calendar.js';
-import { positionOf } from './cards.js';
+import { positionOf } from './positions.js';
 import { newTurn } from '../entry/presence.js';
 import { stateCodes } from '../common/regions.js';
+import { inSlices } from '../common/slices.js';
 import { withMembersLocked } from '../common/transactions.js';
 
 // Everyone has the lowest bit, and an empty filter asks for just that, so one test serves all filters.
 const ANYONE = 1;
 const NO_AGE_LIMIT = LIMITS.ageMax + 10;
+
+const BIRTHDAYS_AT_ONCE = 20;
 
 const bits = (all, chosen) =>
   all.reduce((sum, id, index) => (chosen.includes(id) ? sum + 2 ** (index + 1) : sum), 0);
@@ -92,11 +94,10 @@ export async function syncDeckRows(ctx, userIds) {
 }
 
 /** Rewrites the rows of everyone whose birthday has come since their row was written. */
-export async function markBirthdays(ctx) {
-  for (;;) {
-    const userIds = await deckRows.pastBirthday(ctx.db, ctx.clock.now());
-    if (!userIds.length) return;
-    await withMembersLocked(ctx, userIds, (ctx) => syncDeckRows(ctx, userIds));
-    await nextTurn();
-  }
-}
+export const markBirthdays = (ctx) =>
+  inSlices(async (size) => {
+    const due = await deckRows.pastBirthday(ctx.db, ctx.clock.now(), size);
+    const userIds = [...new Set(due)];
+    if (due.length) await withMembersLocked(ctx, userIds, (ctx) => syncDeckRows(ctx, userIds));
+    return due.length;
+  }, BIRTHDAYS_AT_ONCE);

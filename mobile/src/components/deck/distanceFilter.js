@@ -1,4 +1,4 @@
-import { LIMITS } from '@left-leaning-dating/rules';
+import { DISTANCE_LIMITS_KM } from '@left-leaning-dating/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useLocation } from '../../store';
 import { Button } from '../common/button';
@@ -6,7 +6,7 @@ import { Labelled } from '../common/field';
 import { Summary } from './rangeFilter';
 import { Slider } from './slider';
 
-const STOPS = [5, 10, 25, 50, 100, 250, LIMITS.distanceMaxKm, null];
+const STOPS = [...DISTANCE_LIMITS_KM, null];
 
 const OFF_HINT = 'Location is off, so the distance filter is too. You can still choose states.';
 const ON_HINT = 'People who share no location count as near when they are in your state.';
