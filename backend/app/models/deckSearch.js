@@ -1,12 +1,12 @@
 // Finds whom to deal. A `viewer` has `userId`, `mode` and `now`. A `range` is a stretch of one index.
 import { sql } from 'kysely';
 import { FITS, FIT_WITHOUT, SEARCHED, TIER, viewerRow } from './deckFit.js';
-import { NOTHING, noBlockBetween, some } from './fragments.js';
+import { NOTHING, maySee, some } from './fragments.js';
 
 // A match needs the viewer's like, which then stands for good, so this also leaves out every match.
 const unmet = ({ userId, mode }) => sql`not ${some`swipes
   where from_id = ${userId} and mode = ${mode} and to_id = c.user_id and undone = 0`}
-  and ${noBlockBetween(userId, 'c.user_id')}`;
+  and ${maySee(userId, 'c.user_id')}`;
 
 const eligible = (viewer, fits = FITS) =>
   sql`case when ${fits} then ${unmet(viewer)} else false end`;

@@ -1,7 +1,7 @@
 // Swipes, and leads: the people who go to the front of a deck, as a `liker` or an `undone` pass.
 import { LIMITS } from '@left-leaning-dating/rules';
 import { sql } from 'kysely';
-import { NOTHING, PAGE, mainPhotoOf, nameOf, noBlockBetween, past, some } from './fragments.js';
+import { NOTHING, PAGE, mainPhotoOf, nameOf, maySee, past, some } from './fragments.js';
 
 const ADULT = sql`age >= ${sql.lit(LIMITS.ageMin)}`;
 
@@ -11,7 +11,7 @@ export function visibleTo(memberId, mode, column) {
     and liking.to_id = ${memberId} and liking.undone = 0 and liking.action = 'like'`;
   const shown = some`deck_rows
     where user_id = ${sql.raw(column)} and mode = ${mode} and ${ADULT} and (listed = 1 or ${likesMember})`;
-  return sql`case when ${shown} then ${noBlockBetween(memberId, column)} else false end`;
+  return sql`case when ${shown} then ${maySee(memberId, column)} else false end`;
 }
 
 export const insert = (db, swipe) => db.insert('swipes', { ...swipe, undone: 0 });
