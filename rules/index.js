@@ -7,6 +7,7 @@ export * from './languages/index.js';
 export * from './languages/phrase.js';
 export * from './limits.js';
 export * from './moderation.js';
+export * from './presence.js';
 export * from './protocol.js';
 export * from './text.js';
 export * from './typing.js';

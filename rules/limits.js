@@ -18,7 +18,6 @@ export const LIMITS = {
   answer: 200,
   heightMin: 120,
   heightMax: 230,
-  distanceMaxKm: 500,
   photos: 6,
   photoSide: 1600,
   photoLeastSide: 32,

@@ -115,7 +115,7 @@ const filterFields = {
   heightMin: z.nullable(centimetres),
   heightMax: z.nullable(centimetres),
   distanceKm: z.nullable(
-    wholeNumber(1, LIMITS.distanceMaxKm, phrase('fields.distance', { max: LIMITS.distanceMaxKm })),
+    z.number('filters.errors.distance').check(z.positive('filters.errors.distance')),
   ),
   states: setOf(state),
   intentions,

@@ -105,7 +105,7 @@ export async function createApp({
     log: app.log,
     limits: { ...DEFAULT_LIMITS, ...limits },
     hub: new Hub(gateways.events),
-    poolSizes: new Map(),
+    census: {},
   };
   ctx.budget = createBudget(ctx);
   ctx.mail = countingMail(ctx, gateways.mail);

@@ -1,4 +1,5 @@
 // Everything stored about one member, for their export and their deletion.
+import { DAY } from '@left-leaning-dating/rules';
 import { sql } from 'kysely';
 import { setWithheld } from './ideas.js';
 
@@ -10,6 +11,9 @@ export async function collect(db, id) {
       await db.all`select to_id, mode, action, undone, created_at from swipes where from_id = ${id} order by id`,
     cardsDealt:
       await db.all`select person_id, mode, day from deals where viewer_id = ${id} order by mode, seq`,
+    lastVisit:
+      await db.all`select seen_day * cast(${DAY} as bigint) as day_began_at from users where id = ${id}`,
+    moves: await db.all`select moves, moved_at as times from locations where user_id = ${id}`,
     matches:
       await db.all`select id, mode, state, created_at from matches where low_id = ${id} or high_id = ${id}`,
     messages:
@@ -53,6 +57,11 @@ const OWNED = [
   ['swipes', 'to_id'],
   ['leads', 'viewer_id'],
   ['leads', 'person_id'],
+  ['showings', 'user_id'],
+  ['empty_decks', 'user_id'],
+  ['locations', 'user_id'],
+  ['sightings', 'viewer_id'],
+  ['sightings', 'person_id'],
   ['hidden_messages', 'user_id'],
   ['blocks', 'blocker_id'],
   ['hidden_from', 'user_id'],
@@ -73,6 +82,7 @@ export async function erase(db, id) {
   for (const [table, column] of OWNED) {
     await db.run`delete from ${sql.table(table)} where ${sql.ref(column)} = ${id}`;
   }
+  await db.run`update users set seen_day = null, rested = 0 where id = ${id}`;
   // Other people's daily counts stand, without saying whom they were shown.
   await db.run`update deals set person_id = '', undecided = 0 where person_id = ${id}`;
   await db.run`update cases set text = null where target_user_id = ${id}`;

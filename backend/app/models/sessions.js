@@ -7,7 +7,7 @@ export const listFor = (db, userId, usedAfter = 0) => db.all`
   from sessions s where user_id = ${userId} and used_at > ${usedAfter} order by used_at desc, token_hash`;
 
 export const findMember = (db, tokenHash, usedAfter) => db.one`
-  select u.id, u.role, u.status, s.token_hash, s.used_at,
+  select u.id, u.role, u.status, u.seen_day, s.token_hash, s.used_at,
     (select unanswered from mailings where user_id = u.id) as unanswered
   from sessions s join users u on u.id = s.user_id
   where s.token_hash = ${tokenHash} and s.used_at > ${usedAfter}`;

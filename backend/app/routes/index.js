@@ -8,6 +8,7 @@ import { closeByDefault, routesOn } from './defineRoute.js';
 import { chatRoutes } from './chats.js';
 import { deckRoutes } from './deck.js';
 import { entryRoutes } from './entry.js';
+import { filterRoutes } from './filters.js';
 import { ideaRoutes } from './ideas.js';
 import { mediaRoutes } from './media.js';
 import { mediaLinkRoute } from './mediaLinks.js';
@@ -25,6 +26,7 @@ const ROUTE_GROUPS = [
   profileRoutes,
   mediaRoutes,
   deckRoutes,
+  filterRoutes,
   chatRoutes,
   roomRoutes,
   notificationRoutes,

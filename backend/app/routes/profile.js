@@ -1,5 +1,5 @@
 import { LANGUAGES } from '@left-leaning-dating/rules';
-import { dailyLimit, filtersForm, profileFields } from '@left-leaning-dating/rules/schemas';
+import { dailyLimit, profileFields } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
 import * as profiles from '../services/profile/profiles.js';
 import { byMode, timeZone } from './inputs.js';
@@ -18,13 +18,6 @@ const settings = z
 
 const whole = settings.extend(profileFields);
 const changes = whole.extend({ timeZone }).partial();
-
-const degrees = (name, most) => {
-  const error = `${name} is a number from -${most} to ${most}.`;
-  return z.number(error).min(-most, error).max(most, error);
-};
-
-const position = z.object({ lat: degrees('lat', 90), lng: degrees('lng', 180) });
 
 export function profileRoutes(route, ctx) {
   const gives = shapes.profile;
@@ -45,34 +38,5 @@ export function profileRoutes(route, ctx) {
     'GET /profile/card',
     { summary: 'The own card', query: byMode, gives: shapes.card },
     ({ caller, query }) => profiles.ownCard(ctx, caller.id, query.mode),
-  );
-
-  route(
-    'PUT /location',
-    { summary: 'Set the rounded position', body: position, gives },
-    ({ caller, body }) => profiles.setPosition(ctx, caller.id, body),
-  );
-
-  route(
-    'DELETE /location',
-    { summary: 'Clear the position and distance filters', gives: gives.nullable() },
-    ({ caller }) => profiles.clearPosition(ctx, caller.id),
-  );
-
-  route(
-    'GET /filters',
-    { summary: "A mode's filters", query: byMode, gives: shapes.filters },
-    ({ caller, query }) => profiles.filtersOf(ctx, caller.id, query.mode),
-  );
-
-  route(
-    'PUT /filters',
-    {
-      summary: "Replace a mode's filters",
-      query: byMode,
-      body: filtersForm,
-      gives: shapes.filters,
-    },
-    ({ caller, query, body }) => profiles.saveFilters(ctx, caller.id, query.mode, body),
   );
 }

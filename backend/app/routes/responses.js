@@ -144,6 +144,8 @@ export const deck = z.object({
   limit: whole,
   resetsAt: text,
   unstarted: texts,
+  rested: yesOrNo,
+  widen: texts.optional(),
 });
 
 const anyMessage = { id: text, seq: whole, senderId: text, clientId: text, text, sentAt: text };

@@ -2,6 +2,7 @@ import { CLOSE_CODES, FRAMES, SECOND } from '@left-leaning-dating/rules';
 import pLimit from 'p-limit';
 import { invalid } from '../errors.js';
 import { acceptedLanguage } from '../languages.js';
+import { noteVisit } from '../services/entry/presence.js';
 import { activeMemberFor, hearing } from '../services/entry/sessions.js';
 import { asAppError, validate } from './errorHandler.js';
 import { MEMBER_FRAMES } from './frames.js';
@@ -46,6 +47,7 @@ class Connection {
   #socket;
   #stream;
   #link = null;
+  #member;
   #inOrder = pLimit(1);
   #waiting = 0;
 
@@ -106,7 +108,7 @@ class Connection {
     this.#link = { socket: this.#socket, stream: this.#stream, userId, tokenHash };
     ctx.hub.add(this.#link);
     // A session that ended before the hub knew of this socket sent it no event, so look once more.
-    await activeMemberFor(ctx, token);
+    this.#member = await activeMemberFor(ctx, token);
     ctx.hub.open(this.#link, await hearing(ctx, userId));
     this.#send({ type: FRAMES.ready });
   }
@@ -114,6 +116,7 @@ class Connection {
   async #answer(data) {
     const { frame, cost, handle } = understand(data);
     try {
+      if (frame?.type !== FRAMES.ping) await noteVisit(this.#ctx, this.#member);
       await this.#paid(cost, async () =>
         this.#send(await handle(this.#ctx, this.#link.userId, this.#link)),
       );

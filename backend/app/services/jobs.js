@@ -4,6 +4,7 @@ import { MINUTE, SECOND } from '@left-leaning-dating/rules';
 import * as counters from '../models/counters.js';
 import { settleRoomPosts } from './chats/roomStanding.js';
 import { logFailure } from './common/failures.js';
+import { forgetDaysCounts } from './deck/day.js';
 import { clearExpiredEntry } from './entry/signIn.js';
 import { eraseDueMedia } from './media/erasure.js';
 import { refreshMedia } from './media/refresh.js';
@@ -20,6 +21,7 @@ const REST = 50;
 const CLEARING = [
   (ctx) => clearExpiredEntry(ctx),
   ({ db }, now) => counters.dropExpired(db, now),
+  (ctx) => forgetDaysCounts(ctx),
   (ctx) => eraseOldEvidence(ctx),
   ({ db }) => db.scrub(),
   (ctx) => eraseDueMedia(ctx),

@@ -9,6 +9,9 @@ export const CHANGED_COLUMNS = {
   'codes.emailHash': 'Renamed addressHash, since every other emailHash is now of a mailbox.',
   'media.eraseAt': 'A rejected photo is erased once no second look or case needs it.',
   'holds.expiresAt': "Moved from a minor's 18th birthday to the end of that month.",
+  'filters.choices': 'A distance limit is rounded up to one of the eight that there are.',
+  'deck_rows.minDot': 'The same limit, as the deck searches it.',
+  'deck_rows.dryAt': 'A rounded limit may admit someone new.',
 };
 
 /** Tables whose rows a migration drops or moves. */

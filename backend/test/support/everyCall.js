@@ -58,6 +58,8 @@ export const expectations = (s) => ({
 
   'GET /deck': [ACTIVE, '/deck?mode=friendship'],
   'GET /likes': [ACTIVE, '/likes?mode=friendship'],
+  'GET /likes/sent': [ACTIVE, '/likes/sent?mode=dating'],
+  'POST /swipes/:id/withdraw': [OWNER, `/swipes/${s.passId}/withdraw`],
   'GET /passes': [ACTIVE, '/passes?mode=dating'],
   'GET /people/:id': [OWNER, `/people/${s.partner.id}?mode=dating`],
   'POST /swipes/:id/undo': [OWNER, `/swipes/${s.passId}/undo`],

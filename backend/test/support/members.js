@@ -1,4 +1,5 @@
 // Members for tests. They sign up through the real routes; only two slow steps are cut short.
+import { addSighting } from '../../app/models/locations.js';
 import * as media from '../../app/models/media.js';
 import { randomId } from '../../app/services/common/ids.js';
 import { fileKey } from '../../app/services/common/mediaUrls.js';
@@ -65,6 +66,7 @@ export async function dealEarlier({ ctx }, viewer, person, mode) {
     where viewer_id = ${viewer.id} and mode = ${mode}`;
   const long = { day: '2000-01-01', dayEndsAt: 0, shown: 1, liker: 0, undecided: 0 };
   await ctx.db.insert('deals', { ...long, viewerId: viewer.id, mode, seq, personId: person.id });
+  await addSighting(ctx.db, viewer.id, person.id);
 }
 
 export const swipeOn = (from, toId, action, mode = 'dating') =>

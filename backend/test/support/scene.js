@@ -1,6 +1,7 @@
 // A small community with something in every table.
 import { addAccountWork } from './accountScene.js';
 import { clientOf, ok } from './client.js';
+import { addDeckTraces } from './deckTraces.js';
 import { dealEarlier, swipeOn } from './members.js';
 import { distinctPicture, voiceClip } from './pictures.js';
 
@@ -96,6 +97,7 @@ export async function setScene(world) {
   const { message, roomMessage } = await addTalk(people, matchId);
   const staffWork = await addStaffWork(world, people, roomMessage);
   const newcomers = await addNewcomers(world);
+  await addDeckTraces(world);
   await world.runJobs();
   await world.ctx.db.insertNew('mailings', { userId: member.id, unsubscribeToken: member.id });
   return {

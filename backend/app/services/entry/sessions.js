@@ -9,6 +9,7 @@ import { hashToken } from '../common/hashes.js';
 import { logFailure } from '../common/failures.js';
 import { markStale, publish } from '../common/events.js';
 import { transact } from '../common/transactions.js';
+import { noteVisit } from './presence.js';
 
 export const suspendedError = () => new AppError('suspended', 'signIn.suspended');
 
@@ -31,6 +32,7 @@ export async function anyMemberFor(ctx, token) {
   // Written rarely, and never fatally, so that reading stays cheap and works on a full disk.
   if (now - member.usedAt > HOUR)
     await sessions.touch(ctx.db, member.tokenHash, now).catch(logFailure(ctx, 'session'));
+  await noteVisit(ctx, member);
   return member;
 }
 

@@ -1,13 +1,11 @@
 // What one member sees of another.
-import { DELETED_NAME, distanceBand, intentionsIn } from '@left-leaning-dating/rules';
+import { DELETED_NAME, intentionsIn } from '@left-leaning-dating/rules';
 import { notFound } from '../../errors.js';
 import * as profiles from '../../models/profiles.js';
 import * as swipes from '../../models/swipes.js';
 import { ageOf } from '../common/calendar.js';
 import { mediaUrl } from '../common/mediaUrls.js';
-
-export const positionOf = (profile) =>
-  typeof profile?.geoLat === 'number' ? { lat: profile.geoLat, lng: profile.geoLng } : null;
+import { bandBetween } from './positions.js';
 
 export const personView = (ctx, { personId, displayName, photoId }) => ({
   id: personId,
@@ -36,7 +34,7 @@ export async function cardOf(ctx, personId, mode, viewer) {
   return {
     id: personId,
     ...describe(ctx, profile),
-    distanceBand: distanceBand(positionOf(viewer), positionOf(profile)),
+    distanceBand: await bandBetween(ctx, viewer, profile),
     intentions: intentionsIn(mode, profile.intentions),
     lifestyle: profile.lifestyle,
     photos: profile.media

@@ -1,8 +1,8 @@
-import { DEFAULT_DAILY_LIMIT, INTENTIONS, MODES, roundPosition } from '@left-leaning-dating/rules';
+import { DEFAULT_DAILY_LIMIT } from '@left-leaning-dating/rules';
 import { invalid } from '../../errors.js';
 import * as profiles from '../../models/profiles.js';
 import * as users from '../../models/users.js';
-import { cardOf, positionOf } from '../members/cards.js';
+import { cardOf } from '../members/cards.js';
 import { asActiveMember, memberChanged, requireProfile } from '../members/members.js';
 import { stateCodes } from '../common/regions.js';
 import { timeZoneChanged } from '../notifications/mailChannel.js';
@@ -76,38 +76,5 @@ export function editProfile(ctx, memberId, { timeZone, ...fields }) {
       await timeZoneChanged(ctx, memberId);
     }
     if (Object.keys(fields).length) await updateFields(ctx, memberId, withBlanksAsNull(fields));
-  });
-}
-
-/** Rounded again here, whatever the device did. */
-export const setPosition = (ctx, memberId, position) =>
-  changeProfile(ctx, memberId, async (ctx) => {
-    await requireProfile(ctx, memberId);
-    const { lat, lng } = roundPosition(position);
-    await profiles.update(ctx.db, memberId, { geoLat: lat, geoLng: lng });
-  });
-
-export const clearPosition = (ctx, memberId) =>
-  changeProfile(ctx, memberId, async ({ db }) => {
-    await profiles.update(db, memberId, { geoLat: null, geoLng: null });
-    for (const mode of MODES) {
-      const filters = await profiles.findFilters(db, memberId, mode);
-      if (filters.distanceKm)
-        await profiles.saveFilters(db, memberId, mode, { ...filters, distanceKm: null });
-    }
-  });
-
-export const filtersOf = (ctx, memberId, mode) => profiles.findFilters(ctx.db, memberId, mode);
-
-export function saveFilters(ctx, memberId, mode, form) {
-  checkStates(ctx, 'states', form.states);
-  const foreign = form.intentions.find((id) => !INTENTIONS[mode].includes(id));
-  if (foreign) throw invalid({ intentions: `${foreign} is not one of the ${mode} intentions.` });
-  return asActiveMember(ctx, memberId, async (ctx) => {
-    const placed = positionOf(await profiles.find(ctx.db, memberId));
-    const filters = { ...form, distanceKm: placed ? form.distanceKm : null };
-    await profiles.saveFilters(ctx.db, memberId, mode, filters);
-    await memberChanged(ctx, memberId);
-    return filters;
   });
 }
