@@ -125,13 +125,18 @@ test('in Portuguese, a farewell, a deleted name and "Meeting up?" are all the re
   const page = await open(ana, { locale: 'pt-BR', colorScheme: 'dark' });
   await openTab(page, 'Conversas');
   await tap(page, /^Conta excluída, Namoro, encerrada/);
-  await bubble(page, /Agradeço pelo seu tempo.* \d\d:\d\d$/).waitFor();
+  await bubble(page, /Agradeço pelo seu tempo.* \d?\d:\d\d$/).waitFor();
   await tap(page, 'Menu da conversa');
   await checkScreen(page, 'conversation-menu-pt');
 
   await tap(page, /^Vão se encontrar/);
+  await checkScreen(page, 'meeting-up-pt');
+  await fill(page, 'Com quem', 'Ben');
   await fill(page, 'Onde', 'Café da praça');
   await fill(page, 'Quando', 'Sábado, 15h');
   await see(page, /Onde: Café da praça/);
-  await checkScreen(page, 'meeting-up-pt');
+  // This browser has no share sheet.
+  await tap(page, 'Enviar o plano');
+  await see(page, /^O compartilhamento não abriu/);
+  await checkScreen(page, 'meeting-up-plan-pt');
 });

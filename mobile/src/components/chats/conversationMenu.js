@@ -69,7 +69,7 @@ function Choices({ match, open, onStep, onClose }) {
         icon="shield-checkmark-outline"
         title={t('meeting.title')}
         text={t('meeting.summary')}
-        onPress={leaveFor('MeetingUp', { matchId: match.id, name: displayName })}
+        onPress={leaveFor('MeetingUp', { matchId: match.id, name: open ? displayName : '' })}
       />
       {open && (
         <ListRow

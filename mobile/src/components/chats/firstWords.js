@@ -9,10 +9,10 @@ import { Openers } from '../common/chat/openers';
 export function FirstWords({ match }) {
   return (
     <View style={styles.page}>
-      <AppText variant="heading" center>
+      <AppText variant="heading" center maxFontSizeMultiplier={1.4}>
         {t('chats.empty.title', { name: match.person.displayName })}
       </AppText>
-      <AppText variant="label" tone="soft" center>
+      <AppText variant="label" tone="soft" center maxFontSizeMultiplier={1.4}>
         {t('chats.empty.paused')}
       </AppText>
       <Openers {...useOpeners(match)} style={styles.openers} />

@@ -96,12 +96,12 @@ export default function MeetingUpScreen({ route }) {
           </View>
         ))}
       </Panel>
-      <Plan {...route.params} />
       <Panel title={t('meeting.linesTitle')}>
         <QueryView query={config}>
           {({ region }) => HELP_LINES[region].map((line) => <HelpLine key={line.id} {...line} />)}
         </QueryView>
       </Panel>
+      <Plan {...route.params} />
     </Screen>
   );
 }
