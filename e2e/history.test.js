@@ -61,7 +61,7 @@ test('a long history is drawn 150 at a time, and the place holds as pages come a
   await settle(page);
   assert.equal(await heightOf(199), before);
 
-  await tap(page, 'Go to the latest message');
+  await tap(page, '1 new message');
   await inView(250);
   // More than React allows renders in a row that each cause another.
   await receive(...lines(251, 310));
