@@ -1,6 +1,7 @@
 import { phrase } from '@left-leaning-dating/rules';
-import { filtersForm } from '@left-leaning-dating/rules/schemas';
+import { dailyLimit, filtersForm } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
+import { safeExtend } from 'zod/mini';
 import { filtersOf, saveFilters } from '../services/deck/filters.js';
 import { clearPosition, setPosition } from '../services/deck/location.js';
 import { ownProfile } from '../services/profile/profiles.js';
@@ -13,6 +14,8 @@ const degrees = (name, most) => {
 };
 
 const position = z.object({ lat: degrees('lat', 90), lng: degrees('lng', 180) });
+
+const withLimit = safeExtend(filtersForm, { dailyLimit: z.optional(dailyLimit) });
 
 export function filterRoutes(route, ctx) {
   route(
@@ -50,7 +53,7 @@ export function filterRoutes(route, ctx) {
       cost: 'search',
       stores: { onePer: 'mode' },
       query: byMode,
-      body: filtersForm,
+      body: withLimit,
       gives: shapes.filters,
     },
     ({ caller, query, body }) => saveFilters(ctx, caller.id, query.mode, body),

@@ -1,44 +1,42 @@
 import { DISTANCE_LIMITS_KM } from '@left-leaning-dating/rules';
 import { useNavigation } from '@react-navigation/native';
+import { formatDistance, t } from '../../language';
 import { useLocation } from '../../store';
 import { Button } from '../common/button';
 import { Labelled } from '../common/field';
-import { Summary } from './rangeFilter';
-import { Slider } from './slider';
+import { Summary } from '../common/filters/rangeFilter';
+import { Slider } from '../common/filters/slider';
 
 const STOPS = [...DISTANCE_LIMITS_KM, null];
 
-const OFF_HINT = 'Location is off, so the distance filter is too. You can still choose states.';
-const ON_HINT = 'People who share no location count as near when they are in your state.';
-
-export function DistanceFilter({ value, error, onChange }) {
+export function DistanceFilter({ filters, errors, onChange }) {
   const navigation = useNavigation();
   const { isOn } = useLocation();
-  const km = isOn ? value : null;
-  const inWords = km ? `Up to ${km} km` : 'Any';
+  const km = isOn ? filters.distanceKm : null;
+  const inWords = km ? t('filters.range.upTo', { high: formatDistance(km) }) : t('filters.any');
   return (
     <>
       <Labelled
-        label="Distance"
-        hint={isOn ? ON_HINT : OFF_HINT}
-        error={error}
-        aside={<Summary>{isOn ? inWords : 'Off'}</Summary>}
+        label={t('filters.names.distance')}
+        hint={isOn ? t('filters.distance.onHint') : t('filters.distance.offHint')}
+        error={errors.distanceKm}
+        aside={<Summary>{isOn ? inWords : t('filters.distance.off')}</Summary>}
       >
         <Slider
-          label="Greatest distance"
+          label={t('filters.distance.greatest')}
           valueText={inWords}
           disabled={!isOn}
           min={0}
           max={STOPS.length - 1}
           value={STOPS.findIndex((stop) => (stop ?? Infinity) >= (km ?? Infinity))}
-          onChange={(index) => onChange(STOPS[index])}
+          onChange={(index) => onChange({ distanceKm: STOPS[index] })}
         />
       </Labelled>
       <Button
         compact
         kind="secondary"
         icon="location-outline"
-        label={isOn ? 'Update my location' : 'Turn on location'}
+        label={isOn ? t('location.update') : t('location.turnOn')}
         onPress={() => navigation.navigate('LocationPrompt')}
       />
     </>

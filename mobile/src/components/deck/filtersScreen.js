@@ -1,147 +1,111 @@
-import {
-  DAILY_LIMITS,
-  INTENTION_LABELS,
-  INTENTIONS,
-  LIFESTYLE_LABELS,
-  LIMITS,
-  MODE_LABELS,
-  OPEN_FILTERS,
-} from '@left-leaning-dating/rules';
-import { useNavigation } from '@react-navigation/native';
+import { DAILY_LIMITS, INTENTIONS, LIFESTYLE, OPEN_FILTERS } from '@left-leaning-dating/rules';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import {
-  useAccount,
-  useChangeProfileMutation,
-  useFilters,
-  useSaveFiltersMutation,
-} from '../../store';
+import { t } from '../../language';
+import { useAccount, useConfig, useFilters, useSaveFiltersMutation } from '../../store';
 import { space } from '../../theme';
 import { AppText } from '../common/appText';
 import { BarButton } from '../common/barButton';
 import { Button } from '../common/button';
-import { heightInWords } from '../common/card/cardWords';
-import { Chips, optionsOf } from '../common/chips';
+import { Chips } from '../common/chips';
 import { ErrorText } from '../common/field';
+import { AgeFilter } from '../common/filters/ageFilter';
+import { GendersFilter } from '../common/filters/gendersFilter';
+import { StatesFilter } from '../common/filters/statesFilter';
 import { LeaveGuard } from '../common/leaveGuard';
 import { Panel } from '../common/panel';
 import { Screen } from '../common/screen';
 import { QueryView } from '../common/stateView';
 import { useForm } from '../common/useForm';
 import { DistanceFilter } from './distanceFilter';
-import { RangeFilter } from './rangeFilter';
-import { StatesFilter } from './statesFilter';
-
-const SHOW_ME = optionsOf({ woman: 'Women', man: 'Men', nonbinary: 'Nonbinary people' });
-const LIMIT_OPTIONS = DAILY_LIMITS.map((value) => ({ value, label: `${value} a day` }));
-
-function AgeAndHeight({ form }) {
-  const { ageMin, ageMax, heightMin, heightMax } = form.values;
-  return (
-    <>
-      <RangeFilter
-        label="Age"
-        names={['Youngest age', 'Oldest age']}
-        min={LIMITS.ageMin}
-        max={LIMITS.ageFilterMax}
-        low={ageMin}
-        high={ageMax}
-        inWords={String}
-        error={form.errors.ageMin ?? form.errors.ageMax}
-        onChange={(low, high) => {
-          form.set('ageMin', low);
-          form.set('ageMax', high);
-        }}
-      />
-      <RangeFilter
-        label="Height"
-        names={['Shortest height', 'Tallest height']}
-        min={LIMITS.heightMin}
-        max={LIMITS.heightMax}
-        low={heightMin ?? LIMITS.heightMin}
-        high={heightMax ?? LIMITS.heightMax}
-        inWords={heightInWords}
-        error={form.errors.heightMin ?? form.errors.heightMax}
-        onChange={(low, high) => {
-          form.set('heightMin', low === LIMITS.heightMin ? null : low);
-          form.set('heightMax', high === LIMITS.heightMax ? null : high);
-        }}
-      />
-    </>
-  );
-}
+import { HeightFilter } from './heightFilter';
 
 function FiltersForm({ title, mode, filters }) {
-  const navigation = useNavigation();
   const savedLimit = useAccount().data.profile.dailyLimit;
+  const config = useConfig();
   const [saveFilters] = useSaveFiltersMutation();
-  const [changeProfile] = useChangeProfileMutation();
   const form = useForm({
-    initial: { ...filters, dailyLimit: savedLimit },
-    async onSubmit({ dailyLimit, ...chosen }) {
-      await saveFilters({ mode, ...chosen }).unwrap();
-      if (dailyLimit !== savedLimit) await changeProfile({ dailyLimit }).unwrap();
-      navigation.goBack();
-    },
+    // The limit is sent only once chosen here, so that one set on another device stands.
+    initial: { ...filters, dailyLimit: undefined },
+    onSubmit: (chosen) => saveFilters({ mode, ...chosen }),
   });
-  const reset = () => Object.entries(OPEN_FILTERS).forEach((entry) => form.set(...entry));
+  const change = (fields) => Object.entries(fields).forEach((entry) => form.set(...entry));
+  const control = { filters: form.values, errors: form.errors, onChange: change };
 
   return (
     <Screen
       title={title}
-      actions={<BarButton label="Reset" spoken="Reset filters" onPress={reset} />}
+      actions={
+        <BarButton
+          label={t('filters.reset')}
+          spoken={t('filters.resetSpoken')}
+          onPress={() => change(OPEN_FILTERS)}
+        />
+      }
       footer={
         <>
           <ErrorText>{form.problem}</ErrorText>
-          <Button label="Save" busy={form.busy} onPress={form.submit} />
+          <Button label={t('common.save')} busy={form.busy} onPress={form.submit} />
         </>
       }
     >
       <AppText variant="label" tone="soft">
-        Filters work both ways: you meet people whose filters you fit too. Choosing nothing means
-        anyone.
+        {t('filters.bothWays')}
       </AppText>
       <Panel style={styles.panel}>
-        <Chips label="Show me" options={SHOW_ME} {...form.choice('genders')} />
-        <AgeAndHeight form={form} />
+        <GendersFilter {...control} />
+        <AgeFilter {...control} />
+        <HeightFilter {...control} />
       </Panel>
       <Panel>
-        <DistanceFilter {...form.choice('distanceKm')} />
-        <StatesFilter {...form.choice('states')} />
+        <DistanceFilter {...control} />
+        <StatesFilter {...control} states={config.data?.states} query={config} />
       </Panel>
       <Panel style={styles.panel}>
         <Chips
-          label="Intentions"
-          options={optionsOf(INTENTION_LABELS, INTENTIONS[mode])}
+          label={t('filters.names.intentions')}
+          options={INTENTIONS[mode].map((id) => ({
+            value: id,
+            label: t(`profile.intentions.${id}`),
+          }))}
           {...form.choice('intentions')}
         />
         <Chips
-          label="Lifestyle"
-          hint="Sharing one is enough."
-          options={optionsOf(LIFESTYLE_LABELS)}
+          label={t('filters.names.lifestyle')}
+          hint={t('filters.lifestyleHint')}
+          options={LIFESTYLE.map((id) => ({ value: id, label: t(`profile.lifestyle.${id}`) }))}
           {...form.choice('lifestyle')}
         />
       </Panel>
       <Panel>
         <Chips
           single
-          label="Daily limit"
-          hint="Dating and friendship each get this many cards."
-          options={LIMIT_OPTIONS}
-          {...form.choice('dailyLimit')}
+          label={t('filters.dailyLimit')}
+          hint={t('filters.dailyLimitHint')}
+          options={DAILY_LIMITS.map((most) => ({
+            value: most,
+            label: t('filters.aDay', { most }),
+          }))}
+          value={form.values.dailyLimit ?? savedLimit}
+          onChange={(limit) => form.set('dailyLimit', limit === savedLimit ? undefined : limit)}
         />
+        <AppText variant="label" tone="soft">
+          {t('deck.howChosen')}
+        </AppText>
       </Panel>
-      <LeaveGuard when={form.dirty && !form.busy} />
+      <LeaveGuard when={form.dirty} saving={form.busy} done={form.done} />
     </Screen>
   );
 }
 
 export default function FiltersScreen({ route }) {
   const { mode } = route.params;
-  const query = useFilters(mode);
-  const title = `${MODE_LABELS[mode]} filters`;
-  // The saved copy may be stale, so the form waits for the server unless it cannot be reached.
-  const current = query.currentData ?? (query.error && query.data);
-  if (current) return <FiltersForm title={title} mode={mode} filters={current} />;
+  const query = useFilters(mode, { refetchOnMountOrArgChange: true });
+  const title = t(`filters.title.${mode}`);
+  // A form keeps what it opened with, so it waits for the server unless that cannot be reached.
+  const [opened, setOpened] = useState(null);
+  if (!opened && !query.isFetching && query.data) setOpened(query.data);
+  if (opened) return <FiltersForm title={title} mode={mode} filters={opened} />;
   return (
     <Screen title={title}>
       <QueryView query={{ ...query, data: undefined }} />

@@ -12,7 +12,7 @@ export const deckApi = api.injectEndpoints({
     }),
     saveFilters: change(
       build,
-      ['filters', 'deck'],
+      ['filters', 'deck', 'account'],
       ({ mode, ...body }) => ({ method: 'PUT', path: '/filters', params: { mode }, body }),
       (filters, { mode }) => api.util.updateQueryData('filters', mode, () => filters),
     ),

@@ -2,7 +2,7 @@
 // browser's own, unseen, over a track drawn like the phone's.
 import { useState } from 'react';
 import { View } from 'react-native';
-import { dimmed, radius, shadow, themedStyles, TOUCH } from '../../theme';
+import { dimmed, radius, shadow, themedStyles, TOUCH } from '../../../theme';
 
 const THUMB = 26;
 const INPUT = {

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
-import { AppText } from '../common/appText';
-import { Labelled } from '../common/field';
+import { t } from '../../../language';
+import { space } from '../../../theme';
+import { AppText } from '../appText';
+import { Labelled } from '../field';
 import { Slider } from './slider';
 
 export const Summary = ({ children }) => (
@@ -11,18 +12,27 @@ export const Summary = ({ children }) => (
 );
 
 function summarize({ low, high, min, max, inWords }) {
-  if (low === min && high === max) return 'Any';
-  if (high === max) return `${inWords(low)} and over`;
-  if (low === min) return `Up to ${inWords(high)}`;
-  return low === high ? inWords(low) : `${inWords(low)} to ${inWords(high)}`;
+  const ends = { low: inWords(low), high: inWords(high) };
+  if (low === min && high === max) return t('filters.any');
+  if (high === max) return t('filters.range.andOver', ends);
+  if (low === min) return t('filters.range.upTo', ends);
+  return low === high ? ends.low : t('filters.range.between', ends);
 }
 
 /** Two sliders. Either pushes the other along, so the range can never be upside down. */
 export function RangeFilter({ label, names, error, onChange, ...range }) {
   const { low, high, min, max, inWords } = range;
   const ends = [
-    { side: 'From', value: low, move: (next) => onChange(next, Math.max(next, high)) },
-    { side: 'To', value: high, move: (next) => onChange(Math.min(next, low), next) },
+    {
+      side: t('filters.range.from'),
+      value: low,
+      move: (next) => onChange(next, Math.max(next, high)),
+    },
+    {
+      side: t('filters.range.to'),
+      value: high,
+      move: (next) => onChange(Math.min(next, low), next),
+    },
   ];
   return (
     <Labelled label={label} error={error} aside={<Summary>{summarize(range)}</Summary>}>
