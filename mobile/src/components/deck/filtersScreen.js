@@ -100,7 +100,7 @@ function FiltersForm({ title, mode, filters }) {
 
 export default function FiltersScreen({ route }) {
   const { mode } = route.params;
-  const query = useFilters(mode, { refetchOnMountOrArgChange: true });
+  const query = useFilters(mode);
   const title = t(`filters.title.${mode}`);
   // A form keeps what it opened with, so it waits for the server unless that cannot be reached.
   const [opened, setOpened] = useState(null);
