@@ -36,3 +36,14 @@ export function reasonsSuggestedBy(caseReasons) {
 }
 
 export const isAboutAge = (caseReason) => SUGGESTED_BY.underage.includes(caseReason);
+
+/** The presets that are offered for a report, and for a photo. */
+export const REPORT_CASE_REASONS = ['harassment', 'fake', 'spam', 'explicit', 'underage', 'other'];
+export const PHOTO_REASONS = [
+  'explicit',
+  'underage',
+  'qr_code',
+  'not_yours',
+  'removed_before',
+  'other',
+];

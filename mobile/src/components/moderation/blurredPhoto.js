@@ -1,20 +1,23 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../language';
 import { radius, space, themedStyles } from '../../theme';
 import { Tag } from '../common/chips';
 import { useLargeText } from '../common/largeText';
 import { Tappable } from '../common/tappable';
+import { useShortcuts } from './keyboard';
 
 /** Nobody meets a reported picture unprepared. It is whole once shown, and never kept on disk. */
 export function BlurredPhoto({ url, name, small, children }) {
   const styles = useStyles();
   const large = useLargeText();
   const [shown, setShown] = useState(false);
+  useShortcuts({ p: () => setShown(!shown) });
   return (
     <View style={small && !shown && !large ? styles.half : styles.whole}>
       <Tappable
-        aria-label={`${shown ? 'Blur' : 'Show'} ${name.toLowerCase()}`}
+        aria-label={shown ? t('caseFile.blur', { name }) : t('caseFile.show', { name })}
         onPress={() => setShown(!shown)}
         style={styles.frame}
       >
@@ -29,7 +32,7 @@ export function BlurredPhoto({ url, name, small, children }) {
         />
         {!shown && (
           <View>
-            <Tag icon="eye-outline" label={small ? name : 'Tap to show'} />
+            <Tag icon="eye-outline" label={small ? name : t('caseFile.tapToShow')} />
           </View>
         )}
       </Tappable>
@@ -49,6 +52,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.panel,
     backgroundColor: colors.hairline,
   },
-  whole: { width: '100%' },
-  half: { width: '48%' },
+  whole: { width: '100%', maxWidth: 440 },
+  half: { width: '48%', maxWidth: 216 },
 }));

@@ -1,65 +1,77 @@
-// What a moderator can do with each kind of case. `told` means that the member reads the note.
+// What a moderator can do. `words` names the choice's section of the catalogue, `look` its button, and
+// `key` its shortcut. Where it has `reasons`, the member is told one of them.
+import { PHOTO_REASONS, REPORT_CASE_REASONS } from '@left-leaning-dating/rules';
 
-const suspend = {
-  action: 'suspend',
-  label: 'Suspend',
-  kind: 'danger',
-  question: 'Suspend this member?',
-  text: 'Their matches close, and they leave every deck and room. They can appeal once.',
-  told: true,
-};
+const dismissal = (words, look = 'secondary') => ({ action: 'dismiss', words, look, key: 'd' });
 
-const remove = {
+const removal = (words, reasons) => ({
   action: 'remove',
-  label: 'Remove',
-  kind: 'secondary',
-  question: 'Remove content?',
-  text: 'It is taken down for everyone, and its author is told.',
-  told: true,
-};
-
-/** Removes one named item of a report's evidence. */
-export const removalOf = (contentId) => ({ ...remove, question: 'Remove this?', contentId });
-
-export const reversal = (decisionId) => ({
-  action: 'reverse',
-  decisionId,
-  label: 'Reverse',
-  question: 'Reverse this decision?',
-  text: 'Removed content comes back, a suspension is lifted, and a dismissed case returns to the queue.',
+  words,
+  reasons,
+  look: 'secondary',
+  key: 'r',
 });
 
-export function actionsFor({ kind, suspensionId }) {
-  const dismiss = (label, question, text) => ({ action: 'dismiss', label, question, text });
-  return {
-    report: [
-      {
-        ...dismiss('Dismiss', 'Dismiss this case?', 'Nothing changes, and the member is not told.'),
-        kind: 'secondary',
-      },
-      { ...remove, choosesContent: true },
-      suspend,
-    ],
-    photo: [
-      dismiss('Approve', 'Approve this photo?', 'It goes on their card at once.'),
-      {
-        ...remove,
-        question: 'Remove this photo?',
-        text: 'It is rejected, and so is any copy of it.',
-      },
-      suspend,
-    ],
-    appeal: [
-      {
-        ...reversal(suspensionId),
-        label: 'Lift suspension',
-        question: 'Lift the suspension?',
-        text: 'They can use the app again. Their old matches stay closed.',
-      },
-      {
-        ...dismiss('Keep suspension', 'Keep the suspension?', "They can't appeal it again."),
-        kind: 'secondary',
-      },
-    ],
-  }[kind];
+const suspension = (words, reasons) => ({
+  action: 'suspend',
+  words,
+  reasons,
+  look: 'danger',
+  key: 's',
+});
+
+/** The bin beside one item, which leaves the case open. */
+export const removalOf = (contentId) => ({
+  ...removal('removeOne', REPORT_CASE_REASONS),
+  contentId,
+});
+
+/** `suspensions` is how many stand against the member, where that is known. */
+export function reversalOf({ id, action, evidenceErased }, suspensions) {
+  const lifting = suspensions === 1 ? 'liftOnly' : 'liftOne';
+  const words = {
+    dismiss: 'reopen',
+    remove: evidenceErased ? 'reverseErased' : 'putBack',
+    suspend: suspensions > 1 ? 'liftOneOfMany' : lifting,
+  }[action];
+  return { action: 'reverse', decisionId: id, words, look: 'primary', key: 'l' };
+}
+
+function forReport({ content }) {
+  return [
+    dismissal(content.some((item) => item.removed) ? 'close' : 'dismiss'),
+    content.some((item) => !item.removed) && {
+      ...removal('remove', REPORT_CASE_REASONS),
+      choosesContent: true,
+    },
+    suspension('suspend', REPORT_CASE_REASONS),
+  ];
+}
+
+function forPhoto({ photoStatus }) {
+  const held = photoStatus === 'pending';
+  return [
+    held ? dismissal('approve', 'primary') : dismissal('close'),
+    held && removal('removePhoto', PHOTO_REASONS),
+    suspension('suspend', PHOTO_REASONS),
+  ];
+}
+
+const forAppeal = ({ suspensionId, suspensions }) => [
+  reversalOf({ id: suspensionId, action: 'suspend' }, suspensions),
+  dismissal('keep'),
+];
+
+export const actionsFor = (moderationCase) =>
+  ({ report: forReport, photo: forPhoto, appeal: forAppeal })
+    [moderationCase.kind](moderationCase)
+    .filter(Boolean);
+
+export function actionsForGroup(kind) {
+  const reasons = kind === 'photo' ? PHOTO_REASONS : REPORT_CASE_REASONS;
+  return [
+    dismissal(kind === 'photo' ? 'approveAll' : 'dismissAll'),
+    removal('removeAll', reasons),
+    suspension('suspendAll', reasons),
+  ];
 }

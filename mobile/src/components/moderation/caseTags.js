@@ -1,18 +1,16 @@
+import { isAboutAge } from '@left-leaning-dating/rules';
 import { Tag, Tags } from '../common/chips';
-import { reasonsOf } from './caseWords';
+import { reasonLabel } from './caseWords';
 
 /** Why a case was opened: the reporters' reasons, or what the photo check found. */
-export function CaseTags({ moderationCase }) {
-  if (moderationCase.reasons.length === 0) return null;
+export function CaseTags({ moderationCase: { kind, reasons }, children }) {
+  if (reasons.length === 0 && !children) return null;
   return (
     <Tags>
-      {reasonsOf(moderationCase).map((label, index) => (
-        <Tag
-          key={label}
-          label={label}
-          tone={/underage/.test(moderationCase.reasons[index]) ? 'danger' : 'brand'}
-        />
+      {reasons.map((id) => (
+        <Tag key={id} label={reasonLabel(kind, id)} tone={isAboutAge(id) ? 'danger' : 'brand'} />
       ))}
+      {children}
     </Tags>
   );
 }

@@ -1,45 +1,78 @@
-import { PHOTO_FLAG_LABELS, REPORT_REASON_LABELS } from '@left-leaning-dating/rules';
-import { clockTime, dayName } from '../common/chat/times';
+import { DAY, HOUR, MINUTE } from '@left-leaning-dating/rules';
+import { formatDateTime, formatList, t } from '../../language';
 
-export const KINDS = {
-  report: { label: 'Report', plural: 'Reports', icon: 'flag-outline' },
-  photo: { label: 'Photo', plural: 'Photos', icon: 'image-outline' },
-  appeal: { label: 'Appeal', plural: 'Appeals', icon: 'hand-left-outline' },
-};
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
 
-export const reasonsOf = ({ kind, reasons }) =>
-  reasons.map((id) => (kind === 'photo' ? PHOTO_FLAG_LABELS : REPORT_REASON_LABELS)[id] ?? id);
+export const when = (time) => formatDateTime(time, 'dayMonth');
 
-export const when = (time) => `${dayName(time)}, ${clockTime(time)}`;
+export const reasonLabel = (kind, id) =>
+  kind === 'photo' ? t(`photoFlags.${id}`) : t(`reportReasons.${id}`);
 
-/** "Report · 3 reporters · Today, 9:41 AM" */
-export function caseLine({ kind, reporters, createdAt }) {
-  const who = kind === 'report' && `${reporters} ${reporters === 1 ? 'reporter' : 'reporters'}`;
-  return [KINDS[kind].label, who, when(createdAt)].filter(Boolean).join(' · ');
+const elapsed = (time) => Date.now() - Date.parse(time);
+
+// Each unit, and from how long on it is used.
+const UNITS = [
+  ['months', 30 * DAY, 60 * DAY],
+  ['days', DAY, 2 * DAY],
+  ['hours', HOUR, HOUR],
+  ['minutes', MINUTE, MINUTE],
+];
+
+function span(time) {
+  const length = elapsed(time);
+  const [unit, size] = UNITS.find(([, , from]) => length >= from) ?? ['now', Infinity];
+  return { unit, count: Math.floor(length / size) };
 }
 
-const DISMISSED = {
-  report: 'Report dismissed',
-  photo: 'Photo approved',
-  appeal: 'Suspension kept',
-};
-const DONE = { remove: 'Content removed', suspend: 'Suspended', reverse: 'Decision reversed' };
+export function waited({ createdAt }) {
+  const { unit, count } = span(createdAt);
+  return t(`queue.waited.${unit}`, { count });
+}
 
-export const outcomeOf = ({ action, caseKind }) => DONE[action] ?? DISMISSED[caseKind];
+export function joined({ joinedAt }) {
+  if (!joinedAt) return t('queue.accountDeleted');
+  const { unit, count } = span(joinedAt);
+  return t(`queue.joined.${unit}`, { count });
+}
 
-const CONTENT = {
-  photo: 'Photo',
-  voice: 'Voice clip',
-  bio: 'Bio',
-  name: 'Name',
-  genderLabel: 'Gender description',
-  message: 'Message',
-};
+/** Raids are made of new accounts. */
+export const isEstablished = ({ joinedAt }) => Boolean(joinedAt) && elapsed(joinedAt) > 7 * DAY;
+
+export const earlier = ({ earlierActions, earlierDismissals }) =>
+  dotted(
+    earlierActions && t('queue.earlierActions', { count: earlierActions }),
+    earlierDismissals && t('queue.earlierDismissals', { count: earlierDismissals }),
+  );
+
+export const openBy = (names) =>
+  t('queue.openBy', { names: formatList(names), count: names.length });
+
+/** "Report · 3 reporters · Waiting 2 h" */
+export function caseLine(moderationCase) {
+  const { kind, secondLook, reporters, status, createdAt } = moderationCase;
+  return dotted(
+    secondLook ? t('caseFile.secondLook') : t(`queue.kind.${kind}`),
+    reporters > 1 && t('queue.reporters', { count: reporters }),
+    status === 'open' ? waited(moderationCase) : when(createdAt),
+  );
+}
+
+function outcomeId({ action, reversedAction, caseKind, caseStatus, reversed }) {
+  if (action === 'dismiss')
+    return caseKind === 'appeal' || caseStatus !== 'actioned' || reversed ? caseKind : 'closed';
+  if (action !== 'reverse') return action;
+  if (reversedAction === 'suspend') return caseKind === 'appeal' ? 'granted' : 'lifted';
+  return 'reverse';
+}
+
+export const outcomeOf = (decision) => t(`decisionLog.outcome.${outcomeId(decision)}`);
 
 /** A case's content, each item with a name that tells it from the others: "Photo 2". */
 export const namedContent = (content) =>
   content.map((item) => {
     const alike = content.filter(({ kind }) => kind === item.kind);
-    const number = alike.length > 1 && item.kind !== 'message' ? ` ${alike.indexOf(item) + 1}` : '';
-    return { ...item, name: CONTENT[item.kind] + number };
+    const name = t(`caseFile.content.${item.kind}`);
+    const numbered = alike.length > 1 && item.kind !== 'message';
+    const number = alike.indexOf(item) + 1;
+    return { ...item, name: numbered ? t('caseFile.numbered', { name, number }) : name };
   });

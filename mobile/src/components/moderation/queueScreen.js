@@ -1,117 +1,106 @@
-import { CASE_KINDS } from '@left-leaning-dating/rules';
-import { useState } from 'react';
+import { SECOND } from '@left-leaning-dating/rules';
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCaseCounts, useCases } from '../../store';
-import { space, useTheme } from '../../theme';
-import { AppText } from '../common/appText';
+import { t } from '../../language';
+import { useCaseCounts, useCases, usePreference } from '../../store';
+import { themedStyles } from '../../theme';
 import { BarButton } from '../common/barButton';
-import { Icon } from '../common/icon';
-import { useLargeText } from '../common/largeText';
-import { PagedList } from '../common/pagedList';
-import { Panel } from '../common/panel';
+import { useTwoColumns } from '../common/columnWidth';
+import { OnlineContext } from '../common/offlineBanner';
 import { Screen } from '../common/screen';
-import { Segmented } from '../common/segmented';
-import { Tappable } from '../common/tappable';
-import { CaseTags } from './caseTags';
-import { caseLine, KINDS, reasonsOf } from './caseWords';
+import { useKeys } from '../common/useKeys';
+import { HAS_SHORTCUTS, ShortcutLegend, ShortcutsContext } from './keyboard';
+import { QueueList } from './queueList';
+import { nextReview, Review, reviewOf } from './review';
 
-const ALL = 'all';
-// The server stops counting here.
-const MOST_COUNTED = 1000;
+const LIST_WIDTH = 420;
 
-function kindOptions(counts = {}) {
-  const counted = (label, count) =>
-    count ? `${label} ${count < MOST_COUNTED ? count : '999+'}` : label;
-  return [
-    { value: ALL, label: 'All' },
-    ...CASE_KINDS.map((value) => ({ value, label: counted(KINDS[value].plural, counts[value]) })),
-  ];
-}
-
-function CaseRow({ moderationCase, onPress }) {
-  const { colors } = useTheme();
-  const large = useLargeText();
-  const spoken = [
-    moderationCase.targetName,
-    caseLine(moderationCase),
-    ...reasonsOf(moderationCase),
-  ].join(', ');
-  return (
-    <Tappable aria-label={spoken} onPress={onPress}>
-      <Panel style={styles.row}>
-        {!large && (
-          <Icon
-            name={KINDS[moderationCase.kind].icon}
-            color={moderationCase.underage ? colors.danger : colors.brand}
-          />
-        )}
-        <View style={styles.words}>
-          <View>
-            <AppText bold>{moderationCase.targetName}</AppText>
-            <AppText variant="label" tone="muted">
-              {caseLine(moderationCase)}
-            </AppText>
-          </View>
-          <CaseTags moderationCase={moderationCase} />
-        </View>
-        {!large && <Icon name="chevron-forward" size={18} color={colors.border} />}
-      </Panel>
-    </Tappable>
-  );
-}
-
+/** In a wide window, the case stands beside the queue. */
 export default function QueueScreen({ navigation }) {
-  const [kind, setKind] = useState(ALL);
-  const counts = useCaseCounts();
-  const cases = useCases(kind === ALL ? undefined : kind);
-  // No event tells of a new case, so asking again reads the counts too.
-  const refetch = () => Promise.all([cases.refetch(), counts.refetch()]);
+  const styles = useStyles();
+  const beside = useTwoColumns();
+  const [kind, setKind] = useState(undefined);
+  const polling = { pollingInterval: useIsFocused() ? 30 * SECOND : 0 };
+  const counts = useCaseCounts(polling);
+  const cases = useCases(kind, polling);
+  const list = useRef(null);
+
+  const [review, setReview] = useState(null);
+  if (beside && !review && cases.items.length > 0 && !cases.isFetching)
+    setReview(reviewOf(cases.items.find(({ openBy }) => !openBy.length) ?? cases.items[0]));
+
+  function step(by) {
+    const index = cases.items.findIndex(({ id }) => id === review?.id) + by;
+    if (!cases.items[index]) return;
+    setReview(reviewOf(cases.items[index]));
+    list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }
+
+  const [wantsKeys, setWantsKeys] = usePreference('shortcuts', true);
+  const offersKeys = beside && HAS_SHORTCUTS;
+  useKeys(offersKeys && wantsKeys && { j: () => step(1), k: () => step(-1) });
+
+  const open = (item) =>
+    beside
+      ? setReview(reviewOf(item))
+      : navigation.push('Case', { ...reviewOf(item), inQueue: true, kind });
+
   return (
-    <Screen
-      title="Moderation queue"
-      scroll={false}
-      actions={
-        <BarButton
-          label="Log"
-          spoken="Decision log"
-          onPress={() => navigation.navigate('DecisionLog')}
-        />
-      }
-    >
-      <Segmented
-        label="Kind of case"
-        options={kindOptions(counts.data)}
-        value={kind}
-        onChange={setKind}
-        maxScale={1.5}
-        style={styles.kinds}
-      />
-      <PagedList
-        query={{ ...cases, refetch }}
-        renderItem={({ item }) => (
-          <CaseRow
-            moderationCase={item}
-            onPress={() => navigation.navigate('Case', { id: item.id })}
+    <View style={styles.columns}>
+      <View style={beside ? styles.list : styles.fill}>
+        <Screen
+          title={t('queue.title')}
+          scroll={false}
+          footer={offersKeys && <ShortcutLegend on={wantsKeys} onChange={setWantsKeys} />}
+          actions={
+            <BarButton
+              label={t('decisionLog.short')}
+              spoken={t('decisionLog.title')}
+              onPress={() => navigation.navigate('DecisionLog')}
+            />
+          }
+        >
+          <QueueList
+            {...{ cases, counts, kind }}
+            listRef={list}
+            currentId={beside ? review?.id : undefined}
+            onOpen={open}
+            onKind={(chosen) => {
+              setKind(chosen);
+              setReview(null);
+            }}
           />
-        )}
-        empty={{
-          icon: 'checkmark-done-outline',
-          title: 'All clear',
-          text: 'Nothing here is waiting for a moderator.',
-          action: {
-            label: 'Look again',
-            kind: 'secondary',
-            busy: cases.isFetching,
-            onPress: refetch,
-          },
-        }}
-      />
-    </Screen>
+        </Screen>
+      </View>
+      {beside && (
+        <View style={styles.fill}>
+          {/* The queue's column already says when the app is offline. */}
+          <OnlineContext value>
+            <ShortcutsContext value={offersKeys && wantsKeys}>
+              {review && (
+                <Review
+                  review={review}
+                  back={false}
+                  inQueue
+                  onDone={async (ids) => setReview(await nextReview(cases, review, ids))}
+                  onOpenGroup={() => setReview({ ...review, group: true })}
+                />
+              )}
+            </ShortcutsContext>
+          </OnlineContext>
+        </View>
+      )}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  kinds: { marginHorizontal: space.gutter, marginBottom: space.sm },
-  row: { flexDirection: 'row', gap: space.md },
-  words: { flex: 1, gap: space.sm },
-});
+const useStyles = themedStyles((colors) => ({
+  columns: { flex: 1, flexDirection: 'row', backgroundColor: colors.page },
+  list: {
+    width: LIST_WIDTH,
+    borderRightWidth: StyleSheet.hairlineWidth,
+    borderRightColor: colors.hairline,
+  },
+  fill: { flex: 1 },
+}));

@@ -1,3 +1,4 @@
+import { t } from '../../language';
 import { useDismissNoticeMutation } from '../../store';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
@@ -5,24 +6,16 @@ import { ButtonRow } from '../common/buttonRow';
 import { Notice } from '../common/notice';
 import { toastOutcome } from '../common/toast';
 
-const CONTENT_NAMES = {
-  photo: 'one of your photos',
-  voice: 'your voice clip',
-  bio: 'your bio',
-  name: 'your name',
-  genderLabel: 'your gender description',
-  message: 'one of your messages',
-};
+const TONES = { removed: 'danger', warned: 'danger', held: 'brand' };
 
-/** Tells the member what a moderator removed or restored, and why. */
+/** Tells the member what a moderator decided, and why. */
 export function StaffNotice({ notice: { id, kind, content, note } }) {
   const [dismissNotice, dismissing] = useDismissNoticeMutation();
-  const removed = kind === 'removed';
   return (
     <Notice
-      tone={removed ? 'danger' : 'success'}
+      tone={TONES[kind] ?? 'success'}
       icon="shield-outline"
-      title={`A moderator ${kind} ${CONTENT_NAMES[content]}`}
+      title={kind === 'warned' ? t('notices.warned') : t(`notices.${kind}.${content}`)}
     >
       {note ? (
         <AppText variant="label" tone="soft">
@@ -32,7 +25,7 @@ export function StaffNotice({ notice: { id, kind, content, note } }) {
       <ButtonRow>
         <Button
           compact
-          label="Got it"
+          label={t('notices.gotIt')}
           busy={dismissing.isLoading}
           onPress={() => toastOutcome(dismissNotice(id))}
         />

@@ -1,26 +1,25 @@
-import { LIMITS, REPORT_REASON_LABELS } from '@left-leaning-dating/rules';
+import { LIMITS, REPORT_REASONS } from '@left-leaning-dating/rules';
 import { reportForm } from '@left-leaning-dating/rules/schemas';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { newId } from '../../gateways/ids';
+import { t } from '../../language';
 import { useReportMutation } from '../../store';
 import { Button } from '../common/button';
-import { Chips, optionsOf } from '../common/chips';
+import { Chips } from '../common/chips';
 import { ErrorText, Field } from '../common/field';
 import { LeaveGuard } from '../common/leaveGuard';
 import { useForm } from '../common/useForm';
 
-const EVIDENCE = {
-  card: 'Moderators get a copy of the profile as it is now.',
-  conversation: 'Moderators get a copy of the profile and your latest messages with them.',
-  room: 'Moderators get a copy of this message and those around it.',
-};
-
 export function ReportForm({ subject, onSent }) {
   const [report] = useReportMutation();
+  // Sending again after a lost answer stores nothing twice.
+  const [clientId] = useState(newId);
   const form = useForm({
     initial: { context: subject.context, reason: null, note: '' },
     schema: reportForm,
     async onSubmit(typed) {
-      await report({ ...subject, ...typed }).unwrap();
+      await report({ ...subject, ...typed, clientId }).unwrap();
       onSent();
     },
   });
@@ -28,20 +27,20 @@ export function ReportForm({ subject, onSent }) {
     <>
       <Chips
         single
-        label="What's wrong?"
-        options={optionsOf(REPORT_REASON_LABELS)}
+        label={t('report.reason')}
+        options={REPORT_REASONS.map((value) => ({ value, label: t(`reportReasons.${value}`) }))}
         {...form.choice('reason')}
       />
       <Field
         multiline
-        label="Anything to add? (optional)"
-        hint={EVIDENCE[subject.context]}
+        label={t('report.note')}
+        hint={t(`report.evidence.${subject.context}`)}
         max={LIMITS.note}
         inputStyle={styles.note}
         {...form.field('note')}
       />
       <ErrorText>{form.problem}</ErrorText>
-      <Button label="Send report" busy={form.busy} onPress={form.submit} />
+      <Button label={t('report.send')} busy={form.busy} onPress={form.submit} />
       <LeaveGuard when={form.values.note.trim() !== '' && !form.busy} />
     </>
   );

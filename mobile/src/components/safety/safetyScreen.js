@@ -1,35 +1,34 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
-import { useBlockMutation } from '../../store';
+import { t } from '../../language';
+import { useAccount, useBlockMutation } from '../../store';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
 import { ListRow } from '../common/listRow';
 import { Question, Sheet, SheetFrame } from '../common/sheet';
 import { showToast } from '../common/toast';
 import { ReportForm } from './reportForm';
+import { SpotDecision, StaffMenu } from './staffSteps';
 
 // A browser's transparent route neither keeps the focus nor closes on Escape; its Modal does both.
 const Frame = Platform.OS === 'web' ? Sheet : SheetFrame;
-
-const BLOCK_TEXT =
-  "You won't see each other in decks, likes or rooms, and any conversation closes. They aren't told.";
 
 function Menu({ name, onChoose }) {
   return (
     <>
       <ListRow
         icon="flag-outline"
-        title={`Report ${name}`}
-        text="Ask a moderator to take a look"
-        spoken={`Report ${name}`}
+        title={t('report.person', { name })}
+        text={t('report.about')}
+        spoken={t('report.person', { name })}
         onPress={() => onChoose('report')}
       />
       <ListRow
         danger
         icon="ban-outline"
-        title={`Block ${name}`}
-        text="Stop seeing each other, everywhere"
-        spoken={`Block ${name}`}
+        title={t('report.block.label', { name })}
+        text={t('report.block.about')}
+        spoken={t('report.block.label', { name })}
         onPress={() => onChoose('block')}
       />
     </>
@@ -41,14 +40,14 @@ function BlockOffer({ person, onBlocked, ...question }) {
 
   async function confirm() {
     if ((await block(person.id)).error) return;
-    showToast(`${person.displayName} is blocked. You can undo this in Settings.`);
+    showToast(t('report.block.done', { name: person.displayName }));
     onBlocked();
   }
 
   return (
     <Question
       danger
-      confirmLabel={`Block ${person.displayName}`}
+      confirmLabel={t('report.block.label', { name: person.displayName })}
       busy={isLoading}
       error={error?.message}
       onConfirm={confirm}
@@ -62,11 +61,15 @@ export default function SafetyScreen({ navigation, route }) {
   const { person, context, refId = null, start = 'menu' } = route.params;
   const [step, setStep] = useState(start);
   const name = person.displayName;
+  const isStaff = useAccount().data?.role === 'moderator' && context === 'room';
+  const post = { context, refId };
   const title = {
-    menu: 'Report or block',
-    report: context === 'room' ? 'Report this message' : `Report ${name}`,
-    reported: 'Report sent',
-    block: `Block ${name}?`,
+    menu: isStaff ? t('onTheSpot.title', { name }) : t('report.menu'),
+    report: context === 'room' ? t('report.message') : t('report.person', { name }),
+    reported: t('report.sent'),
+    block: t('report.block.question', { name }),
+    remove: t('onTheSpot.remove.question'),
+    suspend: t('onTheSpot.suspend.question', { name }),
   }[step];
   useAnnounce(title);
 
@@ -78,6 +81,7 @@ export default function SafetyScreen({ navigation, route }) {
 
   return (
     <Frame visible title={title} onClose={onClose}>
+      {step === 'menu' && isStaff && <StaffMenu name={name} post={post} onChoose={setStep} />}
       {step === 'menu' && <Menu name={name} onChoose={setStep} />}
       {step === 'report' && (
         <ReportForm
@@ -87,15 +91,14 @@ export default function SafetyScreen({ navigation, route }) {
       )}
       {step === 'reported' && (
         <>
-          <AppText>Thank you. A moderator will look, and won&apos;t say who reported.</AppText>
-          <BlockOffer
-            {...offer}
-            text={`You can also block them. ${BLOCK_TEXT}`}
-            cancelLabel="Done"
-          />
+          <AppText>{t('report.thanks')}</AppText>
+          <BlockOffer {...offer} text={t('report.block.alsoText')} cancelLabel={t('report.done')} />
         </>
       )}
-      {step === 'block' && <BlockOffer {...offer} text={BLOCK_TEXT} />}
+      {step === 'block' && <BlockOffer {...offer} text={t('report.block.text')} />}
+      {(step === 'remove' || step === 'suspend') && (
+        <SpotDecision action={step} post={post} onClose={onClose} />
+      )}
     </Frame>
   );
 }

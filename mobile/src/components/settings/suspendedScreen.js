@@ -1,5 +1,6 @@
 import { LIMITS, MINUTE } from '@left-leaning-dating/rules';
 import { appealForm } from '@left-leaning-dating/rules/schemas';
+import { t } from '../../language';
 import { useAccount, useAppealMutation, usePreference } from '../../store';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
@@ -10,13 +11,6 @@ import { Panel } from '../common/panel';
 import { Screen } from '../common/screen';
 import { useForm } from '../common/useForm';
 import { AccountPanel } from './accountPanel';
-
-const TITLE = 'Account suspended';
-
-const APPEAL_STATES = {
-  open: 'Your appeal is with our moderators. Their answer will appear here.',
-  dismissed: 'A moderator read your appeal, and the suspension stays.',
-};
 
 function AppealForm() {
   const [appeal] = useAppealMutation();
@@ -32,34 +26,32 @@ function AppealForm() {
     <>
       <Field
         multiline
-        label="Why should we look again?"
-        hint="You can appeal once."
+        label={t('suspended.why')}
+        hint={t('suspended.once')}
         max={LIMITS.note}
         {...form.field('text')}
       />
       <ErrorText>{form.problem}</ErrorText>
-      <Button label="Send appeal" busy={form.busy} onPress={send} />
+      <Button label={t('suspended.send')} busy={form.busy} onPress={send} />
     </>
   );
 }
 
-export default function SuspendedScreen({ account: { email, suspension } }) {
+export default function SuspendedScreen({ account: { email, suspension, notices } }) {
   // A suspended member has no socket to hear of a reversal.
   useAccount({ pollingInterval: MINUTE });
-  const appealState = APPEAL_STATES[suspension?.appeal];
-  useAnnounce(appealState ?? TITLE);
+  const appealState = suspension?.appeal && t(`suspended.appealState.${suspension.appeal}`);
+  useAnnounce(appealState ?? t('suspended.title'));
   return (
-    <Screen title={TITLE} back={false}>
-      <AppText tone="soft">
-        A moderator suspended your account. Your profile is hidden and your conversations are
-        closed.
-      </AppText>
+    <Screen title={t('suspended.title')} back={false}>
+      <AppText tone="soft">{t('suspended.text')}</AppText>
+      {notices.some(({ kind }) => kind === 'granted') && <Notice>{t('suspended.another')}</Notice>}
       {suspension?.note ? (
-        <Notice tone="danger" title="The reason">
+        <Notice tone="danger" title={t('suspended.reason')}>
           {suspension.note}
         </Notice>
       ) : null}
-      <Panel title="Appeal">
+      <Panel title={t('suspended.appeal')}>
         {appealState ? <AppText tone="soft">{appealState}</AppText> : <AppealForm />}
       </Panel>
       <AccountPanel email={email} />

@@ -1,0 +1,56 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { t } from '../../language';
+import { space, useTheme } from '../../theme';
+import { Button } from '../common/button';
+import { Tag } from '../common/chips';
+import { Icon } from '../common/icon';
+import { useLargeText } from '../common/largeText';
+import { Panel } from '../common/panel';
+import { Tappable } from '../common/tappable';
+import { CaseSummary, spokenSummary } from './caseSummary';
+import { isEstablished } from './caseWords';
+
+/** One case of a group, to tick or to leave out. */
+export const GroupMember = memo(function GroupMember({ moderationCase, chosen, onTick, onOpen }) {
+  const { colors } = useTheme();
+  const large = useLargeText();
+  return (
+    <Panel style={styles.member}>
+      <Tappable
+        role="checkbox"
+        aria-checked={chosen}
+        aria-label={spokenSummary(moderationCase)}
+        onPress={() => onTick(moderationCase, !chosen)}
+        style={[styles.tick, !large && styles.beside]}
+      >
+        <Icon
+          name={chosen ? 'checkbox' : 'square-outline'}
+          size={26}
+          color={chosen ? colors.brand : colors.border}
+        />
+        <CaseSummary
+          moderationCase={moderationCase}
+          tag={
+            isEstablished(moderationCase) && <Tag tone="success" label={t('group.established')} />
+          }
+        />
+      </Tappable>
+      <Button
+        compact
+        kind="ghost"
+        label={t('decisionLog.seeCase')}
+        spoken={t('group.seeCaseOf', { name: moderationCase.targetName })}
+        onPress={() => onOpen(moderationCase.id)}
+        style={styles.open}
+      />
+    </Panel>
+  );
+});
+
+const styles = StyleSheet.create({
+  member: { gap: 0, paddingBottom: space.xs },
+  tick: { gap: space.sm },
+  beside: { flexDirection: 'row' },
+  open: { alignSelf: 'flex-end' },
+});
