@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { ok } from '../backend/test/support/client.js';
 import { qrPicture } from '../backend/test/support/pictures.js';
+import { uploadChecked } from '../backend/test/support/uploads.js';
 import { control, fill, see, tap } from './support/controls.js';
 import { dealtName } from './support/deck.js';
 import { checkScreen, eventually, startStage } from './support/index.js';
@@ -35,12 +36,24 @@ test('a photo with a QR code is held, and approving it opens its owner’s deck'
       .evaluate((it) => getComputedStyle(it).filter);
   await eventually(blur, 'blur(40px)');
   await checkScreen(staff, 'case-photo');
-  await tap(staff, 'Show photo');
+  await tap(staff, 'Show Photo');
   await eventually(blur, 'none');
   await tap(staff, 'Approve');
   await tap(staff, 'Yes, approve');
   await see(staff, 'All clear');
   assert.equal(await dealtName(phone, 1), 'Morgan');
+  await tap(phone, /^You/, 'tab');
+  await see(phone, 'A moderator approved one of your photos');
+
+  const { id } = await uploadChecked(world, owner, qrPicture(2));
+  await tap(staff, 'Look again');
+  await tap(staff, /^Quinn, Photo/);
+  await tap(staff, 'Remove');
+  await ok(owner.delete(`/media/${id}`));
+  await tap(staff, 'Yes, remove');
+  await see(staff, 'Nothing left to decide');
+  await tap(staff, 'Next case');
+  await see(staff, 'All clear');
 });
 
 test('a reported conversation ends in a suspension, which an appeal lifts', async () => {
@@ -75,15 +88,27 @@ test('a reported conversation ends in a suspension, which an appeal lifts', asyn
   await see(staff, 'Send me money or else.');
   await see(staff, 'He threatened me.');
   await checkScreen(staff, 'case-report');
-  await tap(staff, /^Remove message: Send me money/);
+  await tap(staff, /^Remove Message: Send me money/);
   await control(staff, 'Yes, remove').waitFor();
   await checkScreen(staff, 'case-remove');
-  await tap(staff, 'Cancel');
+  await tap(staff, 'Yes, remove');
+  await control(staff, 'Close case').waitFor();
   await tap(staff, 'Suspend');
-  await fill(staff, /^Reason, for the member/, 'Threats are not allowed.');
+  await fill(staff, /^Note, for the member/, 'Threats are not allowed.');
   await checkScreen(staff, 'case-confirm');
+
+  const late = { targetUserId: troy.id, context: 'card', reason: 'underage', note: 'In school.' };
+  await ok(rae.post('/reports', late));
+  await tap(staff, 'Yes, suspend');
+  await see(staff, 'This case has changed');
+  await see(staff, 'In school.');
+  assert.equal((await ok(troy.get('/account'))).status, 'active');
+  await checkScreen(staff, 'case-changed');
+  await tap(staff, 'Suspend');
+  await tap(staff, 'Harassment', 'radio');
   await tap(staff, 'Yes, suspend');
 
+  await see(accused, 'Everyone should feel safe here');
   await see(accused, 'Threats are not allowed.');
   await accused.getByRole('textbox').fill('My account was stolen.');
   await tap(accused, /appeal/i);
@@ -98,9 +123,11 @@ test('a reported conversation ends in a suspension, which an appeal lifts', asyn
   await tap(staff, 'Yes, lift suspension');
   await see(staff, 'All clear');
   await tap(staff, 'Decision log');
-  await control(staff, `See case: Decision reversed, ${UNBROKEN_NAME}`).waitFor();
+  await control(staff, `See case: Appeal granted, ${UNBROKEN_NAME}`).waitFor();
   await checkScreen(staff, 'decision-log');
 
   await accused.reload();
-  await control(accused, 'Filters').waitFor();
+  await tap(accused, /^You/, 'tab');
+  await see(accused, 'A moderator granted your appeal');
+  await checkScreen(accused, 'staff-notices');
 });

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { DAY } from '@left-leaning-dating/rules';
 import { ok, outcome } from './support/client.js';
-import { moderatorIn } from './support/staff.js';
+import { moderatorIn, reportCard } from './support/staff.js';
 import { onBothEngines } from './support/world.js';
 
-onBothEngines('ideas', {}, (world) => {
+onBothEngines('ideas', { limits: { ideas: 7, votes: 3 } }, (world) => {
   test('each member has one vote, the most voted come first, and hidden ones are for staff only', async () => {
     const [a, b] = await world.members(2);
     const staff = await moderatorIn(world);
@@ -28,5 +29,86 @@ onBothEngines('ideas', {}, (world) => {
     await ok(staff.patch(`/ideas/${other.id}`, { status: 'hidden' }));
     assert.deepEqual([(await board(b)).length, (await board(staff)).length], [1, 2]);
     assert.equal(await outcome(b.put(`/ideas/${other.id}/vote`)), 'not_found');
+  });
+
+  const post = (member, title, more) => ok(member.post('/ideas', { title, ...more }));
+  const boardOf = async (member, ...ideas) =>
+    (await ok(member.get('/ideas'))).items
+      .filter(({ id }) => ideas.some((idea) => idea.id === id))
+      .map(({ title, votes }) => `${title} ${votes}`);
+
+  test('posting and voting need a profile and have limits, which a repeat does not spend', async () => {
+    const [newcomer, member] = [await world.member({ profile: false }), await world.member()];
+    const repeat = () => post(member, 'Once', { clientId: 'draft' });
+    const [idea, again] = await Promise.all([repeat(), repeat()]);
+    assert.deepEqual(again, idea);
+    assert.equal(await outcome(newcomer.post('/ideas', { title: 'Hi' })), 'profile_needed');
+    assert.equal(await outcome(newcomer.put(`/ideas/${idea.id}/vote`)), 'profile_needed');
+
+    const more = [];
+    for (const title of ['2', '3', '4', '5']) more.push(await post(member, title));
+    await assert.rejects(post(member, '6'), /rate_limited/);
+    assert.deepEqual(await repeat(), idea);
+    world.clock.advance(DAY);
+    for (const title of ['6', '7']) await post(member, title);
+    await assert.rejects(post(member, '8'), /limit_reached/);
+
+    const votes = [];
+    for (const { id } of [...more, more[0]])
+      votes.push(await outcome(member.put(`/ideas/${id}/vote`)));
+    assert.deepEqual(votes, ['ok', 'ok', 'ok', 'limit_reached', 'ok']);
+  });
+
+  test('a built idea leaves the top, and a suspended member’s ideas and votes leave the board', async () => {
+    const [author, spammer] = await world.members(2);
+    const staff = await moderatorIn(world);
+    const ideas = [
+      await post(author, 'Old'),
+      await post(author, 'New'),
+      await post(spammer, 'Spam'),
+    ];
+    for (const voter of [author, spammer]) await ok(voter.put(`/ideas/${ideas[0].id}/vote`));
+    await ok(spammer.put(`/ideas/${ideas[1].id}/vote`));
+    await ok(staff.patch(`/ideas/${ideas[0].id}`, { status: 'built' }));
+    const whole = ['New 1', 'Spam 0', 'Old 2'];
+    assert.deepEqual(await boardOf(author, ...ideas), whole);
+
+    const suspend = async () => {
+      await reportCard(author, spammer);
+      return staff.ruleOn(spammer, { action: 'suspend' });
+    };
+    const suspensions = [await suspend(), await suspend()];
+    assert.deepEqual(await boardOf(author, ...ideas), ['New 0', 'Old 1']);
+    for (const { id } of suspensions) await ok(staff.reverse(id));
+    assert.deepEqual(await boardOf(author, ...ideas), whole);
+    await suspend();
+    await ok(spammer.delete('/account', { confirm: 'DELETE' }));
+    assert.deepEqual(await boardOf(author, ...ideas), ['New 0', 'Old 1']);
+  });
+
+  test('an idea is reported without learning its author, and removed and restored through the log', async () => {
+    const [author, reporter] = await world.members(2);
+    const staff = await moderatorIn(world);
+    const idea = await post(author, 'Rude', { text: 'Very rude' });
+    await ok(staff.patch(`/ideas/${idea.id}`, { status: 'planned' }));
+    await ok(reporter.post('/reports', { context: 'idea', refId: idea.id, reason: 'harassment' }));
+    assert.doesNotMatch(
+      JSON.stringify(await ok(reporter.get('/account/export'))),
+      RegExp(author.id),
+    );
+    const asStaff = async () =>
+      (await ok(staff.get('/ideas'))).items.find(({ id }) => id === idea.id);
+    assert.deepEqual((await asStaff()).author, { id: author.id, displayName: author.displayName });
+    assert.equal((await staff.caseAbout(author)).reports[0].idea.text, 'Rude\nVery rude');
+
+    const removal = await staff.ruleOn(author, { action: 'remove' });
+    assert.deepEqual(await boardOf(reporter, idea), []);
+    assert.equal((await ok(author.get('/account'))).notices[0].content, 'idea');
+    await ok(staff.reverse(removal.id));
+    assert.equal((await asStaff()).status, 'planned');
+
+    for (const status of ['hidden', 'open']) await ok(staff.patch(`/ideas/${idea.id}`, { status }));
+    const { history } = await staff.read(removal.caseId);
+    assert.equal(String(history.map(({ action }) => action)), 'reverse,remove,reverse,remove');
   });
 });

@@ -12,6 +12,19 @@ export const reportCard = (reporter, target, more) =>
     }),
   );
 
+export const RAID_TEXT = 'This place is finished. Join the real movement at example.org/join';
+
+/** Has the member join a room and post each text. Gives the messages. */
+export async function postInRoom(member, roomId, ...texts) {
+  const link = await member.socket();
+  await link.ask({ type: 'room.join', roomId });
+  const answers = await Promise.all(
+    texts.map((text) => link.ask({ type: 'message.send', roomId, text })),
+  );
+  await link.close();
+  return answers.map(({ message }) => message);
+}
+
 /** A moderator, with short ways to work the queue. */
 export async function moderatorIn(world) {
   const member = await world.member();

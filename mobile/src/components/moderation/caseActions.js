@@ -62,10 +62,10 @@ const forAppeal = ({ suspensionId, suspensions }) => [
   dismissal('keep'),
 ];
 
+const BY_KIND = { report: forReport, photo: forPhoto, appeal: forAppeal };
+
 export const actionsFor = (moderationCase) =>
-  ({ report: forReport, photo: forPhoto, appeal: forAppeal })
-    [moderationCase.kind](moderationCase)
-    .filter(Boolean);
+  BY_KIND[moderationCase.kind](moderationCase).filter(Boolean);
 
 export function actionsForGroup(kind) {
   const reasons = kind === 'photo' ? PHOTO_REASONS : REPORT_CASE_REASONS;

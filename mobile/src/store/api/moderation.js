@@ -31,3 +31,11 @@ export const moderationApi = api.injectEndpoints({
     reverseDecision: post(build, (id) => `decisions/${id}/reversal`),
   }),
 });
+
+export const {
+  useDecideCaseMutation,
+  useDecidePostMutation,
+  useDecideTogetherMutation,
+  useGatherCopiesMutation,
+  useReverseDecisionMutation,
+} = moderationApi;

@@ -8,14 +8,6 @@ import { useList, useRead } from './reads';
 
 const { endpoints } = moderationApi;
 
-export const {
-  useDecideCaseMutation,
-  useDecidePostMutation,
-  useDecideTogetherMutation,
-  useGatherCopiesMutation,
-  useReverseDecisionMutation,
-} = moderationApi;
-
 export const useCaseCounts = (options) =>
   useRead(endpoints.caseCounts, undefined, { fresh: true, ...options });
 export const useCase = (id) => useRead(endpoints.case, id, { fresh: true });
