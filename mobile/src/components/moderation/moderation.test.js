@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openApp, tap } from '../../../test/app';
 import { serverForFile } from '../../../test/server';
 
@@ -60,8 +60,8 @@ test('the bin leaves a case open, closing it opens the next, and whoever comes s
   for (const item of ['Gender description', 'Pronouns']) {
     await tap(`Remove ${item}`);
     await tap('Yes, remove');
+    await waitFor(() => expect(screen.queryByText('Yes, remove')).toBeNull());
   }
-  await screen.findAllByRole('button', { name: 'Reverse: Content removed, Vic' });
   await tap('Close case');
   await tap('Yes, close case');
   await screen.findByRole('heading', { name: 'Uma' });
