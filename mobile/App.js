@@ -8,6 +8,7 @@ import { useColorScheme, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch } from 'react-redux';
 import { useAnnounce } from './src/components/common/announce';
+import { useColumnWidth } from './src/components/common/columnWidth';
 import { CrashBoundary } from './src/components/common/crashBoundary';
 import { KeyboardProvider } from './src/components/common/keyboard';
 import { OnlineContext } from './src/components/common/offlineBanner';
@@ -16,14 +17,7 @@ import { reportCrash } from './src/gateways/crash';
 import { startLanguage, t, useReader } from './src/language';
 import { RootStack } from './src/navigation/rootStack';
 import { appStore, dropCache, useOffline, useSession } from './src/store';
-import {
-  COLUMN_WIDTH,
-  DISPLAY_FONT,
-  ThemeContext,
-  themedStyles,
-  THEMES,
-  useTheme,
-} from './src/theme';
+import { DISPLAY_FONT, ThemeContext, themedStyles, THEMES, useTheme } from './src/theme';
 
 preventAutoHideAsync();
 
@@ -38,6 +32,7 @@ function Shell() {
   const dispatch = useDispatch();
   const { phase } = useSession();
   const offline = useOffline();
+  const maxWidth = useColumnWidth();
   const worded = Boolean(useReader());
   const ready = worded && phase !== 'starting' && Boolean(fontsLoaded || fontError);
 
@@ -50,7 +45,7 @@ function Shell() {
   return (
     <OnlineContext value={!offline}>
       <StatusBar style={dark ? 'light' : 'dark'} />
-      <View role="main" style={styles.column}>
+      <View role="main" style={[styles.column, { maxWidth }]}>
         <CrashBoundary onCrash={reportCrash} onRetry={() => dispatch(dropCache())}>
           {ready && <RootStack />}
         </CrashBoundary>
@@ -88,7 +83,6 @@ const useStyles = themedStyles((colors) => ({
     flex: 1,
     alignSelf: 'center',
     width: '100%',
-    maxWidth: COLUMN_WIDTH,
     overflow: 'hidden',
     backgroundColor: colors.page,
   },

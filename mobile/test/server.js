@@ -11,6 +11,7 @@ const WORLD_CALLS = [
   'advance',
   'retireRoom',
   'file',
+  'scoreNextPhoto',
 ];
 
 /**

@@ -2,9 +2,11 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { mock } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { retireRoom } from '../../backend/app/services/operator/operator.js';
 import * as pictureMakers from '../../backend/test/support/pictures.js';
+import { HARMLESS_SIGNALS } from '../../backend/test/support/uploads.js';
 import { startWorld } from '../../backend/test/support/world.js';
 
 const world = await startWorld(JSON.parse(process.argv[2]));
@@ -40,6 +42,11 @@ const CALLS = {
     return pathToFileURL(name).href;
   },
   retireRoom: async (id) => void (await retireRoom(world.ctx, id)),
+  /** Has the checker give these scores to the next photo. */
+  scoreNextPhoto(scores) {
+    const inspect = async () => ({ ...HARMLESS_SIGNALS, ...scores });
+    mock.method(world.ctx.checker, 'inspect', inspect, { times: 1 });
+  },
   advance: (ms) => void world.clock.advance(ms),
   restart: async () => void (await world.restart()),
 };

@@ -26,13 +26,22 @@ export {
   useRequestCodeMutation,
   useVerifyCodeMutation,
 } from './api/entry';
+export { useBlockMutation, useReportMutation, useUnblockMutation } from './api/safety';
 export {
-  useBlockMutation,
   useDecideCaseMutation,
-  useReportMutation,
+  useDecidePostMutation,
+  useDecideTogetherMutation,
+  useGatherCopiesMutation,
   useReverseDecisionMutation,
-  useUnblockMutation,
-} from './api/safety';
+} from './api/moderation';
+export {
+  useCase,
+  useCaseCounts,
+  useCaseGroup,
+  useCases,
+  useDecisions,
+  useOtherViewers,
+} from './hooks/moderation';
 export { useRestrictRoomMutation } from './api/rooms';
 export { useDrawableCard, useLikeCounts, useStateName, useSwipes } from './hooks/cards';
 export { useDeck, useLikes } from './hooks/deck';
@@ -48,11 +57,7 @@ export {
 export {
   useAccount,
   useBlocks,
-  useCase,
-  useCaseCounts,
-  useCases,
   useConfig,
-  useDecisions,
   useFilters,
   useOwnCard,
   usePasses,

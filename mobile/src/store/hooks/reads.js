@@ -72,12 +72,6 @@ export const usePasses = (mode, options) => useList(deckApi.endpoints.passes, mo
 export const useBlocks = (options) => useList(safetyApi.endpoints.blocks, undefined, options);
 export const useRooms = (options) => useList(chatsApi.endpoints.rooms, undefined, options);
 
-// No event tells of changes to these.
+// No event tells of changes to a card.
 export const usePerson = ({ id, mode }, options) =>
   useRead(deckApi.endpoints.person, { id, mode }, { fresh: true, ...options });
-export const useCaseCounts = (options) =>
-  useRead(safetyApi.endpoints.caseCounts, undefined, { fresh: true, ...options });
-export const useCase = (id, options) =>
-  useRead(safetyApi.endpoints.case, id, { fresh: true, ...options });
-export const useCases = (kind, options) => useList(safetyApi.endpoints.cases, kind, options);
-export const useDecisions = (options) => useList(safetyApi.endpoints.decisions, undefined, options);
