@@ -6,9 +6,11 @@ import { CHANNEL, GAP, LEAVING, Relay, notify, pieceReader } from './relay.js';
 
 const RETRY_MS = 500;
 const PROBE_MS = 10_000;
-const BEAT_MS = 2000;
+const BEAT_MS = 1000;
 /** A node unheard for this many of our own beats has died, perhaps between a commit and its relay. */
-const SILENT_BEATS = 5;
+const SILENT_BEATS = 10;
+/** A node that has listened for this many beats, and heard of no other, relays nothing until it does. */
+const LONELY_BEATS = 3;
 
 /** These change who hears what, so every node must get them in the order of their commits. */
 const changesAudience = ({ membership, sight, end }) => membership || sight || end;
@@ -28,6 +30,7 @@ export class PostgresEvents extends LocalEvents {
   #closed = false;
   /** Each other node, with the number of beats since it was last heard. */
   #silences = new Map();
+  #beatsListened = 0;
 
   constructor(url, db, { beatMs = BEAT_MS } = {}) {
     super();
@@ -39,11 +42,16 @@ export class PostgresEvents extends LocalEvents {
   async publish(db, ...events) {
     super.publish(db, ...events);
     if (events.some(changesAudience)) await notify(db, this.#node, events);
-    else db.afterCommit(() => this.#relay.add(events));
+    else db.afterCommit(() => this.#isAlone || this.#relay.add(events));
+  }
+
+  get #isAlone() {
+    return this.#beatsListened > LONELY_BEATS && !this.#silences.size;
   }
 
   #beat() {
     this.#relay.add([]);
+    if (this.#client) this.#beatsListened += 1;
     for (const [node, beats] of this.#silences) this.#silences.set(node, beats + 1);
     const dead = [...this.#silences].filter(([, beats]) => beats > SILENT_BEATS);
     for (const [node] of dead) this.#silences.delete(node);
@@ -85,6 +93,8 @@ export class PostgresEvents extends LocalEvents {
 
   #lose(client) {
     if (client !== this.#client) return;
+    // Another node may have started while this link was dead without showing it.
+    if (this.#isAlone) this.#relay.add([GAP]);
     this.#drop();
     this.emit('gap');
     this.#retry();
@@ -106,6 +116,7 @@ export class PostgresEvents extends LocalEvents {
     const client = this.#client;
     this.#client = undefined;
     this.#silences.clear();
+    this.#beatsListened = 0;
     clearInterval(this.#timer);
     return client?.end();
   }

@@ -62,3 +62,20 @@ test('a node that stops first sends what it holds', { skip }, async (t) => {
   await speaker.close();
   assert.deepEqual(await next(), { frame: 'last' });
 });
+
+test('a node that was alone relays again as soon as another starts', { skip }, async (t) => {
+  t.mock.timers.enable({ apis: ['setInterval'] });
+  const { url, drop } = await freshPostgres();
+  const db = await openDatabase({ databaseUrl: url });
+  const [first, second] = [1, 2].map(() => new PostgresEvents(url, db));
+  t.after(() => Promise.all([first.close(), second.close()]).then(() => db.close().then(drop)));
+  await first.listen();
+  t.mock.timers.tick(5000);
+  await second.listen();
+  await Promise.all([once(first, 'event'), second.publish(db, { frame: 'hello' })]);
+  const [[heard]] = await Promise.all([
+    once(second, 'event'),
+    first.publish(db, { frame: 'back' }),
+  ]);
+  assert.deepEqual(heard, { frame: 'back' });
+});
