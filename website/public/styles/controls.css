@@ -84,6 +84,7 @@ label {
 input,
 textarea,
 select {
+  max-width: 100%;
   padding: 10px 12px;
   border: 1px solid var(--border);
   background: var(--card);
@@ -118,9 +119,18 @@ textarea {
   margin-top: 16px;
 }
 
-member-gate {
-  display: block;
+dialog {
+  width: 30rem;
+  border: 0;
+  color: inherit;
 }
+dialog::backdrop {
+  background: rgb(4 3 10 / 60%);
+}
+dialog select {
+  width: 100%;
+}
+
 .sign-in {
   max-width: 30rem;
 }

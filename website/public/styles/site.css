@@ -8,20 +8,27 @@
 }
 
 :root {
-  --brand: #6c5ce7;
-  --brand-dark: #5849c2;
-  --tint: #ebe7fb;
-  --pink: #e84393;
-  --text: #1a1a2e;
-  --soft: #4a4a68;
-  --page: #fafafa;
-  --card: #fff;
-  --hairline: #e0e0e0;
-  --border: #8a8aa0;
-  --danger: #dc2626;
-  --success: #15803d;
+  color-scheme: light dark;
+  --brand: light-dark(#6c5ce7, #a79bff);
+  --brand-dark: light-dark(#5849c2, #c0b8ff);
+  --tint: light-dark(#ebe7fb, #2c2750);
+  --pink: light-dark(#e84393, #f06ba8);
+  --text: light-dark(#1a1a2e, #f1f0f8);
+  --soft: light-dark(#4a4a68, #c7c5da);
+  --page: light-dark(#fafafa, #12111c);
+  --card: light-dark(#fff, #1e1c2d);
+  --hairline: light-dark(#e0e0e0, #37344b);
+  --border: light-dark(#8a8aa0, #807d9a);
+  --danger: light-dark(#dc2626, #ff8a8a);
+  --success: light-dark(#15803d, #6fdc98);
   --card-shadow: 0 2px 8px rgb(0 0 0 / 10%);
   --raised-shadow: 0 12px 32px rgb(26 26 46 / 20%);
+}
+:root[data-theme='light'] {
+  color-scheme: light;
+}
+:root[data-theme='dark'] {
+  color-scheme: dark;
 }
 
 * {
@@ -77,6 +84,7 @@ a {
   color: var(--brand-dark);
 }
 strong,
+b,
 dt {
   color: var(--text);
   font-weight: 600;
@@ -125,21 +133,22 @@ dd {
   padding-bottom: 12px;
 }
 
-site-header,
-site-footer {
-  display: block;
+header,
+footer {
   background: var(--card);
 }
-site-header {
-  min-height: 65px;
+header {
+  padding-block: 10px;
   border-bottom: 1px solid var(--hairline);
 }
-site-footer {
+footer {
+  padding-block: 20px;
   border-top: 1px solid var(--hairline);
   font-size: 0.875rem;
 }
-header,
-footer,
+.bar,
+.choices,
+.choices label,
 nav {
   display: flex;
   flex-wrap: wrap;
@@ -147,17 +156,20 @@ nav {
   justify-content: space-between;
   column-gap: 24px;
 }
-header {
-  padding-block: 10px;
-}
-footer {
-  padding-block: 20px;
-}
 footer nav {
   justify-content: flex-start;
 }
 footer p {
   margin: 0;
+}
+.choices {
+  width: 100%;
+  margin-top: 8px;
+}
+.choices label {
+  max-width: 100%;
+  margin: 0;
+  column-gap: 12px;
 }
 .brand,
 nav a {
@@ -194,7 +206,7 @@ nav a[aria-current] {
   header nav a:last-child {
     display: none;
   }
-  header {
+  header .bar {
     column-gap: 8px;
   }
 }

@@ -1,3 +1,5 @@
+import { language, say } from './words.js';
+
 // The session lasts for this tab only: the website is often opened on a shared computer.
 const TOKEN_KEY = 'site-session';
 
@@ -7,11 +9,12 @@ export const session = Object.assign(new EventTarget(), {
   forget: () => sessionStorage.removeItem(TOKEN_KEY),
 });
 
-const UNREACHABLE = {
-  message: 'We could not reach the server. Check your connection and try again.',
-};
+const UNREACHABLE = { message: say('unreachable') };
 
-const refusal = ({ message, ...details }) => Object.assign(new Error(message), details);
+export const refusal = ({ message, ...details }) => Object.assign(new Error(message), details);
+
+/** Unguessable. Not `randomUUID`, which a page served over plain HTTP lacks. */
+export const newId = () => crypto.getRandomValues(new Uint32Array(4)).join('-');
 
 /** Resolves to the answer, or throws an error whose `message` and `fields` are fit to show. */
 export async function api(method, path, body) {
@@ -21,6 +24,7 @@ export async function api(method, path, body) {
     response = await fetch(path, {
       method,
       headers: {
+        'accept-language': language,
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body && { 'content-type': 'application/json' }),
       },
@@ -38,6 +42,3 @@ export async function api(method, path, body) {
   }
   throw refusal(answer.error ?? UNREACHABLE);
 }
-
-/** Null when the server cannot be reached: every page still reads without it. */
-export const serverConfig = api('GET', '/config').catch(() => null);

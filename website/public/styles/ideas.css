@@ -67,6 +67,26 @@
   background: var(--brand);
   color: var(--card);
 }
+.idea h2,
+.text,
+[data-idea] {
+  /* A pile of combining marks would be drawn over other ideas. */
+  overflow-y: clip;
+}
+[data-idea] {
+  color: var(--text);
+  font-weight: 600;
+}
+.author {
+  margin: 4px 0 0;
+  font-size: 0.875rem;
+}
+.button.flag {
+  display: flex;
+  padding-inline: 0;
+  font-size: 0.875rem;
+  text-align: start;
+}
 .staff {
   display: flex;
   flex-wrap: wrap;
@@ -75,7 +95,7 @@
 }
 
 @media (min-width: 800px) {
-  .board {
+  .board:has(> form:not([hidden])) {
     grid-template-columns: 20rem minmax(0, 1fr);
   }
 }
