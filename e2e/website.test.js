@@ -167,3 +167,39 @@ test('a member deletes their account on the website by typing DELETE', async () 
   await page.getByText('Your account is deleted').waitFor();
   assert.equal((await member.get('/account')).status, 401);
 });
+
+test('a lost answer stores an idea once; it is reported, and its suspended author gets no form', async () => {
+  const [author, reader, moderator] = await Promise.all([newMember(), newMember(), newMember()]);
+  await world.promote(moderator);
+  const title = 'Cheap followers';
+  const authorPage = await openBoard(author);
+  await authorPage.getByLabel('Title').fill(title);
+  await authorPage.getByRole('listitem').first().waitFor();
+  const loseAnswer = (route) => route.fetch().then(() => route.abort());
+  await authorPage.route('**/ideas', loseAnswer, { times: 1 });
+  await press(authorPage, 'Add idea');
+  await authorPage.getByText('could not reach the server').waitFor();
+  await press(authorPage, 'Add idea');
+  await row(authorPage, title).waitFor();
+  assert.equal(await row(authorPage, title).getByRole('button', { name: 'Report' }).count(), 0);
+
+  const page = await openBoard(reader);
+  await eventually(() => row(page, title).count(), 1);
+  await press(row(page, title), 'Report');
+  await press(page, 'Send report');
+  await page.getByText('Choose a reason').waitFor();
+  await checkScreen(page, 'site-report');
+  await page.getByRole('dialog').getByLabel('Reason').selectOption('fake');
+  await press(page, 'Send report');
+  await row(page, title).getByText('A moderator will look at it').waitFor();
+  assert.equal((await moderator.get('/moderation/cases?kind=report')).body.items.length, 1);
+
+  const staffPage = await openBoard(moderator);
+  await press(row(staffPage, title), 'Suspend the author');
+  await staffPage.getByRole('dialog').getByLabel('Reason').selectOption({ index: 1 });
+  await press(staffPage.getByRole('dialog'), 'Suspend');
+  await eventually(() => row(staffPage, title).count(), 0);
+  await authorPage.reload();
+  await authorPage.getByText('Your account is suspended').waitFor();
+  assert.equal(await authorPage.getByLabel('Title').isVisible(), false);
+});

@@ -1,5 +1,5 @@
 import { APP_NAME, LANGUAGES, languageName } from '@left-leaning-dating/rules';
-import { html } from './markup.js';
+import { html, RAW } from './markup.js';
 
 const THEMES = ['system', 'light', 'dark'];
 
@@ -23,8 +23,7 @@ function choices({ say, language }, name) {
 }
 
 /** The scripts' own words, as data that no browser runs. */
-const scriptWords = ({ t }) =>
-  JSON.stringify(t('site.scripts', { returnObjects: true })).replaceAll('<', '\\u003c');
+const scriptWords = ({ t }) => JSON.stringify(t('site.scripts', RAW)).replaceAll('<', '\\u003c');
 
 /** The head, header and footer around the page called `name`. */
 export function layout(tools, name, { title, description, style, script, main }) {

@@ -5,6 +5,9 @@
 export const html = (parts, ...values) =>
   String.raw({ raw: parts }, ...values.map((value) => [value || ''].flat().join('')));
 
+/** i18next's options for a whole section, as it is written. */
+export const RAW = { returnObjects: true, skipInterpolation: true };
+
 function contactLink(contact) {
   const href = /^[^\s@/]+@[^\s@]+$/.test(contact) ? `mailto:${contact}` : contact;
   return /^(mailto|https?):\S+$/.test(href) ? encodeURI(href).replaceAll('%25', '%') : null;
@@ -43,7 +46,7 @@ export function pageTools({ t, language, chosen, operator }) {
 
   /** Each entry of a section, in the catalogue's order, as `draw(key)` gives it. */
   const each = (section, draw) =>
-    Object.keys(t(section, { returnObjects: true })).map((name) => draw(`${section}.${name}`));
+    Object.keys(t(section, RAW)).map((name) => draw(`${section}.${name}`));
 
   return {
     t,

@@ -13,6 +13,8 @@ export async function loadTranslator(language, locale = usualLocale(language)) {
     // React and the site's templates escape for themselves, and mail is plain text.
     interpolation: { escapeValue: false },
     saveMissing: true,
+    missingInterpolationHandler: (text, [slot]) =>
+      console.error(`No value for ${slot} in: ${text}`),
     missingKeyHandler: (_, __, key) => console.error(`No ${language} text for ${key}`),
   });
 }
