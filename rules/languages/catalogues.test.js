@@ -8,6 +8,7 @@ import serverOnly from './serverOnly.json' with { type: 'json' };
 import { loadTranslator } from './translator.js';
 
 const ROOT = path.join(import.meta.dirname, '../..');
+const FILE = /\.(js|json|zip|jpg|webm|m4a)$/;
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 
 const flatten = (section, start = '') =>
@@ -65,11 +66,11 @@ test('every language has the same keys, with the same placeholders and marks', a
 test('every key that the code names is in the catalogue', () => {
   const sections = new Set(keys.map((key) => key.split('.')[0]));
   const called = captures(code, /\b(?:t|tParts|phrase|say)\(\s*'(\w+\.[\w.-]+)'/g);
-  // Tables and errors hold bare keys. SQL's `table.column` has no capitals, or is in a model.
+  // Tables and errors hold bare keys. Models are left out, for their `table.column`.
   const held = captures(
     appCode + read(sourcesUnder('backend/app/routes', 'backend/app/services', 'website')),
     /'(\w+\.[\w.-]*\w)'/g,
-  ).filter((name) => sections.has(name.split('.')[0]) && !name.endsWith('.js'));
+  ).filter((name) => sections.has(name.split('.')[0]) && !FILE.test(name));
   assert.deepEqual(
     [...called, ...held].filter((name) => !keys.some(under(name))),
     [],
