@@ -18,7 +18,7 @@ test("a visitor downloads little, and only their device's language until they pi
   const bytes = texts.reduce((sum, text) => sum + gzipSync(text).length, 0);
   assert.ok(bytes <= FIRST_SCRIPTS_BYTES, `${bytes} bytes`);
   assert.equal(texts.length, 2);
-  assert.doesNotMatch(texts.join(), /Disque 100/, "the website's text");
+  assert.ok(!texts.join().includes('CyberTipline'), "the website's text is in the app");
 
   // The second click of the two would land on the sheet's scrim, and close it.
   await control(page, 'Idioma: Español').dblclick();

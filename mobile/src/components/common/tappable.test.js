@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { Tappable } from './tappable';
 
 let now = 0;
@@ -14,9 +15,14 @@ function touch(name, { after = 0, x = 100 } = {}) {
 
 test('a second tap is dropped, also by the control that has taken the place of the first', () => {
   const [first, second] = [jest.fn(), jest.fn()];
-  render(<Tappable key="1" aria-label="One" onPress={first} />);
+  const step = (name, onPress) => (
+    <View>
+      <Tappable key={name} aria-label={name} onPress={onPress} />
+    </View>
+  );
+  render(step('One', first));
   touch('One');
-  screen.rerender(<Tappable key="2" aria-label="Two" onPress={second} />);
+  screen.rerender(step('Two', second));
   touch('Two', { after: 200, x: 108 });
   expect([first, second].map(({ mock }) => mock.calls.length)).toEqual([1, 0]);
 
