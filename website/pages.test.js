@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { LANGUAGES, loadCatalogue } from '@left-leaning-dating/rules';
+import { LANGUAGES } from '@left-leaning-dating/rules';
+import { readCatalogue } from '@left-leaning-dating/rules/catalogues';
 import { translatorFor } from '../backend/app/languages.js';
 import { PAGE_NAMES, renderPage } from './index.js';
 
@@ -19,7 +20,7 @@ test("every sentence of the site's catalogue is on some page, and no key or mark
   const complaints = t.mock.method(console, 'error');
   for (const language of LANGUAGES) {
     const pages = site(language, NAMED) + site(language, UNNAMED);
-    const pieces = textsIn((await loadCatalogue(language)).site).flatMap((text) =>
+    const pieces = textsIn((await readCatalogue(language)).site).flatMap((text) =>
       text.split(/\{\{.*?\}\}|<.*?>/),
     );
     assert.deepEqual(

@@ -1,10 +1,14 @@
 import { DEFAULT_LANGUAGE, LANGUAGES, bestLanguage } from '@left-leaning-dating/rules';
-import { loadTranslator } from '@left-leaning-dating/rules/translator';
+import { readCatalogue } from '@left-leaning-dating/rules/catalogues';
+import { createTranslator } from '@left-leaning-dating/rules/translator';
+
+const load = async (language) => [
+  language,
+  await createTranslator(language, await readCatalogue(language)),
+];
 
 // A server has readers of every language, and an error must be worded without waiting.
-const TRANSLATORS = new Map(
-  await Promise.all(LANGUAGES.map(async (language) => [language, await loadTranslator(language)])),
-);
+const TRANSLATORS = new Map(await Promise.all(LANGUAGES.map(load)));
 
 /** `t` for a language. Without one, as for a profile that never named its own, it is English. */
 export const translatorFor = (language) =>

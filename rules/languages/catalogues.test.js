@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { bestLanguage, LANGUAGES, loadCatalogue } from './index.js';
+import { bestLanguage, LANGUAGES } from './index.js';
+import { readCatalogue } from './onDisk.js';
 import { phrase, wordPhrase } from './phrase.js';
 import serverOnly from './serverOnly.json' with { type: 'json' };
-import { loadTranslator } from './translator.js';
+import { createTranslator } from './translator.js';
 
 const ROOT = path.join(import.meta.dirname, '../..');
 const FILE = /\.(js|json|zip|jpg|webm|m4a)$/;
@@ -19,7 +20,7 @@ const flatten = (section, start = '') =>
 /** Each key with its texts: one, or one for each plural form. */
 async function textsOf(language) {
   const texts = new Map();
-  for (const [key, text] of flatten(await loadCatalogue(language))) {
+  for (const [key, text] of flatten(await readCatalogue(language))) {
     const stem = key.replace(PLURAL, '');
     texts.set(stem, { ...texts.get(stem), [PLURAL.exec(key)?.[1] ?? 'only']: text });
   }
@@ -104,7 +105,7 @@ test('a reader gets the first of their languages that we have, whatever its coun
 });
 
 test('a phrase is worded late, and what people typed in it stays as typed', async () => {
-  const t = await loadTranslator('pt-BR');
+  const t = await createTranslator('pt-BR', await readCatalogue('pt-BR'));
   const name = '$t(common.back) $& <b>"Ana"</b>';
   assert.equal(wordPhrase(t, phrase('errors.missing', { name })), `Falta ${name}.`);
   assert.equal(wordPhrase(t, 'common.back'), 'Voltar');

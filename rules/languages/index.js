@@ -13,6 +13,8 @@ export const DEFAULT_LANGUAGE = 'en';
 
 export const languageName = (language) => CATALOGUES[language].name;
 export const usualLocale = (language) => CATALOGUES[language].locale;
+
+/** For the app. Node uses ./onDisk.js. */
 export const loadCatalogue = async (language) => (await CATALOGUES[language].load()).default;
 
 const primary = (tag) => tag.toLowerCase().split('-')[0];

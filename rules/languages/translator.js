@@ -1,11 +1,11 @@
 import { createInstance } from 'i18next';
-import { loadCatalogue, usualLocale } from './index.js';
+import { usualLocale } from './index.js';
 
 /** Resolves to i18next's `t` for one language. `locale` shapes its numbers, dates and lists. */
-export async function loadTranslator(language, locale = usualLocale(language)) {
+export function createTranslator(language, catalogue, locale = usualLocale(language)) {
   return createInstance().init({
     lng: locale,
-    resources: { [locale]: { translation: await loadCatalogue(language) } },
+    resources: { [locale]: { translation: catalogue } },
     // A test holds every catalogue complete, so none needs English loaded beside it.
     fallbackLng: false,
     nsSeparator: false,

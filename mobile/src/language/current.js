@@ -4,9 +4,10 @@ import {
   DEFAULT_LANGUAGE,
   languageOfTag,
   LANGUAGES,
+  loadCatalogue,
   usualLocale,
 } from '@left-leaning-dating/rules';
-import { loadTranslator } from '@left-leaning-dating/rules/translator';
+import { createTranslator } from '@left-leaning-dating/rules/translator';
 import { getCalendars, getLocales } from 'expo-localization';
 import { deviceSetting, watched } from '../deviceSettings';
 import { declareLanguage } from './platform';
@@ -34,7 +35,7 @@ async function apply(picked) {
   const wish = ++latestWish;
   const language = picked ?? deviceLanguage();
   const reader = readerFor(language);
-  const translate = await loadTranslator(language, reader.locale);
+  const translate = await createTranslator(language, await loadCatalogue(language), reader.locale);
   if (wish !== latestWish) return;
   declareLanguage(language);
   current.set({ language, picked, translate, ...reader });
