@@ -100,7 +100,7 @@ test('a vote can be given and taken back, and the most voted idea comes first', 
   await vote('1 vote', true).waitFor();
   await page.reload();
   await eventually(async () => (await titles(page))[0], 'Book club');
-  assert.equal(await page.getByRole('combobox').count(), 0);
+  assert.equal(await page.getByRole('main').getByRole('combobox').count(), 0);
   await vote('1 vote', true).click();
   await vote('0 votes', false).waitFor();
 

@@ -50,7 +50,7 @@ const row = ({ say }) =>
 /** Asks for a reason and a note before something is done about one idea. */
 function reasonDialog({ say }, kind, reasons) {
   const choices = `<option value="">${say('controls.choose')}</option>${reasons}`;
-  return html`<dialog class="panel" id="${kind}" aria-labelledby="${kind}-title">
+  return html`<dialog class="panel" id="${kind}" aria-modal="true" aria-labelledby="${kind}-title">
     <form novalidate>
       <h2 id="${kind}-title">${say(`site.ideas.${kind}.title`)}</h2>
       <p data-idea></p>

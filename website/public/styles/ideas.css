@@ -13,6 +13,7 @@
 }
 .idea {
   display: flex;
+  flex-wrap: wrap;
   gap: 16px;
   padding: 16px;
 }
@@ -21,7 +22,8 @@
   font-size: 1.0625rem;
 }
 .words {
-  flex: 1;
+  /* With large text they go below the vote. */
+  flex: 1 1 9rem;
   min-width: 0;
 }
 .text {
