@@ -5,6 +5,7 @@
   box-shadow: var(--card-shadow);
 }
 .notice {
+  font-size: min(1rem, 9vw);
   padding: 12px;
   border-left: 4px solid var(--brand);
   border-radius: 0 10px 10px 0;
@@ -41,6 +42,7 @@ button {
   display: inline-flex;
   align-items: center;
   justify-content: center;
+  min-width: 44px;
   min-height: 48px;
   padding: 8px 20px;
   border: 1px solid transparent;

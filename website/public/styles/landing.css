@@ -65,7 +65,7 @@ main {
   background: var(--card);
   color: var(--brand-dark);
   font:
-    600 1.5rem/1.5 Poppins,
+    600 24px/1.5 Poppins,
     sans-serif;
   letter-spacing: 0.06em;
   text-transform: uppercase;
@@ -147,6 +147,7 @@ main {
   color: var(--card);
 }
 .invitation h2 {
+  font-size: min(1.75rem, 10vw);
   margin-bottom: 8px;
   color: inherit;
 }
