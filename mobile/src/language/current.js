@@ -9,11 +9,14 @@ import {
 } from '@left-leaning-dating/rules';
 import { createTranslator } from '@left-leaning-dating/rules/translator';
 import { getCalendars, getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
 import { deviceSetting, watched } from '../deviceSettings';
 import { declareLanguage } from './platform';
 
 // A browser tells its region, but not its system of measures.
 const SYSTEM_BY_REGION = { US: 'us', LR: 'us', MM: 'us', GB: 'uk' };
+
+const RETRY_MS = 2000;
 
 const choice = deviceSetting('language', LANGUAGES);
 const current = watched(null);
@@ -43,6 +46,25 @@ async function apply(picked) {
 
 /** Loads the language picked earlier, or else the device's. Nothing can be worded before it. */
 export const startLanguage = async () => apply(await choice.load());
+
+/**
+ * Starts the language, and reads the device again whenever the app returns to the front, since its
+ * language, measures or clock may have been changed. Returns the function that stops it.
+ */
+export function keepLanguage() {
+  let retry;
+  function start() {
+    clearTimeout(retry);
+    // In a browser the catalogue is a download.
+    startLanguage().catch(() => (retry = setTimeout(start, RETRY_MS)));
+  }
+  start();
+  const listener = AppState.addEventListener('change', (state) => state === 'active' && start());
+  return () => {
+    clearTimeout(retry);
+    listener.remove();
+  };
+}
 
 /** `null` follows the device again. In a browser it fails if the catalogue cannot be fetched. */
 export async function pickLanguage(language) {
