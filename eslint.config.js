@@ -122,7 +122,7 @@ export default defineConfig([
   },
   {
     files: ['mobile/*.js', 'mobile/src/**', 'rules/**'],
-    ignores: [...TESTS, '**/*.config.js'],
+    ignores: [...TESTS, '**/*.config.js', 'mobile/catalogueTransformer.js'],
     languageOptions: only({
       ...Object.fromEntries(Object.keys(globals.node).map((name) => [name, 'off'])),
       ...onPhones,
@@ -130,7 +130,7 @@ export default defineConfig([
       require: 'readonly',
     }),
   },
-  { files: ['**/*.web.js', 'website/**'], languageOptions: { globals: globals.browser } },
+  { files: ['**/*.web.js', 'website/public/**'], languageOptions: { globals: globals.browser } },
   {
     // These hand functions to a page, where they run in the browser.
     files: ['e2e/**', 'bench/**', 'scripts/**'],

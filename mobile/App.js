@@ -14,7 +14,7 @@ import { KeyboardProvider } from './src/components/common/keyboard';
 import { OnlineContext } from './src/components/common/offlineBanner';
 import { ToastHost } from './src/components/common/toast';
 import { reportCrash } from './src/gateways/crash';
-import { startLanguage, t, useReader } from './src/language';
+import { keepLanguage, t, useReader } from './src/language';
 import { RootStack } from './src/navigation/rootStack';
 import { appStore, dropCache, useOffline, useSession } from './src/store';
 import { DISPLAY_FONT, ThemeContext, themedStyles, THEMES, useTheme } from './src/theme';
@@ -36,7 +36,7 @@ function Shell() {
   const worded = Boolean(useReader());
   const ready = worded && phase !== 'starting' && Boolean(fontsLoaded || fontError);
 
-  useEffect(() => void startLanguage(), []);
+  useEffect(keepLanguage, []);
   useAnnounce(worded && offline ? t('states.offline') : null);
   useEffect(() => {
     if (ready) hide();

@@ -9,4 +9,6 @@ config.cacheVersion = JSON.stringify(
     .sort(),
 );
 
+config.transformerPath = require.resolve('./catalogueTransformer');
+
 module.exports = config;

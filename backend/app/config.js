@@ -175,7 +175,7 @@ export function readConfig(env) {
     secret: prepareDataDir(paths, given.SERVER_SECRET),
     ...paths,
     webDir: path.resolve(given.WEB_DIR),
-    siteDir: path.join(ROOT, 'website'),
+    siteDir: path.join(ROOT, 'website/public'),
     databaseUrl: given.DATABASE_URL,
     bucket: given.BUCKET_URL && {
       url: given.BUCKET_URL,

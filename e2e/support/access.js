@@ -10,20 +10,23 @@ const DIALOG = '[aria-modal=true]';
 const LOOKS = 3;
 const STANDARDS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa', 'best-practice'];
 
-async function axeFaults(page) {
+async function axeFaults(page, choose) {
   // Legacy mode skips the second window that axe opens for frames, and the app has none.
-  const axe = new AxeBuilder({ page }).withTags(STANDARDS).setLegacyMode();
+  const axe = choose(new AxeBuilder({ page })).setLegacyMode();
   if (await page.locator(DIALOG).count()) axe.include(DIALOG);
   return (await axe.analyze()).violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html.slice(0, 200)} ${node.failureSummary}`),
   );
 }
 
+const everything = (axe) => axe.withTags(STANDARDS);
+const contrast = (axe) => axe.withRules(['color-contrast', 'link-in-text-block']);
+
 /** A screen can be caught in the middle of a change, so only what is still there later counts. */
-async function lastingFaults(page, withAxe) {
+async function lastingFaults(page, rules) {
   for (let look = 1; ; look += 1) {
     const faults = await page.evaluate(layoutFaults, DIALOG);
-    if (withAxe) faults.push(...(await axeFaults(page)));
+    if (rules) faults.push(...(await axeFaults(page, rules)));
     if (faults.length === 0 || look === LOOKS) return faults;
     await settle(page);
   }
@@ -31,11 +34,17 @@ async function lastingFaults(page, withAxe) {
 
 /**
  * Fails the test, at its end, on an axe violation or on a fault of layout at any of the sizes.
- * With SHOTS_DIR set, it saves a picture of each there.
+ * The small phone wears the other theme, and axe checks its contrast. With SHOTS_DIR set, it saves a
+ * picture of each there.
  */
-export const checkScreen = (page, name) =>
-  atEachSize(page, async (size) => {
+export async function checkScreen(page, name) {
+  const dark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const wear = (isDark) => page.emulateMedia({ colorScheme: isDark ? 'dark' : 'light' });
+  await wear(!dark);
+  await atEachSize(page, async (size) => {
     if (SHOTS_DIR) await page.screenshot({ path: path.join(SHOTS_DIR, `${name}-${size}.png`) });
-    const faults = await lastingFaults(page, size === 'usual');
+    const faults = await lastingFaults(page, { small: contrast, usual: everything }[size]);
     problemsOf(page).push(...faults.map((fault) => `${name}, ${size}: ${fault}`));
+    if (size === 'small') await wear(dark);
   });
+}

@@ -1,7 +1,7 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
 import { env } from '../env';
-import { t } from '../language';
+import { reader, t } from '../language';
 import { absoluteUrl } from './http';
 
 export const SITE_PAGES = {
@@ -17,7 +17,14 @@ const outcome = (opening) =>
     () => ({ error: { message: t('errors.cannotOpen') } }),
   );
 
-export const openPage = (url) => outcome(openBrowserAsync(absoluteUrl(url, env.serverUrl)));
+// The browser knows the device's language, but not one that was picked in the app.
+function inPickedLanguage(url) {
+  const { picked } = reader();
+  return picked ? url.replace(/\/site\/[\w-]+\.html(?=#|$)/, `$&?lang=${picked}`) : url;
+}
+
+export const openPage = (url) =>
+  outcome(openBrowserAsync(inPickedLanguage(absoluteUrl(url, env.serverUrl))));
 
 /** The operator's contact is an email address or a web page. */
 export const openContact = (contact) =>

@@ -2,6 +2,14 @@
 // Metro would move whatever two of them share, such as zod, into the first download.
 // Each is a function so that a phone runs a screen's code only when it is opened.
 export const LATER_SCREENS = {
+  Deck: () => require('../components/deck/deckScreen'),
+  PushBanner: () => require('../components/notifications/pushBanner'),
+  MatchMoment: () => require('../components/deck/matchMoment'),
+  LocationWatch: () => require('../components/deck/locationWatch'),
+  OpenRequests: () => require('../components/notifications/openRequests'),
+  UnseenWatch: () => require('../components/notifications/unseenWatch'),
+  NotificationQuestions: () => require('../components/notifications/questions'),
+  LanguageWatch: () => require('../components/settings/languageWatch'),
   AgeGate: () => require('../components/entry/ageGateScreen'),
   Blocked: () => require('../components/entry/blockedScreen'),
   Setup: () => require('../components/profile/setupScreen'),

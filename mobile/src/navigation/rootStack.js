@@ -5,13 +5,12 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment, useEffect } from 'react';
-import { Platform } from 'react-native';
-import { useReader } from '../language';
+import { useEffect } from 'react';
 import { useAccount, useSession } from '../store';
 import { useTheme } from '../theme';
 import { followBrowserBack } from './browserBack';
 import { loadLaterScreens } from './lazyScreen';
+import { reworded } from './reworded';
 import { entryScreens, memberScreens, overlays } from './screens';
 import { Tabs } from './tabs';
 
@@ -66,25 +65,16 @@ function useStage() {
   return account.profile ? 'member' : 'setup';
 }
 
-const PRELOAD_AFTER_MS = 1000;
-
-// In a browser, a screen whose code was never fetched could not open offline.
-function preloadScreens() {
-  const timer = setTimeout(() => loadLaterScreens().catch(() => {}), PRELOAD_AFTER_MS);
-  return () => clearTimeout(timer);
-}
-
 export function RootStack() {
   const stage = useStage();
-  const { language } = useReader();
   const theme = useTheme();
   const navigation = useNavigationContainerRef();
 
   useEffect(() => followBrowserBack(navigation), [navigation]);
-  useEffect(
-    () => (stage === 'member' && Platform.OS === 'web' ? preloadScreens() : undefined),
-    [stage],
-  );
+  // On the web it is a download, which can run while the account is being read.
+  useEffect(() => {
+    if (stage === 'opening') loadLaterScreens();
+  }, [stage]);
 
   return (
     <NavigationContainer
@@ -92,11 +82,7 @@ export function RootStack() {
       theme={navigationTheme(theme)}
       documentTitle={{ formatter: () => APP_NAME }}
     >
-      <Stack.Navigator
-        screenOptions={{ headerShown: false }}
-        // Screens read the language as they draw, so a new one draws them afresh.
-        screenLayout={({ children }) => <Fragment key={language}>{children}</Fragment>}
-      >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={reworded}>
         {ROUTES[stage].map((name) => (
           <Stack.Screen
             key={name}

@@ -1,23 +1,15 @@
-// Every screen, by route name. Each is the default export of its file. What a launch can open on
-// is imported here, and the rest is listed in ./laterScreens.
-import DeckScreen from '../components/deck/deckScreen';
-import LocationWatch from '../components/deck/locationWatch';
-import MatchMoment from '../components/deck/matchMoment';
+// Every screen, by route name. Each is the default export of its file. What a visitor opens on is
+// imported here, and the rest is listed in ./laterScreens.
 import OpeningScreen from '../components/entry/openingScreen';
 import SignInScreen from '../components/entry/signInScreen';
 import WelcomeScreen from '../components/entry/welcomeScreen';
-import OpenRequests from '../components/notifications/openRequests';
-import PushBanner from '../components/notifications/pushBanner';
-import NotificationQuestions from '../components/notifications/questions';
-import UnseenWatch from '../components/notifications/unseenWatch';
-import LanguageWatch from '../components/settings/languageWatch';
-import { lazyScreen } from './lazyScreen';
+import { lazyOverlay, lazyScreen, preloading } from './lazyScreen';
 import { withAccount } from './withAccount';
 
 /** For whoever is not yet, or no longer, a member with a profile. */
 export const entryScreens = {
   Welcome: WelcomeScreen,
-  SignIn: SignInScreen,
+  SignIn: preloading(SignInScreen),
   Opening: OpeningScreen,
   AgeGate: lazyScreen('AgeGate'),
   Blocked: lazyScreen('Blocked'),
@@ -27,7 +19,7 @@ export const entryScreens = {
 
 /** In the order of the tab bar. */
 export const tabScreens = {
-  Deck: DeckScreen,
+  Deck: lazyScreen('Deck'),
   Likes: lazyScreen('Likes'),
   Chats: lazyScreen('Chats'),
   Rooms: lazyScreen('Rooms'),
@@ -56,11 +48,11 @@ export const memberScreens = {
 
 /** Drawn over every member screen. */
 export const overlays = {
-  PushBanner,
-  MatchMoment,
-  LocationWatch,
-  OpenRequests,
-  UnseenWatch,
-  NotificationQuestions,
-  LanguageWatch,
+  PushBanner: lazyOverlay('PushBanner'),
+  MatchMoment: lazyOverlay('MatchMoment'),
+  LocationWatch: lazyOverlay('LocationWatch'),
+  OpenRequests: lazyOverlay('OpenRequests'),
+  UnseenWatch: lazyOverlay('UnseenWatch'),
+  NotificationQuestions: lazyOverlay('NotificationQuestions'),
+  LanguageWatch: lazyOverlay('LanguageWatch'),
 };

@@ -1,9 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { t } from '../language';
+import { t, useReader } from '../language';
 import { Icon } from '../components/common/icon';
 import { useAccount, useChatsBadge, useLikeCounts } from '../store';
 import { themedStyles, type, useTheme } from '../theme';
+import { reworded } from './reworded';
 import { tabScreens } from './screens';
 
 const Tab = createBottomTabNavigator();
@@ -47,10 +48,12 @@ function tabOptions(name, waiting) {
 export function Tabs() {
   const { colors } = useTheme();
   const styles = useStyles();
+  useReader(); // The labels change with the language.
   const badges = useBadges();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      screenLayout={reworded}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.brandDark,
