@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
-import { DAY, HOUR, MINUTE, PROMPTS } from '@left-leaning-dating/rules';
+import { CAUSES, DAY, HOUR, MINUTE, PROMPTS } from '@left-leaning-dating/rules';
 import { ok, outcome } from './support/client.js';
 import { couple } from './support/couple.js';
 import { moderatorIn, reportCard } from './support/staff.js';
@@ -24,31 +24,33 @@ onBothEngines('working on a case', { limits: { reportsInACase: 3 } }, (world) =>
   });
 
   test('items are removed one by one while the case stays open, pronouns and answers among them', async () => {
+    const causes = CAUSES.slice(0, 2);
     const answers = PROMPTS.slice(0, 2).map((prompt, at) => ({ prompt, text: `Answer ${at}` }));
     const [reporter, target] = [
       await world.member(),
-      await world.member({ pronouns: 'x/y', answers }),
+      await world.member({ pronouns: 'x/y', causes, answers }),
     ];
     await reportCard(reporter, target);
     const { id } = await first.caseAbout(target);
     const bin = (contentId) =>
       first.decide(id, { action: 'remove', contentIds: [contentId], keepOpen: true });
-    const removals = [await ok(bin('pronouns')), await ok(bin('answer:2'))];
+    const removals = [];
+    for (const item of ['pronouns', 'causes', 'answer:2']) removals.push(await ok(bin(item)));
     assert.equal(await outcome(bin('pronouns')), 'already_decided');
     const shown = async () => {
       const { profile } = await ok(target.get('/account'));
-      return [profile.pronouns, profile.answers];
+      return [profile.pronouns, profile.causes, profile.answers];
     };
-    assert.deepEqual(await shown(), [null, [answers[0]]]);
+    assert.deepEqual(await shown(), [null, [], [answers[0]]]);
     const { status, content } = await first.read(id);
     assert.deepEqual(
       [status, content.filter((item) => item.removed).map((item) => item.text)],
-      ['open', ['x/y', 'Answer 1']],
+      ['open', ['x/y', causes.join(), 'Answer 1']],
     );
 
     assert.equal((await ok(first.decide(id, { action: 'dismiss' }))).caseStatus, 'actioned');
     for (const removal of removals) await ok(second.reverse(removal.id));
-    assert.deepEqual(await shown(), ['x/y', answers]);
+    assert.deepEqual(await shown(), ['x/y', causes, answers]);
   });
 
   test('a row has the excerpt, the account’s age and earlier decisions', async () => {

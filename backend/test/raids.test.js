@@ -51,7 +51,10 @@ onBothEngines('raids', { gateways: { checker: approvingChecker } }, (world) => {
     const [spared, changed, ...rest] = raiders;
     await reportCard(reporter, changed, { reason: 'underage' });
     const chosen = group.filter(({ targetUserId }) => targetUserId !== spared.id);
+    const reader = await stranger.socket();
     const outcomes = await together(chosen, { action: 'suspend', reason: 'spam' });
+    await reader.flush();
+    assert.equal(reader.frames.filter(({ topics }) => topics?.includes('messages')).length, 1);
     assert.deepEqual(outcomes.map(({ error }) => error?.code ?? 'ok').sort(), [
       'case_changed',
       'ok',
@@ -103,6 +106,7 @@ onBothEngines('raids', { gateways: { checker: approvingChecker } }, (world) => {
     assert.deepEqual(await textsIn('food'), ['Welcome', 'Spam']);
     await ok(onTheSpot(spam.id, 'suspend'));
     assert.equal(await statusOf(spammer), 'suspended');
+    assert.equal(await outcome(onTheSpot(spam.id, 'suspend')), 'already_decided');
   });
 
   test('copies of one member’s photo are grouped, and show staff whose it is', async () => {

@@ -16,6 +16,7 @@ import { decideOnTheSpot, gatherCopies } from '../services/moderation/onTheSpot.
 import * as queue from '../services/moderation/queue.js';
 import { reverse } from '../services/moderation/reversals.js';
 import { decisionView } from '../services/moderation/views.js';
+import { asAppError } from './errorHandler.js';
 import { byId, clientId, id, oneOf, paged } from './inputs.js';
 import { listOf, made } from './responses.js';
 import * as shapes from './staffResponses.js';
@@ -136,7 +137,7 @@ export function moderationRoutes(route, ctx) {
       items: (await decideTogether(ctx, reader.id, body)).map(({ id, decision, error }) => ({
         id,
         decision: decision && decisionView(reader.t, decision),
-        error: error?.inLanguage(reader.language),
+        error: error && asAppError(error, ctx.log).inLanguage(reader.language),
       })),
     }),
   );

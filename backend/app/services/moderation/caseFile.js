@@ -90,7 +90,8 @@ async function originalOf(ctx, t, { resemblesId }) {
 
 export async function readCase(ctx, reader, id) {
   const row = notAbout(reader.id, await queue.find(ctx.db, reader.id, id));
-  const { suspensionId } = await users.find(ctx.db, row.targetUserId);
+  const user = await users.find(ctx.db, row.targetUserId);
+  const suspensionId = (row.status === 'open' && row.suspensionId) || user.suspensionId;
   const history = await decisions.about(ctx.db, row.targetUserId);
   return {
     ...caseView(ctx, reader, row, await otherViewers(ctx, reader)),

@@ -28,6 +28,9 @@ const profileField = ({ field, standIn }) => ({
   restore: ({ db }, { text }, userId) => profiles.replace(db, userId, field, standIn, text),
 });
 
+const replaceCauses = async ({ db }, userId, from, to) =>
+  (await profiles.replace(db, userId, 'causes', JSON.stringify(from), JSON.stringify(to))) && 'up';
+
 export async function holdAgain(ctx, photo) {
   await settlePhoto(ctx, photo.id, HELD);
   await reopenPhotoCase(ctx, photo);
@@ -35,6 +38,12 @@ export async function holdAgain(ctx, photo) {
 
 export const CONTENT = {
   ...Object.fromEntries(Object.entries(TEXT_FIELDS).map(([kind, it]) => [kind, profileField(it)])),
+
+  // Its `text` is the ids, with commas between them.
+  causes: {
+    remove: (ctx, { text }, userId) => replaceCauses(ctx, userId, text.split(','), []),
+    restore: (ctx, { text }, userId) => replaceCauses(ctx, userId, [], text.split(',')),
+  },
 
   answer: {
     remove: async ({ db }, { prompt, text }, userId) =>

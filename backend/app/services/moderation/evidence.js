@@ -32,6 +32,10 @@ function contentIn({ kind, mediaId, targetUserId }, filed) {
       ),
     ),
     ...wordings(
+      'causes',
+      profiles.map((profile) => ({ text: profile.causes?.join() })),
+    ),
+    ...wordings(
       'answer',
       profiles.flatMap((profile) => profile.answers ?? []),
     ),

@@ -1,14 +1,15 @@
 // Cases with the same text or picture, shown together and decided one by one.
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { AppError } from '../../errors.js';
 import * as caseGroups from '../../models/caseGroups.js';
 import * as cases from '../../models/cases.js';
 import * as queue from '../../models/queue.js';
+import { inSlices } from '../common/slices.js';
 import { textMark } from '../members/caseGroups.js';
 import { decide } from './decisions.js';
 import { evidenceIn } from './evidence.js';
 import { notAbout } from './log.js';
 import { otherViewers } from './queue.js';
+import { refreshingRoomsOnce } from './roomRefreshes.js';
 import { caseView, excerptOf, thumbUrlOf } from './views.js';
 
 /** The content that this case has in common with another, what was itself reported first. */
@@ -46,17 +47,20 @@ export async function readGroup(ctx, reader, id) {
   return { items, total: items[0]?.groupSize ?? 0 };
 }
 
-/** Each case is its own decision, in its own transaction. One that is refused does not stop the rest. */
-export async function decideTogether(ctx, moderatorId, { cases: chosen, ...ruling }) {
-  const outcomes = [];
-  for (const { id, ...seen } of chosen) {
-    try {
-      outcomes.push({ id, decision: await decide(ctx, moderatorId, id, { ...ruling, ...seen }) });
-    } catch (error) {
-      if (!(error instanceof AppError) || error.statusCode >= 500) throw error;
-      outcomes.push({ id, error });
-    }
-    await letOthersRun();
-  }
-  return outcomes;
-}
+/**
+ * Each case is its own decision, in its own transaction, with a rest after it. One that fails does not
+ * stop the rest, and its outcome has the `error`.
+ */
+export const decideTogether = (ctx, moderatorId, { cases: chosen, ...ruling }) =>
+  refreshingRoomsOnce(ctx, async (ctx) => {
+    const outcomes = [];
+    await inSlices(async () => {
+      const { id, ...seen } = chosen[outcomes.length];
+      const outcome = await decide(ctx, moderatorId, id, { ...ruling, ...seen }).then(
+        (decision) => ({ id, decision }),
+        (error) => ({ id, error }),
+      );
+      return chosen.length - outcomes.push(outcome);
+    }, 1);
+    return outcomes;
+  });

@@ -5,6 +5,7 @@ import * as decisions from '../../models/decisions.js';
 import * as users from '../../models/users.js';
 import { orderedId } from '../common/ids.js';
 import { withMembersLocked } from '../common/transactions.js';
+import { refreshingRoomsOnce } from './roomRefreshes.js';
 
 export function notAbout(moderatorId, record) {
   if (!record || record.targetUserId === moderatorId) throw notFound();
@@ -29,7 +30,8 @@ export async function onCase(ctx, moderatorId, caseId, work) {
   const { targetUserId } = notAbout(moderatorId, await cases.find(ctx.db, caseId));
   return withMembersLocked(ctx, [targetUserId], async (ctx) => {
     const moderationCase = notAbout(moderatorId, await cases.find(ctx.db, caseId));
-    const { id } = await work(ctx, moderationCase, await users.find(ctx.db, targetUserId));
+    const user = await users.find(ctx.db, targetUserId);
+    const { id } = await refreshingRoomsOnce(ctx, (ctx) => work(ctx, moderationCase, user));
     return decisions.find(ctx.db, id);
   });
 }

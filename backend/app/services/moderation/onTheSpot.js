@@ -2,7 +2,7 @@
 // so it has a case, evidence and a line in the log like any other.
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { MOST_CASES_TOGETHER } from '@left-leaning-dating/rules';
-import { invalid, notFound } from '../../errors.js';
+import { AppError, invalid, notFound } from '../../errors.js';
 import * as decisions from '../../models/decisions.js';
 import * as ideas from '../../models/ideas.js';
 import * as reports from '../../models/reports.js';
@@ -33,6 +33,9 @@ export async function decideOnTheSpot(ctx, moderatorId, { action, reason, note, 
   const store = async () => {
     const report = await ownReport(ctx, moderatorId, post);
     return withMembersLocked(ctx, [moderatorId, report.targetUserId], async (ctx) => {
+      // Two moderators may meet the same spam.
+      if (action === 'suspend' && (await users.find(ctx.db, report.targetUserId)).suspensionId)
+        throw new AppError('already_decided', 'staffErrors.alreadySuspended');
       const { caseId } = await storeReport(ctx, moderatorId, report, {
         byStaff: true,
         apart: true,

@@ -7,7 +7,7 @@ import { CONTENT, TEXT_FIELDS } from './content.js';
 const ALREADY_DOWN = 'down';
 
 // A profile's words have no id of their own, beyond one case.
-const isProfileText = ({ kind }) => kind in TEXT_FIELDS || kind === 'answer';
+const isProfileText = ({ kind }) => kind in TEXT_FIELDS || kind === 'causes' || kind === 'answer';
 
 const isSame = (a, b) =>
   a.kind === b.kind &&

@@ -39,7 +39,7 @@ export async function storeReport(ctx, reporterId, report, { byStaff, apart } = 
     stored.caseId,
     evidence.media.map((item) => item.id),
   );
-  await addReasons(ctx, moderationCase, [reason]);
+  await addReasons(ctx, moderationCase, byStaff ? [] : [reason]);
   if (!apart) await joinGroup(ctx, stored.caseId, await marksOf(ctx, report, evidence));
   return stored;
 }

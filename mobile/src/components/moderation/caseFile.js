@@ -59,6 +59,7 @@ function History({ moderationCase: { history, suspensions }, onChoose }) {
 export function CaseFile({ moderationCase, seen, onChoose, onOpenGroup }) {
   const { id, kind, status, content, groupSize, resembles } = moderationCase;
   const open = status === 'open';
+  const appealed = moderationCase.history.find((it) => it.id === moderationCase.suspensionId);
   const others = useOtherViewers(id, open);
   const remove = open && kind === 'report' && ((contentId) => onChoose(removalOf(contentId)));
   return (
@@ -94,6 +95,7 @@ export function CaseFile({ moderationCase, seen, onChoose, onOpenGroup }) {
       {kind === 'appeal' && moderationCase.text ? (
         <Panel title={t('caseFile.appeal')}>
           <AppText selectable>{moderationCase.text}</AppText>
+          {open && appealed && <Notice title={t('caseFile.theyWereTold')}>{appealed.note}</Notice>}
         </Panel>
       ) : null}
       <ReportEvidence reports={moderationCase.reports} isNew={seen.isNew} />

@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { View } from 'react-native';
+import { t } from '../../language';
 import { radius, space, themedStyles } from '../../theme';
 import { AppText } from '../common/appText';
 import { Tag } from '../common/chips';
@@ -10,7 +11,11 @@ import { caseLine, dotted, earlier, joined, openBy, reasonLabel } from './caseWo
 const THUMBNAIL = 56;
 
 export const standingOf = (moderationCase) =>
-  dotted(joined(moderationCase), earlier(moderationCase));
+  dotted(
+    joined(moderationCase),
+    moderationCase.targetStatus === 'suspended' && t('decisionLog.outcome.suspend'),
+    earlier(moderationCase),
+  );
 
 /** What a screen reader says for a row. */
 export const spokenSummary = (moderationCase, title = moderationCase.targetName) =>
@@ -25,20 +30,22 @@ export const spokenSummary = (moderationCase, title = moderationCase.targetName)
     .filter(Boolean)
     .join(', ');
 
-/** Enough of a case to sort it without opening it. `tag` joins its reasons. */
-export function CaseSummary({ moderationCase, title = moderationCase.targetName, tag }) {
+/** Enough of a case to sort it without opening it. `tag` joins its reasons. `brief` is for one of many that are alike. */
+export function CaseSummary({ moderationCase, title = moderationCase.targetName, tag, brief }) {
   const styles = useStyles();
   const large = useLargeText();
   const { excerpt, thumbUrl } = moderationCase;
   const taken = moderationCase.openBy.length > 0;
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, brief && styles.brief]}>
       <View style={styles.top}>
         <View style={styles.words}>
           <AppText bold>{title}</AppText>
-          <AppText variant="caption" tone="soft">
-            {caseLine(moderationCase)}
-          </AppText>
+          {(!brief || moderationCase.reporters > 1) && (
+            <AppText variant="caption" tone="soft">
+              {caseLine(moderationCase)}
+            </AppText>
+          )}
           <AppText variant="caption" tone="soft">
             {standingOf(moderationCase)}
           </AppText>
@@ -57,7 +64,7 @@ export function CaseSummary({ moderationCase, title = moderationCase.targetName,
         )}
       </View>
       {excerpt && (
-        <AppText variant="label" numberOfLines={2} style={styles.excerpt}>
+        <AppText variant="label" numberOfLines={brief ? 1 : 2} style={styles.excerpt}>
           {excerpt}
         </AppText>
       )}
@@ -75,6 +82,7 @@ export function CaseSummary({ moderationCase, title = moderationCase.targetName,
 
 const useStyles = themedStyles((colors) => ({
   summary: { flexGrow: 1, flexShrink: 1, gap: space.sm },
+  brief: { gap: space.xs },
   top: { flexDirection: 'row', gap: space.md },
   words: { flex: 1 },
   thumbnail: {

@@ -67,6 +67,8 @@ function outcomeId({ action, reversedAction, caseKind, caseStatus, reversed }) {
 
 export const outcomeOf = (decision) => t(`decisionLog.outcome.${outcomeId(decision)}`);
 
+const causesIn = (ids) => formatList(ids.split(',').map((id) => t(`profile.causes.${id}`)));
+
 /** A case's content, each item with a name that tells it from the others: "Photo 2". */
 export const namedContent = (content) =>
   content.map((item) => {
@@ -74,5 +76,6 @@ export const namedContent = (content) =>
     const name = t(`caseFile.content.${item.kind}`);
     const numbered = alike.length > 1 && item.kind !== 'message';
     const number = alike.indexOf(item) + 1;
-    return { ...item, name: numbered ? t('caseFile.numbered', { name, number }) : name };
+    const text = item.kind === 'causes' ? causesIn(item.text) : item.text;
+    return { ...item, text, name: numbered ? t('caseFile.numbered', { name, number }) : name };
   });

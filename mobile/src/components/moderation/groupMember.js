@@ -2,9 +2,9 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { t } from '../../language';
 import { space, useTheme } from '../../theme';
-import { Button } from '../common/button';
 import { Tag } from '../common/chips';
 import { Icon } from '../common/icon';
+import { IconButton } from '../common/iconButton';
 import { useLargeText } from '../common/largeText';
 import { Panel } from '../common/panel';
 import { Tappable } from '../common/tappable';
@@ -16,7 +16,7 @@ export const GroupMember = memo(function GroupMember({ moderationCase, chosen, o
   const { colors } = useTheme();
   const large = useLargeText();
   return (
-    <Panel style={styles.member}>
+    <Panel style={[styles.member, !large && styles.row]}>
       <Tappable
         role="checkbox"
         aria-checked={chosen}
@@ -30,27 +30,28 @@ export const GroupMember = memo(function GroupMember({ moderationCase, chosen, o
           color={chosen ? colors.brand : colors.border}
         />
         <CaseSummary
+          brief
           moderationCase={moderationCase}
           tag={
             isEstablished(moderationCase) && <Tag tone="success" label={t('group.established')} />
           }
         />
       </Tappable>
-      <Button
-        compact
-        kind="ghost"
-        label={t('decisionLog.seeCase')}
-        spoken={t('group.seeCaseOf', { name: moderationCase.targetName })}
+      <IconButton
+        icon="chevron-forward"
+        size={20}
+        label={t('group.seeCaseOf', { name: moderationCase.targetName })}
         onPress={() => onOpen(moderationCase.id)}
-        style={styles.open}
+        style={large && styles.open}
       />
     </Panel>
   );
 });
 
 const styles = StyleSheet.create({
-  member: { gap: 0, paddingBottom: space.xs },
+  member: { gap: 0, padding: space.md },
+  row: { flexDirection: 'row', paddingRight: 0 },
   tick: { gap: space.sm },
-  beside: { flexDirection: 'row' },
+  beside: { flex: 1, flexDirection: 'row' },
   open: { alignSelf: 'flex-end' },
 });

@@ -71,6 +71,8 @@ export function GroupReview({ id, back, inQueue, onDone }) {
   const onOpen = useCallback((id) => navigation.push('Case', { id }), [navigation]);
 
   async function onSubmit(typed) {
+    // They were decided meanwhile, perhaps by this very request, whose answer was lost.
+    if (chosen.length === 0) return finish();
     const cases = chosen.map(({ id, sharedIds }) => ({
       id,
       reportCount: ticks[id],

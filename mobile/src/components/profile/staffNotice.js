@@ -6,7 +6,7 @@ import { ButtonRow } from '../common/buttonRow';
 import { Notice } from '../common/notice';
 import { toastOutcome } from '../common/toast';
 
-const TONES = { removed: 'danger', warned: 'danger', held: 'brand' };
+const TONES = { removed: 'danger', warned: 'danger', held: 'brand', unchanged: 'danger' };
 
 /** Tells the member what a moderator decided, and why. */
 export function StaffNotice({ notice: { id, kind, content, note } }) {
