@@ -41,26 +41,6 @@ export const LIFESTYLE_LABELS = {
   spiritual: 'Spiritual',
 };
 
-export const REPORT_REASON_LABELS = {
-  harassment: 'Harassment or hate',
-  fake: 'Fake profile or scam',
-  explicit: 'Sexual or explicit content',
-  underage: 'May be under 18',
-  other: 'Something else',
-};
-
-/** Why the checker held or rejected a photo, as staff read it. */
-export const PHOTO_FLAG_LABELS = {
-  explicit: 'May be explicit',
-  suggestive: 'May be suggestive',
-  looks_underage: 'A face may be under 18',
-  qr_code: 'Holds a QR code',
-  removed_before: 'Same as a picture that staff removed',
-  near_removed: 'Close to a picture that staff removed',
-  suspended_account: 'Close to a picture of a suspended account',
-  check_failed: 'The automatic check failed three times',
-};
-
 /** Why a photo was rejected, as its owner reads it. */
 export const PHOTO_REJECTION_LABELS = {
   explicit: 'Our automatic check found that this photo may be explicit.',

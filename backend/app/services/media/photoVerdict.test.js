@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { PHOTO_FLAG_LABELS, PHOTO_REJECTION_LABELS } from '@left-leaning-dating/rules';
+import { loadCatalogue, PHOTO_REJECTION_LABELS } from '@left-leaning-dating/rules';
 import fc from 'fast-check';
 import { DEFAULT_THRESHOLDS, photoVerdict } from './photoVerdict.js';
+
+const { photoFlags } = await loadCatalogue('en');
 
 const HARMLESS = {
   explicit: 0.01,
@@ -67,7 +69,7 @@ test('a higher score never softens a verdict, and every flag has its wording', (
     };
     assert.ok(severity(photoVerdict(worse)) >= severity(verdict));
     assert.equal(verdict.flags.length === 0, verdict.outcome === 'approved');
-    assert.ok(verdict.flags.every((flag) => flag in PHOTO_FLAG_LABELS));
+    assert.ok(verdict.flags.every((flag) => flag in photoFlags));
     if (verdict.outcome === 'rejected') assert.ok(verdict.flags[0] in PHOTO_REJECTION_LABELS);
   });
   fc.assert(property, { seed: 1, numRuns: 500 });
