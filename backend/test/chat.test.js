@@ -208,6 +208,8 @@ onBothEngines('a conversation', {}, (world) => {
 
   test('three unanswered days bring the tag and one push, and a restart brings no second', async () => {
     const { a, b } = await couple(world);
+    await b.say('Hello');
+    world.clock.advance(2 * DAY);
     await a.say('Coffee?');
     world.clock.advance(3 * DAY - MINUTE);
     assert.deepEqual([await remindersOf(b.link), (await b.match()).waitingForReply], [0, false]);

@@ -1,7 +1,9 @@
 // A match stores its pair in id order. For each side, `_read` is how far they have read (null until
 // they have seen the match), `_last` numbers their own latest message, and `_removed` is whether
 // they took it off their list.
+import { LIFETIMES } from '@left-leaning-dating/rules';
 import { sql } from 'kysely';
+import { within } from './counters.js';
 import { NOTHING, PAGE, mainPhotoOf, messageWindow, nameSeenBy, past, some } from './fragments.js';
 
 export const pairOf = (match) => [match.lowId, match.highId];
@@ -99,47 +101,38 @@ export async function eraseWithDeleted(db, memberId) {
   await db.run`delete from messages where match_id ${db.among(erased.map(({ id }) => id))}`;
 }
 
-const STEP = {
-  matchId: 'text',
-  senderId: 'text',
-  clientId: 'text',
-  sentAt: 'bigint',
-  state: 'text',
-  closedBy: 'text',
-  remindAt: 'bigint',
-};
+const STEP = { matchId: 'text', senderId: 'text', clientId: 'text', state: 'text' };
 
 // Whoever writes has seen the match, but not always what the other wrote: the message may be from a queue.
 const sentBy = (side) =>
-  sql.raw(`${side}_last = case when ${side}_id = d.sender_id then last_seq + 1 else ${side}_last end,
-    ${side}_read = coalesce(${side}_read, case when ${side}_id = d.sender_id then 0 end)`);
+  `${side}_last = case when ${side}_id = d.sender_id then last_seq + 1 else ${side}_last end,
+    ${side}_read = coalesce(${side}_read, case when ${side}_id = d.sender_id then 0 end)`;
 
-const wantsPushes = (side) =>
-  sql.raw(`(select notifications from profiles where user_id = ${side}_id) as ${side}_wants`);
+const SENT = sql.raw(`${sentBy('low')}, ${sentBy('high')}`);
+
+const RECIPIENT = sql.raw('case when low_last = last_seq then high_id else low_id end');
 
 /**
  * Gives each draft its number under its match's row lock, so numbers follow the order of commits and
  * catching up never skips one. The result, by match id, leaves a draft out unless its match is the
- * sender's and open, and its clientId is new.
+ * sender's and open, its sender is within the allowance, and its clientId is new.
  */
-export async function advance(db, drafts) {
+export async function advance(db, drafts, { now, allowance }) {
+  const remindAt = now + LIFETIMES.replyReminder;
   const inLockOrder = drafts.toSorted((a, b) => (a.matchId < b.matchId ? -1 : 1));
   const rows = await db.all`
-    update matches set last_seq = last_seq + 1, state = d.state, closed_by = d.closed_by,
-      active_at = d.sent_at, first_message_at = coalesce(first_message_at, d.sent_at), remind_at = d.remind_at,
-      ${sentBy('low')}, ${sentBy('high')}
+    update matches set last_seq = last_seq + 1, state = d.state, ${SENT},
+      active_at = ${now}, first_message_at = coalesce(first_message_at, ${now}),
+      closed_by = case d.state when 'closed' then d.sender_id end,
+      remind_at = case d.state when 'active' then coalesce(remind_at, ${remindAt}) end
     from ${db.given(STEP, inLockOrder)} d
     where id = d.match_id and case when d.sender_id in (low_id, high_id) and matches.state <> 'closed'
-      then not ${some`messages where sender_id = d.sender_id and client_id = d.client_id`} else false end
-    returning id, last_seq, low_id, high_id, ${wantsPushes('low')}, ${wantsPushes('high')}`;
-  const senders = new Map(drafts.map(({ matchId, senderId }) => [matchId, senderId]));
-  return new Map(
-    rows.map((match) => {
-      const recipientId = otherIn(match, senders.get(match.id));
-      const pushWanted = recipientId === match.lowId ? match.lowWants : match.highWants;
-      return [match.id, { ...match, recipientId, pushWanted }];
-    }),
-  );
+      then ${within('d.sender_id', allowance)}
+        and not ${some`messages where sender_id = d.sender_id and client_id = d.client_id`}
+      else false end
+    returning id, last_seq as seq, ${RECIPIENT} as recipient_id,
+      (select notifications from profiles where user_id = ${RECIPIENT}) as wanted`;
+  return new Map(rows.map((row) => [row.id, row]));
 }
 
 /** Closes the member's open matches, or only those with one person. */
@@ -148,12 +141,22 @@ export const close = (db, { memberId, personId, now }) => db.all`
   where ${involving(memberId)} ${personId ? sql`and ${involving(personId)}` : NOTHING} and state <> 'closed'
   returning id, low_id, high_id`;
 
-/** Takes due reminders off their rows, so each goes once however many nodes ask. */
-export const claimReminders = (db, now) => db.all`
-  update matches set remind_at = null
-  where remind_at <= ${now} and id in (select id from matches where remind_at <= ${now} limit 20)
-  returning id, low_id, high_id, last_seq,
-    (select sender_id from messages where match_id = matches.id and seq = matches.last_seq) as sender_id`;
+/**
+ * Takes due reminders off their rows, so each goes once however many nodes ask. A message leaves
+ * `remind_at` as it is, which spares PostgreSQL a new entry in every index of the table. So one that
+ * falls due in a conversation that has gone on is first moved to its true time.
+ */
+export async function claimReminders(db, now) {
+  const trueTime = sql`active_at + ${sql.lit(LIFETIMES.replyReminder)}`;
+  const early = sql`(state = 'active' and ${trueTime} > ${now})`;
+  await db.send`update matches set remind_at = ${trueTime} where remind_at <= ${now} and ${early}`;
+  return db.all`
+    update matches set remind_at = null
+    where remind_at <= ${now} and not ${early}
+      and id in (select id from matches where remind_at <= ${now} limit 20)
+    returning id, low_id, high_id, last_seq,
+      (select sender_id from messages where match_id = matches.id and seq = matches.last_seq) as sender_id`;
+}
 
 const MESSAGE = {
   id: 'text',

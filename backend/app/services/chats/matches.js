@@ -4,7 +4,7 @@ import { translatorFor } from '../../languages.js';
 import * as matches from '../../models/matches.js';
 import { personView } from '../members/cards.js';
 import { isoTime, listOf } from '../common/pagination.js';
-import { markStale, sendFrame } from '../common/events.js';
+import { markStale, publish, sendFrame } from '../common/events.js';
 import { markMatchSeen, notify } from '../notifications/notifications.js';
 import { UNSTARTED_WAIT } from '../notifications/scheduled.js';
 
@@ -79,13 +79,13 @@ export async function formMatch(ctx, { id, mode, memberId, personId }) {
   return announce(memberId);
 }
 
-export const announceClosed = (ctx, match) =>
-  sendFrame(ctx, matches.pairOf(match), { type: FRAMES.matchClosed, matchId: match.id });
+/** The event that tells a pair of their match's end. */
+export const closing = (to, matchId) => ({ to, frame: { type: FRAMES.matchClosed, matchId } });
 
 /** Closes all of the member's open matches, or those with one person. */
 export async function closeMatches(ctx, memberId, personId) {
   for (const match of await matches.close(ctx.db, { memberId, personId, now: ctx.clock.now() })) {
-    await announceClosed(ctx, match);
+    await publish(ctx, closing(matches.pairOf(match), match.id));
   }
 }
 

@@ -1,10 +1,10 @@
-import { FRAMES, LIFETIMES } from '@left-leaning-dating/rules';
+import { FRAMES } from '@left-leaning-dating/rules';
 import { AppError, notFound } from '../../errors.js';
 import * as matches from '../../models/matches.js';
-import { refund, spendEach } from '../common/rateLimits.js';
+import { overspent, refund, spendAhead } from '../common/rateLimits.js';
 import { batching } from '../common/batches.js';
 import { orderedId } from '../common/ids.js';
-import { announceClosed, messageView } from './matches.js';
+import { closing, messageView } from './matches.js';
 import { messagePage } from '../common/pagination.js';
 import { onceOnly } from '../common/idempotency.js';
 import { publish } from '../common/events.js';
@@ -13,7 +13,7 @@ import { transact } from '../common/transactions.js';
 
 const ALLOWANCE = 'messagesAMinute';
 
-/** The message as it will be stored, with what it makes of its match. */
+/** The message as it will be stored, with the `state` that it leaves its match in. */
 const prepare = ({ senderId, matchId, clientId, kind = 'text', text }, sentAt) => ({
   id: orderedId(sentAt),
   matchId,
@@ -21,60 +21,60 @@ const prepare = ({ senderId, matchId, clientId, kind = 'text', text }, sentAt) =
   clientId,
   kind,
   sentAt,
-  ...(kind === 'farewell'
-    ? { text: '', state: 'closed', closedBy: senderId, remindAt: null }
-    : { text, state: 'active', closedBy: null, remindAt: sentAt + LIFETIMES.replyReminder }),
+  text: kind === 'farewell' ? '' : text,
+  state: kind === 'farewell' ? 'closed' : 'active',
 });
 
 async function refusal(ctx, { matchId, senderId }) {
+  const tooMany = await overspent(ctx, ALLOWANCE, senderId);
+  if (tooMany) return tooMany;
   await refund(ctx, ALLOWANCE, senderId);
   const exists = await matches.find(ctx.db, matchId, senderId);
   return exists ? new AppError('match_closed', 'chats.errors.closed') : notFound();
 }
 
 async function announce(ctx, stored) {
-  const arrivals = stored.map(({ match, message }) => ({
-    to: [match.recipientId, message.senderId],
-    frame: { type: FRAMES.messageNew, message },
-  }));
+  const arrivals = stored.flatMap(({ message, recipientId }) => {
+    const to = [recipientId, message.senderId];
+    const arrival = { to, frame: { type: FRAMES.messageNew, message } };
+    return message.kind === 'farewell' ? [arrival, closing(to, message.matchId)] : arrival;
+  });
   const banners = await notifyOfMessages(
     ctx,
-    stored.map(({ match, message: { matchId, seq } }) => ({
-      userId: match.recipientId,
-      matchId,
+    stored.map(({ id, seq, recipientId, wanted }) => ({
+      userId: recipientId,
+      matchId: id,
       seq,
-      wanted: match.pushWanted,
+      wanted,
     })),
   );
   await publish(ctx, ...arrivals, ...banners);
-  for (const { match, message } of stored) {
-    if (message.kind === 'farewell') await announceClosed(ctx, match);
-  }
 }
 
-/** Gives each draft's message, or the error that refuses it. No two share a sender or a match. */
-async function storeAll(ctx, drafts) {
-  const senderIds = drafts.map(({ senderId }) => senderId);
+/**
+ * Gives each draft's message, or the error that refuses it. No two share a sender or a match. However
+ * many there are, it waits for the database twice: for their numbers, and for the commit.
+ */
+async function storeAll(ctx, given) {
+  const senderIds = given.map(({ senderId }) => senderId);
   // This also locks each sender's counter, so two copies of one message are judged in turn.
-  const outcomes = await spendEach(ctx, ALLOWANCE, senderIds);
+  const allowance = await spendAhead(ctx, ALLOWANCE, senderIds);
   const now = ctx.clock.now();
-  const allowed = drafts.filter((it) => !outcomes.has(it.senderId)).map((it) => prepare(it, now));
-  const advanced = await matches.advance(ctx.db, allowed);
+  const drafts = given.map((draft) => prepare(draft, now));
+  const advanced = await matches.advance(ctx.db, drafts, { now, allowance });
 
-  const stored = [];
-  for (const draft of allowed) {
+  const [outcomes, rows, stored] = [[], [], []];
+  for (const draft of drafts) {
     const match = advanced.get(draft.matchId);
-    const row = match && { ...draft, seq: match.lastSeq };
-    const outcome = row ? messageView(row) : await refusal(ctx, draft);
-    outcomes.set(draft.senderId, outcome);
-    if (row) stored.push({ match, row, message: outcome });
+    const row = match && { ...draft, seq: match.seq };
+    outcomes.push(row ? messageView(row) : await refusal(ctx, draft));
+    if (!row) continue;
+    rows.push(row);
+    stored.push({ ...match, message: outcomes.at(-1) });
   }
-  await matches.insertMessages(
-    ctx.db,
-    stored.map(({ row }) => row),
-  );
+  await matches.insertMessages(ctx.db, rows);
   await announce(ctx, stored);
-  return senderIds.map((id) => outcomes.get(id));
+  return outcomes;
 }
 
 /** The node's one way in for messages to matches. Those that arrive together share a transaction. */
