@@ -71,6 +71,21 @@ export async function spend(ctx, name, subject) {
   if (refusals.size) throw refusals.get(subject);
 }
 
+/** Saves a round trip: the transaction's next statement judges each count, by the `{name, most}` given. */
+export async function spendAhead(ctx, name, subjects) {
+  const now = ctx.clock.now();
+  const expiresAt = now + ALLOWANCES[name].window;
+  await counters.countUnread(ctx.db, subjects, { name, now, expiresAt });
+  return { name, most: ctx.limits[name] };
+}
+
+/** After `spendAhead`: the error for a subject who is past the limit, or null. */
+export async function overspent(ctx, name, subject) {
+  const { used, expiresAt } = await counters.find(ctx.db, subject, name);
+  if (used <= ctx.limits[name]) return null;
+  return rateLimited(ALLOWANCES[name].what, expiresAt - ctx.clock.now());
+}
+
 export const refund = (ctx, name, subject) => counters.uncount(ctx.db, subject, name);
 
 /** Refuses one more where the member keeps `count` already. Count with the member locked. */
