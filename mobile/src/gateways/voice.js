@@ -7,6 +7,7 @@ import {
 } from 'expo-audio';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
+import { otherSound } from './otherSound';
 
 // The low preset is 3gp/AMR on Android, which iPhones and browsers cannot play.
 const SPEECH = { ...RecordingPresets.HIGH_QUALITY, numberOfChannels: 1, bitRate: 64_000 };
@@ -23,7 +24,7 @@ const UNTIL_THE_LIMIT = Platform.OS === 'web' ? {} : { forDuration: LIMITS.voice
 // 100 ms after a player stops, expo-audio ends iOS's audio session, and any recording with it.
 const PLAYER_GONE = Platform.OS === 'ios' ? 200 : 0;
 
-// Left to its default, iOS keeps the member's music playing into the clip.
+// Left to its default, a phone keeps the member's music playing into the clip.
 const allowRecording = (allowsRecording) =>
   setAudioModeAsync({
     allowsRecording,
@@ -40,6 +41,7 @@ export function useMicrophone() {
         await recorder.stop();
         return { uri: recorder.uri, ...CLIP };
       } finally {
+        otherSound.resume();
         await allowRecording(false);
       }
     }
@@ -49,6 +51,7 @@ export function useMicrophone() {
       await new Promise((resolve) => setTimeout(resolve, PLAYER_GONE));
       await allowRecording(true);
       try {
+        otherSound.pause();
         await recorder.prepareToRecordAsync();
         recorder.record(UNTIL_THE_LIMIT);
       } catch (error) {

@@ -1,13 +1,9 @@
-import { MODE_LABELS, MODES } from '@left-leaning-dating/rules';
+import { MODES } from '@left-leaning-dating/rules';
+import { t } from '../../language';
 import { ErrorText } from './field';
 import { SwitchRow } from './switchRow';
 
 const ICONS = { dating: 'heart-outline', friendship: 'people-outline' };
-
-const HINTS = {
-  dating: 'Meet people to date.',
-  friendship: 'A separate space, only for friends.',
-};
 
 export function ModeSwitches({ value, error, onChange }) {
   return (
@@ -16,8 +12,8 @@ export function ModeSwitches({ value, error, onChange }) {
         <SwitchRow
           key={mode}
           icon={ICONS[mode]}
-          label={MODE_LABELS[mode]}
-          hint={HINTS[mode]}
+          label={t(`profile.modes.${mode}`)}
+          hint={t(`profile.modeHints.${mode}`)}
           value={value[mode]}
           onChange={(on) => onChange({ ...value, [mode]: on })}
         />

@@ -1,13 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { useCallback, useState } from 'react';
+import { t } from '../../language';
 import { Button } from './button';
 import { showToast } from './toast';
 
 export const clipLength = (seconds) => `0:${String(Math.floor(seconds)).padStart(2, '0')}`;
 
 function reportFailure() {
-  showToast("The voice clip couldn't be played. Try again.", { tone: 'danger' });
+  showToast(t('voice.player.failed'), { tone: 'danger' });
 }
 
 /** Plays `url` until it ends or the returned function is called. */
@@ -56,18 +57,18 @@ export function VoiceButton({ url, seconds, name, style }) {
     setPlayingUrl(url);
   }
 
-  const whose = name ? `${name}'s` : 'your';
   // Evidence in the staff queue comes without a length.
   const time = playing || seconds ? ` · ${clipLength(playing ? elapsed : seconds)}` : '';
-  const length = seconds ? `, ${seconds} seconds` : '';
+  const whose = name ? t('voice.player.playTheirs', { name }) : t('voice.player.playYours');
+  const spoken = seconds ? `${whose}, ${t('voice.player.seconds', { count: seconds })}` : whose;
   return (
     <Button
       compact
       kind="secondary"
       maxScale={1.5}
       icon={playing ? 'stop' : 'play'}
-      label={`${playing ? 'Stop' : 'Play voice'}${time}`}
-      spoken={playing ? 'Stop voice clip' : `Play ${whose} voice clip${length}`}
+      label={t(playing ? 'voice.player.stop' : 'voice.player.play') + time}
+      spoken={playing ? t('voice.player.stopClip') : spoken}
       onPress={() => (playing ? setPlayingUrl(null) : start().catch(reportFailure))}
       style={style}
     />

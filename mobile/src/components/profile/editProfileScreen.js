@@ -1,6 +1,7 @@
 import { profileForm } from '@left-leaning-dating/rules/schemas';
-import { useEffect, useState } from 'react';
-import { useSaveProfileMutation } from '../../store';
+import { useRef, useState } from 'react';
+import { t } from '../../language';
+import { useChangeProfileMutation } from '../../store';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
 import { ErrorText } from '../common/field';
@@ -8,57 +9,85 @@ import { LeaveGuard } from '../common/leaveGuard';
 import { Screen } from '../common/screen';
 import { showToast } from '../common/toast';
 import { useForm } from '../common/useForm';
-import { useUploads } from './hooks/useUploads';
-import { useVoiceClip } from './hooks/useVoiceClip';
+import { usePhotoEdits } from './hooks/usePhotoEdits';
+import { useVoiceEdits } from './hooks/useVoiceEdits';
 import { PhotoGrid } from './photoGrid';
-import { AboutFields, BLANK_PROFILE, formTrouble, WishFields } from './profileFields';
+import { AboutFields, CardFields, WishFields } from './profileFields';
+import { formTrouble, formValues } from './profileValues';
 import { VoicePanel } from './voicePanel';
 
-const formValues = (profile) =>
-  Object.fromEntries(
-    Object.entries(BLANK_PROFILE).map(([name, blank]) => [name, profile[name] ?? blank]),
-  );
+/** Sends only the fields that were edited here, so a change made on another device stands. */
+function useProfileForm(profile) {
+  const [changeProfile] = useChangeProfileMutation();
+  const [initial] = useState(() => formValues(profile));
+  const [typed, saved] = [useRef(initial), useRef(initial)];
+  return useForm({
+    initial,
+    schema: profileForm,
+    onChange: (values) => (typed.current = values),
+    async onSubmit(parsed) {
+      const values = typed.current;
+      const edited = Object.keys(values).filter(
+        (name) => JSON.stringify(values[name]) !== JSON.stringify(saved.current[name]),
+      );
+      if (!edited.length) return {};
+      // Until the answer comes, nobody knows what the server holds for these.
+      saved.current = { ...values, ...Object.fromEntries(edited.map((name) => [name, undefined])) };
+      const answer = await changeProfile(
+        Object.fromEntries(edited.map((name) => [name, parsed[name]])),
+      );
+      if (!answer.error) saved.current = values;
+      return answer;
+    },
+  });
+}
 
 export default function EditProfileScreen({ account, navigation }) {
-  const [saveProfile] = useSaveProfileMutation();
-  const [saved, setSaved] = useState(false);
-  const uploads = useUploads(account.photos.length);
-  const voice = useVoiceClip(account);
-  const form = useForm({
-    initial: formValues(account.profile),
-    schema: profileForm,
-    onSubmit: saveProfile,
-  });
-  const unfinished = form.dirty || uploads.items.length > 0 || voice.unfinished;
+  const form = useProfileForm(account.profile);
+  const photos = usePhotoEdits(account.photos);
+  const voice = useVoiceEdits(account.voice);
+  const [{ saving, saved, undecided, failure }, setOutcome] = useState({});
+  const unsavedMedia = photos.unsaved || voice.unsaved;
 
-  async function save() {
-    if (!(await form.submit())) return;
-    showToast('Profile saved.');
-    setSaved(!uploads.items.length && !voice.unfinished);
+  async function saveMedia() {
+    const [forPhotos, forVoice] = [await photos.save(), await voice.save()];
+    if (forPhotos.error) return t('profile.edit.photosFailed', { reason: forPhotos.error.message });
+    return forVoice.error && t('profile.edit.voiceFailed', { reason: forVoice.error.message });
   }
 
-  // After the render in which the guard has let go.
-  useEffect(() => {
-    if (saved) navigation.goBack();
-  }, [saved, navigation]);
+  async function save() {
+    if (voice.undecided) return setOutcome({ undecided: true });
+    setOutcome({ saving: true });
+    if (!(await form.submit())) return setOutcome({});
+    const failure = await saveMedia();
+    setOutcome({ saved: !failure, failure });
+    if (!failure) showToast(t('profile.edit.saved'));
+    else if (!navigation.isFocused()) showToast(failure, { tone: 'danger' });
+  }
 
   return (
     <Screen
-      title="Edit profile"
+      title={t('profile.edit.title')}
       footer={
         <>
-          <ErrorText>{formTrouble(form)}</ErrorText>
-          <Button label="Save" busy={form.busy} onPress={save} />
+          <ErrorText>
+            {(undecided && voice.undecided && t('voice.decideFirst')) ||
+              formTrouble(form) ||
+              failure}
+          </ErrorText>
+          <Button label={t('common.save')} busy={saving} onPress={save} />
         </>
       }
     >
-      <PhotoGrid photos={account.photos} uploads={uploads} />
+      <PhotoGrid photos={account.photos} edits={photos} />
       <VoicePanel voice={voice} />
-      <AppText variant="heading">About you</AppText>
+      <AppText variant="heading">{t('setup.steps.about')}</AppText>
       <AboutFields form={form} birthDate={account.birthDate} />
-      <AppText variant="heading">Looking for</AppText>
+      <AppText variant="heading">{t('setup.steps.wishes')}</AppText>
       <WishFields form={form} />
-      <LeaveGuard when={unfinished} />
+      <AppText variant="heading">{t('setup.steps.card')}</AppText>
+      <CardFields form={form} />
+      <LeaveGuard when={form.dirty || unsavedMedia} saving={saving} done={saved && form.done} />
     </Screen>
   );
 }

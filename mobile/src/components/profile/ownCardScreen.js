@@ -1,8 +1,7 @@
-import { MODE_LABELS } from '@left-leaning-dating/rules';
 import { useState } from 'react';
+import { t } from '../../language';
 import { useDrawableCard, useMode, useOwnCard } from '../../store';
 import { Card } from '../common/card/card';
-import { optionsOf } from '../common/chips';
 import { Screen } from '../common/screen';
 import { Segmented } from '../common/segmented';
 import { QueryView } from '../common/stateView';
@@ -14,9 +13,14 @@ export default function OwnCardScreen() {
   const ownCard = useOwnCard(mode);
   const card = useDrawableCard(ownCard.data);
   return (
-    <Screen title="How others see you" scroll={false} padded>
+    <Screen title={t('you.ownCard.title')} scroll={false} padded>
       {modesOn.length > 1 && (
-        <Segmented label="Card" options={optionsOf(MODE_LABELS)} value={mode} onChange={setMode} />
+        <Segmented
+          label={t('you.ownCard.mode')}
+          options={modesOn.map((value) => ({ value, label: t(`profile.modes.${value}`) }))}
+          value={mode}
+          onChange={setMode}
+        />
       )}
       <QueryView query={ownCard}>{() => <Card own card={card} />}</QueryView>
     </Screen>

@@ -1,6 +1,7 @@
 import { LIMITS } from '@left-leaning-dating/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../language';
 import { space } from '../../theme';
 import { AppText } from '../common/appText';
 import { ErrorText } from '../common/field';
@@ -9,60 +10,55 @@ import { Panel } from '../common/panel';
 import { usePhotoChecks } from './hooks/usePhotoChecks';
 import { PhotoMenu } from './photoMenu';
 import { PhotoNotice, UploadNotice } from './photoNotices';
-import { mainPhoto } from './photoState';
-import { EmptyTile, PhotoTile, UploadTile } from './photoTiles';
+import { mainTile } from './photoState';
+import { EmptyTile, PhotoTile } from './photoTiles';
 
 const TILE_SHAPE = 0.77;
 
-/** `uploads` comes from useUploads in the screen, which must know when it is safe to leave. */
-export function PhotoGrid({ photos, uploads }) {
-  const [openId, setOpenId] = useState(null);
-  const open = photos.find(({ id }) => id === openId);
+/** `edits` comes from usePhotoEdits in the screen, which saves them. */
+export function PhotoGrid({ photos, edits }) {
+  const { tiles } = edits;
+  const [openKey, setOpenKey] = useState(null);
+  const open = tiles.find(({ key }) => key === openKey) ?? tiles.find((tile) => tile.uncropped);
   const columns = useLargeText() ? 2 : 3;
   const rowStarts = Array.from({ length: LIMITS.photos / columns }, (_, row) => row * columns);
   usePhotoChecks(photos);
 
-  const tiles = [
-    ...photos.map((photo, at) => (
+  const cells = [
+    ...tiles.map((tile, at) => (
       <PhotoTile
-        key={photo.id}
-        photo={photo}
+        key={tile.key}
+        tile={tile}
         number={at + 1}
-        main={photo === mainPhoto(photos)}
-        onPress={() => setOpenId(photo.id)}
+        main={tile === mainTile(tiles)}
+        onPress={() => setOpenKey(tile.key)}
       />
     )),
-    ...uploads.items.map((upload, at) => (
-      <UploadTile key={upload.key} upload={upload} number={photos.length + at + 1} />
-    )),
-    ...Array.from({ length: uploads.room }, (_, at) => (
-      <EmptyTile key={`empty${at}`} first={at === 0} onPress={uploads.add} />
+    ...Array.from({ length: edits.room }, (_, at) => (
+      // Not awaited: a browser may never say that its picker was closed.
+      <EmptyTile key={`empty${at}`} first={at === 0} onPress={() => void edits.add()} />
     )),
   ];
 
   return (
-    <Panel title="Photos">
+    <Panel title={t('photos.title')}>
       <AppText variant="label" tone="muted">
-        We remove location data, and check each photo before anyone sees it.
+        {t(edits.atOnce ? 'photos.hint' : 'photos.hintUntilSaved')}
       </AppText>
       {rowStarts.map((start) => (
         <View key={start} style={[styles.row, { aspectRatio: columns * TILE_SHAPE }]}>
-          {tiles.slice(start, start + columns)}
+          {cells.slice(start, start + columns)}
         </View>
       ))}
-      <ErrorText>{uploads.problem}</ErrorText>
-      {photos.map((photo, at) => (
-        <PhotoNotice key={photo.id} photo={photo} number={at + 1} />
-      ))}
-      {uploads.items.map((upload, at) => (
-        <UploadNotice
-          key={upload.key}
-          upload={upload}
-          number={photos.length + at + 1}
-          uploads={uploads}
-        />
-      ))}
-      {open && <PhotoMenu photos={photos} photo={open} onClose={() => setOpenId(null)} />}
+      <ErrorText>{edits.problem}</ErrorText>
+      {tiles.map((tile, at) =>
+        tile.photo ? (
+          <PhotoNotice key={tile.key} photo={tile.photo} number={at + 1} />
+        ) : (
+          <UploadNotice key={tile.key} tile={tile} number={at + 1} edits={edits} />
+        ),
+      )}
+      {open && <PhotoMenu tile={open} edits={edits} onClose={() => setOpenKey(null)} />}
     </Panel>
   );
 }

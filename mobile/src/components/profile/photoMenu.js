@@ -1,83 +1,95 @@
 import { useState } from 'react';
-import { useOrderPhotosMutation, useRemoveMediaMutation } from '../../store';
+import { t } from '../../language';
 import { announce } from '../common/announce';
-import { ErrorText } from '../common/field';
 import { ListRow } from '../common/listRow';
-import { Question, Sheet } from '../common/sheet';
-import { mainPhoto } from './photoState';
+import { Overlay } from '../common/overlay';
+import { Question, SheetFrame } from '../common/sheet';
+import { PhotoCropper } from './photoCropper';
+import { mainTile, tileState } from './photoState';
 
-const ONLY_PHOTO =
-  "It's your only approved photo. Your deck stops, and no one sees your card, until you add another.";
+function Choices({ tile, edits, onFace, onClose }) {
+  const { tiles } = edits;
+  const at = tiles.indexOf(tile);
+  const canLead = mainTile([tile]) && tile !== mainTile(tiles);
+  const moves = [
+    canLead && { icon: 'star-outline', title: t('photos.menu.makeMain'), to: 0 },
+    at > 0 && { icon: 'arrow-back', title: t('photos.menu.earlier'), to: at - 1 },
+    at < tiles.length - 1 && { icon: 'arrow-forward', title: t('photos.menu.later'), to: at + 1 },
+  ].filter(Boolean);
 
-/** What can be done with one photo. Moving takes taps, so it needs no gesture. */
-export function PhotoMenu({ photos, photo, onClose }) {
-  const [orderPhotos, ordering] = useOrderPhotosMutation();
-  const [removeMedia, removing] = useRemoveMediaMutation();
-  const [deleting, setDeleting] = useState(false);
-  const at = photos.indexOf(photo);
-  const others = photos.filter((other) => other !== photo);
-  const approved = photo.status === 'approved';
-
-  async function run(action, done) {
-    if ((await action).error) return;
-    announce(done);
+  function moveTo(place) {
+    edits.move(tile.key, place);
+    announce(t('photos.menu.moved', { number: place + 1 }));
     onClose();
   }
 
-  function moveTo(place) {
-    const ids = others.map(({ id }) => id);
-    ids.splice(place, 0, photo.id);
-    return run(orderPhotos(ids), `Moved to place ${place + 1}.`);
-  }
-
-  const moves = [
-    approved &&
-      photo !== mainPhoto(photos) && {
-        icon: 'star-outline',
-        title: 'Make it the main photo',
-        to: 0,
-      },
-    at > 0 && { icon: 'arrow-back', title: 'Move earlier', to: at - 1 },
-    at < others.length && { icon: 'arrow-forward', title: 'Move later', to: at + 1 },
-  ].filter(Boolean);
-
-  // One sheet with two faces: iOS cannot open a second while the first is closing.
-  if (deleting) {
-    return (
-      <Sheet visible title="Delete this photo?" onClose={onClose}>
-        <Question
-          text={approved && !mainPhoto(others) ? ONLY_PHOTO : "This can't be undone."}
-          confirmLabel="Delete"
-          cancelLabel="Keep it"
-          danger
-          busy={removing.isLoading}
-          error={removing.error?.message}
-          onConfirm={() => run(removeMedia(photo.id), 'Photo deleted.')}
-          onClose={onClose}
-        />
-      </Sheet>
-    );
-  }
-
   return (
-    <Sheet visible title={`Photo ${at + 1}`} onClose={onClose}>
+    <>
       {moves.map(({ to, ...row }) => (
-        <ListRow
-          key={row.title}
-          {...row}
-          right={null}
-          disabled={ordering.isLoading}
-          onPress={() => moveTo(to)}
-        />
+        <ListRow key={row.title} {...row} right={null} onPress={() => moveTo(to)} />
       ))}
+      {(tile.file || tileState(tile) === 'approved') && (
+        <ListRow
+          icon="crop"
+          title={t('photos.menu.crop')}
+          right={null}
+          onPress={() => onFace('crop')}
+        />
+      )}
       <ListRow
         danger
         icon="trash-outline"
-        title="Delete photo"
+        title={t('photos.menu.delete')}
         right={null}
-        onPress={() => setDeleting(true)}
+        onPress={() => onFace('delete')}
       />
-      <ErrorText>{ordering.error?.message}</ErrorText>
-    </Sheet>
+    </>
+  );
+}
+
+function Deletion({ tile, edits, onClose }) {
+  const isLast =
+    tileState(tile) === 'approved' && !mainTile(edits.tiles.filter((it) => it !== tile));
+  const warning = isLast ? 'photos.deletion.lastPhoto' : 'photos.deletion.onSave';
+  return (
+    <Question
+      text={t(edits.atOnce ? 'photos.deletion.now' : warning)}
+      confirmLabel={t('profile.delete')}
+      cancelLabel={t('photos.deletion.keep')}
+      danger
+      onConfirm={() => {
+        edits.remove(tile.key);
+        onClose();
+      }}
+      onClose={onClose}
+    />
+  );
+}
+
+/** What can be done with one photo. One layer with three faces: iOS cannot open a second while the first closes. */
+export function PhotoMenu({ tile, edits, onClose }) {
+  const [chosen, setFace] = useState('choices');
+  const face = tile.uncropped ? 'crop' : chosen;
+  const title = {
+    choices: t('photos.menu.title', { number: edits.tiles.indexOf(tile) + 1 }),
+    delete: t('photos.deletion.title'),
+    crop: t('photos.crop.title'),
+  }[face];
+  const cropTo = (part) => edits.crop(tile, part).then(onClose);
+  const Face = face === 'delete' ? Deletion : Choices;
+  return (
+    <Overlay label={title} onClose={face === 'crop' ? () => cropTo(null) : onClose}>
+      {face === 'crop' ? (
+        <PhotoCropper
+          key={tile.key}
+          uri={(tile.whole ?? tile.file)?.uri ?? tile.photo.url}
+          onDone={cropTo}
+        />
+      ) : (
+        <SheetFrame title={title} onClose={onClose}>
+          <Face tile={tile} edits={edits} onFace={setFace} onClose={onClose} />
+        </SheetFrame>
+      )}
+    </Overlay>
   );
 }

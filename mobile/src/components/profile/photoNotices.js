@@ -1,4 +1,5 @@
-import { isRetryable, PHOTO_REJECTION_LABELS } from '@left-leaning-dating/rules';
+import { DAY, isRetryable, LIFETIMES } from '@left-leaning-dating/rules';
+import { t } from '../../language';
 import { useAskPhotoReviewMutation } from '../../store';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
@@ -8,62 +9,63 @@ import { Notice } from '../common/notice';
 import { toastOutcome } from '../common/toast';
 import { photoState } from './photoState';
 
+const Soft = (props) => <AppText variant="label" tone="soft" {...props} />;
+
 /** Explains a photo that was held or rejected, and is nothing for any other. */
 export function PhotoNotice({ photo, number }) {
   const [askReview, asking] = useAskPhotoReviewMutation();
   const state = photoState(photo);
   if (state === 'held') {
     return (
-      <Notice icon="time-outline" title={`Photo ${number} is waiting for a moderator`}>
-        Only you and our moderators can see it until it is approved.
+      <Notice icon="time-outline" title={t('photos.held.title', { number })}>
+        {t('photos.held.text')}
       </Notice>
     );
   }
   if (state !== 'rejected') return null;
   return (
-    <Notice tone="danger" icon="eye-off-outline" title={`Photo ${number} was rejected`}>
-      <AppText variant="label" tone="soft">
-        {PHOTO_REJECTION_LABELS[photo.reason]} No other member can see it.
-      </AppText>
+    <Notice tone="danger" icon="eye-off-outline" title={t('photos.rejected.title', { number })}>
+      <Soft>{t(`photos.rejected.reasons.${photo.reason}`)}</Soft>
       {photo.canAskReview && (
-        <ButtonRow>
-          <Button
-            compact
-            label="Ask a person to look again"
-            busy={asking.isLoading}
-            onPress={() => toastOutcome(askReview(photo.id), 'A moderator will look at it.')}
-          />
-        </ButtonRow>
+        <>
+          <Soft>{t('photos.rejected.window', { days: LIFETIMES.secondLook / DAY })}</Soft>
+          <ButtonRow>
+            <Button
+              compact
+              label={t('photos.rejected.ask')}
+              busy={asking.isLoading}
+              onPress={() => toastOutcome(askReview(photo.id), t('photos.rejected.asked'))}
+            />
+          </ButtonRow>
+        </>
       )}
     </Notice>
   );
 }
 
-export function UploadNotice({ upload, number, uploads }) {
-  const { error } = upload;
-  const title = `Photo ${number} was not sent`;
-  useAnnounce(error && `${title}. ${error.message}`);
+/** Where photos wait for Save, that button is the way to try again. */
+export function UploadNotice({ tile: { key, error }, number, edits }) {
+  const title = t('photos.notSent.title', { number });
+  useAnnounce(error && title);
   if (!error) return null;
   return (
     <Notice tone="danger" icon="alert-circle-outline" title={title}>
-      <AppText variant="label" tone="soft">
-        {error.message}
-      </AppText>
+      <Soft>{error.message}</Soft>
       <ButtonRow>
-        {(error.code === 'offline' || isRetryable(error.code)) && (
+        {edits.atOnce && (error.code === 'offline' || isRetryable(error.code)) && (
           <Button
             compact
-            label="Retry"
-            spoken={`Retry photo ${number}`}
-            onPress={() => uploads.retry(upload)}
+            label={t('profile.retry')}
+            spoken={t('photos.notSent.retry', { number })}
+            onPress={edits.save}
           />
         )}
         <Button
           compact
           kind="ghost"
-          label="Discard"
-          spoken={`Discard photo ${number}`}
-          onPress={() => uploads.discard(upload.key)}
+          label={t('profile.discard')}
+          spoken={t('photos.notSent.discard', { number })}
+          onPress={() => edits.remove(key)}
         />
       </ButtonRow>
     </Notice>

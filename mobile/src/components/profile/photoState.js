@@ -1,15 +1,25 @@
-/** How each state of a photo is shown and spoken to its owner. */
-export const PHOTO_STATES = {
-  checking: { label: 'Checking', spoken: 'checking', tone: 'brand' },
-  held: { label: 'In review', spoken: 'waiting for a moderator', tone: 'brand' },
-  approved: { label: 'Approved', spoken: 'approved', tone: 'success' },
-  rejected: { label: 'Rejected', spoken: 'rejected', tone: 'danger' },
-};
+/** A card's photo is three wide to four high. */
+export const CARD_SHAPE = 3 / 4;
 
+/** Whether the card shows nearly all of the picture as it is. */
+export const fitsTheCard = ({ width, height }) => Math.abs(width / height - CARD_SHAPE) < 0.1;
+
+/** `checking`, `held`, `approved` or `rejected`. */
 export function photoState({ status, held }) {
   if (status !== 'pending') return status;
   return held ? 'held' : 'checking';
 }
 
+/** For a photo that is still on the device: `new`, `sending` or `notSent`. */
+export function tileState({ photo, error, progress }) {
+  if (photo) return photoState(photo);
+  if (error) return 'notSent';
+  return typeof progress === 'number' ? 'sending' : 'new';
+}
+
 /** The photo that leads the card. */
 export const mainPhoto = (photos) => photos.find((photo) => photo.status === 'approved');
+
+/** The tile that will lead it, once new photos have passed their check. */
+export const mainTile = (tiles) =>
+  tiles.find((tile) => !['held', 'rejected', 'notSent'].includes(tileState(tile)));

@@ -1,10 +1,11 @@
 import { View } from 'react-native';
+import { t } from '../../language';
 import { radius, space, themedStyles, useTheme } from '../../theme';
 import { AppText } from '../common/appText';
 import { CoverPhoto } from '../common/coverPhoto';
 import { Icon } from '../common/icon';
 import { Tappable } from '../common/tappable';
-import { PHOTO_STATES, photoState } from './photoState';
+import { tileState } from './photoState';
 
 const INKS = { brand: 'brandDark', success: 'success', danger: 'dangerDark' };
 
@@ -31,18 +32,29 @@ function Face({ uri, icon, caption, tone = 'brand', children }) {
   );
 }
 
-export function PhotoTile({ photo, number, main, onPress }) {
+const TONES = { approved: 'success', rejected: 'danger', notSent: 'danger' };
+
+export function PhotoTile({ tile, number, main, onPress }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { label, spoken, tone } = PHOTO_STATES[photoState(photo)];
+  const state = tileState(tile);
+  const percent = Math.round(tile.progress * 100);
+  const spoken = t(`photos.spoken.${state}`, { number });
   return (
     <Tappable
-      aria-label={`Photo ${number}, ${spoken}${main ? ', main photo' : ''}`}
-      accessibilityHint="Move or delete it"
+      aria-label={main ? t('photos.asMain', { photo: spoken }) : spoken}
+      accessibilityHint={t('photos.tileHint')}
+      disabled={state === 'sending'}
       onPress={onPress}
       style={[styles.tile, styles.filled]}
     >
-      <Face uri={photo.thumbUrl} icon="eye-off-outline" caption={label} tone={tone}>
+      <Face
+        uri={tile.photo?.thumbUrl ?? tile.file?.uri}
+        icon={tile.photo ? 'eye-off-outline' : 'image-outline'}
+        caption={t(`photos.states.${state}`, { percent })}
+        tone={TONES[state]}
+      >
+        {state === 'sending' && <View style={[styles.veil, { height: `${100 - percent}%` }]} />}
         {main && (
           <AppText
             variant="caption"
@@ -51,7 +63,7 @@ export function PhotoTile({ photo, number, main, onPress }) {
             maxFontSizeMultiplier={1.5}
             style={styles.main}
           >
-            Main
+            {t('photos.main')}
           </AppText>
         )}
         <View style={styles.more}>
@@ -62,39 +74,13 @@ export function PhotoTile({ photo, number, main, onPress }) {
   );
 }
 
-export function UploadTile({ upload: { file, progress, error }, number }) {
-  const styles = useStyles();
-  const percent = Math.round(progress * 100);
-  const meaning = error
-    ? { role: 'img', 'aria-label': `Photo ${number}, not sent` }
-    : {
-        role: 'progressbar',
-        'aria-label': `Photo ${number}, uploading`,
-        'aria-valuemin': 0,
-        'aria-valuemax': 100,
-        'aria-valuenow': percent,
-      };
-  return (
-    <View accessible {...meaning} style={[styles.tile, styles.filled]}>
-      <Face
-        uri={file?.uri}
-        icon="image-outline"
-        caption={error ? 'Not sent' : `Sending ${percent}%`}
-        tone={error ? 'danger' : 'brand'}
-      >
-        <View style={[styles.veil, { height: `${error ? 100 : 100 - percent}%` }]} />
-      </Face>
-    </View>
-  );
-}
-
 /** Only the first empty slot is announced, but a tap on any of them adds a photo. */
 export function EmptyTile({ first, onPress }) {
   const { colors } = useTheme();
   const styles = useStyles();
   return (
     <Tappable
-      {...(first ? { 'aria-label': 'Add a photo' } : { 'aria-hidden': true, tabIndex: -1 })}
+      {...(first ? { 'aria-label': t('photos.add') } : { 'aria-hidden': true, tabIndex: -1 })}
       onPress={onPress}
       style={[styles.tile, styles.empty, first && styles.firstEmpty]}
     >

@@ -1,139 +1,155 @@
 import {
-  GENDER_LABELS,
-  INTENTION_LABELS,
+  CAUSES,
+  GENDERS,
   INTENTIONS,
-  LIFESTYLE_LABELS,
+  isUnclearHeight,
+  LIFESTYLE,
   LIMITS,
-  MODE_LABELS,
   MODES,
   readHeight,
 } from '@left-leaning-dating/rules';
+import { useState } from 'react';
+import { formatDate, formatHeight, t, usesFeet } from '../../language';
 import { useConfig } from '../../store';
 import { Button } from '../common/button';
-import { Chips, optionsOf } from '../common/chips';
-import { dateInWords } from '../common/dateWords';
+import { Chips } from '../common/chips';
 import { Field, Labelled } from '../common/field';
 import { ListRow } from '../common/listRow';
 import { ModeSwitches } from '../common/modeSwitches';
 import { Select } from '../common/select';
+import { AnswerFields } from './answerFields';
 
-export const BLANK_PROFILE = {
-  displayName: '',
-  gender: null,
-  genderLabel: '',
-  heightCm: '',
-  state: '',
-  modes: { dating: true, friendship: false },
-  intentions: [],
-  lifestyle: [],
-  bio: '',
-};
+const options = (ids, wordOf) => ids.map((value) => ({ value, label: wordOf(value) }));
 
-export const ABOUT_FIELDS = ['displayName', 'gender', 'genderLabel', 'heightCm', 'state'];
-export const WISH_FIELDS = ['modes', 'intentions', 'lifestyle', 'bio'];
-
-const FIELD_NAMES = { displayName: 'name', genderLabel: 'gender', heightCm: 'height' };
-
-/** One line for beside the button, since the field with the error may be scrolled out of sight. */
-export function formTrouble({ problem, errors }) {
-  const names = Object.keys(BLANK_PROFILE)
-    .filter((name) => errors[name])
-    .map((name) => FIELD_NAMES[name] ?? name);
-  const listed = [...new Set(names)].join(', ').replace(/, (?=\w+$)/, ' and ');
-  return problem ?? (listed ? `Please check your ${listed}.` : null);
+function HeightField({ value, error, onChangeText }) {
+  const cm = readHeight(value);
+  const range = { min: formatHeight(LIMITS.heightMin), max: formatHeight(LIMITS.heightMax) };
+  const isRead = cm >= LIMITS.heightMin && cm <= LIMITS.heightMax;
+  const how = t(usesFeet() ? 'profile.height.inFeet' : 'profile.height.inCm');
+  return (
+    <Field
+      label={t('profile.height.label')}
+      hint={isRead ? t('profile.height.shownAs', { height: formatHeight(cm) }) : how}
+      error={error && !isUnclearHeight(value) ? t('profile.height.range', range) : error}
+      // Not a number pad, which has no key for feet and inches.
+      keyboardType="numbers-and-punctuation"
+      autoCorrect={false}
+      value={value}
+      onChangeText={onChangeText}
+    />
+  );
 }
 
-function heightHint(typed) {
-  const cm = readHeight(typed);
-  const converted = cm >= LIMITS.heightMin && cm <= LIMITS.heightMax && String(cm) !== typed.trim();
-  return converted ? `That is ${cm} cm.` : `In cm, or in feet and inches like 5'8".`;
+function StatesRetry({ config }) {
+  if (config.data || !config.error) return null;
+  return (
+    <Button
+      compact
+      kind="secondary"
+      label={t('profile.state.failed')}
+      busy={config.isFetching}
+      onPress={config.refetch}
+    />
+  );
 }
 
-function StateSelect({ form }) {
+export function AboutFields({ form, birthDate }) {
   const config = useConfig();
-  const options = (config.data?.states ?? []).map(({ code, name }) => ({
+  const states = (config.data?.states ?? []).map(({ code, name }) => ({
     value: code,
     label: name,
   }));
   return (
     <>
-      <Select
-        label="State"
-        placeholder="Choose a state"
-        options={options}
-        {...form.choice('state')}
-      />
-      {!config.data && config.error && (
-        <Button
-          compact
-          kind="secondary"
-          label="The states didn't load. Try again"
-          busy={config.isFetching}
-          onPress={config.refetch}
-        />
-      )}
-    </>
-  );
-}
-
-export function AboutFields({ form, birthDate }) {
-  const height = form.field('heightCm');
-  return (
-    <>
       <Field
-        label="Name"
-        hint="A first name or a nickname is enough."
+        label={t('profile.name.label')}
+        hint={t('profile.name.hint')}
         autoComplete="given-name"
         autoCapitalize="words"
         autoCorrect={false}
         {...form.field('displayName')}
       />
-      <Chips single label="Gender" options={optionsOf(GENDER_LABELS)} {...form.choice('gender')} />
-      <Field label="Gender in your own words (optional)" {...form.field('genderLabel')} />
-      {/* Not a number pad, which has no key for feet and inches. */}
-      <Field
-        label="Height"
-        hint={heightHint(height.value)}
-        keyboardType="numbers-and-punctuation"
-        autoCorrect={false}
-        {...height}
+      <Chips
+        single
+        label={t('profile.gender')}
+        options={options(GENDERS, (id) => t(`profile.genders.${id}`))}
+        {...form.choice('gender')}
       />
-      <StateSelect form={form} />
+      <Field label={t('profile.genderLabel')} {...form.field('genderLabel')} />
+      <Field
+        label={t('profile.pronouns.label')}
+        placeholder={t('profile.pronouns.example')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...form.field('pronouns')}
+      />
+      <HeightField {...form.field('heightCm')} />
+      <Select
+        label={t('profile.state.label')}
+        placeholder={t('profile.state.choose')}
+        options={states}
+        {...form.choice('state')}
+      />
+      <StatesRetry config={config} />
       <ListRow
         icon="lock-closed-outline"
-        title={`Born ${dateInWords(birthDate)}`}
-        text="This can't be changed. Others see only your age."
+        title={t('profile.born.title', { date: formatDate(birthDate) })}
+        text={t('profile.born.text')}
       />
     </>
   );
 }
 
-export function WishFields({ form }) {
-  return (
-    <>
-      <Labelled label="I'm here for">
-        <ModeSwitches {...form.choice('modes')} />
-      </Labelled>
-      {MODES.filter((mode) => form.values.modes[mode]).map((mode) => (
-        <Chips
-          key={mode}
-          label={`${MODE_LABELS[mode]}: what are you looking for?`}
-          options={optionsOf(INTENTION_LABELS, INTENTIONS[mode])}
-          {...form.choice('intentions')}
-        />
-      ))}
-      <Field
-        multiline
-        label="Bio"
-        placeholder="What do you care about? What makes a good day?"
-        max={LIMITS.bio}
-        {...form.field('bio')}
-      />
+export const WishFields = ({ form }) => (
+  <>
+    <Labelled label={t('profile.hereFor')}>
+      <ModeSwitches {...form.choice('modes')} />
+    </Labelled>
+    {MODES.filter((mode) => form.values.modes[mode]).map((mode) => (
       <Chips
-        label="Lifestyle"
-        options={optionsOf(LIFESTYLE_LABELS)}
-        {...form.choice('lifestyle')}
+        key={mode}
+        label={t(`profile.lookingFor.${mode}`)}
+        options={options(INTENTIONS[mode], (id) => t(`profile.intentions.${id}`))}
+        {...form.choice('intentions')}
       />
-    </>
+    ))}
+  </>
+);
+
+function CauseChips({ value, error, onChange }) {
+  const [full, setFull] = useState(false);
+  const most = LIMITS.causes;
+  function choose(causes) {
+    setFull(causes.length > most);
+    if (causes.length <= most) onChange(causes);
+  }
+  return (
+    <Chips
+      label={t('profile.causeChoice.label', { chosen: value.length, most })}
+      hint={t('profile.causeChoice.hint')}
+      options={options(CAUSES, (id) => t(`profile.causes.${id}`))}
+      value={value}
+      error={full ? t('profile.causeChoice.full', { most }) : error}
+      onChange={choose}
+    />
   );
 }
+
+export const CardFields = ({ form }) => (
+  <>
+    <CauseChips {...form.choice('causes')} />
+    <AnswerFields {...form.choice('answers')} />
+    <Field
+      multiline
+      label={t('profile.bio.label')}
+      placeholder={t('profile.bio.example')}
+      max={LIMITS.bio}
+      {...form.field('bio')}
+    />
+    <Chips
+      label={t('card.lifestyle')}
+      options={options(LIFESTYLE, (id) => t(`profile.lifestyle.${id}`))}
+      {...form.choice('lifestyle')}
+    />
+  </>
+);

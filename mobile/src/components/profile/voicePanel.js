@@ -1,6 +1,7 @@
 import { LIMITS } from '@left-leaning-dating/rules';
 import { useState } from 'react';
 import { Linking, Platform, View } from 'react-native';
+import { t } from '../../language';
 import { radius, themedStyles, useTheme } from '../../theme';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
@@ -16,17 +17,16 @@ import { clipLength, VoiceButton } from '../common/voiceButton';
 const IN_BROWSER = Platform.OS === 'web';
 
 function Denied() {
-  const title = 'The microphone is off for this app';
+  const title = t('voice.denied.title');
   useAnnounce(title);
   return (
     <Notice icon="mic-off-outline" title={title}>
       <AppText variant="label" tone="soft">
-        To record, allow it in your {IN_BROWSER ? 'browser' : 'phone'} settings. Your profile works
-        without a clip.
+        {t(IN_BROWSER ? 'voice.denied.inBrowser' : 'voice.denied.onPhone')}
       </AppText>
       {!IN_BROWSER && (
         <ButtonRow>
-          <Button compact label="Open settings" onPress={() => Linking.openSettings()} />
+          <Button compact label={t('voice.denied.open')} onPress={() => Linking.openSettings()} />
         </ButtonRow>
       )}
     </Notice>
@@ -38,7 +38,7 @@ function Meter({ elapsed }) {
   return (
     <>
       <AppText variant="label" tone="danger" bold>
-        Recording {clipLength(elapsed)} of {clipLength(LIMITS.voiceSeconds)}
+        {t('voice.meter', { elapsed: clipLength(elapsed), most: clipLength(LIMITS.voiceSeconds) })}
       </AppText>
       <View style={styles.track}>
         <View style={[styles.bar, { width: `${(100 * elapsed) / LIMITS.voiceSeconds}%` }]} />
@@ -47,64 +47,92 @@ function Meter({ elapsed }) {
   );
 }
 
-function recordButton({ phase, clip, record, stop }) {
+function RecordButton({ voice: { phase, clip, take, sending, record, stop } }) {
   if (phase === 'recording')
-    return { kind: 'danger', icon: 'stop', label: 'Stop recording', onPress: stop };
-  if (phase === 'saving') return { label: 'Saving', busy: true };
-  return {
-    icon: 'mic',
-    label: clip ? 'Record again' : 'Record',
-    busy: phase === 'opening',
-    onPress: record,
-  };
+    return <Button compact kind="danger" icon="stop" label={t('voice.stop')} onPress={stop} />;
+  return (
+    <Button
+      compact
+      kind="secondary"
+      icon="mic"
+      label={t(clip || take ? 'voice.recordAgain' : 'voice.record')}
+      busy={sending || phase === 'opening' || phase === 'closing'}
+      onPress={record}
+    />
+  );
 }
 
-/** `voice` comes from useVoiceClip in the screen, which must know when it is safe to leave. */
-export function VoicePanel({ voice }) {
+function takeNote({ take, atOnce }) {
+  if (take.kept) return atOnce ? 'voice.take.notSent' : 'voice.take.kept';
+  return take.interrupted ? 'voice.take.interrupted' : 'voice.take.fresh';
+}
+
+function Take({ voice }) {
+  const { take, sending } = voice;
+  const note = t(sending ? 'voice.take.sending' : takeNote(voice));
+  useAnnounce(note);
+  return (
+    <>
+      <AppText variant="label" bold>
+        {note}
+      </AppText>
+      <VoiceButton url={take.file.uri} seconds={take.seconds} />
+      {!sending && (
+        <ButtonRow>
+          {(!take.kept || voice.atOnce) && (
+            <Button
+              compact
+              label={t(take.kept ? 'profile.retry' : 'voice.take.keep')}
+              onPress={voice.keep}
+            />
+          )}
+          <Button compact kind="ghost" label={t('voice.take.drop')} onPress={voice.drop} />
+        </ButtonRow>
+      )}
+    </>
+  );
+}
+
+function Clip({ voice: { clip, atOnce, remove } }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { clip, phase } = voice;
   const [deleting, setDeleting] = useState(false);
-  const resting = phase === 'idle' || phase === 'denied';
   return (
-    <Panel title="Voice">
+    <ButtonRow>
+      <VoiceButton url={clip.url} seconds={clip.seconds} style={styles.play} />
+      <IconButton
+        icon="trash-outline"
+        label={t('voice.deletion.label')}
+        color={colors.danger}
+        onPress={() => setDeleting(true)}
+      />
+      <Confirm
+        visible={deleting}
+        title={t('voice.deletion.title')}
+        text={t(atOnce ? 'voice.deletion.now' : 'voice.deletion.onSave')}
+        confirmLabel={t('profile.delete')}
+        danger
+        onConfirm={remove}
+        onClose={() => setDeleting(false)}
+      />
+    </ButtonRow>
+  );
+}
+
+/** `voice` comes from useVoiceEdits in the screen, which saves it. */
+export function VoicePanel({ voice }) {
+  const { clip, take, phase } = voice;
+  return (
+    <Panel title={t('voice.title')}>
       <AppText variant="label" tone="muted">
-        Optional. Say hello in up to {LIMITS.voiceSeconds} seconds, and it plays on your card.
+        {t('voice.hint', { most: LIMITS.voiceSeconds })}
       </AppText>
       {phase === 'recording' && <Meter elapsed={voice.elapsed} />}
       {phase === 'denied' && <Denied />}
-      {clip && resting ? (
-        <ButtonRow>
-          <VoiceButton url={clip.url} seconds={clip.seconds} style={styles.play} />
-          <IconButton
-            icon="trash-outline"
-            label="Delete voice clip"
-            color={colors.danger}
-            onPress={() => setDeleting(true)}
-          />
-        </ButtonRow>
-      ) : null}
+      {take && <Take voice={voice} />}
+      {clip && !take && !voice.undecided && <Clip voice={voice} />}
       <ErrorText>{voice.problem}</ErrorText>
-      {voice.unsaved && resting ? (
-        <ButtonRow>
-          <Button compact label="Retry saving" onPress={voice.retry} />
-          <Button compact kind="ghost" label="Discard recording" onPress={voice.dropUnsaved} />
-        </ButtonRow>
-      ) : (
-        <Button compact kind="secondary" {...recordButton(voice)} />
-      )}
-      <Confirm
-        visible={deleting}
-        title="Delete your voice clip?"
-        text="You can record a new one at any time."
-        confirmLabel="Delete"
-        danger
-        onConfirm={() => {
-          setDeleting(false);
-          voice.remove();
-        }}
-        onClose={() => setDeleting(false)}
-      />
+      <RecordButton voice={voice} />
     </Panel>
   );
 }

@@ -1,7 +1,7 @@
-import { INTENTION_LABELS } from '@left-leaning-dating/rules';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
+import { t } from '../../../language';
 import { NAME_SCALE, radius, shadow, space, themedStyles, useTheme } from '../../../theme';
 import { AppText } from '../appText';
 import { Tag, Tags } from '../chips';
@@ -31,8 +31,13 @@ function Caption({ card, nameProps }) {
         maxFontSizeMultiplier={NAME_SCALE}
         {...nameProps}
       >
-        {card.displayName}, {card.age}
+        {t('card.nameAndAge', { name: card.displayName, age: card.age })}
       </AppText>
+      {card.pronouns ? (
+        <AppText variant="label" tone="onPhoto">
+          {card.pronouns}
+        </AppText>
+      ) : null}
       <View style={styles.place}>
         <Icon name="location" size={16} color={colors.onPhoto} />
         <AppText variant="label" tone="onPhoto" style={styles.placeText}>
@@ -42,7 +47,7 @@ function Caption({ card, nameProps }) {
       {card.intentions.length > 0 && (
         <Tags>
           {card.intentions.map((id) => (
-            <Tag key={id} label={INTENTION_LABELS[id]} style={styles.intention} />
+            <Tag key={id} label={t(`profile.intentions.${id}`)} style={styles.intention} />
           ))}
         </Tags>
       )}
@@ -81,7 +86,7 @@ export function Card({ card, own, onFlag, nameProps }) {
                   icon="flag-outline"
                   size={20}
                   color={colors.onPhoto}
-                  label={`Report or block ${name}`}
+                  label={t('card.flag', { name })}
                   onPress={onFlag}
                   style={styles.flag}
                 />

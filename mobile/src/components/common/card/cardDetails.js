@@ -1,15 +1,16 @@
-import { LIFESTYLE_LABELS } from '@left-leaning-dating/rules';
-import { StyleSheet, View } from 'react-native';
-import { space, useTheme } from '../../../theme';
+import { View } from 'react-native';
+import { formatHeight, t } from '../../../language';
+import { radius, space, themedStyles, useTheme } from '../../../theme';
 import { AppText } from '../appText';
 import { Tag, Tags } from '../chips';
 import { Icon } from '../icon';
-import { genderInWords, heightInWords } from './cardWords';
+import { genderInWords } from './cardWords';
 
-function Section({ title, children }) {
+function Section({ title, tone = 'muted', style, children }) {
+  const styles = useStyles();
   return (
-    <View style={styles.section}>
-      <AppText role="heading" aria-level={3} variant="label" tone="muted" bold>
+    <View style={[styles.section, style]}>
+      <AppText role="heading" aria-level={3} variant="label" tone={tone} bold>
         {title}
       </AppText>
       {children}
@@ -19,6 +20,7 @@ function Section({ title, children }) {
 
 function Fact({ icon, children }) {
   const { colors } = useTheme();
+  const styles = useStyles();
   return (
     <View style={styles.fact}>
       <Icon name={icon} size={18} color={colors.brand} />
@@ -27,31 +29,69 @@ function Fact({ icon, children }) {
   );
 }
 
-/** What lies under the photo, reached by scrolling. */
+const TagSection = ({ title, titleTone, labels, ...tag }) =>
+  labels.length > 0 && (
+    <Section title={title} tone={titleTone}>
+      <Tags>
+        {labels.map((label) => (
+          <Tag key={label} label={label} {...tag} />
+        ))}
+      </Tags>
+    </Section>
+  );
+
+const causeLabels = (ids) => ids.map((id) => t(`profile.causes.${id}`));
+
+/** What lies under the photo, reached by scrolling. What the two have in common comes first. */
 export function CardDetails({ card }) {
+  const styles = useStyles();
+  const { sharedCauses, otherCauses } = card;
   return (
     <View style={styles.details}>
+      <TagSection
+        title={t('card.sharedCauses')}
+        titleTone="brandDark"
+        labels={causeLabels(sharedCauses)}
+        icon="heart"
+      />
+      <TagSection
+        title={t(sharedCauses.length ? 'card.otherCauses' : 'card.causes')}
+        labels={causeLabels(otherCauses)}
+        tone="muted"
+      />
       {card.bio ? <AppText>{card.bio}</AppText> : null}
-      <Section title="About">
-        <Fact icon="person-outline">{genderInWords(card)}</Fact>
-        <Fact icon="resize-outline">{heightInWords(card.heightCm)}</Fact>
-      </Section>
-      {card.lifestyle.length > 0 && (
-        <Section title="Lifestyle">
-          <Tags>
-            {card.lifestyle.map((id) => (
-              <Tag key={id} label={LIFESTYLE_LABELS[id]} />
-            ))}
-          </Tags>
+      {card.answers.map(({ prompt, text }) => (
+        <Section
+          key={prompt}
+          title={t(`profile.prompts.${prompt}`)}
+          tone="brandDark"
+          style={styles.answer}
+        >
+          <AppText>{text}</AppText>
         </Section>
-      )}
+      ))}
+      <Section title={t('card.about')}>
+        <Fact icon="person-outline">{genderInWords(card)}</Fact>
+        <Fact icon="resize-outline">{formatHeight(card.heightCm)}</Fact>
+      </Section>
+      <TagSection
+        title={t('card.lifestyle')}
+        labels={card.lifestyle.map((id) => t(`profile.lifestyle.${id}`))}
+        tone="muted"
+      />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  details: { gap: space.xl, padding: space.lg, paddingBottom: space.xxl },
+const useStyles = themedStyles((colors) => ({
+  details: { gap: space.lg, padding: space.lg, paddingTop: space.md, paddingBottom: space.xxl },
   section: { gap: space.sm },
+  answer: {
+    gap: space.xs,
+    padding: space.md,
+    borderRadius: radius.panel,
+    backgroundColor: colors.tint,
+  },
   fact: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   factText: { flex: 1 },
-});
+}));

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { t } from '../../../language';
 import { radius, shade, space, themedStyles, useTheme } from '../../../theme';
 import { announce } from '../announce';
 import { Icon } from '../icon';
@@ -21,7 +22,7 @@ export function CardPhotos({ photos, name }) {
   const count = photos.length;
   // A photo may be taken down while it is on show.
   const shown = Math.min(chosen, count - 1);
-  const labelOf = (index) => `${name}, photo ${index + 1} of ${count}`;
+  const labelOf = (index) => t('card.photo', { name, number: index + 1, total: count });
 
   function turn(step) {
     const next = (shown + step + count) % count;
@@ -51,8 +52,8 @@ export function CardPhotos({ photos, name }) {
       ))}
       {count > 1 && (
         <View style={styles.halves}>
-          <Half label="Previous photo" onTap={() => turn(-1)} />
-          <Half label="Next photo" onTap={() => turn(1)} />
+          <Half label={t('card.previous')} onTap={() => turn(-1)} />
+          <Half label={t('card.next')} onTap={() => turn(1)} />
           <View style={styles.marks}>
             {photos.map((photo, index) => (
               <View key={photo.id} style={[styles.mark, index === shown && styles.markShown]} />

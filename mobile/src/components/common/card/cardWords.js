@@ -1,16 +1,11 @@
-import { GENDER_LABELS } from '@left-leaning-dating/rules';
-
-const CM_PER_INCH = 2.54;
-
-export function heightInWords(cm) {
-  const inches = Math.round(cm / CM_PER_INCH);
-  return `${cm} cm (${Math.floor(inches / 12)}′${inches % 12}″)`;
-}
+import { formatDistance, t } from '../../../language';
 
 export const genderInWords = ({ gender, genderLabel }) =>
-  [GENDER_LABELS[gender], genderLabel].filter(Boolean).join(' · ');
+  [t(`profile.genders.${gender}`), genderLabel].filter(Boolean).join(' · ');
 
 export function placeInWords({ stateName, distanceBand }) {
   if (!distanceBand) return stateName;
-  return `${stateName} · ${distanceBand.replace('<', 'under ')} km away`;
+  const distance = formatDistance(Number(distanceBand.replace(/\D/g, '')));
+  const key = distanceBand.startsWith('<') ? 'card.under' : 'card.over';
+  return `${stateName} · ${t(key, { distance })}`;
 }
