@@ -42,8 +42,9 @@ test('Acceptance check 2: set-up with one photo shows checking, then approved, a
   await control(page, 'Continue').dblclick();
 
   await tap(page, 'Life partner', 'checkbox');
-  await tap(page, /^Wom[ae]n$/, 'checkbox');
-  await checkScreen(page, 'setup-wishes');
+  await tap(page, 'Continue');
+  await tap(page, 'Women', 'checkbox');
+  await checkScreen(page, 'setup-deck');
   await tap(page, 'Continue');
 
   for (const cause of ['Housing for all', 'Public transit', 'Peace'])
@@ -56,7 +57,7 @@ test('Acceptance check 2: set-up with one photo shows checking, then approved, a
   await checkScreen(page, 'setup-card');
   await tap(page, 'Continue');
 
-  await hear(page, 'Step 4 of 5');
+  await hear(page, 'Step 5 of 6');
   await tap(page, 'Continue');
   await seeAlert(page, 'Add a photo to continue.');
   await checkScreen(page, 'setup-photos');

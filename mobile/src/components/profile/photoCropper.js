@@ -40,7 +40,10 @@ export function PhotoCropper({ uri, onDone }) {
   const zoom = useRef(null);
   const [busy, setBusy] = useState(false);
   const { resolution, error } = useImageResolution({ uri });
-  const height = Math.min(window.height * (useLargeText() ? 0.36 : 0.46), 460);
+  const height = Math.min(
+    useLargeText() ? window.height * 0.36 : Math.max(window.height * 0.46, window.height - 400),
+    (Math.min(window.width, COLUMN_WIDTH) - 2 * space.xxl) / CARD_SHAPE,
+  );
   const frame = { width: height * CARD_SHAPE, height };
 
   function nudge({ x = 0, y = 0, zoom: by = 1 }) {

@@ -23,6 +23,13 @@ async function chooseState(code) {
   if (Platform.OS === 'ios') await tap('Done');
 }
 
+async function continueTo(...steps) {
+  for (const step of steps) {
+    await tap('Continue');
+    await screen.findByLabelText(new RegExp(`^Step ${step} of`));
+  }
+}
+
 test('set-up resumes after the app is closed, and ends with a checked photo', async () => {
   const member = await world.member({ profile: false });
   const phone = await openApp(world, member);
@@ -31,21 +38,19 @@ test('set-up resumes after the app is closed, and ends with a checked photo', as
   await fill('Height', `5'8"`);
   await screen.findByText('That is 5 ft 8 in.');
   await chooseState('OR');
-  await tap('Continue');
-  await tap(/^Wom[ae]n$/, 'checkbox');
-  await tap('Continue');
+  await continueTo(2, 3);
+  await tap('Women', 'checkbox');
+  await continueTo(4);
   await fill('Bio', 'Half a thought');
 
   await launchApp(phone);
   await screen.findByDisplayValue('Half a thought');
   await goBack();
-  await screen.findByRole('checkbox', { name: /^Wom[ae]n$/, checked: true });
+  await screen.findByRole('checkbox', { name: 'Women', checked: true });
+  await goBack();
   await goBack();
   await screen.findByDisplayValue('Inês');
-  for (const step of [2, 3, 4]) {
-    await tap('Continue');
-    await screen.findByLabelText(new RegExp(`^Step ${step} of 5`));
-  }
+  await continueTo(2, 3, 4, 5);
 
   await addPhoto(await world.file('distinctPicture', 1));
   await screen.findByRole('button', { name: 'Photo 1, checking, main photo' });

@@ -137,7 +137,6 @@ function CauseChips({ value, error, onChange }) {
 
 export const CardFields = ({ form }) => (
   <>
-    <CauseChips {...form.choice('causes')} />
     <AnswerFields {...form.choice('answers')} />
     <Field
       multiline
@@ -146,6 +145,7 @@ export const CardFields = ({ form }) => (
       max={LIMITS.bio}
       {...form.field('bio')}
     />
+    <CauseChips {...form.choice('causes')} />
     <Chips
       label={t('card.lifestyle')}
       options={options(LIFESTYLE, (id) => t(`profile.lifestyle.${id}`))}

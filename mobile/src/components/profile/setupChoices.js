@@ -13,7 +13,6 @@ export function DeckChoices(choice) {
   const config = useConfig();
   return (
     <>
-      <AppText variant="heading">{t('setup.deck.title')}</AppText>
       <AppText variant="label" tone="soft">
         {t('setup.deck.text')}
       </AppText>
@@ -33,10 +32,12 @@ export function PrivacyChoices({ choices, onChange }) {
         <SwitchRow
           icon="eye-off-outline"
           label={t('setup.privacy.startHidden')}
-          hint={t('profile.hidden.meaning')}
           value={choices.hidden}
           onChange={(hidden) => onChange({ hidden })}
         />
+        <AppText variant="label" tone="soft">
+          {t('profile.hidden.meaning')}
+        </AppText>
       </Panel>
       <Panel>
         <MailChoice

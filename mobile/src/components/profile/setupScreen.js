@@ -25,6 +25,7 @@ import { VoicePanel } from './voicePanel';
 const FIELDS = {
   about: ['displayName', 'gender', 'genderLabel', 'pronouns', 'heightCm', 'state'],
   wishes: ['modes', 'intentions'],
+  deck: [],
   card: ['causes', 'answers', 'bio', 'lifestyle'],
   photos: [],
   privacy: [],
@@ -143,7 +144,7 @@ export default function SetupScreen({ account, navigation }) {
       <StepBand name={t(`setup.steps.${step}`)} current={at} count={STEPS.length} />
       {step === 'about' && <AboutFields form={form} birthDate={account.birthDate} />}
       {step === 'wishes' && <WishFields form={form} />}
-      {step === 'wishes' && (
+      {step === 'deck' && (
         <DeckChoices
           filters={filters}
           onChange={(changes) =>

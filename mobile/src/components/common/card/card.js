@@ -14,8 +14,8 @@ import { placeInWords } from './cardWords';
 import { Shade } from './shade';
 
 // The photo stops short of the card's foot, and the words that fade out there invite a scroll.
-const PEEK = 80;
-const SHORT_PEEK = 44;
+const PEEK = 108;
+const SHORT_PEEK = 56;
 const SHORT_CARD = 440;
 const LONG_NAME = 18;
 
@@ -33,16 +33,18 @@ function Caption({ card, nameProps }) {
       >
         {t('card.nameAndAge', { name: card.displayName, age: card.age })}
       </AppText>
-      {card.pronouns ? (
-        <AppText variant="label" tone="onPhoto">
-          {card.pronouns}
-        </AppText>
-      ) : null}
-      <View style={styles.place}>
-        <Icon name="location" size={16} color={colors.onPhoto} />
-        <AppText variant="label" tone="onPhoto" style={styles.placeText}>
-          {placeInWords(card)}
-        </AppText>
+      <View style={styles.facts}>
+        {card.pronouns ? (
+          <AppText variant="label" tone="onPhoto">
+            {card.pronouns}
+          </AppText>
+        ) : null}
+        <View style={styles.place}>
+          <Icon name="location" size={16} color={colors.onPhoto} />
+          <AppText variant="label" tone="onPhoto" style={styles.placeText}>
+            {placeInWords(card)}
+          </AppText>
+        </View>
       </View>
       {card.intentions.length > 0 && (
         <Tags>
@@ -134,7 +136,8 @@ const useStyles = themedStyles((colors) => ({
   tool: { flexShrink: 1, borderRadius: radius.round, backgroundColor: colors.card },
   flag: { marginLeft: 'auto', backgroundColor: colors.scrim },
   caption: { gap: space.xs, padding: space.lg, paddingTop: 56 },
-  place: { flexDirection: 'row', alignItems: 'center', gap: space.xs, marginBottom: space.xs },
-  placeText: { flex: 1 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, marginBottom: space.xs },
+  place: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  placeText: { flexShrink: 1 },
   intention: { backgroundColor: colors.card },
 }));
