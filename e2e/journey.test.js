@@ -30,12 +30,15 @@ async function join(t, name, pictureSeed, { tap, fill, choose }) {
   await fill(page, 'Height', '170');
   await choose(page, 'State', 'Oregon');
   await tap(page, 'Continue');
-  await hear(page, 'Step 2 of 3');
-  await tap(page, 'Continue');
+  for (const step of [2, 3, 4]) {
+    await hear(page, `Step ${step} of 6`);
+    await tap(page, 'Continue');
+  }
   const letChecksRun = holdPhotoChecks(t, world);
   const picture = await distinctPicture(pictureSeed);
   await Promise.all([offerPhotos(page, picture), tap(page, 'Add a photo')]);
-  await control(page, 'Photo 1, checking').waitFor();
+  await control(page, /^Photo 1, checking/).waitFor();
+  await tap(page, 'Continue');
   await tap(page, 'Finish');
   await tap(page, 'Not now');
   await see(page, 'Checking your photo');

@@ -34,6 +34,11 @@ async function setUpProfile() {
   await tap('Continue');
   await tap('Long-term relationship', 'checkbox');
   await tap('Continue');
+  await tap('Men', 'checkbox');
+  await tap('Women', 'checkbox');
+  await tap('Continue');
+  await screen.findByLabelText('Bio');
+  await tap('Continue');
 
   launchImageLibraryAsync.mockResolvedValue({
     assets: [{ uri: await world.file('distinctPicture', 1) }],
@@ -41,6 +46,7 @@ async function setUpProfile() {
   await tap('Add a photo');
   await screen.findByText('Checking');
   await screen.findByText('Approved');
+  await tap('Continue');
   await tap('Finish');
   await tap('Not now');
 }

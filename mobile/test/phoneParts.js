@@ -37,7 +37,7 @@ export const audio = {
 
 /** "Re-encodes" a picture by handing back the same file. */
 export const imageManipulator = {
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: {
     manipulate: jest.fn((uri) => ({
       resize: jest.fn(),

@@ -15,10 +15,9 @@ export {
   useDismissNoticeMutation,
   useEraseAccountMutation,
   useExportAccountMutation,
-  useOrderPhotosMutation,
-  useRemoveMediaMutation,
   useSaveProfileMutation,
 } from './api/account';
+export { deleteMedia, inOrder, keyOf, savePhotos } from './api/media';
 export { useRemoveMatchMutation } from './api/chats';
 export { useSaveFiltersMutation, useUndoPassMutation } from './api/deck';
 export {

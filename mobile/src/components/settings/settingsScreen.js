@@ -43,7 +43,7 @@ export default function SettingsScreen({ account: { email, profile }, navigation
           name="hidden"
           icon="eye-off-outline"
           label={t('settings.hide')}
-          hint={t('settings.hideHint')}
+          hint={t('profile.hidden.meaning')}
         />
         <SwitchRow
           icon="location-outline"

@@ -70,6 +70,14 @@ export const accountApi = api.injectEndpoints({
   }),
 });
 
+/** A read that is already under way may have begun before the last change. */
+export const readAccountAgain = () => async (dispatch) => {
+  await dispatch(api.util.getRunningQueryThunk('account'));
+  return dispatch(
+    accountApi.endpoints.account.initiate(undefined, { subscribe: false, forceRefetch: true }),
+  );
+};
+
 /**
  * Safe to repeat under one `clientId`. Not a mutation: RTK Query holds back every refresh while one
  * is under way, and this is slow.
@@ -81,10 +89,7 @@ export const uploadMedia =
       request({ path: '/media', params: { kind, clientId }, file, onProgress }),
     );
     if (answer.error) return answer;
-    await dispatch(api.util.getRunningQueryThunk('account'));
-    await dispatch(
-      accountApi.endpoints.account.initiate(undefined, { subscribe: false, forceRefetch: true }),
-    );
+    await dispatch(readAccountAgain());
     dispatch(refresh(['account', 'deck']));
     return answer;
   };
@@ -94,8 +99,6 @@ export const {
   useChangeProfileMutation,
   useSetLocationMutation,
   useClearLocationMutation,
-  useRemoveMediaMutation,
-  useOrderPhotosMutation,
   useAskPhotoReviewMutation,
   useDismissNoticeMutation,
   useAppealMutation,

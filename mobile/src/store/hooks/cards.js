@@ -3,7 +3,7 @@ import { queueSwipe } from '../outbox/outbox';
 import { useLikes, useQueuedSwipes } from './deck';
 import { useMode, usePreference } from './device';
 import { useRemedies } from './outbox';
-import { useConfig } from './reads';
+import { useAccount, useConfig } from './reads';
 
 /** Gives a function from a state's code to its full name. */
 export function useStateName() {
@@ -11,10 +11,21 @@ export function useStateName() {
   return (code) => states?.find((state) => state.code === code)?.name ?? code;
 }
 
-/** A card of the API as `Card` draws it: with its state's name. */
+/** A card of the API as `Card` draws it: with its state's name, and the causes that the reader shares. */
 export function useDrawableCard(card) {
   const stateName = useStateName();
-  return card && { ...card, stateName: stateName(card.state) };
+  const reader = useAccount().data?.profile;
+  if (!card) return card;
+  // A card that an older app saved on the device has neither list.
+  const { causes = [], answers = [] } = card;
+  const isShared = (id) => card.id !== reader?.userId && reader?.causes?.includes(id);
+  return {
+    ...card,
+    answers,
+    stateName: stateName(card.state),
+    sharedCauses: causes.filter(isShared),
+    otherCauses: causes.filter((id) => !isShared(id)),
+  };
 }
 
 /** Swiping in one mode, and the swipes that have not reached the server. */
