@@ -6,7 +6,7 @@ const DIALECTS = {
 };
 
 // Those who joined before were promised codes only: their `mail` is null, which is off until they answer.
-// A match that is still unstarted gets the reminder that it would have had.
+// An unstarted match, and an open case, get the notification that they would have had.
 const statements = ({ key, byKey }) => `
 create table notifications (
   user_id ${key} not null,
@@ -47,7 +47,10 @@ create index users_moderators on users (role) where role = 'moderator';
 alter table profiles add column mail integer default 1;
 update profiles set mail = null;
 
-update matches set remind_at = created_at + 86400000 where state = 'unstarted'
+update matches set remind_at = created_at + 86400000 where state = 'unstarted';
+insert into notifications (user_id, kind, ref, caused_at, raise_at)
+  select 'staff', 'queue', id, created_at, created_at + case when priority < 100000000000000 then 0 else 14400000 end
+  from cases where status = 'open'
 `;
 
 export async function up(db, engine) {

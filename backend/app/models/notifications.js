@@ -2,7 +2,7 @@
 // Seeing one deletes it. A row with no `id` has not been raised yet, and waits for `raise_at`.
 // `mail_at` and `push_at` say when each channel next looks at it, and are null once it is done.
 import { sql } from 'kysely';
-import { NOTHING, PAGE, noBlockBetween, past, some } from './fragments.js';
+import { NOTHING, PAGE, past, some } from './fragments.js';
 import { visibleTo } from './swipes.js';
 
 /** Stands in for a member where a notification is for whoever moderates when it is raised. */
@@ -18,7 +18,9 @@ const CAUSES = {
     and not ${some`messages where match_id = n.ref and sender_id = n.user_id`}`,
   message: sql`${some`matches where id = n.ref and state <> 'closed'`}
     or ${some`messages m where m.match_id = n.ref and m.seq = n.seq and m.kind = 'farewell'
-      and ${some`users where id = m.sender_id and status = 'active'`} and ${noBlockBetween(OWNER, 'm.sender_id')}`}`,
+      and ${some`users where id = m.sender_id and status = 'active'`}
+      and not ${some`blocks where blocker_id = n.user_id and blocked_id = m.sender_id`}
+      and not ${some`blocks where blocker_id = m.sender_id and blocked_id = n.user_id`}`}`,
   reminder: some`matches where id = n.ref and state = 'active' and last_seq = n.seq`,
   unstarted: some`matches where id = n.ref and state = 'unstarted'`,
   like: some`leads l where l.viewer_id = n.user_id and l.mode = n.ref and l.kind = 'liker'
@@ -72,12 +74,12 @@ export const join = (db, rows, { now, mailAt, pushAt }) => db.send`
   from ${given(db, RAISED, rows)} g where true
   on conflict (user_id, kind, ref) do update set seq = excluded.seq, push_at = excluded.push_at, push_tries = 0`;
 
-/** Leaves alone one about the same thing that was raised after `raisedAfter`. */
-export const schedule = (db, { userId, kind, ref }, { causedAt, raiseAt, raisedAfter }) => db.run`
+/** Leaves alone one about the same thing whose mail is still to go, since that will cover it. */
+export const schedule = (db, { userId, kind, ref }, { causedAt, raiseAt }) => db.run`
   insert into notifications (user_id, kind, ref, caused_at, raise_at)
   values (${userId}, ${kind}, ${ref}, ${causedAt}, ${raiseAt})
   on conflict (user_id, kind, ref) do update set raise_at = excluded.raise_at
-  where coalesce(notifications.created_at, 0) <= ${raisedAfter}`;
+  where notifications.mail_at is null`;
 
 export const ownersDueToRaise = async (db, now, most) =>
   (

@@ -49,7 +49,9 @@ export async function startMailServer({ password } = {}) {
           done(refusal(await self.onRecipient(address), address)),
         async onData(stream, { envelope }, done) {
           const to = envelope.rcptTo.map(({ address }) => address);
-          const source = await text(stream);
+          // A sender that is killed halfway has sent nothing.
+          const source = await text(stream).catch(() => null);
+          if (source === null) return;
           const mail = { to, source, text: bodyOf(source) };
           const refused = refusal(await self.onMail(mail), to[0]);
           if (refused) return done(refused);

@@ -86,6 +86,6 @@ export const createMailChannel = (ctx) =>
     settle: (recipient, error) => settle(ctx, recipient, error),
   });
 
-/** Mail that was put off until the morning is judged again, by the member's new clock. */
-export const timeZoneChanged = (ctx, memberId) =>
+/** After a change of time zone or of a switch, mail that was put off is judged again. */
+export const reconsiderMail = (ctx, memberId) =>
   notifications.undeferMail(ctx.db, memberId, MAIL_DELAY);

@@ -54,12 +54,11 @@ async function raiseDue(ctx, ownerIds) {
 }
 
 /**
- * For `like` and `new_people`, with the member locked. It joins an unseen one that is still recent;
+ * For `like` and `new_people`, with the member locked. It joins one that is about to be mailed;
  * otherwise it is raised at once, or when its spacing allows, if it is then still unseen.
  */
 export async function notifySpaced(ctx, { userId, kind, mode, causedAt }) {
-  const now = ctx.clock.now();
-  const times = { causedAt, raiseAt: now, raisedAfter: now - SPACING[kind] };
+  const times = { causedAt, raiseAt: ctx.clock.now() };
   if (await notifications.schedule(ctx.db, { userId, kind, ref: mode }, times))
     await raiseDue(ctx, [userId]);
 }
@@ -73,7 +72,6 @@ export async function notifyModerators(ctx, { id, underage }) {
     await notifications.schedule(ctx.db, row, {
       causedAt: now,
       raiseAt: now + CASE_WAIT,
-      raisedAfter: now,
     });
 }
 

@@ -2,6 +2,7 @@
 import * as mailings from '../../models/mailings.js';
 import * as profiles from '../../models/profiles.js';
 import { markStale } from '../common/events.js';
+import { reconsiderMail } from './mailChannel.js';
 
 export const canUnsubscribe = async (ctx, token) =>
   Boolean(await mailings.ownerOfToken(ctx.db, token));
@@ -11,6 +12,7 @@ export async function unsubscribe(ctx, token) {
   const memberId = await mailings.ownerOfToken(ctx.db, token);
   if (!memberId) return false;
   await profiles.update(ctx.db, memberId, { mail: false });
+  await reconsiderMail(ctx, memberId);
   await markStale(ctx, [memberId], 'account');
   return true;
 }
