@@ -60,6 +60,39 @@ onBothEngines('the limits on mail, and the staff', NOON, (world) => {
   });
 });
 
+onBothEngines('new people', NOON, (world) => {
+  test('are told of at most weekly, to a member whose deck was empty, and only while they are there', async () => {
+    const member = await world.member({ modes: { dating: true, friendship: false } });
+    const deck = async () => (await ok(member.get('/deck?mode=dating'))).state;
+    const leave = (person) => ok(person.patch('/profile', { hidden: true }));
+    assert.equal(await deck(), 'empty');
+    await pass(world, HOUR);
+    assert.deepEqual(await unseenKinds(member), []);
+
+    const first = await world.member();
+    await pass(world, HOUR);
+    assert.deepEqual(await unseenKinds(member), ['new_people']);
+    await pass(world, 14 * MINUTE);
+    await leave(first);
+    world.clock.advance(MINUTE);
+    await world.ctx.db.run`update empty_decks set checked_at = ${world.clock.now()}`;
+    await world.runJobs();
+    assert.deepEqual([await unseenKinds(member), mailsTo(world, member)], [[], []]);
+
+    await world.member();
+    await pass(world, 6 * DAY);
+    assert.deepEqual(await unseenKinds(member), []);
+    await pass(world, DAY);
+    await pass(world, HOUR);
+    assert.deepEqual(
+      [await unseenKinds(member), mailsTo(world, member).length],
+      [['new_people'], 1],
+    );
+    const { state, shown } = await ok(member.get('/deck?mode=dating'));
+    assert.deepEqual([state, shown, await unseenKinds(member)], ['card', 1, []]);
+  });
+});
+
 const mailServer = await startMailServer();
 after(mailServer.stop);
 

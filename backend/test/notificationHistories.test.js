@@ -58,10 +58,23 @@ const STEPS = {
       const again = naive.likes.some(
         (it) => it.from === member && it.to === other && it.mode === mode,
       );
-      if (again || naive.apart(member, other)) return false;
+      const passed = naive.likes.some(
+        (it) => it.from === other && it.to === member && it.mode === mode && it.gone,
+      );
+      if (again || passed || naive.apart(member, other)) return false;
       const { id, match } = await world.like(member, other, mode);
       naive.like(member, other, mode, now, match?.id);
       naive.likes.at(-1).id = id;
+    },
+  ],
+  withdraw: [
+    1,
+    async ({ naive, member, number }) => {
+      const standing = (it) => it.from === member && !it.gone && !naive.apart(member, it.to);
+      const like = pick(naive.likes.filter(standing), number);
+      if (!like) return false;
+      await ok(member.post(`/swipes/${like.id}/withdraw`));
+      like.gone = true;
     },
   ],
   say: [8, (step) => say(step, false)],

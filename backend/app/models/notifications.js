@@ -14,8 +14,8 @@ const MODERATING = sql`role = 'moderator' and status = 'active'`;
 
 /** For each kind, whether what a row `n` tells of is still there. */
 const CAUSES = {
-  match: sql`${some`matches where id = n.ref and state <> 'closed'`}
-    and not ${some`messages where match_id = n.ref and sender_id = n.user_id`}`,
+  match: some`matches where id = n.ref and state <> 'closed'
+    and case low_id when n.user_id then low_last else high_last end = 0`,
   message: sql`${some`matches where id = n.ref and state <> 'closed'`}
     or ${some`messages m where m.match_id = n.ref and m.seq = n.seq and m.kind = 'farewell'
       and ${some`users where id = m.sender_id and status = 'active'`}
@@ -25,7 +25,8 @@ const CAUSES = {
   unstarted: some`matches where id = n.ref and state = 'unstarted'`,
   like: some`leads l where l.viewer_id = n.user_id and l.mode = n.ref and l.kind = 'liker'
     and l.created_at >= n.caused_at and ${visibleTo(OWNER, sql.raw('n.ref'), 'l.person_id')}`,
-  new_people: some`deck_rows where user_id = n.user_id and mode = n.ref`,
+  new_people: sql`${some`empty_decks where user_id = n.user_id and mode = n.ref`}
+    and ${some`deck_rows where user_id = n.user_id and mode = n.ref`}`,
   queue: sql`${some`cases where id = n.ref and status = 'open'`}
     and (n.user_id = ${sql.lit(STAFF)} or ${some`users where id = n.user_id and ${MODERATING}`})`,
   notice: sql`true`,
@@ -139,10 +140,10 @@ export const undeferMail = (db, userId, delay) => db.run`
   update notifications set mail_at = created_at + ${delay}
   where user_id = ${userId} and mail_at > created_at + ${delay}`;
 
-/** Leases them until `until`. */
+/** Leases them until `until`. The `+ 0` keeps the second test of the time from reading the whole backlog. */
 export const claimPushes = (db, { now, until, most }) => db.all`
   update notifications set push_at = ${until}, push_tries = push_tries + 1
-  where push_at <= ${now} and (user_id, kind, ref) in (
+  where push_at + 0 <= ${now} and (user_id, kind, ref) in (
     select user_id, kind, ref from notifications where push_at <= ${now} order by push_at limit ${most})
   returning user_id, kind, ref`;
 

@@ -4,6 +4,7 @@ import { MINUTE, SECOND } from '@left-leaning-dating/rules';
 import * as counters from '../models/counters.js';
 import { settleRoomPosts } from './chats/roomStanding.js';
 import { logFailure } from './common/failures.js';
+import { checkEmptyDecks } from './deck/newPeople.js';
 import { forgetDaysCounts } from './deck/day.js';
 import { clearExpiredEntry } from './entry/signIn.js';
 import { eraseDueMedia } from './media/erasure.js';
@@ -39,6 +40,7 @@ const JOBS = [
   { name: 'room posts', every: 0, run: settleRoomPosts },
   { name: 'scheduled notifications', every: 0, step: raiseScheduled },
   { name: 'refreshing media', every: MINUTE, step: refreshMedia },
+  { name: 'empty decks', every: 0, run: checkEmptyDecks },
   { name: 'birthdays', every: 0, run: markBirthdays },
   { name: 'clearing', every: 5 * MINUTE, run: clearExpired },
 ];

@@ -7,14 +7,16 @@ import { isoTime } from '../common/pagination.js';
 
 const dayOf = (time) => isoTime(time).slice(0, 10);
 
-/** The mail gateway, counting each try by its day in UTC. Not for use in a transaction. */
+/** Each try counts, by its day in UTC. */
+export const countMail = (ctx, counts) => mailings.countDay(ctx.db, dayOf(ctx.clock.now()), counts);
+
+/** The gateway, counting all but background mail, which is counted with its outcome. Not for a transaction. */
 export function countingMail(ctx, gateway) {
   const count = (sent) =>
-    mailings
-      .countDay(ctx.db, dayOf(ctx.clock.now()), { sent, failed: 1 - sent })
-      .catch(logFailure(ctx, 'counting mail'));
+    countMail(ctx, { sent, failed: 1 - sent }).catch(logFailure(ctx, 'counting mail'));
   return {
     async send(mail) {
+      if (mail.background) return gateway.send(mail);
       try {
         await gateway.send(mail);
       } catch (error) {

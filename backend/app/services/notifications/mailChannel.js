@@ -2,9 +2,11 @@
 import { SECOND } from '@left-leaning-dating/rules';
 import * as mailings from '../../models/mailings.js';
 import * as notifications from '../../models/notifications.js';
+import { batching } from '../common/batches.js';
 import { newToken } from '../common/ids.js';
 import { withMembersLocked } from '../common/transactions.js';
 import { LEASE, backoff, createChannel } from './channel.js';
+import { countMail } from './figures.js';
 import { countedIn, nextMailTime } from './mailRules.js';
 import { waitingMail } from './mailText.js';
 import { MAIL_DELAY } from './notifications.js';
@@ -14,7 +16,6 @@ const SLOTS = 5;
 
 /** How many rows a round looks at. Most need no mail, and are only put off or marked as done. */
 const BATCH = 20;
-const LEAST_REST = 20;
 
 const withMailAt = (rows, mailAt) => rows.map((row) => ({ ...row, mailAt }));
 
@@ -48,43 +49,62 @@ async function leaseMails(ctx, userIds, room, busy) {
   return leased;
 }
 
-async function claim(ctx, room, busy) {
-  const userIds = [
-    ...new Set(await notifications.ownersDueForMail(ctx.db, ctx.clock.now(), BATCH)),
-  ];
-  if (!userIds.length) return { deliveries: [], more: false, rest: 0 };
+async function claim(ctx, beforeMail, room, busy) {
+  const owners = await notifications.ownersDueForMail(ctx.db, ctx.clock.now(), BATCH);
+  if (!owners.length) return { deliveries: [], more: false, rest: 0 };
+  const userIds = [...new Set(owners)];
+  await beforeMail(ctx, userIds);
   const deliveries = await withMembersLocked(ctx, userIds, (ctx) =>
     leaseMails(ctx, userIds, room, busy),
   );
-  const rest = Math.max(LEAST_REST, (deliveries.length * SECOND) / ctx.limits.mailsASecond);
-  return { deliveries, more: true, rest };
+  return {
+    deliveries,
+    more: owners.length === BATCH || deliveries.length === room,
+    rest: (Math.max(deliveries.length, 2) * SECOND) / ctx.limits.mailsASecond,
+  };
 }
 
 /** A mailbox that is refused for good counts as a mail with no visit, so three of those end the trying. */
-const settle = (ctx, recipient, error) =>
-  withMembersLocked(ctx, [recipient.userId], async ({ db, clock }) => {
-    const { userId, rows } = recipient;
-    const now = clock.now();
-    if (!error || error.cause?.final) {
-      await mailings.noteSent(db, userId, countedIn(recipient, now));
-      await notifications.setMailTimes(db, withMailAt(rows, null));
-    } else {
-      const tries = recipient.tries + 1;
-      const heldUntil = now + backoff(tries);
-      await mailings.noteFailed(db, userId, { tries, heldUntil });
-      await notifications.setMailTimes(db, withMailAt(rows, heldUntil));
-    }
-  });
+async function record({ db, clock }, { recipient, error }) {
+  const { userId, rows } = recipient;
+  const now = clock.now();
+  if (!error || error.cause?.final) {
+    await mailings.noteSent(db, userId, countedIn(recipient, now));
+    return withMailAt(rows, null);
+  }
+  const tries = recipient.tries + 1;
+  const heldUntil = now + backoff(tries);
+  await mailings.noteFailed(db, userId, { tries, heldUntil });
+  return withMailAt(rows, heldUntil);
+}
 
-export const createMailChannel = (ctx) =>
-  createChannel(ctx, {
+async function recordAll(ctx, outcomes) {
+  const changed = [];
+  for (const outcome of outcomes) changed.push(...(await record(ctx, outcome)));
+  await notifications.setMailTimes(ctx.db, changed);
+  const failed = outcomes.filter(({ error }) => error).length;
+  await countMail(ctx, { sent: outcomes.length - failed, failed });
+  return [];
+}
+
+const ownerOf = ({ recipient }) => recipient.userId;
+
+/** `beforeMail(ctx, userIds)` may take back notifications whose cause no query can see the end of. */
+export function createMailChannel(ctx, beforeMail) {
+  const settle = batching({
+    keysOf: () => [],
+    run: (outcomes) =>
+      withMembersLocked(ctx, outcomes.map(ownerOf), (ctx) => recordAll(ctx, outcomes)),
+  });
+  return createChannel(ctx, {
     name: 'notification mail',
     slots: SLOTS,
-    claim: (room, busy) => claim(ctx, room, busy),
+    claim: (room, busy) => claim(ctx, beforeMail, room, busy),
     deliver: async (recipient, signal) =>
       ctx.mail.send({ ...waitingMail(ctx, recipient), background: true, signal }),
-    settle: (recipient, error) => settle(ctx, recipient, error),
+    settle: (recipient, error) => settle({ recipient, error }),
   });
+}
 
 /** After a change of time zone or of a switch, mail that was put off is judged again. */
 export const reconsiderMail = (ctx, memberId) =>
