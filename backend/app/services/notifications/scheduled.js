@@ -92,10 +92,11 @@ const remindersOf = (match) =>
 /** Turns matches' due reminders into notifications, in one transaction. Gives whether there may be more. */
 export const raiseReminders = (ctx) =>
   transact(ctx, async (ctx) => {
-    const due = await matches.claimReminders(ctx.db, ctx.clock.now());
+    const claimed = await matches.claimReminders(ctx.db, ctx.clock.now());
+    const due = claimed.filter(({ remindAt }) => remindAt === null);
     const list = due.flatMap((match) => remindersOf(match).map((it) => ({ ...it, ref: match.id })));
     for (const { userId, kind } of list)
       if (kind === 'reminder') await markStale(ctx, [userId], 'matches');
     await notify(ctx, ...list);
-    return due.length > 0;
+    return claimed.length > 0;
   });
