@@ -14,6 +14,7 @@ import { createBudget } from './services/common/budget.js';
 import { DEFAULT_LIMITS } from './services/common/rateLimits.js';
 import { createJobs } from './services/jobs.js';
 import { createMessageWriter } from './services/chats/messages.js';
+import { dropEmptiedDecks } from './services/deck/newPeople.js';
 import { createChannels } from './services/notifications/channels.js';
 import { countingMail } from './services/notifications/figures.js';
 import { createPhotoChecks } from './services/media/photoChecks.js';
@@ -109,7 +110,7 @@ export async function createApp({
   };
   ctx.budget = createBudget(ctx);
   ctx.mail = countingMail(ctx, gateways.mail);
-  ctx.channels = createChannels(ctx);
+  ctx.channels = createChannels(ctx, { beforeMail: dropEmptiedDecks });
   ctx.photoChecks = createPhotoChecks(ctx);
   ctx.writeMessage = createMessageWriter(ctx);
   app.decorate('ctx', ctx).decorate('jobs', createJobs(ctx));

@@ -144,17 +144,15 @@ export const close = (db, { memberId, personId, now }) => db.all`
 /**
  * Takes due reminders off their rows, so each goes once however many nodes ask. A message leaves
  * `remind_at` as it is, which spares PostgreSQL a new entry in every index of the table. So one that
- * falls due in a conversation that has gone on is first moved to its true time.
+ * falls due in a conversation that has gone on is only moved, and comes back with its true `remindAt`.
+ * The `+ 0` keeps the second test of the time from reading the whole backlog.
  */
-export async function claimReminders(db, now) {
+export function claimReminders(db, now) {
   const trueTime = sql`active_at + ${sql.lit(LIFETIMES.replyReminder)}`;
-  const early = sql`(state = 'active' and ${trueTime} > ${now})`;
-  await db.send`update matches set remind_at = ${trueTime} where remind_at <= ${now} and ${early}`;
   return db.all`
-    update matches set remind_at = null
-    where remind_at <= ${now} and not ${early}
-      and id in (select id from matches where remind_at <= ${now} limit 20)
-    returning id, low_id, high_id, last_seq,
+    update matches set remind_at = case when state = 'active' and ${trueTime} > ${now} then ${trueTime} end
+    where remind_at + 0 <= ${now} and id in (select id from matches where remind_at <= ${now} limit 20)
+    returning id, low_id, high_id, last_seq, remind_at,
       (select sender_id from messages where match_id = matches.id and seq = matches.last_seq) as sender_id`;
 }
 

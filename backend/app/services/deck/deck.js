@@ -9,6 +9,7 @@ import { ageOf } from '../common/calendar.js';
 import { isoTime } from '../common/pagination.js';
 import { transact } from '../common/transactions.js';
 import { cardOf } from '../members/cards.js';
+import { noteSeen } from '../notifications/notifications.js';
 import { dayOf } from './day.js';
 import { nextInRotation } from './rotation.js';
 import { filtersToWiden } from './widen.js';
@@ -49,6 +50,8 @@ const record = (ctx, viewer, today, { personId, liker }) =>
 
 async function emptyDeck(ctx, viewer) {
   if (!viewer.wasEmpty) await deals.markEmpty(ctx.db, viewer, viewer.now);
+  // Dealing a card needs no such word: only a deck that is marked as empty can have news.
+  await noteSeen(ctx, viewer.userId, 'new_people', viewer.mode);
   return { state: 'empty', widen: await filtersToWiden(ctx, viewer) };
 }
 

@@ -5,7 +5,7 @@ import * as users from '../../models/users.js';
 import { cardOf } from '../members/cards.js';
 import { asActiveMember, memberChanged, requireProfile } from '../members/members.js';
 import { stateCodes } from '../common/regions.js';
-import { timeZoneChanged } from '../notifications/mailChannel.js';
+import { reconsiderMail } from '../notifications/mailChannel.js';
 import { ownVoice } from '../media/uploads.js';
 import { isReservedName } from './reservedNames.js';
 
@@ -71,10 +71,9 @@ export function editProfile(ctx, memberId, { timeZone, ...fields }) {
   if (fields.state) checkStates(ctx, 'state', [fields.state]);
   return changeProfile(ctx, memberId, async (ctx) => {
     await requireProfile(ctx, memberId);
-    if (timeZone) {
-      await users.update(ctx.db, memberId, { timeZone });
-      await timeZoneChanged(ctx, memberId);
-    }
+    if (timeZone) await users.update(ctx.db, memberId, { timeZone });
+    if (timeZone || fields.mail === false || fields.notifications === false)
+      await reconsiderMail(ctx, memberId);
     if (Object.keys(fields).length) await updateFields(ctx, memberId, withBlanksAsNull(fields));
   });
 }

@@ -35,6 +35,7 @@ export const receivePush =
   ({ kind, matchId }) =>
   (dispatch, getState) => {
     if (kind === 'reminder') dispatch(refresh(['matches']));
+    if (kind === 'new_people' && getState().connection.inFront) dispatch(refresh(['deck']));
     const watching = matchId && getState().threads.focused === threadKey({ matchId });
     if (!watching) dispatch(showBanner({ kind, matchId }));
     // A message is seen by being read, and joins any unread before it.
