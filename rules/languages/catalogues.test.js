@@ -81,6 +81,7 @@ test('every key that the code names is in the catalogue', () => {
 test('every key in the catalogue is named by the code', () => {
   const named = captures(code, /['`](\w+\.[\w.-]+)['`]/g);
   const starts = captures(code, /`(\w+\.[\w.-]*)\$\{/g);
+  named.push(...captures(read(sourcesUnder('mobile/plugins')), /\b(permissions\.\w+)/g));
   const used = (key) =>
     named.some((name) => under(name)(key)) || starts.some((start) => key.startsWith(start));
   assert.deepEqual(
