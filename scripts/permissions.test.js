@@ -150,3 +150,12 @@ test('iOS asks for photos, the microphone, a rough location and Face ID, each wi
   assert.match(plist, /NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   assert.match(plist, /NSAllowsLocalNetworking<\/key>\s*<true\/>/);
 });
+
+test('both projects name their languages, and iOS asks for each permission in each', () => {
+  assert.match(read('android/app/src/main/res/xml/locales_config.xml'), /"en".*"pt-BR".*"es"/s);
+  const [plist] = filesOf('ios', /\/Info\.plist$/);
+  const asked = plist.match(/NS\w+UsageDescription/g).filter((name) => !/LocalNetwork/.test(name));
+  const [portuguese] = filesOf('ios', /pt-BR\.lproj\/InfoPlist\.strings$/);
+  assert.deepEqual(portuguese.match(/NS\w+UsageDescription/g).sort(), asked.sort());
+  assert.match(portuguese, /O microfone só fica ligado/);
+});
