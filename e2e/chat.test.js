@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { CONSENT_NOTICE, DAY, FAREWELL_TEXT, MINUTE } from '@left-leaning-dating/rules';
+import { DAY, MINUTE } from '@left-leaning-dating/rules';
 import { bubble, matched, openConversation, openTab, say } from './support/chat.js';
 import { control, see, tap } from './support/controls.js';
 import { checkScreen, drag, eventually, startStage } from './support/index.js';
@@ -27,7 +27,7 @@ test('Acceptance check 5: an unstarted match pauses both decks, and a message re
   await Promise.all([hers, his].map((page) => see(page, 'Your deck is paused')));
 
   await tap(hers, 'Say hello to Ben');
-  await see(hers, CONSENT_NOTICE);
+  await see(hers, 'A like is not consent.');
   await checkScreen(hers, 'conversation-new');
   await composer(hers).fill('Hello, Ben');
   await composer(hers).press('Enter');
@@ -49,13 +49,13 @@ test('Acceptance check 10: a farewell closes the input for both, and the match s
 
   await tap(hers, 'Conversation menu');
   await tap(hers, /^Send farewell/);
-  await see(hers, FAREWELL_TEXT);
+  await see(hers, 'Thank you for your time.');
   await checkScreen(hers, 'farewell');
   await tap(hers, 'Send and close');
 
   for (const page of [hers, his]) {
     await see(page, 'This conversation is closed.');
-    await bubble(page, FAREWELL_TEXT).waitFor();
+    await bubble(page, 'Thank you for your time.').waitFor();
     assert.equal(await composer(page).count(), 0);
   }
   await checkScreen(his, 'conversation-closed');
@@ -172,7 +172,7 @@ test('markup and links in a name or a message are shown as text', async () => {
   await checkScreen(page, 'conversation-long');
 });
 
-test('a banner leaves Back free, and a message that keeps failing can be skipped', async () => {
+test('a banner leaves Back and the menu free, and a message that keeps failing can be skipped', async () => {
   const [ana, ben, cleo] = await people('Ana', 'Ben', 'Cleo');
   await matched(world, ana, ben);
   const elsewhere = await matched(world, ana, cleo);
@@ -193,11 +193,12 @@ test('a banner leaves Back free, and a message that keeps failing can be skipped
   await see(page, 'Not sent. You chose to skip it.');
 
   const back = await control(page, 'Back').boundingBox();
+  const menu = await control(page, 'Conversation menu').boundingBox();
   const [banner] = await Promise.all([
-    control(page, 'You have a new message. Open').boundingBox(),
+    control(page, 'You have a new message. Open').locator('..').boundingBox(),
     say(cleo, elsewhere, 'Over here'),
   ]);
-  assert.ok(banner.x >= back.x + back.width);
+  assert.ok(banner.x >= back.x + back.width && banner.x + banner.width <= menu.x);
 });
 
 test('a screen that cannot be drawn gives way to one that offers to try again', async () => {

@@ -111,6 +111,14 @@ test('after a block the preview is hidden, Block is gone, and the conversation c
   await tap(page, 'Conversation menu');
   await control(page, 'Report').waitFor();
   assert.equal(await control(page, 'Block').count(), 0);
+  await tap(page, 'Report');
+  await tap(page, 'Harassment or hate', 'radio');
+  await tap(page, 'Send report');
+  await control(page, 'Done').waitFor();
+  assert.equal(await control(page, 'Block Ben').count(), 0);
+  await tap(page, 'Done');
+
+  await tap(page, 'Conversation menu');
   await tap(page, 'Remove from my chats');
   await checkScreen(page, 'conversation-remove');
   await control(page, 'Remove').dblclick();

@@ -1,4 +1,3 @@
-import { CONSENT_NOTICE } from '@left-leaning-dating/rules';
 import { see, tap } from './controls.js';
 
 export const bubble = (page, name) => page.getByRole('article', { name });
@@ -21,5 +20,5 @@ export async function matched(world, a, b, mode) {
 export async function openConversation(page, name) {
   await openTab(page, 'Chats');
   await tap(page, new RegExp(`^${name}, (Dating|Friendship)`));
-  await see(page, CONSENT_NOTICE);
+  await see(page, 'A like is not consent.');
 }

@@ -82,7 +82,7 @@ function Choices({ match, open, onStep, onClose }) {
       <ListRow
         icon="flag-outline"
         title={t('chats.menu.report')}
-        onPress={leaveFor('Safety', { ...safety, start: 'report' })}
+        onPress={leaveFor('Safety', { ...safety, start: 'report', blocked: match.blocked })}
       />
       {!match.blocked && (
         <ListRow

@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { matchWith, phoneInConversation } from '../../../test/conversation';
+import { matchWith, phoneInConversation, queued } from '../../../test/conversation';
 import { launchOnLine, openThread, textsIn, whenLive } from '../../../test/line';
 import { createPhone } from '../../../test/phone';
 import { serverForFile } from '../../../test/server';
@@ -48,6 +48,26 @@ test('what was read offline is read on the other device too, once back online', 
   expect(unread()).toEqual([false, true]);
   line.mend();
   await waitFor(() => expect(unread()).toEqual([false, false]));
+});
+
+test("1.0.0's rows keep their dot offline, and only the first of its queue counts as tried", async () => {
+  const { ben, target, phone, line } = await phoneInConversation(world);
+  await ben.say(target, 'Hello');
+  await waitFor(() => expect(matchOn(phone, target).unread).toBe(true));
+  line.cut();
+  const { readSeq: _, receivedSeq: __, ...asStored } = matchOn(phone, target);
+  const byId = { [target.matchId]: asStored };
+  phone.store.stop();
+  phone.rows.set('lld.cache.1.matches', JSON.stringify({ byId, readHere: {}, loaded: true }));
+  for (const [queuedAt, text] of ['Refused', 'First', 'Second'].entries()) {
+    const refusal = queuedAt === 0 ? { code: 'invalid', message: 'No.' } : undefined;
+    const item = { type: 'message', target, text, clientId: text, queuedAt, refusal };
+    phone.rows.set(`lld.outbox.${text}`, JSON.stringify(item));
+  }
+
+  await launchOnLine(phone, line);
+  expect(matchOn(phone, target).unread).toBe(true);
+  expect(queued(phone).map(({ status }) => status)).toEqual(['refused', 'failed', 'waiting']);
 });
 
 test('a list that was read before an event does not undo it', async () => {
