@@ -3,9 +3,6 @@ export const APP_NAME = 'Left Leaning Dating';
 export const CONSENT_NOTICE =
   'A like is not consent. It only opens a conversation, and either of you can say no at any time.';
 
-export const FAREWELL_TEXT =
-  "Thank you for your time. I don't feel we're a match, so I'm closing our conversation. I wish you all the best.";
-
 export const TOO_MANY_TRIES = 'Too many wrong tries. Ask for a new code.';
 
 export const DELETED_NAME = 'Deleted user';

@@ -4,6 +4,7 @@ import { t } from '../../language';
 import { useAccount, useBlockMutation } from '../../store';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
+import { Button } from '../common/button';
 import { ListRow } from '../common/listRow';
 import { Question, Sheet, SheetFrame } from '../common/sheet';
 import { showToast } from '../common/toast';
@@ -58,7 +59,7 @@ function BlockOffer({ person, onBlocked, ...question }) {
 
 /** The one sheet for reporting and blocking, from a card, a conversation or a room. */
 export default function SafetyScreen({ navigation, route }) {
-  const { person, context, refId = null, start = 'menu' } = route.params;
+  const { person, context, refId = null, start = 'menu', blocked } = route.params;
   const [step, setStep] = useState(start);
   const name = person.displayName;
   const isStaff = useAccount().data?.role === 'moderator' && context === 'room';
@@ -92,7 +93,15 @@ export default function SafetyScreen({ navigation, route }) {
       {step === 'reported' && (
         <>
           <AppText>{t('report.thanks')}</AppText>
-          <BlockOffer {...offer} text={t('report.block.alsoText')} cancelLabel={t('report.done')} />
+          {blocked ? (
+            <Button label={t('report.done')} onPress={onClose} />
+          ) : (
+            <BlockOffer
+              {...offer}
+              text={t('report.block.alsoText')}
+              cancelLabel={t('report.done')}
+            />
+          )}
         </>
       )}
       {step === 'block' && <BlockOffer {...offer} text={t('report.block.text')} />}
