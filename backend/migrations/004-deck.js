@@ -67,6 +67,8 @@ ${searchIndex('area', 'area', 'seen_day', 'turn')};
 ${searchIndex('state', 'state', 'seen_day', 'turn')};
 ${searchIndex('traits', 'gender', 'age', 'height_cm')};
 
+alter table deals add column withdrawn integer not null default 0;
+
 drop index swipes_passes;
 create index swipes_in_order on swipes (from_id, mode, action, created_at, id) where undone = 0;
 

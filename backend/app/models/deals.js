@@ -41,11 +41,11 @@ export async function findViewer(db, userId, mode) {
 export const insertNext = (db, deal) => db.insertNew('deals', { ...deal, undecided: 1 });
 
 export const withdraw = (db, viewerId, mode, seq) =>
-  db.update('deals', { viewerId, mode, seq }, { undecided: 0 });
+  db.update('deals', { viewerId, mode, seq }, { undecided: 0, withdrawn: 1 });
 
 export const markDecided = (db, viewerId, mode, personId) => db.run`
-  update deals set undecided = 0
-  where person_id = ${personId} and viewer_id = ${viewerId} and mode = ${mode} and undecided = 1`;
+  update deals set undecided = 0, withdrawn = 0
+  where person_id = ${personId} and viewer_id = ${viewerId} and mode = ${mode} and undecided + withdrawn > 0`;
 
 export const markEmpty = (db, { userId, mode }, checkedAt) =>
   db.insertNew('emptyDecks', { userId, mode, checkedAt });

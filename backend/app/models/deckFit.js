@@ -68,6 +68,13 @@ export const FITS = fitWithout().fits;
 /** For each filter, the fit if the viewer cleared it, and whether that fit rests on a distance. */
 export const FIT_WITHOUT = Object.fromEntries(WIDENABLE.map((name) => [name, fitWithout(name)]));
 
+/** The viewer's filters alone. */
+export const WANTED = sql.raw(
+  [...Object.values(ADMITS).map((admits) => admits('v', 'c')), distanceRule(['v']).met].join(
+    ' and ',
+  ),
+);
+
 const tierCase = ({ side, daysAgo }, place) =>
   `when ${side === 'home' ? SAME_STATE : 'true'} and v.today - c.seen_day <= ${daysAgo[1]} then ${place}`;
 

@@ -1,7 +1,8 @@
 // Finds whom to deal. A `viewer` has `userId`, `mode` and `now`. A `range` is a stretch of one index.
 import { sql } from 'kysely';
-import { FITS, FIT_WITHOUT, SEARCHED, TIER, viewerRow } from './deckFit.js';
+import { FITS, FIT_WITHOUT, SEARCHED, TIER, WANTED, viewerRow } from './deckFit.js';
 import { NOTHING, maySee, some } from './fragments.js';
+import { visibleTo } from './swipes.js';
 
 // A match needs the viewer's like, which then stands for good, so this also leaves out every match.
 const unmet = ({ userId, mode }) => sql`not ${some`swipes
@@ -15,10 +16,22 @@ const eligible = (viewer, fits = FITS) =>
 const verdictOn = ({ userId, mode }) => sql`coalesce((select action from swipes
   where from_id = c.user_id and mode = ${mode} and to_id = ${userId} and undone = 0), '')`;
 
-export const isEligible = async (db, viewer, personId) =>
+const holdsFor = async (db, viewer, personId, condition) =>
   Boolean(
-    await db.one`select 1 as eligible from ${viewerRow(viewer)} cross join deck_rows c
-      where c.user_id = ${personId} and c.mode = ${viewer.mode} and ${eligible(viewer)}`,
+    await db.one`select 1 as found from ${viewerRow(viewer)} cross join deck_rows c
+      where c.user_id = ${personId} and c.mode = ${viewer.mode} and ${condition}`,
+  );
+
+export const isEligible = (db, viewer, personId) =>
+  holdsFor(db, viewer, personId, eligible(viewer));
+
+/** Never true of someone who is out of the viewer's sight, whose profile it would tell about. */
+export const isOutsideFilters = (db, viewer, personId) =>
+  holdsFor(
+    db,
+    viewer,
+    personId,
+    sql`case when ${WANTED} then false else ${visibleTo(viewer.userId, viewer.mode, 'c.user_id')} end`,
   );
 
 /** The newest eligible lead of that kind: of likers, the likeliest to be here for an answer. */

@@ -36,6 +36,8 @@ export function relation(db, memberId, personId, mode) {
     select
       cast(${visibleTo(memberId, mode, 'u.id')} as integer) as visible,
       cast(${some`deals where person_id = u.id and viewer_id = ${memberId} and mode = ${mode}`} as integer) as dealt,
+      cast(${some`deals where person_id = u.id and viewer_id = ${memberId} and mode = ${mode}
+        and undecided + withdrawn > 0`} as integer) as unanswered,
       cast(${some`deck_rows where user_id = ${memberId} and mode = ${mode} and ${ADULT}`} as integer) as takes_part,
       ${standing('id', memberId, personId)} as own_swipe_id,
       ${standing('action', memberId, personId)} as own_action,

@@ -12,6 +12,8 @@ const decision = z.object({
   action: z.enum(['like', 'pass'], 'swipes.errors.action'),
 });
 
+const undone = shapes.done.extend({ outsideFilters: z.boolean() });
+
 export function deckRoutes(route, ctx) {
   route(
     'GET /deck',
@@ -38,7 +40,7 @@ export function deckRoutes(route, ctx) {
 
   route(
     'POST /swipes/:id/undo',
-    { summary: 'Undo a pass', stores: { onePer: 'pass' }, params: byId },
+    { summary: 'Undo a pass', stores: { onePer: 'pass' }, params: byId, gives: undone },
     ({ caller, params }) => undoPass(ctx, caller.id, params.id),
   );
 

@@ -31,11 +31,11 @@ export async function readPosition() {
 }
 
 /**
- * Only an outright no counts: a second phone is undecided, and so is an iPhone that was told "allow
- * once". Android reports a lapsed "only this time" as a no.
+ * `granted`, `denied` or `undetermined`, which is also an iPhone that was told "allow once". Android
+ * reports a lapsed "only this time" as denied.
  */
-export const isPositionDenied = () =>
+export const positionPermission = () =>
   getForegroundPermissionsAsync().then(
-    ({ status }) => status === 'denied',
-    () => false,
+    ({ status }) => status,
+    () => 'undetermined',
   );

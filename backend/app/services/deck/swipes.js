@@ -2,6 +2,7 @@ import { isAdultAge } from '@left-leaning-dating/rules';
 import { AppError, notFound } from '../../errors.js';
 import * as deals from '../../models/deals.js';
 import * as deckRows from '../../models/deckRows.js';
+import * as deckSearch from '../../models/deckSearch.js';
 import * as locations from '../../models/locations.js';
 import * as profiles from '../../models/profiles.js';
 import * as swipes from '../../models/swipes.js';
@@ -44,6 +45,11 @@ export const swipe = (ctx, memberId, { clientId, toId, mode, action }) =>
     if (liking && !relation.takesPart) await refuseLike(ctx, memberId, mode);
 
     const createdAt = ctx.clock.now();
+    // A card is withdrawn when its person stops being eligible, whether or not the deck was read since.
+    if (liking && relation.unanswered && relation.theirAction !== 'like') {
+      const viewer = { userId: memberId, mode, now: createdAt };
+      if (!(await deckSearch.isEligible(db, viewer, toId))) throw notFound();
+    }
     const id = orderedId(createdAt);
     const matchId = liking && relation.theirAction === 'like' ? randomId() : null;
     await swipes.insert(db, {
@@ -80,14 +86,18 @@ export async function undoPass(ctx, memberId, swipeId) {
   const pass = await swipes.findOwn(ctx.db, swipeId, memberId);
   if (pass?.action !== 'pass') throw notFound();
   const { toId, mode } = pass;
-  await withMembersLocked(ctx, [memberId, toId], async (ctx) => {
-    if (!(await swipes.markUndone(ctx.db, pass.id))) return;
-    const lead = { viewerId: memberId, mode, personId: toId, createdAt: ctx.clock.now() };
-    await swipes.addLead(ctx.db, { ...lead, kind: 'undone' });
-    const { theirAction } = await swipes.relation(ctx.db, memberId, toId, mode);
-    if (theirAction === 'like') await swipes.addLead(ctx.db, { ...lead, kind: 'liker' });
+  const outsideFilters = await withMembersLocked(ctx, [memberId, toId], async (ctx) => {
+    const { db, clock } = ctx;
+    if (!(await swipes.markUndone(db, pass.id))) return false;
+    const lead = { viewerId: memberId, mode, personId: toId, createdAt: clock.now() };
+    await swipes.addLead(db, { ...lead, kind: 'undone' });
+    const { theirAction } = await swipes.relation(db, memberId, toId, mode);
+    if (theirAction === 'like') await swipes.addLead(db, { ...lead, kind: 'liker' });
     await markStale(ctx, [memberId], 'deck', 'likes', 'passes');
+    // The member's own filters only: whatever else keeps the person out of the deck is private.
+    return deckSearch.isOutsideFilters(db, { userId: memberId, mode, now: clock.now() }, toId);
   });
+  return { ok: true, outsideFilters };
 }
 
 /** The other person is sent nothing: a frame at this moment would tell them that they were passed. */

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { t } from '../../language';
 import { radius, space, themedStyles } from '../../theme';
 import { AppText } from '../common/appText';
 
@@ -10,7 +11,7 @@ export function DayCounter({ shown, limit }) {
     <View
       accessible
       role="img"
-      aria-label={`${used} of ${limit} profiles today`}
+      aria-label={t('deck.countSpoken', { used, count: limit })}
       style={styles.counter}
     >
       <View style={styles.dots}>
@@ -19,7 +20,7 @@ export function DayCounter({ shown, limit }) {
         ))}
       </View>
       <AppText variant="label" tone="soft" bold>
-        {used} of {limit}
+        {t('deck.count', { used, limit })}
       </AppText>
     </View>
   );

@@ -1,141 +1,125 @@
 // Every state of the deck that has no card, each with a way forward.
-import { DAILY_LIMITS, MODE_LABELS } from '@left-leaning-dating/rules';
+import { DAILY_LIMITS } from '@left-leaning-dating/rules';
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
-import { useAccount, useChangeProfileMutation, useLikeCounts } from '../../store';
+import { t } from '../../language';
+import { useAccount, useChangeProfileMutation, useLikeCounts, useLikesMode } from '../../store';
 import { useTheme } from '../../theme';
-import { useAnnounceInView } from '../common/announce';
+import { AppText } from '../common/appText';
 import { Button } from '../common/button';
 import { ErrorText } from '../common/field';
-import { Failure, StateView } from '../common/stateView';
+import { Failure } from '../common/stateView';
+import { CardlessView } from './cardlessView';
 import { DayCounter } from './dayCounter';
+import { EmptyDeck } from './emptyDeck';
 import { PausedBanner } from './pausedBanner';
-
-function Resting(props) {
-  useAnnounceInView(props.title);
-  return <StateView {...props} />;
-}
 
 function ModeOff({ mode }) {
   const { modes } = useAccount().data.profile;
   const [change, { isLoading, error }] = useChangeProfileMutation();
   return (
-    <Resting
+    <CardlessView
       icon={mode === 'dating' ? 'heart-outline' : 'people-outline'}
-      title={`${MODE_LABELS[mode]} is off`}
-      text={`No one sees you in ${mode}. It has its own deck, filters and daily cards.`}
+      title={t(`deck.modeOff.${mode}.title`)}
+      text={t(`deck.modeOff.${mode}.text`)}
       action={{
-        label: `Turn on ${mode}`,
+        label: t(`deck.modeOff.${mode}.turnOn`),
         busy: isLoading,
         onPress: () => change({ modes: { ...modes, [mode]: true } }),
       }}
     >
       <ErrorText>{error?.message}</ErrorText>
-    </Resting>
+    </CardlessView>
   );
 }
 
 function PhotoNeeded({ go }) {
   const { colors } = useTheme();
   const waiting = useAccount().data.photos.filter(({ status }) => status !== 'rejected');
-  const editing = (label) => ({ label, onPress: () => go('EditProfile') });
   if (waiting.some(({ held }) => !held)) {
     return (
-      <Resting
+      <CardlessView
         icon="shield-checkmark-outline"
-        title="Checking your photo"
-        text="This takes a moment. Your deck opens by itself when the photo is approved."
+        title={t('deck.photo.checking.title')}
+        text={t('deck.photo.checking.text')}
       >
         <ActivityIndicator aria-hidden color={colors.brand} />
-      </Resting>
+      </CardlessView>
     );
   }
-  if (waiting.length > 0) {
-    return (
-      <Resting
-        icon="time-outline"
-        title="Your photo is waiting for a moderator"
-        text="Your deck opens as soon as one photo is approved. Another may be quicker."
-        action={editing('Add another photo')}
-      />
-    );
-  }
+  const standing = waiting.length ? 'held' : 'none';
   return (
-    <Resting
-      icon="image-outline"
-      title="Add a photo to start"
-      text="Everyone in the deck has an approved photo, and you need one too."
-      action={editing('Add a photo')}
+    <CardlessView
+      icon={waiting.length ? 'time-outline' : 'image-outline'}
+      title={t(`deck.photo.${standing}.title`)}
+      text={t(`deck.photo.${standing}.text`)}
+      action={{ label: t(`deck.photo.${standing}.add`), onPress: () => go('EditProfile') }}
     />
   );
 }
 
 function DayOver({ mode, deck, go }) {
   const likes = useLikeCounts()[mode];
-  const seen = deck.limit === 1 ? 'profile' : 'profiles';
+  const [, setLikesMode] = useLikesMode();
+  const seeLikes = () => {
+    setLikesMode(mode);
+    go('Likes');
+  };
   return (
-    <Resting
+    <CardlessView
       icon="moon-outline"
-      title="Come back tomorrow"
-      text={`You've seen today's ${seen}. Your deck starts again at midnight.`}
-      action={likes > 0 && { label: 'See who likes you', onPress: () => go('Likes') }}
+      title={t('deck.dayOver.title')}
+      text={t('deck.dayOver.text', { count: deck.limit })}
+      action={likes > 0 && { label: t('deck.dayOver.seeLikes'), onPress: seeLikes }}
     >
       <DayCounter shown={deck.shown} limit={deck.limit} />
       {deck.limit < DAILY_LIMITS.at(-1) ? (
-        <Button kind="ghost" label="Change your daily limit" onPress={() => go('Filters')} />
+        <Button kind="ghost" label={t('deck.dayOver.changeLimit')} onPress={() => go('Filters')} />
       ) : (
-        <Button kind="ghost" label="Visit the rooms" onPress={() => go('Rooms')} />
+        <Button kind="ghost" label={t('deck.visitRooms')} onPress={() => go('Rooms')} />
       )}
-    </Resting>
+      <AppText variant="caption" tone="muted" center style={styles.how}>
+        {t('deck.howChosen')}
+      </AppText>
+    </CardlessView>
   );
 }
 
-function Empty({ go, query }) {
-  return (
-    <Resting
-      icon="search-outline"
-      title="No one new right now"
-      text="Filters work both ways. Widen yours, or look again later: it uses none of today's cards."
-      action={{ label: 'Change filters', onPress: () => go('Filters') }}
-    >
-      <Button kind="ghost" label="Look again" busy={query.isFetching} onPress={query.refetch} />
-    </Resting>
-  );
-}
-
-function Waiting({ query }) {
-  if (query.error && query.error.code !== 'offline') {
-    return <Failure error={query.error} onRetry={query.refetch} />;
-  }
-  return (
-    <Resting
-      icon="cloud-offline-outline"
-      title="Waiting for a connection"
-      text="Your choice is safe. The next card comes by itself when we can reach the server."
-    />
-  );
-}
+const Waiting = () => (
+  <CardlessView
+    icon="cloud-offline-outline"
+    title={t('deck.waiting.title')}
+    text={t('deck.waiting.text')}
+  />
+);
 
 const STATES = {
   mode_off: ModeOff,
   photo_needed: PhotoNeeded,
   paused: PausedBanner,
   limit: DayOver,
-  empty: Empty,
+  empty: EmptyDeck,
   waiting: Waiting,
 };
 
-export function DeckAtRest({ mode, deck, query }) {
+export function DeckAtRest({ mode, deck, query, onMode }) {
   const navigation = useNavigation();
   const State = STATES[deck.state];
   const go = (route) => navigation.navigate(route, { mode });
+  // Offline, the banner says that this is the last known state. After any other failure nothing would.
+  const failed = query.error && query.error.code !== 'offline';
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <State mode={mode} deck={deck} query={query} go={go} />
+      {failed ? (
+        <Failure error={query.error} onRetry={query.refetch} />
+      ) : (
+        <State mode={mode} deck={deck} query={query} go={go} onMode={onMode} />
+      )}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
+  how: { maxWidth: 320 },
 });

@@ -1,17 +1,19 @@
-import { MODE_LABELS } from '@left-leaning-dating/rules';
+import { MODES } from '@left-leaning-dating/rules';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { t } from '../../language';
 import { useDeck, useMode, usePreference, useSwipes } from '../../store';
 import { space } from '../../theme';
 import { UnsentSwipes } from '../common/card/unsentSwipes';
-import { optionsOf } from '../common/chips';
+import { useSwipeUndo } from '../common/card/useSwipeUndo';
 import { IconButton } from '../common/iconButton';
 import { Screen } from '../common/screen';
 import { Segmented } from '../common/segmented';
 import { QueryView } from '../common/stateView';
 import { DealtCard } from './dealtCard';
 import { DeckAtRest } from './deckAtRest';
+import { RestedNote } from './restedNote';
 
 /** A mode that is off can still be looked at here, where the deck offers to turn it on. */
 function useDeckMode() {
@@ -35,22 +37,45 @@ function useLocationOffer(navigation) {
   }, [due, setDue, navigation]);
 }
 
-function ModeDeck({ mode }) {
-  const query = useDeck(mode, { active: useIsFocused() });
+/**
+ * Undo puts the card back on top of whatever was dealt next. Left undecided, it is an undone pass like
+ * any other, which the server deals again.
+ */
+function useReturningCard(swipes, inView) {
+  const last = useRef(null);
+  const [returned, setReturned] = useState(null);
+  if (returned && !inView) setReturned(null);
+  useSwipeUndo(swipes, (id) => id === last.current?.id && setReturned(last.current));
+
+  async function decide(card, action) {
+    last.current = card;
+    const result = await swipes.swipe(card, action);
+    if (!result.error) setReturned(null);
+    return result;
+  }
+
+  return [returned, decide];
+}
+
+function ModeDeck({ mode, onMode }) {
+  const inView = useIsFocused();
+  const query = useDeck(mode, { active: inView });
   const swipes = useSwipes(mode);
-  const stuck = swipes.unsent.some(({ status }) => status === 'failed') || Boolean(query.error);
+  const [returned, decide] = useReturningCard(swipes, inView);
+  const held = swipes.unsent.some(({ status }) => status !== 'refused') || Boolean(query.error);
+
+  function draw(deck) {
+    const card = (deck.state !== 'paused' && returned) || deck.card;
+    if (card || (deck.state === 'waiting' && !held))
+      return <DealtCard deck={{ ...deck, card }} hinted={swipes.isFirst} onDecide={decide} />;
+    return <DeckAtRest mode={mode} deck={deck} query={query} onMode={onMode} />;
+  }
+
   return (
     <>
+      {query.data?.rested && <RestedNote resetsAt={query.data.resetsAt} />}
       <UnsentSwipes swipes={swipes} />
-      <QueryView query={query}>
-        {(deck) =>
-          deck.state === 'card' || (deck.state === 'waiting' && !stuck) ? (
-            <DealtCard deck={deck} swipes={swipes} />
-          ) : (
-            <DeckAtRest mode={mode} deck={deck} query={query} />
-          )
-        }
-      </QueryView>
+      <QueryView query={query}>{draw}</QueryView>
     </>
   );
 }
@@ -64,8 +89,8 @@ export default function DeckScreen({ navigation }) {
       scroll={false}
       heading={
         <Segmented
-          label="Deck"
-          options={optionsOf(MODE_LABELS)}
+          label={t('navigation.tabs.Deck')}
+          options={MODES.map((value) => ({ value, label: t(`profile.modes.${value}`) }))}
           value={mode}
           onChange={choose}
           maxScale={1.3}
@@ -76,18 +101,18 @@ export default function DeckScreen({ navigation }) {
         <>
           <IconButton
             icon="arrow-undo-outline"
-            label="Undo passes"
+            label={t('passes.title')}
             onPress={() => navigation.navigate('Passes', { mode })}
           />
           <IconButton
             icon="options-outline"
-            label="Filters"
+            label={t('deck.filters')}
             onPress={() => navigation.navigate('Filters', { mode })}
           />
         </>
       }
     >
-      <ModeDeck key={mode} mode={mode} />
+      <ModeDeck key={mode} mode={mode} onMode={choose} />
     </Screen>
   );
 }

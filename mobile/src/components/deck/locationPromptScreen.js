@@ -1,4 +1,5 @@
 import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { formatDistance, t } from '../../language';
 import { useLocation } from '../../store';
 import { space } from '../../theme';
 import { useAnnounceTitle } from '../common/announce';
@@ -9,32 +10,23 @@ import { Screen } from '../common/screen';
 import { StateView } from '../common/stateView';
 import { showToast } from '../common/toast';
 
-const TITLE = 'Meet people nearby?';
-
-const PROMISES = [
-  { icon: 'locate-outline', title: 'Read once', text: 'Only now. We never follow you.' },
-  {
-    icon: 'phone-portrait-outline',
-    title: 'Rounded on your phone',
-    text: 'To about 1 km, before it is sent.',
-  },
-  {
-    icon: 'eye-off-outline',
-    title: 'Never shown',
-    text: 'Others see only a range, like "under 10 km".',
-  },
-];
+const PROMISES = {
+  once: 'locate-outline',
+  rounded: 'phone-portrait-outline',
+  hidden: 'eye-off-outline',
+  moves: 'shuffle-outline',
+};
 
 export default function LocationPromptScreen({ navigation }) {
   const { busy, problem, turnOn } = useLocation();
   // Once refused, a phone does not ask again, and only its settings can change the answer.
   const inSettings = problem?.code === 'denied' && Platform.OS !== 'web';
 
-  useAnnounceTitle(TITLE);
+  useAnnounceTitle(t('location.title'));
 
   async function allow() {
     if (!(await turnOn())) return;
-    showToast('Location saved.');
+    showToast(t('location.saved'));
     if (navigation.isFocused()) navigation.goBack();
   }
 
@@ -43,23 +35,28 @@ export default function LocationPromptScreen({ navigation }) {
       footer={
         <>
           <ErrorText>{problem?.message}</ErrorText>
-          <Button label="Allow location" busy={busy} onPress={allow} />
+          <Button label={t('location.allow')} busy={busy} onPress={allow} />
           {inSettings && (
-            <Button kind="secondary" label="Open settings" onPress={() => Linking.openSettings()} />
+            <Button
+              kind="secondary"
+              label={t('location.openSettings')}
+              onPress={() => Linking.openSettings()}
+            />
           )}
-          <Button kind="ghost" label="Not now" onPress={() => navigation.goBack()} />
+          <Button kind="ghost" label={t('location.notNow')} onPress={() => navigation.goBack()} />
         </>
       }
       padded={false}
     >
-      <StateView
-        icon="location-outline"
-        title={TITLE}
-        text="Location is optional, and used only for distance. You can turn it off in Settings."
-      >
+      <StateView icon="location-outline" title={t('location.title')} text={t('location.optional')}>
         <View style={styles.promises}>
-          {PROMISES.map((promise) => (
-            <ListRow key={promise.title} {...promise} />
+          {Object.entries(PROMISES).map(([id, icon]) => (
+            <ListRow
+              key={id}
+              icon={icon}
+              title={t(`location.promises.${id}.title`)}
+              text={t(`location.promises.${id}.text`, { band: formatDistance(10) })}
+            />
           ))}
         </View>
       </StateView>

@@ -1,56 +1,52 @@
-import { CONSENT_NOTICE } from '@left-leaning-dating/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { Keyboard, Platform, ScrollView, View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useDispatch } from 'react-redux';
 import { haptics } from '../../gateways/haptics';
-import { hideBanner, markRead, useAccount, useUnseenMatch } from '../../store';
+import { t } from '../../language';
+import { hideBanner, markRead, useAccount, useOpeners, useUnseenMatch } from '../../store';
 import { radius, shadow, space, themedStyles } from '../../theme';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
+import { Openers } from '../common/chat/openers';
 import { Notice } from '../common/notice';
-import { Overlay } from '../common/overlay';
+import { Overlay, useIsOverlaid } from '../common/overlay';
+import { useIsStacked } from '../common/rootNavigation';
 import { MatchPhotos } from './matchPhotos';
 
-const TITLE = "Let's go";
-
-// A match can arrive at any time, and iOS will not present a Modal while another is up.
+// It may follow a sheet at once, and iOS will not present a Modal while another is being dismissed.
 function Layer({ onClose, children }) {
   if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (
-    <Overlay label={TITLE} onClose={onClose}>
+    <Overlay label={t('matchMoment.title')} onClose={onClose}>
       {children}
     </Overlay>
   );
 }
 
-function Moment({ match: { id: matchId, mode, person } }) {
+function Moment({ match }) {
+  const { id: matchId, mode, person } = match;
   const styles = useStyles();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { top, bottom } = useSafeAreaInsets();
   const myPhoto = useAccount().data?.photos.find(({ status }) => status === 'approved');
-  const dating = mode === 'dating';
-  const news = `You and ${person.displayName} ${dating ? 'like each other' : 'want to be friends'}.`;
+  const openers = useOpeners(match);
+  const name = person.displayName;
 
-  useAnnounce(`${TITLE}. ${news}`);
+  useAnnounce(t(`matchMoment.spoken.${mode}`, { name }));
   useEffect(() => {
-    Keyboard.dismiss();
     haptics.cheer();
-  }, []);
-
-  const later = () => {
-    dispatch(markRead(matchId));
     // The push for this match has nothing left to tell.
-    dispatch(hideBanner());
-  };
-  const open = () => {
-    later();
-    navigation.navigate('Conversation', { matchId });
-  };
+    return () => void dispatch(hideBanner());
+  }, [dispatch]);
+
+  const later = () => void dispatch(markRead(matchId));
+  // The conversation marks the match as seen. Doing that first would show the next moment on the way.
+  const open = () => navigation.navigate('Conversation', { matchId });
 
   return (
     <Layer onClose={later}>
@@ -60,17 +56,18 @@ function Moment({ match: { id: matchId, mode, person } }) {
             <MatchPhotos
               mine={myPhoto?.thumbUrl}
               theirs={person.photoUrl}
-              icon={dating ? 'heart' : 'people'}
+              icon={mode === 'dating' ? 'heart' : 'people'}
             />
             <AppText variant="title" center>
-              {TITLE}
+              {t('matchMoment.title')}
             </AppText>
             <AppText tone="soft" center>
-              {news}
+              {t(`matchMoment.news.${mode}`, { name })}
             </AppText>
-            <Notice style={styles.notice}>{CONSENT_NOTICE}</Notice>
-            <Button label="Open conversation" onPress={open} />
-            <Button kind="ghost" label="Later" onPress={later} />
+            <Notice style={styles.notice}>{t('chats.consentNotice')}</Notice>
+            <Button label={t('matchMoment.open')} onPress={open} />
+            <Button kind="ghost" label={t('matchMoment.later')} onPress={later} />
+            <Openers {...openers} onChosen={open} style={styles.openers} />
           </View>
         </ScrollView>
       </View>
@@ -78,10 +75,19 @@ function Moment({ match: { id: matchId, mode, person } }) {
   );
 }
 
-/** Shows each new match once, to both people, wherever they are in the app. */
-export default function MatchMoment() {
+/**
+ * Shows each new match once, to both people. It waits for the tabs, with no sheet open: everywhere else
+ * the member may be typing or in the middle of something, and the banner tells them.
+ */
+export default function MatchMoment({ paused = false }) {
   const match = useUnseenMatch();
-  return match ? <Moment key={match.id} match={match} /> : null;
+  const away = useIsStacked() || paused;
+  const overlaid = useIsOverlaid();
+  // Once it is up, the overlay is its own.
+  const [shownId, setShownId] = useState(null);
+  const dueId = match && !away && (!overlaid || shownId === match.id) ? match.id : null;
+  if (dueId !== shownId) setShownId(dueId);
+  return dueId && <Moment key={dueId} match={match} />;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -98,5 +104,6 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     ...shadow.dialog,
   },
+  openers: { marginBottom: space.sm },
   notice: { marginVertical: space.md },
 }));

@@ -1,3 +1,4 @@
+import { t } from '../../language';
 import { radius, space, themedStyles } from '../../theme';
 import { AppText } from '../common/appText';
 import { Shade } from '../common/card/shade';
@@ -8,7 +9,7 @@ export function LikeTile({ person, wide, onPress }) {
   const styles = useStyles();
   return (
     <Tappable
-      aria-label={`${person.displayName} likes you`}
+      aria-label={t('likes.from', { name: person.displayName })}
       onPress={onPress}
       style={[styles.tile, wide && styles.wide]}
     >

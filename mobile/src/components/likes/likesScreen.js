@@ -1,8 +1,11 @@
-import { LIMITS, MODE_LABELS } from '@left-leaning-dating/rules';
+import { LIMITS } from '@left-leaning-dating/rules';
 import { StyleSheet } from 'react-native';
-import { useLikeCounts, useLikes, useMode, useSwipes } from '../../store';
+import { t } from '../../language';
+import { useLikeCounts, useLikes, useLikesMode, useSwipes } from '../../store';
 import { space } from '../../theme';
+import { BarButton } from '../common/barButton';
 import { UnsentSwipes } from '../common/card/unsentSwipes';
+import { useSwipeUndo } from '../common/card/useSwipeUndo';
 import { useLargeText } from '../common/largeText';
 import { PagedList } from '../common/pagedList';
 import { Screen } from '../common/screen';
@@ -10,22 +13,38 @@ import { Segmented } from '../common/segmented';
 import { LikeTile } from './likeTile';
 
 function tabLabel(mode, count) {
-  if (count === 0) return MODE_LABELS[mode];
-  return `${MODE_LABELS[mode]} (${count < LIMITS.page ? count : `${LIMITS.page}+`})`;
+  const name = t(`profile.modes.${mode}`);
+  if (count === 0) return name;
+  return t('likes.modeWithCount', {
+    name,
+    number: count < LIMITS.page ? count : `${LIMITS.page}+`,
+  });
 }
 
 export default function LikesScreen({ navigation }) {
-  const [mode, setMode, modesOn] = useMode();
+  const [mode, setMode, modesOn] = useLikesMode();
   const likes = useLikes(mode);
   const counts = useLikeCounts();
   const swipes = useSwipes(mode);
+  useSwipeUndo(swipes);
   const wide = useLargeText();
   const open = ({ id }) => navigation.navigate('Person', { id, mode, canDecide: true });
   return (
-    <Screen tab title="Likes" scroll={false}>
+    <Screen
+      tab
+      title={t('navigation.tabs.Likes')}
+      scroll={false}
+      actions={
+        <BarButton
+          label={t('likes.sent.button')}
+          spoken={t('likes.sent.title')}
+          onPress={() => navigation.navigate('LikesSent', { mode })}
+        />
+      }
+    >
       {modesOn.length > 1 && (
         <Segmented
-          label="Likes"
+          label={t('navigation.tabs.Likes')}
           options={modesOn.map((value) => ({ value, label: tabLabel(value, counts[value]) }))}
           value={mode}
           onChange={setMode}
@@ -41,9 +60,9 @@ export default function LikesScreen({ navigation }) {
         renderItem={({ item }) => <LikeTile person={item} wide={wide} onPress={() => open(item)} />}
         empty={{
           icon: 'heart-outline',
-          title: 'No likes waiting',
-          text: "When someone likes you, you'll see them here. Answering uses none of your daily cards.",
-          action: { label: 'Go to the deck', onPress: () => navigation.navigate('Deck') },
+          title: t('likes.emptyTitle'),
+          text: t('likes.emptyText'),
+          action: { label: t('chats.list.toDeck'), onPress: () => navigation.navigate('Deck') },
         }}
       />
     </Screen>

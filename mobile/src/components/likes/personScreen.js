@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { haptics } from '../../gateways/haptics';
+import { t } from '../../language';
 import { useDrawableCard, usePerson, useSwipes } from '../../store';
 import { space } from '../../theme';
 import { Card } from '../common/card/card';
@@ -38,12 +39,12 @@ export default function PersonScreen({ navigation, route }) {
     );
 
   return (
-    <Screen title={canDecide ? 'Likes you' : 'Profile'} scroll={false}>
+    <Screen title={canDecide ? t('likes.likesYou') : t('likes.profile')} scroll={false}>
       {query.error?.code === 'not_found' ? (
         <StateView
           icon="person-outline"
-          title="This profile is no longer available"
-          action={{ label: 'Go back', onPress: () => navigation.goBack() }}
+          title={t('likes.gone')}
+          action={{ label: t('likes.goBack'), onPress: () => navigation.goBack() }}
         />
       ) : (
         <QueryView query={query}>{draw}</QueryView>

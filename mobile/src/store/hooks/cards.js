@@ -1,4 +1,5 @@
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
+import { takeBackSwipe } from '../api/deck';
 import { queueSwipe } from '../outbox/outbox';
 import { useLikes, useQueuedSwipes } from './deck';
 import { useMode, usePreference } from './device';
@@ -28,12 +29,15 @@ export function useDrawableCard(card) {
   };
 }
 
-/** Swiping in one mode, and the swipes that have not reached the server. */
+/** Swiping in one mode, and the swipes that have not reached the server. `latest` can be taken back. */
 export function useSwipes(mode) {
   const dispatch = useDispatch();
   const queued = useQueuedSwipes(mode);
   const [hasSwiped, setHasSwiped] = usePreference('hasSwiped', false);
+  const decision = useSelector((state) => state.answers.decided.at(-1));
   return {
+    latest: decision?.mode === mode && decision.swipeId && !decision.matched ? decision : null,
+    takeBack: (swipe) => dispatch(takeBackSwipe(swipe)),
     isFirst: !hasSwiped,
     unsent: queued.filter(({ status }) => status !== 'sending'),
     swipe(person, action) {
@@ -42,6 +46,13 @@ export function useSwipes(mode) {
     },
     ...useRemedies(),
   };
+}
+
+/** As `useMode`. Likes shows the deck's mode until one is chosen there, and never changes the deck's. */
+export function useLikesMode() {
+  const [deckMode, , modesOn] = useMode();
+  const [chosen, choose] = usePreference('likesMode');
+  return [modesOn.includes(chosen) ? chosen : deckMode, choose, modesOn];
 }
 
 /** How many likes wait in each mode and in all, counted up to a page for each. */

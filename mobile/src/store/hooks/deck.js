@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { DAY, MINUTE } from '@left-leaning-dating/rules';
 import { selectAnswer } from '../api/savedReads';
-import { deckApi } from '../api/deck';
+import { deckApi, outdatedDeckKey } from '../api/deck';
 import { selectQueued } from '../outbox/outbox';
 import { useList, useRead } from './reads';
 
@@ -32,7 +32,7 @@ function useDecidedIds(name, mode) {
 
 /**
  * Reading the deck deals a card and counts it, so it is read only while `active` and while the
- * app is in front. Between a swipe and the next card, the state is `waiting`.
+ * app is in front. Between a swipe or new filters and the next card, the state is `waiting`.
  */
 export function useDeck(mode, { active = true } = {}) {
   const inFront = useSelector((state) => state.connection.inFront);
@@ -50,13 +50,21 @@ export function useDeck(mode, { active = true } = {}) {
     return () => clearTimeout(timer);
   }, [skip, isFetching, resetsAt, refetch]);
 
-  const waiting = deck?.state === 'card' && decidedIds.includes(deck.card.id);
+  const refiltered = useSelector(
+    (state) =>
+      state.preferences[outdatedDeckKey(mode)] === selectAnswer(state, 'deck', mode)?.askedAt,
+  );
+  const waiting =
+    (refiltered && ['card', 'empty'].includes(deck?.state)) ||
+    (deck?.state === 'card' && decidedIds.includes(deck.card.id));
   const data = useMemo(
     () => (waiting ? { ...deck, state: 'waiting', card: null } : deck),
     [deck, waiting],
   );
   return { ...read, data };
 }
+
+export const useLikesSent = (mode) => useList(deckApi.endpoints.likesSent, mode);
 
 export function useLikes(mode, options) {
   const list = useList(deckApi.endpoints.likes, mode, options);

@@ -1,35 +1,41 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { isPositionDenied, readPosition } from '../../gateways/position';
+import { positionPermission, readPosition } from '../../gateways/position';
+import { localError } from '../../language';
 import { useClearLocationMutation, useSetLocationMutation } from '../api/account';
-import { useOffline } from './device';
+import { useOffline, usePreference } from './device';
 import { useAccount } from './reads';
 
-const DENIED = {
-  code: 'denied',
-  message:
-    "Location is blocked for this app, so the distance filter stays off. You can allow it in your device's settings.",
-};
+const DENIED = localError('denied', 'location.denied');
+const DENIED_HERE = localError('denied', 'location.deniedHere');
+const NO_FIX = localError('no_fix', 'location.noFix');
 
-const NO_FIX = {
-  code: 'no_fix',
-  message: "We couldn't find your position. Check that location services are on, then try again.",
-};
+const cellOf = (profile) =>
+  typeof profile?.geoLat === 'number' ? `${profile.geoLat},${profile.geoLng}` : null;
 
-const useHasPosition = () => typeof useAccount().data?.profile?.geoLat === 'number';
+/** The account's position, and the last one that this device gave. */
+function useCells() {
+  const [given, setGiven] = usePreference('givenPosition');
+  return { cell: cellOf(useAccount().data?.profile), given, setGiven };
+}
 
 /** `turnOn` and `turnOff` resolve to whether they worked; if not, `problem` says why. */
 export function useLocation() {
-  const isOn = useHasPosition();
+  const { cell, given, setGiven } = useCells();
   const [save] = useSetLocationMutation();
   const [clear] = useClearLocationMutation();
   const [status, setStatus] = useState({ busy: false, problem: null });
 
   async function readAndSave() {
     const position = await readPosition();
-    if (position) return save(position);
-    if (isOn) await clear();
-    return { error: DENIED };
+    if (!position && cell && cell !== given) return { error: DENIED_HERE };
+    if (!position) {
+      if (cell) await clear();
+      return { error: DENIED };
+    }
+    const answer = await save(position);
+    if (answer.data) setGiven(cellOf(answer.data));
+    return answer;
   }
 
   async function attempt(job) {
@@ -39,16 +45,29 @@ export function useLocation() {
     return !error;
   }
 
-  return { isOn, ...status, turnOn: () => attempt(readAndSave), turnOff: () => attempt(clear) };
+  return {
+    isOn: Boolean(cell),
+    ...status,
+    turnOn: () => attempt(readAndSave),
+    turnOff: () => attempt(clear),
+  };
 }
 
-/** Erases the position once its permission is taken away, which happens outside the app. */
+/** Erases the position that this device gave once its permission is taken away, outside the app. */
 export function useLocationRevocation() {
-  const isOn = useHasPosition();
+  const { cell, given, setGiven } = useCells();
   const inFront = useSelector((state) => state.connection.inFront);
-  const offline = useOffline();
+  // The device's copy of the account may name a position that another device has since replaced.
+  const { isSuccess, isFetching } = useAccount();
+  const current = inFront && !useOffline() && isSuccess && !isFetching;
   const [clear] = useClearLocationMutation();
   useEffect(() => {
-    if (isOn && inFront && !offline) isPositionDenied().then((denied) => denied && clear());
-  }, [isOn, inFront, offline, clear]);
+    if (!cell || !current) return;
+    positionPermission().then((permission) => {
+      // The app asks for the permission only to give a position. So a device that has it and no record,
+      // as after an update or a new sign-in, is the one that gave it.
+      if (permission === 'granted' && !given) setGiven(cell);
+      if (permission === 'denied' && given === cell) clear();
+    });
+  }, [cell, given, current, setGiven, clear]);
 }

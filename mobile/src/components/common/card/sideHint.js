@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../../language';
 import { space, useTheme } from '../../../theme';
 import { AppText } from '../appText';
 import { Icon } from '../icon';
 import { useLargeText } from '../largeText';
 
-/** Most people expect the opposite sides. It keeps to one line, and leaves the room to the card. */
+/** Most people expect the opposite sides. It grows little, and leaves the room to the card. */
 export function SideHint() {
   const { colors } = useTheme();
   const large = useLargeText();
@@ -20,7 +21,7 @@ export function SideHint() {
         maxFontSizeMultiplier={1.3}
         style={styles.hintText}
       >
-        Swipe left to like, right to pass
+        {t('swipes.hint')}
       </AppText>
       {arrow('arrow-forward')}
     </View>

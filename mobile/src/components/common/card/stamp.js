@@ -1,10 +1,11 @@
 import { Text, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
+import { t } from '../../../language';
 import { DISPLAY_FONT, radius, shadow, space, themedStyles, useTheme } from '../../../theme';
 import { Icon } from '../icon';
 import { SIDES } from './swipeRules';
 
-const FACES = { like: { word: 'LIKE', icon: 'heart' }, pass: { word: 'PASS', icon: 'close' } };
+const ICONS = { like: 'heart', pass: 'close' };
 
 /** Says what a drag will do. It sits on the side of the card that stays in view. */
 export function Stamp({ action, share }) {
@@ -28,9 +29,9 @@ export function Stamp({ action, share }) {
       style={[styles.spot, styles[action], appearing]}
     >
       <View style={styles.row}>
-        <Icon name={FACES[action].icon} size={30} color={colors.onBrand} />
+        <Icon name={ICONS[action]} size={30} color={colors.onBrand} />
         <Text allowFontScaling={false} style={styles.word}>
-          {FACES[action].word}
+          {t(`swipes.stamps.${action}`)}
         </Text>
       </View>
     </Animated.View>

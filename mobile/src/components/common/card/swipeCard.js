@@ -7,21 +7,17 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { t } from '../../../language';
 import { COLUMN_WIDTH, space } from '../../../theme';
-import { announce } from '../announce';
 import { showToast } from '../toast';
 import { Card } from './card';
 import { Stamp } from './stamp';
+import { SIDES } from './swipeRules';
 import { useSwipe } from './useSwipe';
 
 export const CARD_MARGIN = space.md;
 
 const TILT_DEGREES = 14;
-
-const READER_ACTIONS = [
-  { name: 'like', label: 'Like' },
-  { name: 'pass', label: 'Pass' },
-];
 
 /**
  * A card that can be dragged away, or sent away with `ref.current.send(action)`.
@@ -39,7 +35,7 @@ export function SwipeCard({ ref, card, haptics, onDecide, onFlag }) {
   useEffect(() => {
     finish.current = async (action) => {
       const { error } = await onDecide(action);
-      if (!error) return announce(`${action === 'like' ? 'Liked' : 'Passed'} ${card.displayName}`);
+      if (!error) return;
       comeBack();
       showToast(error.message, { tone: 'danger' });
     };
@@ -59,7 +55,10 @@ export function SwipeCard({ ref, card, haptics, onDecide, onFlag }) {
   }));
 
   const nameProps = {
-    accessibilityActions: READER_ACTIONS,
+    accessibilityActions: Object.keys(SIDES).map((name) => ({
+      name,
+      label: t(`swipes.actions.${name}`),
+    })),
     onAccessibilityAction: ({ nativeEvent }) => send(nativeEvent.actionName),
   };
 

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { t } from '../../../language';
 import { radius, shadow, space, themedStyles } from '../../../theme';
 import { Button } from '../button';
 import { useLargeText } from '../largeText';
@@ -39,7 +40,10 @@ export function SwipeTable({ card, between, hinted, ...swiping }) {
   return (
     <GestureHandlerRootView style={styles.table}>
       <View style={styles.pile}>
-        <View style={styles.back} {...(!card && { role: 'progressbar', 'aria-label': 'Loading' })}>
+        <View
+          style={styles.back}
+          {...(!card && { role: 'progressbar', 'aria-label': t('common.loading') })}
+        >
           <Logo size={72} />
         </View>
         {card && <SwipeCard key={card.id} ref={top} card={card} {...swiping} />}
@@ -49,14 +53,14 @@ export function SwipeTable({ card, between, hinted, ...swiping }) {
         {/* Not `disabled`, which would take a keyboard's or a screen reader's focus away. */}
         <View style={[styles.buttons, (resting || !card) && styles.resting]}>
           <Button
-            label="Like"
+            label={t('swipes.actions.like')}
             icon={roomy && 'heart'}
             onPress={() => press('like')}
             style={styles.button}
           />
           {between}
           <Button
-            label="Pass"
+            label={t('swipes.actions.pass')}
             icon={roomy && 'close'}
             kind="secondary"
             onPress={() => press('pass')}

@@ -1,39 +1,66 @@
 import { StyleSheet, View } from 'react-native';
+import { t } from '../../../language';
 import { space } from '../../../theme';
 import { useAnnounce } from '../announce';
 import { AppText } from '../appText';
 import { Button } from '../button';
 import { Notice } from '../notice';
-import { describeQueued, StuckNotice } from '../stuckNotice';
+import { StuckNotice } from '../stuckNotice';
 
-function wording(unsent, { retry, discard }) {
-  const refused = unsent.find(({ status }) => status === 'refused');
-  if (refused) {
-    const text = `${describeQueued(refused)} was not sent. ${refused.error.message}`;
-    return { tone: 'danger', text, label: 'Dismiss', onPress: () => discard(refused.clientId) };
-  }
-  const text =
-    unsent.length > 1
-      ? `${unsent.length} swipes are saved.`
-      : `${describeQueued(unsent[0])} is saved.`;
-  return { tone: 'brand', text, label: 'Not sent, retry', onPress: retry };
-}
-
-/** Takes the result of `useSwipes`. Refusals show one at a time, ahead of what only waits. */
-export function UnsentSwipes({ swipes }) {
-  const waiting = swipes.unsent.length > 0;
-  const shown = waiting && !swipes.stuck && wording(swipes.unsent, swipes);
-  useAnnounce(shown && `${shown.text} ${shown.label}`);
-  if (!shown) return waiting ? <StuckNotice {...swipes} /> : null;
+/** A notice with one thing to do about it, for the top of a screen that does not scroll. */
+export function ActionNotice({ tone, text, label, onPress }) {
+  useAnnounce(text);
   return (
-    <Notice tone={shown.tone} style={styles.notice}>
+    <Notice tone={tone} style={styles.notice}>
       <View style={styles.row}>
-        <AppText variant="label" style={styles.text}>
-          {shown.text}
+        <AppText variant="label" maxFontSizeMultiplier={1.4} style={styles.text}>
+          {text}
         </AppText>
-        <Button compact kind="ghost" label={shown.label} onPress={shown.onPress} />
+        <Button compact kind="ghost" label={label} maxScale={1.4} onPress={onPress} />
       </View>
     </Notice>
+  );
+}
+
+/** Takes the result of `useSwipes`. Refusals show one at a time, ahead of what may still go. */
+export function UnsentSwipes({ swipes }) {
+  const { unsent, stuck, retry, cancel, discard } = swipes;
+  if (!unsent.length) return null;
+  if (stuck) return <StuckNotice {...swipes} />;
+
+  const [refused, failed, waiting] = ['refused', 'failed', 'waiting'].map((status) =>
+    unsent.filter((item) => item.status === status),
+  );
+  const about = ({ action, person, status, error }, count) =>
+    t(`swipes.unsent.${status}.${action}`, {
+      name: person.displayName,
+      reason: error?.message,
+      count,
+    });
+
+  if (refused.length) {
+    return (
+      <ActionNotice
+        tone="danger"
+        text={about(refused[0])}
+        label={t('swipes.unsent.dismiss')}
+        onPress={() => discard(refused[0].clientId)}
+      />
+    );
+  }
+  return (
+    <>
+      {failed.length > 0 && (
+        <ActionNotice text={about(failed[0])} label={t('outbox.status.failed')} onPress={retry} />
+      )}
+      {waiting.length > 0 && (
+        <ActionNotice
+          text={about(waiting.at(-1), waiting.length)}
+          label={t('common.cancel')}
+          onPress={() => cancel(waiting.at(-1).clientId)}
+        />
+      )}
+    </>
   );
 }
 
@@ -44,6 +71,6 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
     paddingRight: 0,
   },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  text: { flex: 1, minWidth: 120 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  text: { flex: 1, minWidth: 150 },
 });
