@@ -50,7 +50,7 @@ test('Acceptance check 8: with location denied, the distance filter is off and n
   assert.deepEqual([geoLat, geoLng], [null, null]);
 });
 
-test('a position leaves the device rounded, and is erased when its permission is taken away', async () => {
+test('a position leaves the device rounded, and is erased only when that device takes its permission away', async () => {
   const viewer = await member('Viewer');
   const geolocation = { latitude: 45.523064, longitude: -122.676483 };
   const page = await open(viewer, { permissions: ['geolocation'], geolocation });
@@ -70,6 +70,13 @@ test('a position leaves the device rounded, and is erased when its permission is
     return [distanceKm, ageMin, ageMax, (await ok(viewer.get('/account'))).profile.geoLat];
   };
   await eventually(saved, [5, 35, 35, 45.52]);
+
+  const other = await open(viewer, { permissions: [] });
+  await tap(other, 'Filters');
+  await tap(other, 'Update my location');
+  await tap(other, 'Allow location');
+  await see(other, 'the one you saved earlier stays');
+  assert.deepEqual(await saved(), [5, 35, 35, 45.52]);
 
   await page.context().clearPermissions();
   await page.context().grantPermissions([]);
@@ -97,6 +104,24 @@ test('when every filter excludes the viewer, the deck is empty, leads to Filters
   await tap(page, 'Filters');
   await see(page, 'Show me');
   await checkScreen(page, 'filters-friendship');
+});
+
+test('Back during a slow save waits for it, and a failure keeps the form and saves no part of it', async () => {
+  const viewer = await member('Viewer');
+  const page = await open(viewer);
+  await tap(page, 'Filters');
+  await tap(page, 'Women', 'checkbox');
+  await tap(page, '1 a day', 'radio');
+  const held = new Promise((resolve) => page.route('**/filters?*', resolve, { times: 1 }));
+  await tap(page, 'Save');
+  await tap(page, 'Back');
+  const error = { code: 'internal', message: 'Something went wrong on our side. Try again.' };
+  await (await held).fulfill({ status: 500, json: { error } });
+  await see(page, error.message);
+  assert.equal((await ok(viewer.get('/account'))).profile.dailyLimit, 5);
+  await tap(page, 'Save');
+  await control(page, 'Undo passes').waitFor();
+  assert.equal((await ok(viewer.get('/account'))).profile.dailyLimit, 1);
 });
 
 test("the browser's Back button goes back a screen, asks about edits, and shows nothing in the address", async () => {

@@ -1,8 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ok } from '../backend/test/support/client.js';
 import { control, see, tap } from './support/controls.js';
-import { dealtName, FAR_FROM_MIDNIGHT, LEFT, stampOpacity, topCard } from './support/deck.js';
+import {
+  dealtName,
+  FAR_FROM_MIDNIGHT,
+  LEFT,
+  namesIn,
+  stampOpacity,
+  topCard,
+} from './support/deck.js';
 import { stroke } from './support/drag.js';
 import { checkScreen, drag, eventually, settle, startStage } from './support/index.js';
 import { crowdOf, membersPerTest } from './support/members.js';
@@ -10,9 +16,6 @@ import { crowdOf, membersPerTest } from './support/members.js';
 const { world, open } = await startStage(FAR_FROM_MIDNIGHT);
 const member = membersPerTest(world);
 const crowd = crowdOf(member);
-
-const namesIn = async (who, path) =>
-  (await ok(who.get(path))).items.map((item) => (item.person ?? item).displayName);
 
 test('a drag of a third shows LIKE and springs back; only a full drag sends anything', async () => {
   const cleo = await member('Cleo');
@@ -70,15 +73,19 @@ test('a double tap decides one card, also with reduced motion', async () => {
   assert.deepEqual(await namesIn(viewer, '/passes?mode=dating'), [first]);
 });
 
-test('offline, the cached card can be liked, and the like goes when the connection returns', async () => {
+test('offline, the cached card can be liked and the like cancelled, and it goes when the connection returns', async () => {
   const cleo = await member('Cleo');
   const page = await open(await member('Viewer'));
   await dealtName(page, 1);
   await page.context().setOffline(true);
   await see(page, "You're offline");
   await tap(page, 'Like');
-  await control(page, 'Not sent, retry').waitFor();
+  await see(page, 'Your like for Cleo is waiting to be sent.');
   await checkScreen(page, 'deck-offline');
+  await tap(page, 'Cancel');
+  assert.equal(await dealtName(page, 1), 'Cleo');
+  await tap(page, 'Like');
+  await see(page, 'Waiting for a connection');
   await page.context().setOffline(false);
   await see(page, 'No one new right now');
   assert.deepEqual(await namesIn(cleo, '/likes?mode=dating'), ['Viewer']);

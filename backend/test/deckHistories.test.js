@@ -92,7 +92,7 @@ function actionsOn(world, naive, seen) {
           person.modes[mode] &&
           person.photoId &&
           !naive.standingSwipe(member, person, mode) &&
-          !naive.blocked(member, person),
+          naive.maySee(member, person),
       );
       const { items } = await ok(member.get(`/likes?mode=${mode}`));
       assert.deepEqual(items.map(({ id }) => id).sort(), likers.map(({ id }) => id).sort());
@@ -145,6 +145,22 @@ function actionsOn(world, naive, seen) {
           await ok(member.delete(`/blocks/${other.id}`));
       }
     },
+    async hide(member, { pick }) {
+      const other = among(
+        naive.members.filter((person) => person !== member),
+        pick,
+      );
+      const { id } = await ok(member.post('/hidden-from', { email: other.email }));
+      member.hiding.set(other, id);
+      naive.hiddenFrom.add(`${member.id} ${other.id}`);
+    },
+    async unhide(member) {
+      for (const [other, id] of member.hiding) {
+        await ok(member.delete(`/hidden-from/${id}`));
+        naive.hiddenFrom.delete(`${member.id} ${other.id}`);
+      }
+      member.hiding.clear();
+    },
     async filter(member, { mode, filters }) {
       const wanted = {
         ...filters,
@@ -196,6 +212,7 @@ async function play(world, { seed, now, birthdays }) {
     const state = {
       dailyLimit: 5,
       moves: [],
+      hiding: new Map(),
       backAt: away ? Date.parse(now) + (index + 1) * 3 * DAY : 0,
       filters: byMode(() => ({ ...OPEN_FILTERS })),
       hands: byMode(() => ({})),

@@ -1,4 +1,5 @@
 import { DAY } from '@left-leaning-dating/rules';
+import { ok } from '../../backend/test/support/client.js';
 
 /** For `startStage`: the server's clock starts at noon tomorrow, so no day ends during a test. */
 export const FAR_FROM_MIDNIGHT = { now: new Date(Date.now() + DAY).setUTCHours(12, 0, 0, 0) };
@@ -19,3 +20,7 @@ export async function dealtName(page, number) {
 
 export const stampOpacity = (page, action) =>
   page.getByTestId(`stamp-${action}`).evaluate((node) => getComputedStyle(node).opacity);
+
+/** The names in one of a member's lists, as the server has it. */
+export const namesIn = async (who, path) =>
+  (await ok(who.get(path))).items.map((item) => (item.person ?? item).displayName);

@@ -31,7 +31,7 @@ const facts = record({
 
 export const step = record({
   action: oneOf(
-    ...`look swipe swipe swipe swipe swipe swipe swipe talk talk talk undo undo answerLike withdraw block unblock edit
+    ...`look swipe swipe swipe swipe swipe swipe swipe talk talk talk undo undo answerLike withdraw block unblock hide unhide edit
     settings travel filter filter move move photo leave wait wait`.split(/\s+/),
   ),
   who: fc.nat(MEMBERS - 1),

@@ -17,8 +17,9 @@ export class NaiveDeck {
   members = [];
   swipes = [];
   matches = [];
+  /** Each is two ids: of the one who acted or looked, then of the other. */
   blocks = new Set();
-  /** Each is "viewer person". */
+  hiddenFrom = new Set();
   shown = new Set();
   unplaced = new Set();
 
@@ -27,6 +28,9 @@ export class NaiveDeck {
   }
 
   blocked = (a, b) => this.blocks.has(`${a.id} ${b.id}`) || this.blocks.has(`${b.id} ${a.id}`);
+
+  maySee = (viewer, person) =>
+    !this.blocked(viewer, person) && !this.hiddenFrom.has(`${person.id} ${viewer.id}`);
 
   today = () => Math.floor(this.clock.now() / DAY);
 
@@ -99,7 +103,7 @@ export class NaiveDeck {
         person.photoId &&
         !person.hidden &&
         this.daysAway(person) <= 30 &&
-        !this.blocked(viewer, person) &&
+        this.maySee(viewer, person) &&
         !this.standingSwipe(viewer, person, mode) &&
         !this.matchesOf(viewer, mode).some((match) => match.pair.includes(person)) &&
         this.admits(viewer, person, mode, cleared) &&

@@ -59,7 +59,8 @@ export function useLocationRevocation() {
   const inFront = useSelector((state) => state.connection.inFront);
   // The device's copy of the account may name a position that another device has since replaced.
   const { isSuccess, isFetching } = useAccount();
-  const current = inFront && !useOffline() && isSuccess && !isFetching;
+  const offline = useOffline();
+  const current = inFront && !offline && isSuccess && !isFetching;
   const [clear] = useClearLocationMutation();
   useEffect(() => {
     if (!cell || !current) return;
