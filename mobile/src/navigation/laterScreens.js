@@ -23,6 +23,7 @@ export const LATER_SCREENS = {
   Room: () => require('../components/rooms/roomScreen'),
   Filters: () => require('../components/deck/filtersScreen'),
   Passes: () => require('../components/deck/passesScreen'),
+  LikesSent: () => require('../components/deck/likesSentScreen'),
   LocationPrompt: () => require('../components/deck/locationPromptScreen'),
   Person: () => require('../components/likes/personScreen'),
   Safety: () => require('../components/safety/safetyScreen'),

@@ -33,6 +33,7 @@ export const memberScreens = {
   Room: lazyScreen('Room'),
   Filters: lazyScreen('Filters'),
   Passes: lazyScreen('Passes'),
+  LikesSent: lazyScreen('LikesSent'),
   LocationPrompt: lazyScreen('LocationPrompt'),
   Person: lazyScreen('Person'),
   Safety: lazyScreen('Safety'),

@@ -19,7 +19,7 @@ export {
 } from './api/account';
 export { deleteMedia, inOrder, keyOf, savePhotos } from './api/media';
 export { useRemoveMatchMutation } from './api/chats';
-export { useSaveFiltersMutation, useUndoPassMutation } from './api/deck';
+export { useSaveFiltersMutation, useUndoPassMutation, useWithdrawLikeMutation } from './api/deck';
 export {
   useDeclareBirthDateMutation,
   useRequestCodeMutation,
@@ -42,8 +42,14 @@ export {
   useOtherViewers,
 } from './hooks/moderation';
 export { useRestrictRoomMutation } from './api/rooms';
-export { useDrawableCard, useLikeCounts, useStateName, useSwipes } from './hooks/cards';
-export { useDeck, useLikes } from './hooks/deck';
+export {
+  useDrawableCard,
+  useLikeCounts,
+  useLikesMode,
+  useStateName,
+  useSwipes,
+} from './hooks/cards';
+export { useDeck, useLikes, useLikesSent } from './hooks/deck';
 export { useBanner, useMode, useOffline, usePreference, useSession } from './hooks/device';
 export { useLocation, useLocationRevocation } from './hooks/location';
 export {

@@ -4,34 +4,20 @@ import { Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { t } from '../../language';
 import { queueFarewell, useRemoveMatchMutation } from '../../store';
-import { AppText } from '../common/appText';
+import { FarewellQuestion } from '../common/chat/farewellQuestion';
 import { IconButton } from '../common/iconButton';
 import { ListRow } from '../common/listRow';
-import { Notice } from '../common/notice';
 import { Question, Sheet } from '../common/sheet';
 
 function Farewell({ match, onClose }) {
   const dispatch = useDispatch();
-  const [{ busy, error }, setAttempt] = useState({});
-  async function send() {
-    setAttempt({ busy: true });
-    const answer = await dispatch(queueFarewell(match.id));
-    if (answer.error) setAttempt(answer);
-    else onClose();
-  }
   return (
-    <Question
-      text={t('chats.farewell.willRead', { name: match.person.displayName })}
-      confirmLabel={t('chats.farewell.confirm')}
+    <FarewellQuestion
+      name={match.person.displayName}
       cancelLabel={t('chats.farewell.cancel')}
-      busy={busy}
-      error={error?.message}
-      onConfirm={send}
+      onSend={() => dispatch(queueFarewell(match.id))}
       onClose={onClose}
-    >
-      <Notice>{t('chats.farewell.text')}</Notice>
-      <AppText tone="soft">{t('chats.farewell.forGood')}</AppText>
-    </Question>
+    />
   );
 }
 

@@ -8,15 +8,6 @@ import { Notice } from './notice';
 
 const QUOTED = 24;
 
-/** Names an item of the outbox. */
-export function describeQueued({ type, action, person, text }) {
-  if (type === 'swipe')
-    return `Your ${action === 'like' ? 'like for' : 'pass on'} ${person.displayName}`;
-  if (!text) return 'Your farewell';
-  const letters = [...text.replace(/\s+/g, ' ')];
-  return `“${letters.slice(0, QUOTED).join('')}${letters.length > QUOTED ? '…' : ''}”`;
-}
-
 function stuckText({ type, action, person, text }) {
   if (type === 'swipe') return t(`states.stuck.${action}`, { name: person.displayName });
   if (!text) return t('states.stuck.farewell');

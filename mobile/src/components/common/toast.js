@@ -1,20 +1,30 @@
 import { useEffect, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, shadow, space, themedStyles } from '../../theme';
+import { watched } from '../../deviceSettings';
+import { radius, shadow, space, themedStyles, TOUCH } from '../../theme';
 import { announce } from './announce';
 import { AppText } from './appText';
+import { Tappable } from './tappable';
 import { useToastFloor } from './toastFloor';
 
 const SHOWN_MS = 4000;
+const OFFERED_MS = 6000;
 // Clear of the tab bar, or of the field under a conversation.
 const ABOVE_BAR = 84;
 
 const hosts = new Set();
 
-export function showToast(text, { tone } = {}) {
+const offering = watched(false);
+
+/** Whether a toast with an action is up. */
+export const useIsOffering = offering.useValue;
+
+/** `action`, as `{label, onPress}`, adds a button. */
+export function showToast(text, { tone, action } = {}) {
   announce(text);
-  for (const show of hosts) show({ text, tone });
+  for (const show of hosts) show({ text, tone, action });
+  offering.set(Boolean(action));
 }
 
 /** Waits for a store action, and toasts its error or else `done`. Resolves to whether it worked. */
@@ -38,8 +48,9 @@ export function ToastHost() {
   }, []);
 
   useEffect(() => {
+    offering.set(Boolean(toast?.action));
     if (!toast) return undefined;
-    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    const timer = setTimeout(() => setToast(null), toast.action ? OFFERED_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -48,9 +59,28 @@ export function ToastHost() {
   return (
     <View style={[styles.host, { bottom }]}>
       <View style={[styles.toast, toast.tone === 'danger' && styles.danger]}>
-        <AppText variant="label" tone="onBrand" center>
+        <AppText variant="label" tone="onBrand" center={!toast.action} style={styles.text}>
           {toast.text}
         </AppText>
+        {toast.action && (
+          <Tappable
+            onPress={() => {
+              setToast(null);
+              toast.action.onPress();
+            }}
+            style={styles.action}
+          >
+            <AppText
+              variant="label"
+              tone="onBrand"
+              bold
+              maxFontSizeMultiplier={1.4}
+              style={styles.actionText}
+            >
+              {toast.action.label}
+            </AppText>
+          </Tappable>
+        )}
       </View>
     </View>
   );
@@ -62,15 +92,27 @@ const useStyles = themedStyles((colors) => ({
     left: space.gutter,
     right: space.gutter,
     alignItems: 'center',
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
     maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    pointerEvents: 'box-none',
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.panel,
     backgroundColor: colors.text,
     ...shadow.floating,
   },
+  text: { flexShrink: 1, pointerEvents: 'none' },
+  action: {
+    minHeight: TOUCH,
+    justifyContent: 'center',
+    marginVertical: -space.md,
+    marginRight: -space.lg,
+    paddingHorizontal: space.lg,
+  },
+  actionText: { textDecorationLine: 'underline' },
   danger: { backgroundColor: colors.dangerDark },
 }));

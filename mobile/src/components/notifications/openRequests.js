@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { watched } from '../../deviceSettings';
 import { localNotifications } from '../../gateways/localNotifications';
-import { fetchUnseen, useMode } from '../../store';
+import { fetchUnseen, useLikesMode, useMode } from '../../store';
 import { placeOf } from './places';
 
 const request = watched(null);
@@ -26,6 +26,7 @@ export default function OpenRequests({ paused = false }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const [, setMode] = useMode();
+  const [, setLikesMode] = useLikesMode();
   const wanted = request.useValue();
 
   useEffect(() => localNotifications.watchTaps(requestOpen), []);
@@ -38,11 +39,12 @@ export default function OpenRequests({ paused = false }) {
     complete(dispatch, wanted).then((notification) => {
       if (!current) return;
       request.set(null);
-      if (notification.mode) setMode(notification.mode);
+      if (notification.mode)
+        (notification.kind === 'like' ? setLikesMode : setMode)(notification.mode);
       navigation.navigate(...placeOf(notification), { pop: true });
     });
     return () => void (current = false);
-  }, [wanted, paused, dispatch, navigation, setMode]);
+  }, [wanted, paused, dispatch, navigation, setMode, setLikesMode]);
 
   return null;
 }

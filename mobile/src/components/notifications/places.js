@@ -1,6 +1,4 @@
 // Where each kind of notification leads.
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useSyncExternalStore } from 'react';
 
 const TABS = { like: 'Likes', new_people: 'Deck', notice: 'You' };
 
@@ -18,19 +16,3 @@ export function shows(route, mode, notification) {
   const name = kind === 'queue' ? 'Queue' : TABS[kind];
   return Boolean(name) && route?.name === name && (notification.mode ?? mode) === mode;
 }
-
-/** Follows `read(navigation)`. Outside the navigator, only its events tell of a change. */
-export function useRootNavigation(read) {
-  const navigation = useNavigation();
-  const subscribe = useCallback((told) => navigation.addListener('state', told), [navigation]);
-  return useSyncExternalStore(subscribe, () =>
-    navigation.isReady() ? read(navigation) : undefined,
-  );
-}
-
-export const useCurrentRoute = () =>
-  useRootNavigation((navigation) => navigation.getCurrentRoute());
-
-/** Whether a screen is stacked on the tabs. */
-export const useIsStacked = () =>
-  useRootNavigation((navigation) => navigation.getRootState().index > 0);

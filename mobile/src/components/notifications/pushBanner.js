@@ -12,7 +12,7 @@ import { Icon } from '../common/icon';
 import { IconButton } from '../common/iconButton';
 import { Tappable } from '../common/tappable';
 import { requestOpen } from './openRequests';
-import { useIsStacked } from './places';
+import { useIsStacked } from '../common/rootNavigation';
 
 const SHOWN_FOR = 6 * SECOND;
 

@@ -12,7 +12,8 @@ import {
 } from '../../store';
 import { MailPreview } from '../common/mailChoice';
 import { Confirm } from '../common/sheet';
-import { useIsStacked } from './places';
+import { useIsOffering } from '../common/toast';
+import { useIsStacked } from '../common/rootNavigation';
 
 /** For members who joined when mail meant sign-in codes only. Closing the sheet is a no. */
 function MailQuestion({ onPutOff }) {
@@ -60,6 +61,8 @@ export default function NotificationQuestions({ paused = false }) {
   const [permissionAsked, setPermissionAsked] = usePreference('permissionAsked', false);
   const [mailPutOff, setMailPutOff] = useState(false);
   const justLiked = useJustLiked();
+  // A first like is the likeliest to be a slip, and a sheet would cover its Undo.
+  const offering = useIsOffering();
   const stacked = useIsStacked();
   const celebrating = useUnseenMatch();
 
@@ -67,7 +70,7 @@ export default function NotificationQuestions({ paused = false }) {
   // A copy of the account that an earlier version saved does not say.
   if (profile.mailAsked === false && !mailPutOff)
     return <MailQuestion onPutOff={() => setMailPutOff(true)} />;
-  if (justLiked && permission === 'unasked' && !permissionAsked)
+  if (justLiked && !offering && permission === 'unasked' && !permissionAsked)
     return <PermissionQuestion ask={ask} onAnswered={() => setPermissionAsked(true)} />;
   return null;
 }

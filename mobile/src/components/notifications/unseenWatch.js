@@ -5,11 +5,13 @@ import {
   markSeen,
   useAccount,
   useInFront,
+  useLikesMode,
   useMode,
   usePhonePermission,
   useUnseen,
 } from '../../store';
-import { shows, useCurrentRoute } from './places';
+import { useCurrentRoute } from '../common/rootNavigation';
+import { shows } from './places';
 
 // The system may refuse any of these, and the app works without them.
 const tryTo = (work) => void work.catch(() => {});
@@ -32,7 +34,8 @@ export default function UnseenWatch({ paused = false }) {
   const dispatch = useDispatch();
   const { data, refetch } = useUnseen();
   const route = useCurrentRoute();
-  const [mode] = useMode();
+  const [[deckMode], [likesMode]] = [useMode(), useLikesMode()];
+  const mode = route?.name === 'Likes' ? likesMode : deckMode;
   const inFront = useInFront();
   const unseen = data?.items;
   const inView = (inFront && !paused && unseen?.filter((it) => shows(route, mode, it))) || [];

@@ -7,7 +7,7 @@ import { restored } from '../session/session';
 const KEPT = ['config', 'account', 'deck', 'filters', 'likes', 'rooms'];
 const DECISIONS_KEPT = 30;
 
-/** The server has stored a swipe: `{personId, mode, at}`. */
+/** The server has stored a swipe: `{personId, mode, at}`, and what is needed to offer its undoing. */
 export const swipeStored = createAction('answers/swipeStored');
 
 const keyOf = (name, argument) => (argument ? `${name}:${argument}` : name);

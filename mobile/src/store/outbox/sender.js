@@ -34,8 +34,15 @@ const KINDS = {
         path: '/swipes',
         body: { clientId, toId: person.id, mode, action },
       }),
-    stored(dispatch, { match }, { person, mode }) {
-      dispatch(swipeStored({ personId: person.id, mode, at: Date.now() }));
+    stored(dispatch, { id, match }, { person, mode, action, queuedAt }) {
+      const swipe = {
+        swipeId: id,
+        action,
+        name: person.displayName,
+        queuedAt,
+        matched: Boolean(match),
+      };
+      dispatch(swipeStored({ personId: person.id, mode, at: Date.now(), ...swipe }));
       dispatch(match ? receiveMatch(match) : refresh(SWIPE_TOPICS));
     },
     afterRefusal: SWIPE_TOPICS,
