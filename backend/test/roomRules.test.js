@@ -103,24 +103,36 @@ onBothEngines("a room's rules", { frozen: true }, (world) => {
     assert.deepEqual([await join(outside), await result(inside.say('Hello'))], ['ack', 'ack']);
   });
 
+  /** Over two slices of posts, after the room's first message. */
+  async function floodOf({ id: senderId }, roomId) {
+    const flood = Array.from({ length: 2 * SLICE + 1 }, (_, at) => {
+      const id = `${roomId}${at}`;
+      return { id, roomId, seq: at + 2, senderId, clientId: id, text: 'Spam', sentAt: 1 };
+    });
+    await world.ctx.db.insert('roomMessages', flood);
+    await world.ctx.db.update('rooms', { id: roomId }, { lastSeq: flood.length + 1 });
+    return flood;
+  }
+
+  test("a blocked member's flood is stepped over, in both directions", async () => {
+    const { roomId, people } = await gathering(world, 2);
+    const [reader, flooder] = people;
+    const { message: first } = await reader.say('Before');
+    await floodOf(flooder, roomId);
+    const { message: last } = await reader.say('After');
+    await ok(reader.post('/blocks', { userId: flooder.id }));
+    assert.deepEqual(await reader.history(), ['Before', 'After']);
+    const page = (query) => ok(reader.get(`/rooms/${roomId}/messages?${query}`));
+    assert.deepEqual(await page(`after=${first.id}`), { items: [last], next: null });
+    assert.deepEqual(await page(`before=${last.id}`), { items: [first], next: null });
+  });
+
   test("a suspended member's flood leaves the history's index in slices, and comes back whole", async () => {
     const { roomId, people } = await gathering(world, 2);
     const [reader, flooder] = people;
     const moderator = await moderatorIn(world);
     const { message } = await reader.say('Before');
-    const flood = Array.from({ length: 2 * SLICE + 1 }, (_, at) => {
-      const id = `${roomId}${at}`;
-      return {
-        id,
-        roomId,
-        seq: at + 2,
-        senderId: flooder.id,
-        clientId: id,
-        text: 'Spam',
-        sentAt: 1,
-      };
-    });
-    await world.ctx.db.insert('roomMessages', flood);
+    const flood = await floodOf(flooder, roomId);
     const withheld = async () =>
       (
         await world.ctx.db

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { messageWindow, nameOf, noBlockBetween, some } from './fragments.js';
+import { NOTHING, maySee, messageWindow, nameOf, some } from './fragments.js';
 
 const SENDER_NAME = nameOf('m.sender_id');
 
@@ -52,14 +52,32 @@ export const findMessageByClientId = (db, senderId, clientId) => db.one`
 export const seqOf = async (db, roomId, id) =>
   (await db.one`select seq from room_messages where id = ${id} and room_id = ${roomId}`)?.seq;
 
-const shownTo = (memberId) => sql`m.removed = 0 and m.withheld = 0
+/** Spelt as the index `room_messages_shown` is, so that it is used. */
+const SHOWN = sql`m.removed = 0 and m.withheld = 0`;
+
+const shownTo = (memberId) => sql`${SHOWN}
   and (select suspension_id from users where id = m.sender_id) is null
-  and ${noBlockBetween(memberId, 'm.sender_id')}
+  and ${maySee(memberId, 'm.sender_id')}
   and not ${some`hidden_messages where user_id = ${memberId} and message_id = m.id`}`;
 
-export const messages = (db, roomId, memberId, window) => db.all`
-  select m.*, ${SENDER_NAME} as sender_name from room_messages m
-  where m.room_id = ${roomId} and ${shownTo(memberId)} ${messageWindow(window)}`;
+/** The number of the message that is `count` into the window, if the room has so many. */
+export async function seqPast(db, roomId, { afterSeq, beforeSeq = 2 ** 31 - 1 }, count) {
+  const onward =
+    afterSeq === undefined
+      ? sql`< ${beforeSeq} order by m.seq desc`
+      : sql`> ${afterSeq} order by m.seq`;
+  const row = await db.one`select m.seq from room_messages m
+    where m.room_id = ${roomId} and ${SHOWN} and m.seq ${onward} limit 1 offset ${sql.lit(count - 1)}`;
+  return row?.seq;
+}
+
+/** A page of the window, reading no further than the message numbered `edge`. */
+export function messages(db, roomId, memberId, window, edge) {
+  const within = sql.raw(window.afterSeq === undefined ? '>=' : '<=');
+  return db.all`select m.*, ${SENDER_NAME} as sender_name from room_messages m
+    where m.room_id = ${roomId} ${edge ? sql`and m.seq ${within} ${edge}` : NOTHING}
+      and ${shownTo(memberId)} ${messageWindow(window)}`;
+}
 
 export const messagesAround = (db, { roomId, seq }, reach) => db.all`
   select * from room_messages where room_id = ${roomId} and seq between ${seq - reach} and ${seq + reach}

@@ -1,9 +1,11 @@
-import { FRAMES } from '@left-leaning-dating/rules';
+import { DELETED_NAME, FRAMES, LIMITS } from '@left-leaning-dating/rules';
 import { AppError, notFound } from '../../errors.js';
 import { translatorFor } from '../../languages.js';
 import * as rooms from '../../models/rooms.js';
 import { spend } from '../common/rateLimits.js';
 import { keyedHash } from '../common/hashes.js';
+import { lookOf } from '../common/lookAlikes.js';
+import { inSlices } from '../common/slices.js';
 import { orderedId } from '../common/ids.js';
 import { asActiveMember, requireProfile } from '../members/members.js';
 import { isoTime, messagePage } from '../common/pagination.js';
@@ -26,9 +28,10 @@ const roomMessageView = (ctx, row) => ({
   roomId: row.roomId,
   seq: row.seq,
   senderId: row.senderId,
-  senderName: row.senderName ?? translatorFor()('names.deleted'),
+  senderName: row.senderName ?? DELETED_NAME,
   senderTag: tagOf(ctx, row),
-  senderDeleted: row.senderName === null,
+  // Equal for names that look alike. A tag typed into a name does not make it another name.
+  senderNameKey: lookOf((row.senderName ?? DELETED_NAME).normalize('NFKC').split('#')[0]),
   clientId: row.clientId,
   text: row.text,
   sentAt: isoTime(row.sentAt),
@@ -131,11 +134,26 @@ export const postToRoom = (ctx, senderId, draft) =>
     },
   );
 
+/** A reader who has blocked a flooder steps over the flood a slice at a time, and pays for each. */
+async function readShown(ctx, memberId, roomId, window) {
+  const side = window.afterSeq === undefined ? 'beforeSeq' : 'afterSeq';
+  const rows = [];
+  await inSlices(async (size) => {
+    const edge = await rooms.seqPast(ctx.db, roomId, window, size);
+    rows.push(...(await rooms.messages(ctx.db, roomId, memberId, window, edge)));
+    if (!edge || rows.length > LIMITS.page) return 0;
+    window = { [side]: edge };
+    ctx.budget.charge(memberId, 'read');
+    return size;
+  });
+  return rows;
+}
+
 export async function roomHistory(ctx, memberId, roomId, query) {
   if (!(await requireRoom(ctx, memberId, roomId)).joined) throw notJoined();
   return messagePage(query, {
     seqOf: (id) => rooms.seqOf(ctx.db, roomId, id),
-    read: (window) => rooms.messages(ctx.db, roomId, memberId, window),
+    read: (window) => readShown(ctx, memberId, roomId, window),
     view: (row) => roomMessageView(ctx, row),
   });
 }

@@ -54,3 +54,18 @@ test('blocking a sender hides all that they wrote', async () => {
   await tap('Block Ben');
   expect(await screen.findByText('Start the conversation')).toBeOnTheScreen();
 });
+
+test('two people whose names look alike are told apart, and others keep a plain name', async () => {
+  const { target } = await atTheDoor(3);
+  await tap('Join room');
+  await expectTexts('Ben: Earlier');
+  const tags = [];
+  for (const displayName of ['B\u0435n', 'Cleo']) {
+    const other = await world.member({ displayName });
+    await other.ask({ type: 'room.join', ...target });
+    await other.say(target, 'Later');
+    tags.push(...(await other.get(`/rooms/${target.roomId}/messages`)).body.items);
+  }
+  const [first, second] = tags.map(({ senderTag }) => senderTag);
+  await expectTexts(`Ben #${first}: Earlier`, `B\u0435n #${second}: Later`, 'Cleo: Later');
+});

@@ -19,10 +19,9 @@ function withNamesTold(entries) {
     else if (firstBearer.get(key) !== entry.senderId) shared.add(key);
   }
   return entries.map((entry) => {
-    const name = entry.senderDeleted ? t('names.deleted') : entry.senderName;
-    const tag = shared.has(nameKeyOf(entry)) && entry.senderTag;
-    const senderName = tag ? t('rooms.namesake', { name, tag }) : name;
-    return senderName === entry.senderName ? entry : { ...entry, senderName };
+    const { senderName: name, senderTag: tag } = entry;
+    if (!tag || !shared.has(nameKeyOf(entry))) return entry;
+    return { ...entry, senderName: t('rooms.namesake', { name, tag }) };
   });
 }
 
