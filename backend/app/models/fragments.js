@@ -19,8 +19,6 @@ export const maySee = (memberId, column) => sql`
   and not ${some`blocks where blocked_id = ${memberId} and blocker_id = ${sql.raw(column)}`}
   and not ${some`concealments where viewer_id = ${memberId} and person_id = ${sql.raw(column)}`}`;
 
-export const noBlockBetween = maySee;
-
 /** The main photo is the first approved one. */
 export const mainPhotoOf = (column) =>
   sql.raw(`(select id from media where user_id = ${column} and kind = 'photo' and status = 'approved'

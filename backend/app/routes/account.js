@@ -22,19 +22,25 @@ export function accountRoutes(route, ctx) {
 
   route(
     'GET /account/export',
-    { summary: 'All own data', access, gives: shapes.accountExport },
+    { summary: 'All own data', access, cost: 'bulk', gives: shapes.accountExport },
     (request) => exportAccount(ctx, request.caller.id, languageOf(request)),
   );
 
   route(
     'DELETE /account',
-    { summary: 'Delete the account', access, body: deletionForm },
+    {
+      summary: 'Delete the account',
+      access,
+      cost: 'bulk',
+      stores: { onePer: 'account' },
+      body: deletionForm,
+    },
     ({ caller }) => deleteAccount(ctx, caller.id),
   );
 
   route(
     'POST /account/appeal',
-    { summary: 'Appeal a suspension', access, body: appealForm },
+    { summary: 'Appeal a suspension', access, stores: { onePer: 'suspension' }, body: appealForm },
     ({ caller, body }) => appeal(ctx, caller.id, body.text),
   );
 

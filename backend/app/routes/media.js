@@ -48,6 +48,8 @@ export function mediaRoutes(route, ctx) {
     'POST /media',
     {
       summary: 'Upload a photo or a voice clip, as the multipart field "file"',
+      cost: 'heavy',
+      stores: { cap: 'uploadsAnHour' },
       query: z.object({
         kind: z.enum(['photo', 'voice'], 'photos.errors.kind'),
         clientId: clientId.optional(),

@@ -162,7 +162,7 @@ export const roomMessage = z.object({
   roomId: text,
   senderName: text,
   senderTag: text,
-  senderDeleted: yesOrNo,
+  senderNameKey: text,
 });
 
 export const match = z.object({

@@ -36,6 +36,8 @@ export async function decideOnTheSpot(ctx, moderatorId, { action, reason, note, 
       // Two moderators may meet the same spam.
       if (action === 'suspend' && (await users.find(ctx.db, report.targetUserId)).suspensionId)
         throw new AppError('already_decided', 'staffErrors.alreadySuspended');
+      const { removed, status } = await POSTS[post.context].find(ctx.db, post.refId);
+      if (action === 'remove' && (removed || status === 'hidden')) throw notFound();
       const { caseId } = await storeReport(ctx, moderatorId, report, {
         byStaff: true,
         apart: true,

@@ -1,18 +1,7 @@
 // Names that the product uses for itself, which no member may wear.
 import { APP_NAME, LANGUAGES } from '@left-leaning-dating/rules';
-import unhomoglyph from 'unhomoglyph';
 import { translatorFor } from '../../languages.js';
-
-/**
- * What a name looks like: its skeleton by Unicode's confusables (UTS 39), without case, accents,
- * spaces or ornaments. Capital I is confusable with l, so without case i is too.
- */
-const lookOf = (name) =>
-  unhomoglyph(unhomoglyph(name.normalize('NFKD')).toLowerCase())
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[^\p{L}\p{N}]|\p{Default_Ignorable_Code_Point}/gu, '')
-    .replaceAll('i', 'l');
+import { lookOf } from '../common/lookAlikes.js';
 
 let reserved;
 
