@@ -95,10 +95,11 @@ create table corrections (
   id ${key} primary key,
   user_id ${key} not null references users (id),
   kind text not null,
-  seen integer not null,
+  announced integer not null,
   created_at bigint not null
 );
-create index corrections_by_user on corrections (user_id)
+create index corrections_by_user on corrections (user_id);
+create index corrections_to_announce on corrections (id) where announced = 0
 `;
 
 const HOUR = 60 * 60 * 1000;

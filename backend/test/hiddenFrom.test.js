@@ -28,7 +28,7 @@ onBothEngines('hide from', {}, (world) => {
     assert.deepEqual([await hears(boss, member), await hears(member, boss)], [false, true]);
     assert.ok(!boss.link.frames.some(({ payload }) => payload), 'no push tells of the like');
 
-    await ok(boss.delete(`/hidden-from/${id}`));
+    assert.equal(await outcome(boss.delete(`/hidden-from/${id}`)), 'not_found');
     assert.deepEqual(await likesOf(boss), [], "another's entry cannot be removed");
     await ok(member.delete(`/hidden-from/${id}`));
     assert.deepEqual(await likesOf(boss), [member.id]);

@@ -82,8 +82,3 @@ export function passGate(ctx, { token: signUpToken, emailHash }, declared) {
     return BLOCKED;
   });
 }
-
-/** Whether an account may be opened at this address, or moved to it. Call with the mailbox locked. */
-export const isFree = async (ctx, email, emailHash) =>
-  !(await users.findByEmail(ctx.db, email)) &&
-  !(await entry.isBarred(ctx.db, emailHash, ctx.clock.now()));

@@ -4,8 +4,7 @@ import { AppError } from '../../errors.js';
 import { hashAddress, hashEmail, keyedHash } from '../common/hashes.js';
 import { refund, spend, spendEach } from '../common/rateLimits.js';
 
-const shareOf = (ctx, what, { id, network, trusted }) =>
-  keyedHash(ctx, 'share', what, trusted ? id : network);
+const shareOf = (ctx, what, { share }) => keyedHash(ctx, 'share', what, share);
 
 /**
  * Counts against the asker's `shares`, which refuse, and then against the email's `whole`. Gives a

@@ -1,5 +1,6 @@
 // One-time codes. A code is its asker's own, so nothing that a stranger does can void it.
-// An asker is `{id, network, anonymous, trusted}`; a trusted one is outside the caps on the email.
+// An asker is `{id, share, anonymous, trusted}`. `share` names whose allowance it spends, and a trusted
+// one is outside the caps on the email as a whole.
 import { LIFETIMES, LIMITS } from '@left-leaning-dating/rules';
 import { AppError } from '../../errors.js';
 import * as codes from '../../models/codes.js';

@@ -16,9 +16,11 @@ const DEVICE_KNOWN_FOR = 365 * DAY;
 export const deviceAt = (ctx, email, clientId) => keyedHash(ctx, 'device', email, clientId);
 
 async function askerOf(ctx, { email, clientId, network }) {
-  if (!clientId) return { id: keyedHash(ctx, 'network', email, network), network, anonymous: true };
+  if (!clientId)
+    return { id: keyedHash(ctx, 'network', email, network), share: network, anonymous: true };
   const id = deviceAt(ctx, email, clientId);
-  return { id, network, trusted: await codes.isKnown(ctx.db, id) };
+  const trusted = await codes.isKnown(ctx.db, id);
+  return { id, share: trusted ? id : network, trusted };
 }
 
 // Anyone may be looking at the inbox, so the mail names neither the app nor what it is for.

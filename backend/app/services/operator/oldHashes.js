@@ -7,8 +7,9 @@ import * as users from '../../models/users.js';
 import { hashEmail, keyedHash } from '../common/hashes.js';
 import { mailboxOf } from '../common/mailbox.js';
 import { transact } from '../common/transactions.js';
-import { adoptOldHashes, inherit, livingAt } from '../entry/mailboxes.js';
+import { adoptOldHashes } from '../entry/mailboxes.js';
 import { applyBans } from '../moderation/suspensions.js';
+import { settleMailbox } from '../profile/moving.js';
 
 const PAGE = 5000;
 
@@ -21,13 +22,9 @@ const adopt = (ctx, { id, email }) =>
     // Nobody can type a curly apostrophe's account any more, since it is read as a straight one.
     const typed = readEmail(email);
     if (!(await users.findByEmail(ctx.db, typed))) await users.update(ctx.db, id, { email: typed });
-    await settle(ctx, emailHash);
+    await settleMailbox(ctx, emailHash);
+    if (await entry.firstBan(ctx.db, emailHash)) await applyBans(ctx, emailHash);
   });
-
-async function settle(ctx, emailHash) {
-  for (const id of await livingAt(ctx, [emailHash])) await inherit(ctx, id, emailHash);
-  if (await entry.firstBan(ctx.db, emailHash)) await applyBans(ctx, emailHash);
-}
 
 export async function rehashMailboxes(ctx) {
   // Named by the secret, so that a start with a wrong one, which can match nothing, does not count.

@@ -1,5 +1,6 @@
 // A member's list of mailboxes that never see them. It changes nothing of what the member sees,
 // so it cannot be used to learn who has an account.
+import { notFound } from '../../errors.js';
 import * as hiddenFrom from '../../models/hiddenFrom.js';
 import { markStale } from '../common/events.js';
 import { hashEmail } from '../common/hashes.js';
@@ -48,7 +49,7 @@ export const hideFrom = (ctx, memberId, people) =>
 export const stopHiding = (ctx, memberId, id) =>
   asActiveMember(ctx, memberId, async (ctx) => {
     const entry = await hiddenFrom.drop(ctx.db, memberId, id);
-    if (!entry) return;
+    if (!entry) throw notFound();
     await ctx.db.lock(entry.emailHash);
     await reveal(ctx, memberId, id);
     // A deck that ran dry looks again only at rows that changed since.
