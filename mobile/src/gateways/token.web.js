@@ -5,8 +5,12 @@ const KEY = 'lld-token';
 // another. This fires only for a change that another tab made.
 window.addEventListener('storage', ({ key }) => key === KEY && window.location.reload());
 
-export const tokenVault = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (token) => localStorage.setItem(KEY, token),
-  clear: async () => localStorage.removeItem(KEY),
-};
+const vaultOf = (key) => ({
+  read: async () => localStorage.getItem(key),
+  write: async (text) => localStorage.setItem(key, text),
+  clear: async () => localStorage.removeItem(key),
+});
+
+export const tokenVault = vaultOf(KEY);
+
+export const memoryVault = vaultOf('device.memory');

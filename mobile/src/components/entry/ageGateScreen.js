@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { deviceToday } from '../../gateways/calendar';
+import { dateOrder, formatDate, t } from '../../language';
 import { signOut } from '../../store';
 import { Button } from '../common/button';
 import { DatePicker } from '../common/datePicker';
-import { dateInWords } from '../common/dateWords';
 import { Field } from '../common/field';
 import { Screen } from '../common/screen';
+import { Confirm } from '../common/sheet';
 import { ConsentStep } from './consentStep';
 import { Intro } from './intro';
 import { readBirthDate } from './typedDate';
@@ -19,6 +20,7 @@ export default function AgeGateScreen() {
   const [typed, setTyped] = useState('');
   const [reading, setReading] = useState({});
   const [picking, setPicking] = useState(false);
+  const [leaving, setLeaving] = useState(false);
   const today = deviceToday();
 
   function change(text) {
@@ -28,11 +30,11 @@ export default function AgeGateScreen() {
 
   function pick(date) {
     setPicking(false);
-    change(dateInWords(date));
+    change(formatDate(date));
   }
 
   function choose(date) {
-    setTyped(dateInWords(date));
+    setTyped(formatDate(date));
     setReading({ date });
   }
 
@@ -55,16 +57,14 @@ export default function AgeGateScreen() {
 
   return (
     <Screen
-      onBack={() => dispatch(signOut())}
-      footer={<Button label="Continue" onPress={proceed} />}
+      onBack={() => setLeaving(true)}
+      footer={<Button label={t('common.continue')} onPress={proceed} />}
     >
-      <Intro title="When were you born?">
-        Your profile shows your age, never your date of birth.
-      </Intro>
+      <Intro title={t('gate.title')}>{t('gate.intro')}</Intro>
       <Field
-        label="Date of birth"
-        hint="Type it in words or numbers, or choose it below."
-        placeholder="Month, day, year"
+        label={t('gate.field')}
+        hint={t('gate.hint')}
+        placeholder={t(dateOrder()[0] === 'month' ? 'gate.monthFirst' : 'gate.dayFirst')}
         autoComplete={Platform.OS === 'web' ? 'bday' : 'birthdate-full'}
         autoCorrect={false}
         enterKeyHint="next"
@@ -74,22 +74,17 @@ export default function AgeGateScreen() {
         onSubmitEditing={proceed}
       />
       {reading.choices?.map((date) => (
-        <Button
-          key={date}
-          kind="secondary"
-          label={dateInWords(date)}
-          onPress={() => choose(date)}
-        />
+        <Button key={date} kind="secondary" label={formatDate(date)} onPress={() => choose(date)} />
       ))}
       <Button
         kind={reading.choices ? 'ghost' : 'secondary'}
         icon="calendar-outline"
-        label="Choose the date"
+        label={t('gate.choose')}
         onPress={openPicker}
       />
       {picking && (
         <DatePicker
-          title="Your date of birth"
+          title={t('gate.pickerTitle')}
           value={readBirthDate(typed, today).date}
           earliest={birthdayAt(today, -LIMITS.ageMax - 1)}
           latest={today}
@@ -97,6 +92,15 @@ export default function AgeGateScreen() {
           onClose={() => setPicking(false)}
         />
       )}
+      <Confirm
+        visible={leaving}
+        title={t('gate.leave.title')}
+        text={t('gate.leave.text')}
+        confirmLabel={t('gate.leave.yes')}
+        cancelLabel={t('gate.leave.no')}
+        onConfirm={() => dispatch(signOut())}
+        onClose={() => setLeaving(false)}
+      />
     </Screen>
   );
 }

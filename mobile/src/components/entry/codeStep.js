@@ -1,11 +1,13 @@
-import { LIFETIMES, LIMITS, MINUTE, TOO_MANY_TRIES, readCode } from '@left-leaning-dating/rules';
+import { LIFETIMES, LIMITS, MINUTE } from '@left-leaning-dating/rules';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t, tParts } from '../../language';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '../../store';
-import { DISPLAY_FONT, space } from '../../theme';
+import { space } from '../../theme';
 import { AppText } from '../common/appText';
 import { Button } from '../common/button';
-import { ErrorText, Field } from '../common/field';
+import { CodeField } from '../common/codeField';
+import { ErrorText } from '../common/field';
 import { Notice } from '../common/notice';
 import { Screen } from '../common/screen';
 import { toastOutcome } from '../common/toast';
@@ -15,21 +17,20 @@ import { Intro } from './intro';
 
 const RESEND_AFTER_SECONDS = 30;
 
-const WHOLE_CODE = new RegExp(`(?:^|\\D)(\\d{${LIMITS.codeDigits}})(?!\\d)`);
-
 /** Whether no typing can save this code any more. */
 const isSpent = (error) => error.code === 'expired_code' || error.triesLeft === 0;
 
 const isAboutCode = (error) => ['wrong_code', 'expired_code'].includes(error.code);
 
-export function CodeStep({ email, demo, onChangeEmail }) {
+/** `sent` is false where the request seemed to fail, and its mail may have come all the same. */
+export function CodeStep({ email, askedAt, sent, demo, onResent, onChangeEmail }) {
   const [verifyCode] = useVerifyCodeMutation();
   const [requestCode, resending] = useRequestCodeMutation();
-  const [secondsLeft, restartCountdown] = useCountdown(RESEND_AFTER_SECONDS);
+  const secondsLeft = useCountdown(RESEND_AFTER_SECONDS, askedAt);
   const [spent, setSpent] = useState(false);
   // The server answers every wrong guess alike, so the tries are counted here too.
   const wrongTries = useRef(0);
-  const wait = spent ? 0 : secondsLeft;
+  const wait = spent || !sent ? 0 : secondsLeft;
 
   const form = useForm({
     initial: { code: '' },
@@ -39,68 +40,53 @@ export function CodeStep({ email, demo, onChangeEmail }) {
       if (!isAboutCode(error)) return { error };
       const usedUp = error.code === 'wrong_code' && ++wrongTries.current >= LIMITS.codeTries;
       if (usedUp || isSpent(error)) setSpent(true);
-      return { error: { fields: { code: usedUp ? TOO_MANY_TRIES : error.message } } };
+      return { error: { fields: { code: usedUp ? t('signIn.tooManyTries') : error.message } } };
     },
   });
 
-  // A paste may bring spaces, a dash or the sentence around the code.
-  function enter(typed) {
-    const whole = WHOLE_CODE.exec(readCode(typed))?.[1];
-    const isNew = whole !== form.values.code;
-    form.set('code', whole ?? typed);
-    if (whole && isNew) form.submit();
-  }
-
   async function resend() {
-    if (!(await toastOutcome(requestCode({ email }), 'A new code is on its way.'))) return;
-    restartCountdown();
+    if (!(await toastOutcome(requestCode({ email }), t('signIn.code.resent')))) return;
+    onResent();
     setSpent(false);
     wrongTries.current = 0;
     form.set('code', '');
   }
 
+  const values = { digits: LIMITS.codeDigits, minutes: LIFETIMES.code / MINUTE };
+  const address = { email: () => <AppText bold>{email}</AppText> };
+
   return (
     <Screen onBack={onChangeEmail}>
-      <Intro title="Check your email">
-        We sent a {LIMITS.codeDigits}-digit code to <AppText bold>{email}</AppText>. It works for{' '}
-        {LIFETIMES.code / MINUTE} minutes.
+      <Intro title={t('signIn.code.title')}>
+        {tParts(sent ? 'signIn.code.sent' : 'signIn.code.maybeSent', address, values)}
       </Intro>
-      {demo && (
-        <Notice icon="flask-outline">{`The demo sends no mail. Its code is ${demo.code}.`}</Notice>
-      )}
-      <Field
-        label="Code"
-        inputMode="numeric"
-        autoComplete="one-time-code"
+      {demo && <Notice icon="flask-outline">{t('signIn.demo.code', { code: demo.code })}</Notice>}
+      <CodeField
+        label={t('signIn.code.field')}
         autoFocus
-        maxFontSizeMultiplier={1.5}
+        onWhole={form.submit}
         onSubmitEditing={form.submit}
-        inputStyle={styles.code}
         {...form.field('code')}
-        onChangeText={enter}
       />
       <ErrorText>{form.problem}</ErrorText>
-      <Button label="Continue" busy={form.busy} onPress={form.submit} />
+      <Button label={t('common.continue')} busy={form.busy} onPress={form.submit} />
       <View>
         {wait > 0 ? (
           <AppText tone="muted" center style={styles.wait}>
-            You can ask for a new code in {wait} s
+            {t('signIn.code.wait', { seconds: wait })}
           </AppText>
         ) : (
           <Button
             kind="ghost"
-            label="Send a new code"
+            label={t('signIn.code.resend')}
             busy={resending.isLoading}
             onPress={resend}
           />
         )}
-        <Button kind="ghost" label="Use a different email" onPress={onChangeEmail} />
+        <Button kind="ghost" label={t('signIn.code.otherEmail')} onPress={onChangeEmail} />
       </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  wait: { paddingVertical: space.md },
-  code: { fontFamily: DISPLAY_FONT, fontSize: 26, letterSpacing: 8, textAlign: 'center' },
-});
+const styles = StyleSheet.create({ wait: { paddingVertical: space.md } });

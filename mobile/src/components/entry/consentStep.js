@@ -1,6 +1,7 @@
 import { ageOn } from '@left-leaning-dating/rules';
 import { StyleSheet, View } from 'react-native';
 import { openPage, SITE_PAGES } from '../../gateways/links';
+import { formatDate, localError, t } from '../../language';
 import { useDeclareBirthDateMutation } from '../../store';
 import { space } from '../../theme';
 import { useAnnounce } from '../common/announce';
@@ -8,7 +9,6 @@ import { AppText } from '../common/appText';
 import { Button } from '../common/button';
 import { ButtonRow } from '../common/buttonRow';
 import { CheckRow } from '../common/checkRow';
-import { dateInWords } from '../common/dateWords';
 import { ErrorText } from '../common/field';
 import { Notice } from '../common/notice';
 import { Panel } from '../common/panel';
@@ -16,17 +16,14 @@ import { Screen } from '../common/screen';
 import { toastOutcome } from '../common/toast';
 import { useForm } from '../common/useForm';
 
-const VALUES =
-  'We believe in equality, solidarity and consent. Racism, sexism, homophobia, transphobia and harassment have no place here.';
-
-const UNTICKED = { message: 'Tick both boxes to continue.' };
+const UNTICKED = localError('invalid', 'gate.confirm.unticked');
 
 /** `onChangeDate` goes back to the date, with the server's message if it refused the date itself. */
 export function ConsentStep({ birthDate, today, onChangeDate }) {
   const [declareBirthDate] = useDeclareBirthDateMutation();
-  const age = ageOn(birthDate, today);
-  const ageInWords = `That makes you ${age} ${age === 1 ? 'year' : 'years'} old.`;
-  useAnnounce(`${dateInWords(birthDate)}. ${ageInWords}`);
+  const date = formatDate(birthDate);
+  const count = ageOn(birthDate, today);
+  useAnnounce(t('gate.confirm.spoken', { date, count }));
 
   const form = useForm({
     initial: { terms: false, consent: false },
@@ -50,34 +47,36 @@ export function ConsentStep({ birthDate, today, onChangeDate }) {
 
   return (
     <Screen
-      title="Is this right?"
+      title={t('gate.confirm.title')}
       onBack={() => onChangeDate()}
       footer={
         <>
           <ErrorText>{form.problem}</ErrorText>
-          <Button label="Confirm and continue" busy={form.busy} onPress={form.submit} />
+          <Button label={t('gate.confirm.yes')} busy={form.busy} onPress={form.submit} />
         </>
       }
     >
       <Panel>
         <AppText variant="heading" tone="brandDark" center>
-          {dateInWords(birthDate)}
+          {date}
         </AppText>
         <AppText tone="soft" center>
-          {ageInWords} The date can&apos;t be changed later.
+          {t('gate.confirm.age', { count })}
         </AppText>
-        <Button compact kind="secondary" label="Change the date" onPress={() => onChangeDate()} />
-      </Panel>
-      <Notice title="Our values">{VALUES}</Notice>
-      <View style={styles.boxes}>
-        <CheckRow label="I accept the terms and share these values." {...form.choice('terms')} />
-        <CheckRow
-          label="I agree to the storing of my data, which reveals my political views and may reveal my orientation."
-          {...form.choice('consent')}
+        <Button
+          compact
+          kind="secondary"
+          label={t('gate.confirm.change')}
+          onPress={() => onChangeDate()}
         />
+      </Panel>
+      <Notice title={t('gate.confirm.valuesTitle')}>{t('gate.confirm.values')}</Notice>
+      <View style={styles.boxes}>
+        <CheckRow label={t('gate.confirm.terms')} {...form.choice('terms')} />
+        <CheckRow label={t('gate.confirm.consent')} {...form.choice('consent')} />
         <ButtonRow style={styles.pages}>
-          {pageButton('Read the terms', SITE_PAGES.terms)}
-          {pageButton('Read about privacy', SITE_PAGES.privacy)}
+          {pageButton(t('gate.confirm.readTerms'), SITE_PAGES.terms)}
+          {pageButton(t('gate.confirm.readPrivacy'), SITE_PAGES.privacy)}
         </ButtonRow>
       </View>
     </Screen>

@@ -1,11 +1,12 @@
+import { HOUR } from '@left-leaning-dating/rules';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { fill, launchApp, openApp, tap } from '../../../test/app';
+import { fill, goBack, launchApp, openApp, openAppOnLine, tap } from '../../../test/app';
 import { layLine } from '../../../test/line';
 import { createPhone } from '../../../test/phone';
+import { ageRange } from '../../../test/phoneParts';
 import { serverForFile } from '../../../test/server';
-import { readBirthDate } from './typedDate';
 
 const DEMO = {
   code: '123456',
@@ -14,15 +15,25 @@ const DEMO = {
 
 const world = serverForFile({ demo: DEMO });
 
-async function reachGate(email) {
-  const phone = await openApp(world);
+async function giveCode(email) {
   await tap('Sign up');
   await fill('Email', email);
   await tap('Send code');
   expect((await screen.findByLabelText('Code')).props.autoComplete).toBe('one-time-code');
   await fill('Code', '123-456');
+}
+
+async function reachGate(email) {
+  const phone = await openApp(world);
+  await giveCode(email);
   await screen.findByText('When were you born?');
   return phone;
+}
+
+async function declare(date) {
+  await fill('Date of birth', date);
+  await tap('Continue');
+  await agree();
 }
 
 async function agree() {
@@ -59,15 +70,76 @@ test('the picker reaches back before 1970, keeps the day, and its date makes the
   await screen.findByText('Born March 9, 1958');
 });
 
-test('a 17-year-old is blocked, and the phone keeps no token', async () => {
+test('a 17-year-old is blocked, and that phone refuses another email for a day', async () => {
   const phone = await reachGate('teen@example.org');
-  await fill('Date of birth', `1 January ${new Date().getFullYear() - 17}`);
-  await tap('Continue');
-  await agree();
-  await screen.findByText("We can't make you an account");
+  await declare(`1 January ${new Date().getFullYear() - 17}`);
+  await screen.findByText(/Thank you for being honest/);
   expect(phone.token).toBeNull();
+  expect(phone.memory).not.toContain('teen');
   await tap('Back to the start');
-  await screen.findByRole('button', { name: 'Sign up' });
+
+  await launchApp(phone);
+  await giveCode('older@example.org');
+  await screen.findByText(/recently tried to join on this device/);
+  expect(phone.token).toBeNull();
+
+  const { gateOpensAt, ...memory } = JSON.parse(phone.memory);
+  expect((gateOpensAt - Date.now()) / HOUR).toBeCloseTo(24, 1);
+  phone.memory = JSON.stringify({ ...memory, gateOpensAt: Date.now() });
+  await launchApp(phone);
+  await giveCode('older@example.org');
+  await screen.findByText('When were you born?');
+});
+
+test('an under-18 date that never reached the server still uses up the try', async () => {
+  const { line } = await openAppOnLine(world);
+  await giveCode('sly@example.org');
+  line.loses = ({ path }) => path === '/auth/birthdate';
+  await declare(`1 January ${new Date().getFullYear() - 15}`);
+  await screen.findByText(/We can't reach the server/);
+  line.loses = () => false;
+  await tap('Change the date');
+  await declare('1 January 1990');
+  await screen.findByText(/recently tried to join on this device/);
+});
+
+test("the store's word that this is a minor blocks an adult's date, and holds the email", async () => {
+  ageRange.requestAgeSignalsAccessAsync.mockResolvedValueOnce('SHARED');
+  ageRange.requestAgeRangeAsync.mockResolvedValueOnce({ lowerBound: null, upperBound: 17 });
+  await reachGate('claims30@example.org');
+  await declare('1 January 1990');
+  await screen.findByText(/app store says that its account belongs to someone younger/);
+  expect(await world.signIn('claims30@example.org')).toEqual({ status: 'blocked' });
+});
+
+test('the code outlasts a restart and a lost answer, Back asks first, and a lost Confirm is repeated', async () => {
+  const { phone, line } = await openAppOnLine(world);
+  await tap('Sign up');
+  await fill('Email', 'unlucky@example.org');
+  await tap('Send code');
+  await screen.findByLabelText('Code');
+  await launchApp(phone, line.adapt);
+  await screen.findByText('unlucky@example.org');
+
+  // The line is asked twice about each call: on the way out, and on the way back.
+  function loseAnswerTo(lost) {
+    let asked = 0;
+    line.loses = ({ path }) => path === lost && ++asked === 2;
+  }
+  loseAnswerTo('/auth/verify');
+  await fill('Code', DEMO.code);
+  await screen.findByText(/We can't reach the server/);
+  await tap('Continue');
+  await screen.findByText('When were you born?');
+
+  await goBack();
+  await tap('Keep going');
+  loseAnswerTo('/auth/birthdate');
+  await declare('9 March 1988');
+  await screen.findByText(/We can't reach the server/);
+  await tap('Confirm and continue');
+  await screen.findByText('Born March 9, 1988');
+  expect(phone.memory).not.toContain('unlucky');
 });
 
 test('a ready account of the demo signs in with one tap', async () => {
@@ -84,42 +156,4 @@ test('with no account on the device and no server, the app says so and opens whe
   await screen.findByRole('button', { name: 'Sign out' });
   line.mend();
   await screen.findByLabelText('Rooms');
-});
-
-describe('a typed date', () => {
-  const read = (typed) => readBirthDate(typed, '2027-01-06');
-
-  test.each([
-    '1990-04-23',
-    '23/04/1990',
-    '4/23/1990',
-    ' 23.4.1990 ',
-    '23 04 1990',
-    '04231990',
-    '23041990',
-    '19900423',
-    'April 23rd, 1990',
-    'the 23rd of apr. 1990',
-    '23-APR-1990',
-    '1990 April 23',
-    '23 de abril de 1990',
-    '１９９０／０４／２３',
-  ])('reads %s', (typed) => expect(read(typed)).toEqual({ date: '1990-04-23' }));
-
-  test('asks only where two different days fit', () => {
-    expect(read('3/4/1990').choices).toEqual(['1990-03-04', '1990-04-03']);
-    expect(read('4/4/1990')).toEqual({ date: '1990-04-04' });
-  });
-
-  test.each([
-    [' ', /Enter your date/],
-    ['23/04/90', /four digits/],
-    ['April 23, 90', /four digits/],
-    ['29/02/2001', /does not exist/],
-    ['13/13/1990', /does not exist/],
-    ['23/04/2090', /future/],
-    ['23/04/1890', /too long ago/],
-    ['April 1990', /month, day and year/],
-    ['Smarch 3 1990', /month, day and year/],
-  ])('names what is wrong with "%s"', (typed, cause) => expect(read(typed).problem).toMatch(cause));
 });

@@ -1,4 +1,5 @@
 import { useDispatch } from 'react-redux';
+import { t } from '../../language';
 import { signOut, useAccount } from '../../store';
 import { Button } from '../common/button';
 import { Screen } from '../common/screen';
@@ -8,7 +9,13 @@ import { QueryView } from '../common/stateView';
 export default function OpeningScreen() {
   const dispatch = useDispatch();
   const account = useAccount();
-  const wayOut = <Button kind="ghost" label="Sign out" onPress={() => dispatch(signOut())} />;
+  const wayOut = (
+    <Button
+      kind="ghost"
+      label={t('settings.account.signOut')}
+      onPress={() => dispatch(signOut())}
+    />
+  );
   return (
     <Screen back={false} footer={account.error && wayOut}>
       <QueryView query={account}>{() => null}</QueryView>

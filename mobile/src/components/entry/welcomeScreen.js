@@ -1,6 +1,9 @@
 import { APP_NAME } from '@left-leaning-dating/rules';
+import { useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSession } from '../../store';
+import { useDispatch } from 'react-redux';
+import { t } from '../../language';
+import { awaitedCode, useSession } from '../../store';
 import { space } from '../../theme';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
@@ -11,20 +14,26 @@ import { Notice } from '../common/notice';
 import { Screen } from '../common/screen';
 import { WelcomeArt } from './welcomeArt';
 
-const PROMISES = [
-  { icon: 'albums-outline', title: 'A few profiles a day, at your pace' },
-  { icon: 'chatbubbles-outline', title: 'Chat only when you both say yes' },
-  { icon: 'shield-checkmark-outline', title: 'No ads and no phone number' },
-];
-
-const SESSION_ENDED = 'Your session has ended. Sign in again to carry on.';
-const UNSENT_KEPT = 'Your session has ended. Sign in again to get back what you had not sent.';
+const PROMISES = {
+  pace: 'albums-outline',
+  mutual: 'chatbubbles-outline',
+  noAds: 'shield-checkmark-outline',
+};
 
 export default function WelcomeScreen({ navigation }) {
   const { expired, hasUnsent } = useSession();
-  const ended = hasUnsent ? UNSENT_KEPT : SESSION_ENDED;
+  const ended = t(hasUnsent ? 'welcome.unsentKept' : 'welcome.sessionEnded');
   const { height } = useWindowDimensions();
   useAnnounce(expired ? ended : null);
+
+  // The system may have closed the app while its owner was fetching a code.
+  const dispatch = useDispatch();
+  useEffect(() => {
+    dispatch(awaitedCode()).then(
+      (awaited) => awaited && navigation.isFocused() && navigation.navigate('SignIn', { awaited }),
+    );
+  }, [dispatch, navigation]);
+
   return (
     <Screen
       back={false}
@@ -32,8 +41,15 @@ export default function WelcomeScreen({ navigation }) {
       footer={
         <>
           {expired && <Notice icon="time-outline">{ended}</Notice>}
-          <Button label="Sign up" onPress={() => navigation.navigate('SignIn', { isNew: true })} />
-          <Button label="Sign in" kind="secondary" onPress={() => navigation.navigate('SignIn')} />
+          <Button
+            label={t('welcome.signUp')}
+            onPress={() => navigation.navigate('SignIn', { isNew: true })}
+          />
+          <Button
+            label={t('welcome.signIn')}
+            kind="secondary"
+            onPress={() => navigation.navigate('SignIn')}
+          />
         </>
       }
     >
@@ -44,12 +60,17 @@ export default function WelcomeScreen({ navigation }) {
             {APP_NAME}
           </AppText>
           <AppText tone="soft" center>
-            Dating and friendship on the left.{'\n'}For adults only.
+            {t('welcome.about')}
           </AppText>
         </View>
         <View style={styles.promises}>
-          {PROMISES.map((promise) => (
-            <ListRow key={promise.icon} {...promise} style={styles.promise} />
+          {Object.entries(PROMISES).map(([promise, icon]) => (
+            <ListRow
+              key={promise}
+              icon={icon}
+              title={t(`welcome.promises.${promise}`)}
+              style={styles.promise}
+            />
           ))}
         </View>
       </View>

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { formatDateTime, t } from '../../language';
 import { useBlocks, useUnblockMutation } from '../../store';
 import { Avatar } from '../common/avatar';
 import { Button } from '../common/button';
@@ -8,27 +9,38 @@ import { Screen } from '../common/screen';
 import { Confirm } from '../common/sheet';
 import { showToast } from '../common/toast';
 
-const EMPTY = {
-  icon: 'ban-outline',
-  title: 'No one is blocked',
-  text: 'You can block someone from their card, a conversation or a room. They are never told.',
-};
+/** Someone whose name may not be shown is known by the time of the block. */
+function wordsFor({ displayName: name, blockedAt }) {
+  if (!blockedAt)
+    return {
+      unblock: t('blocks.unblockName', { name }),
+      question: t('blocks.askName', { name }),
+      done: t('blocks.doneName', { name }),
+    };
+  const when = formatDateTime(blockedAt);
+  return {
+    since: t('blocks.since', { when }),
+    unblock: t('blocks.unblockSince', { when }),
+    question: t('blocks.ask'),
+    done: t('blocks.done'),
+  };
+}
 
 function UnblockSheet({ person, onClose }) {
   const [unblock, { isLoading, error }] = useUnblockMutation();
 
   async function confirm() {
     if ((await unblock(person.id)).error) return;
-    showToast(`${person.displayName} is unblocked.`);
+    showToast(wordsFor(person).done);
     onClose();
   }
 
   return (
     <Confirm
       visible
-      title={`Unblock ${person.displayName}?`}
-      text="You may see each other in decks and rooms again. A closed conversation stays closed."
-      confirmLabel="Yes, unblock"
+      title={wordsFor(person).question}
+      text={t('blocks.askText')}
+      confirmLabel={t('blocks.yes')}
       busy={isLoading}
       error={error?.message}
       onConfirm={confirm}
@@ -41,20 +53,21 @@ export default function BlocksScreen() {
   const blocks = useBlocks();
   const [chosen, setChosen] = useState(null);
   return (
-    <Screen title="Blocked members" scroll={false}>
+    <Screen title={t('blocks.title')} scroll={false}>
       <PagedList
         query={blocks}
-        empty={EMPTY}
+        empty={{ icon: 'ban-outline', title: t('blocks.emptyTitle'), text: t('blocks.emptyText') }}
         renderItem={({ item: person }) => (
           <ListRow
             left={<Avatar size={44} />}
             title={person.displayName}
+            text={wordsFor(person).since}
             right={
               <Button
                 compact
                 kind="secondary"
-                label="Unblock"
-                spoken={`Unblock ${person.displayName}`}
+                label={t('blocks.unblock')}
+                spoken={wordsFor(person).unblock}
                 onPress={() => setChosen(person)}
               />
             }

@@ -1,10 +1,11 @@
 import { createAction } from '@reduxjs/toolkit';
+import { localError } from '../../language';
 import { connectionChanged } from './connection';
 import { endSession } from './session';
 
 export const suspensionMet = createAction('session/suspensionMet');
 
-const SESSION_OVER = { code: 'unauthorized', message: 'Your session has ended. Sign in again.' };
+const SESSION_OVER = localError('unauthorized', 'signIn.sessionOver');
 
 /** Every call of the session goes through here, so this is the one place that handles a 401. */
 export const request =

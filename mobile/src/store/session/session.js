@@ -1,4 +1,6 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
+import { connectionChanged } from './connection';
+import { markRevoked, revokeLater } from './revocations';
 import { ignoreFailure, ROWS } from './storageKeys';
 import { setAside } from './unsent';
 
@@ -26,11 +28,7 @@ export const { unsentSettled } = sessionSlice.actions;
 
 export const selectIsMember = (state) => state.session.phase === 'member';
 
-/** At the gate a refusal is for the date just given. Before it, the cause may also be a ban. */
-const phaseAfter = (phase, status) =>
-  ({ member: 'member', new: 'signUp', blocked: phase === 'signUp' ? 'underage' : 'barred' })[
-    status
-  ];
+const PHASES = { member: 'member', new: 'signUp', blocked: 'blocked' };
 
 /** Removes all but `unsent`. The token goes last: rows without one are read as an expired session. */
 export async function wipeDevice({ tokenVault, storage }, unsent, { save = true } = {}) {
@@ -39,11 +37,11 @@ export async function wipeDevice({ tokenVault, storage }, unsent, { save = true 
   await ignoreFailure(tokenVault.clear());
 }
 
-/** Takes the answer of a sign-in route. */
+/** Takes the answer of a sign-in route. A refusal whose `cause` is not known is for the email. */
 export const beginSession =
-  ({ status, token = null }) =>
+  ({ status, token = null, cause = 'email' }) =>
   async (dispatch, getState, device) => {
-    const phase = phaseAfter(getState().session.phase, status);
+    const phase = PHASES[status];
     await wipeDevice(device, getState().session.unsent);
     // Where the device cannot store it, the session still lasts until the app closes.
     if (token) {
@@ -51,7 +49,7 @@ export const beginSession =
         device.tokenVault.write(token).then(() => device.storage.write(ROWS.session, phase)),
       );
     }
-    dispatch(sessionBegan({ phase, token }));
+    dispatch(sessionBegan({ phase, token, ...(!token && { cause }) }));
   };
 
 const isErasing = (state) =>
@@ -78,10 +76,14 @@ export const endSession =
     await Promise.all(chores.map(ignoreFailure));
   };
 
-/** Works offline too: the device forgets the session whether or not the server hears of it. */
+/** Works offline too: the device forgets the session at once, and the server when it next hears from it. */
 export const signOut = () => async (dispatch, getState, device) => {
   const { phase, token } = getState().session;
+  const digest = phase === 'member' && (await revokeLater(device, token));
   const told =
     phase === 'member' && device.http.request({ method: 'POST', path: '/auth/signout', token });
-  await Promise.all([dispatch(endSession()), told]);
+  const [{ error }] = await Promise.all([told, dispatch(endSession())]);
+  // The app then asks after the server until it answers, which is the moment to try again.
+  if (error?.code === 'offline') dispatch(connectionChanged({ reachable: false }));
+  else if (digest && !error) await markRevoked(device, digest);
 };

@@ -1,10 +1,9 @@
 import { SECOND } from '@left-leaning-dating/rules';
 import { useEffect, useState } from 'react';
 
-/** `[secondsLeft, restart]`. It reads the clock, since timers stop while the mail app is in front. */
-export function useCountdown(seconds) {
+/** The seconds left. It reads the clock, since timers stop while the mail app is in front. */
+export function useCountdown(seconds, startedAt) {
   const [now, setNow] = useState(Date.now);
-  const [startedAt, setStartedAt] = useState(now);
   const left = Math.min(seconds, Math.max(0, seconds - Math.floor((now - startedAt) / SECOND)));
   const running = left > 0;
 
@@ -14,5 +13,5 @@ export function useCountdown(seconds) {
     return () => clearInterval(timer);
   }, [running]);
 
-  return [left, () => setStartedAt(Date.now())];
+  return left;
 }

@@ -1,0 +1,2 @@
+/** A browser has no store to ask. */
+export const storeSaysMinor = async () => false;
