@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LIFETIMES, SECOND } from '@left-leaning-dating/rules';
+import { AppError } from '../backend/app/errors.js';
 import { choose, control, fill, see, seeAlert, tap } from './support/controls.js';
 import { askForCode, signUpIn } from './support/entry.js';
-import { checkScreen, hear, startStage } from './support/index.js';
+import { checkScreen, hear, reloadOnceKept, startStage } from './support/index.js';
 
 const NOW = '2027-06-15T12:00:00Z';
 
@@ -61,14 +62,20 @@ test('no date goes nowhere, 18 tomorrow is blocked, and that email stays blocked
   await agree(page);
   await tap(page, 'Back to the start');
 
-  await signUp(page, ' Almost@Example.org');
-  await see(page, "We can't make you an account");
+  await signUp(page, ' Almost+2@Example.org');
+  await see(page, "This email can't be used here");
+  await tap(page, 'Back to the start');
+  await signUp(page, 'another@example.org');
+  await see(page, 'recently tried to join on this device');
   await assertNoAccount();
 });
 
 test('an ambiguous date is asked about, and consent is needed, before an adult gets in', async () => {
   const page = await openAtNow();
   await signUp(page, 'Adult+left@example.org');
+  await see(page, 'When were you born?');
+  await tap(page, 'Back');
+  await tap(page, 'Keep going');
   await giveDate(page, '31/02/1990');
   await seeAlert(page, 'That date does not exist');
   await giveDate(page, '03/04/1990');
@@ -145,6 +152,25 @@ test('a wrong, a spent and an expired code each say so, and a pasted code signs 
     'Code',
     `Your code is ${world.codeFor(email).replace(/.../, '$& - ')}. It lasts 10 minutes.`,
   );
+  await control(page, 'Deck', 'tab').waitFor();
+});
+
+test('after a failed request and a closed tab, the code that came all the same signs in', async (t) => {
+  const { email } = await world.member();
+  const page = await openAtNow();
+  t.mock.method(world.ctx.mail, 'send', async (mail) => {
+    world.mails.push(mail);
+    throw new AppError('mail_unavailable', 'errors.internal');
+  });
+  await tap(page, 'Sign in');
+  await fill(page, 'Email', email);
+  await tap(page, 'Send code');
+  await tap(page, 'I have a code');
+  const code = world.codeFor(email);
+  await tap(page, 'Send a new code');
+  await hear(page, 'Something went wrong');
+  await reloadOnceKept(page, email);
+  await fill(page, 'Code', code);
   await control(page, 'Deck', 'tab').waitFor();
 });
 

@@ -23,7 +23,7 @@ export function createDeviceMemory(vault = memoryVault) {
     const after = { ...before, ...changesTo(before) };
     const text = JSON.stringify(after);
     if (text === JSON.stringify(before)) return before;
-    unsaved = await vault.write(text).then(
+    unsaved = await (text === '{}' ? vault.clear() : vault.write(text)).then(
       () => null,
       () => after,
     );

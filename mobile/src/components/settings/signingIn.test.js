@@ -40,5 +40,5 @@ test('a pasted list is added, and another device is signed out', async () => {
   await tap(/^Sign out Device/);
   await tap('Yes, sign it out');
   await screen.findByText('That device is signed out.');
-  expect((await world.http(member, 'get', '/sessions')).body.items).toHaveLength(1);
+  expect((await member.get('/sessions')).body.items).toHaveLength(1);
 });

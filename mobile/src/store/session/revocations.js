@@ -6,7 +6,10 @@ import { ignoreFailure } from './storageKeys';
 const MOST_KEPT = 10;
 
 const keep = (device, toKeep) =>
-  device.memory.change(({ toRevoke = [] }) => ({ toRevoke: toKeep(toRevoke).slice(-MOST_KEPT) }));
+  device.memory.change(({ toRevoke = [] }) => {
+    const kept = toKeep(toRevoke).slice(-MOST_KEPT);
+    return { toRevoke: kept.length ? kept : undefined };
+  });
 
 export async function revokeLater(device, token) {
   const digest = await ignoreFailure(device.sha256(token));

@@ -6,7 +6,7 @@ import { signOut } from './session';
 
 const world = serverForFile();
 
-const statusOf = async (member) => (await world.http(member, 'get', '/account')).status;
+const statusOf = async (member) => (await member.get('/account')).status;
 const ends = (member) => waitFor(async () => expect(await statusOf(member)).toBe(401));
 
 test.each(['when the network returns', 'at the next start'])(
@@ -26,7 +26,7 @@ test.each(['when the network returns', 'at the next start'])(
     if (when === 'at the next start') await phone.launch(layLine(phone).adapt);
     else line.mend();
     await ends(member);
-    await waitFor(() => expect(JSON.parse(phone.memory).toRevoke).toEqual([]));
+    await waitFor(() => expect(phone.memory).toBeNull());
   },
 );
 

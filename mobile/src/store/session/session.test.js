@@ -23,7 +23,11 @@ async function signedIn() {
 }
 
 test("after A signs out and B signs in, nothing of A's is left and nothing for A arrives", async () => {
-  const { member: ana, phone, line } = await signedIn();
+  const ana = await world.member();
+  const { token } = await world.signIn(ana.email);
+  const phone = createPhone(world.url, { token });
+  const line = await launchOnLine(phone);
+  await whenLive(phone);
   const [ben, cleo, dev] = await Promise.all([world.member(), world.member(), world.member()]);
   const target = { matchId: await world.match(ana, cleo) };
   await cleo.say(target, 'secret history');
@@ -48,8 +52,13 @@ test("after A signs out and B signs in, nothing of A's is left and nothing for A
   await waitFor(() => expect(banners).toContain(bensMatch));
   phone.setInFront(false);
 
-  const onPhone = JSON.stringify([phone.store.getState(), [...phone.rows], [...banners]]);
-  for (const trace of [ana.id, ana.email, ana.token, anasMatch, target.matchId, 'secret']) {
+  const onPhone = JSON.stringify([
+    phone.store.getState(),
+    [...phone.rows],
+    phone.memory,
+    [...banners],
+  ]);
+  for (const trace of [ana.id, ana.email, token, anasMatch, target.matchId, 'secret']) {
     expect(onPhone).not.toContain(trace);
   }
 });
