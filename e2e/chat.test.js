@@ -233,7 +233,7 @@ test('signing out in one tab signs out the others of that browser', async () => 
   await tap(page, 'Sign out');
   await tap(page, 'Yes, sign out');
   await control(other, 'Sign up').waitFor();
-  assert.deepEqual(await page.evaluate(() => Object.keys(localStorage)), []);
+  await eventually(() => page.evaluate(() => Object.keys(localStorage)), []);
 });
 
 // Last, since it moves the server's clock.

@@ -44,6 +44,8 @@ export const DEFAULT_DAILY_LIMIT = 5;
 export const LIFETIMES = {
   code: 10 * MINUTE,
   signUp: DAY,
+  emailChange: 7 * DAY,
+  secondTry: DAY,
   idleSession: 90 * DAY,
   underageHold: 180 * DAY,
   replyReminder: 3 * DAY,

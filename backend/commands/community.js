@@ -1,16 +1,19 @@
-import { systemClock } from '../app/index.js';
+import { createApp } from '../app/index.js';
 import * as operator from '../app/services/operator/operator.js';
 import { closeGateways, openGateways } from '../app/wiring.js';
 import { needSqlite } from './needs.js';
 
-const withContext =
+/** The server's own context, though nothing listens and no job runs. */
+export const withContext =
   (work) =>
   async (config, ...words) => {
     if (!config.databaseUrl) needSqlite(config);
     const gateways = await openGateways(config);
+    const app = await createApp({ config, gateways, logStream: process.stderr });
     try {
-      return await work({ ...gateways, config, clock: systemClock }, ...words);
+      return await work(app.ctx, ...words);
     } finally {
+      await app.close();
       await closeGateways(gateways);
     }
   };

@@ -8,6 +8,7 @@ const job =
   async (...words) =>
     (await load())[name](readConfig(environment()), ...words);
 const community = (name) => job(() => import('./community.js'), name);
+const corrections = (name) => job(() => import('./corrections.js'), name);
 const storage = (name) => job(() => import('./storage.js'), name);
 
 const COMMANDS = [
@@ -38,6 +39,23 @@ const COMMANDS = [
     takes: ['EMAIL'],
     about: 'Let an email that failed the age gate try again',
     run: community('liftHold'),
+  },
+  {
+    name: 'set-birth-date',
+    takes: ['EMAIL', 'DATE'],
+    about: 'Correct a birth date (YYYY-MM-DD). One under 18 deletes the account',
+    run: corrections('setBirthDate'),
+  },
+  {
+    name: 'set-email',
+    takes: ['OLD', 'NEW'],
+    about: 'Move an account to another email',
+    run: corrections('setEmail'),
+  },
+  {
+    name: 'corrections',
+    about: 'List what those two have changed',
+    run: corrections('listCorrections'),
   },
   { name: 'room list', about: 'List the open rooms', run: community('listRooms') },
   {

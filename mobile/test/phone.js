@@ -1,4 +1,5 @@
 import { deviceGateways } from '../src/gateways';
+import { createDeviceMemory } from '../src/gateways/deviceMemory';
 import { createStorage } from '../src/gateways/storage';
 import { entryApi } from '../src/store/api/entry';
 import { createStore } from '../src/store/device/createStore';
@@ -40,6 +41,7 @@ export function createPhone(serverUrl, member) {
     serverUrl,
     rows: new Map(member ? [[`lld.${ROWS.session}`, '"member"']] : []),
     token: member?.token ?? null,
+    memory: null,
     store: null,
     setNetwork: (connected) => listeners.network?.(connected),
     setInFront: (inFront) => listeners.foreground(inFront),
@@ -59,6 +61,11 @@ export function createPhone(serverUrl, member) {
           write: async (token) => void (phone.token = token),
           clear: async () => void (phone.token = null),
         },
+        memory: createDeviceMemory({
+          read: async () => phone.memory,
+          write: async (text) => void (phone.memory = text),
+          clear: async () => void (phone.memory = null),
+        }),
         watchNetwork: watch('network'),
         watchForeground: watch('foreground'),
       };

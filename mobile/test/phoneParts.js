@@ -1,4 +1,5 @@
 // Stand-ins for native modules that bring no mock of their own. Tests steer them as jest.fn()s.
+import { createHash } from 'node:crypto';
 
 const keychain = new Map();
 
@@ -6,6 +7,19 @@ export const secureStore = {
   getItemAsync: jest.fn(async (key) => keychain.get(key) ?? null),
   setItemAsync: jest.fn(async (key, value) => void keychain.set(key, value)),
   deleteItemAsync: jest.fn(async (key) => void keychain.delete(key)),
+};
+
+export const cryptography = {
+  CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+  getRandomValues: (bytes) => crypto.getRandomValues(bytes),
+  digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
+};
+
+/** As on a phone whose store knows nothing. */
+export const ageRange = {
+  isEligibleForAgeFeaturesAsync: jest.fn(async () => null),
+  requestAgeSignalsAccessAsync: jest.fn(async () => null),
+  requestAgeRangeAsync: jest.fn(async () => ({ lowerBound: 18, upperBound: null })),
 };
 
 // As strict as Android's, which cannot be prepared twice.

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 
 const WORLD_CALLS = [
   'codeFor',
+  'signIn',
   'like',
   'match',
   'promote',

@@ -24,7 +24,8 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('expo-secure-store', () => require('./phoneParts').secureStore);
-jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => crypto.getRandomValues(bytes) }));
+jest.mock('expo-crypto', () => require('./phoneParts').cryptography);
+jest.mock('expo-age-range', () => require('./phoneParts').ageRange);
 jest.mock('expo-localization', () => require('./phoneParts').localization);
 jest.mock('expo-audio', () => require('./phoneParts').audio);
 jest.mock('expo-notifications', () => require('./phoneParts').notifications);

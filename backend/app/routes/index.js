@@ -6,6 +6,7 @@ import { accountRoutes } from './account.js';
 import { blockRoutes } from './blocks.js';
 import { closeByDefault, routesOn } from './defineRoute.js';
 import { chatRoutes } from './chats.js';
+import { credentialRoutes, keepEmailRoutes } from './credentials.js';
 import { deckRoutes } from './deck.js';
 import { entryRoutes } from './entry.js';
 import { filterRoutes } from './filters.js';
@@ -23,6 +24,7 @@ import { unsubscribeRoutes } from './unsubscribePage.js';
 const ROUTE_GROUPS = [
   entryRoutes,
   accountRoutes,
+  credentialRoutes,
   profileRoutes,
   mediaRoutes,
   deckRoutes,
@@ -59,6 +61,7 @@ export async function apiRoutes(app, { ctx }) {
   mediaLinkRoute(app, ctx);
   socketRoute(app, ctx);
   await app.register(unsubscribeRoutes, { ctx });
+  await app.register(keepEmailRoutes, { ctx });
   app.get('/openapi.json', { schema: { hide: true }, config: { access: 'visitor' } }, () =>
     app.swagger(),
   );

@@ -127,6 +127,7 @@ export const account = z.object({
   photos: z.array(photo),
   voice: z.object({ id: text, url: text, seconds: whole }).nullable(),
   notices: z.array(z.object({ id: text, kind: text, content: text, note: text, createdAt: text })),
+  emailChange: z.object({ email: text, dueAt: text }).nullable(),
   suspension: z.object({ note: text, appeal: z.enum(['open', 'dismissed']).nullable() }).nullable(),
 });
 

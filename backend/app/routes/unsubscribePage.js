@@ -1,54 +1,8 @@
-// The page behind a mail's unsubscribe link. Like the mail, it does not say what this service is.
-import { languageOf, translatorFor } from '../languages.js';
 import { canUnsubscribe, unsubscribe } from '../services/notifications/unsubscribing.js';
-import { byId } from './inputs.js';
+import { linkPage } from './linkPage.js';
 
-const STYLE = `
-  :root { color-scheme: light dark; font: 1rem/1.5 system-ui, sans-serif; }
-  main { max-width: 28rem; margin: 15vh auto; padding: 0 20px; overflow-wrap: break-word; }
-  h1 { font-size: 1.5rem; line-height: 1.25; }
-  button { min-height: 48px; padding: 8px 24px; border: 0; border-radius: 10px; font: inherit;
-    font-weight: 600; color: Canvas; background: CanvasText; cursor: pointer; }`;
-
-/** Holds only the catalogue's words, and nothing from the request. */
-function sendPage(request, reply, state) {
-  const language = languageOf(request);
-  const t = translatorFor(language);
-  const title = t(`unsubscribeMail.${state}.title`);
-  const form = `<form method="post"><button>${t('unsubscribeMail.button')}</button></form>`;
-  return reply.code(state === 'unknown' ? 404 : 200).type('text/html; charset=utf-8')
-    .send(`<!doctype html>
-<html lang="${language}">
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<meta name="robots" content="noindex">
-<link rel="icon" href="data:,">
-<title>${title}</title>
-<style>${STYLE}</style>
-<main>
-<h1>${title}</h1>
-<p>${t(`unsubscribeMail.${state}.text`)}</p>
-${state === 'ask' ? form : ''}
-</main>
-</html>`);
-}
-
-export async function unsubscribeRoutes(app, { ctx }) {
-  // RFC 8058 allows either encoding of a form, and the address alone says what is asked.
-  app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (request, body, done) => done(null));
-
-  const options = {
-    config: { access: 'visitor' },
-    schema: { hide: true, params: byId },
-  };
-
-  // Mail scanners follow links, so a GET changes nothing.
-  app.get('/unsubscribe/:id', options, async (request, reply) =>
-    sendPage(request, reply, (await canUnsubscribe(ctx, request.params.id)) ? 'ask' : 'unknown'),
-  );
-
-  app.post('/unsubscribe/:id', options, async (request, reply) =>
-    sendPage(request, reply, (await unsubscribe(ctx, request.params.id)) ? 'done' : 'unknown'),
-  );
-}
+export const unsubscribeRoutes = linkPage('/unsubscribe/:id', {
+  isOpen: canUnsubscribe,
+  act: unsubscribe,
+  words: (t, key) => t(`unsubscribeMail.${key}`),
+});

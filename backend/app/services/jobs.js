@@ -12,6 +12,8 @@ import { refreshMedia } from './media/refresh.js';
 import { markBirthdays } from './members/deckRows.js';
 import { eraseOldEvidence } from './moderation/evidence.js';
 import { raiseReminders, raiseScheduled } from './notifications/scheduled.js';
+import { announceCorrections } from './operator/corrections.js';
+import { finishEmailChanges } from './profile/waitingChanges.js';
 
 const TICK = 3 * SECOND;
 
@@ -42,6 +44,8 @@ const JOBS = [
   { name: 'refreshing media', every: MINUTE, step: refreshMedia },
   { name: 'empty decks', every: 0, run: checkEmptyDecks },
   { name: 'birthdays', every: 0, run: markBirthdays },
+  { name: 'changes of email', every: MINUTE, run: finishEmailChanges },
+  { name: 'corrections', every: 0, run: announceCorrections },
   { name: 'clearing', every: 5 * MINUTE, run: clearExpired },
 ];
 

@@ -1,4 +1,7 @@
 import { env } from '../env';
+import { storeSaysMinor } from './ageSignal';
+import { createDeviceMemory } from './deviceMemory';
+import { sha256 } from './digest';
 import { wipeFiles } from './files';
 import { watchForeground } from './foreground';
 import { createHttp } from './http';
@@ -16,8 +19,11 @@ export const deviceGateways = (serverUrl = env.serverUrl) => ({
   createPush: localPush,
   storage: createStorage(),
   tokenVault,
+  memory: createDeviceMemory(),
   wipeFiles,
   watchNetwork,
   watchForeground,
   newId,
+  sha256,
+  storeSaysMinor,
 });

@@ -10,6 +10,7 @@ export const LATER_SCREENS = {
   UnseenWatch: () => require('../components/notifications/unseenWatch'),
   NotificationQuestions: () => require('../components/notifications/questions'),
   LanguageWatch: () => require('../components/settings/languageWatch'),
+  EmailChangeWatch: () => require('../components/settings/emailChangeWatch'),
   AgeGate: () => require('../components/entry/ageGateScreen'),
   Blocked: () => require('../components/entry/blockedScreen'),
   Setup: () => require('../components/profile/setupScreen'),
@@ -34,5 +35,8 @@ export const LATER_SCREENS = {
   OwnCard: () => require('../components/profile/ownCardScreen'),
   Settings: () => require('../components/settings/settingsScreen'),
   Blocks: () => require('../components/settings/blocksScreen'),
+  HideFrom: () => require('../components/settings/hideFromScreen'),
+  ChangeEmail: () => require('../components/settings/changeEmailScreen'),
+  Devices: () => require('../components/settings/devicesScreen'),
   DeleteAccount: () => require('../components/settings/deleteAccountScreen'),
 };

@@ -35,8 +35,7 @@ const SCREENS = { ...entryScreens, Tabs, ...memberScreens };
 const ROUTES = {
   visitor: ['Welcome', 'SignIn'],
   signUp: ['AgeGate'],
-  underage: ['Blocked'],
-  barred: ['Blocked'],
+  blocked: ['Blocked'],
   opening: ['Opening'],
   suspended: ['Suspended', 'DeleteAccount'],
   setup: ['Setup', 'DeleteAccount'],

@@ -44,6 +44,9 @@ export const memberScreens = {
   OwnCard: lazyScreen('OwnCard'),
   Settings: withAccount(lazyScreen('Settings')),
   Blocks: lazyScreen('Blocks'),
+  HideFrom: lazyScreen('HideFrom'),
+  ChangeEmail: withAccount(lazyScreen('ChangeEmail')),
+  Devices: lazyScreen('Devices'),
   DeleteAccount: lazyScreen('DeleteAccount'),
 };
 
@@ -56,4 +59,5 @@ export const overlays = {
   UnseenWatch: lazyOverlay('UnseenWatch'),
   NotificationQuestions: lazyOverlay('NotificationQuestions'),
   LanguageWatch: lazyOverlay('LanguageWatch'),
+  EmailChangeWatch: lazyOverlay('EmailChangeWatch'),
 };

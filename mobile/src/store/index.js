@@ -21,11 +21,19 @@ export { deleteMedia, inOrder, keyOf, savePhotos } from './api/media';
 export { useRemoveMatchMutation } from './api/chats';
 export { useSaveFiltersMutation, useUndoPassMutation, useWithdrawLikeMutation } from './api/deck';
 export {
+  awaitCode,
+  awaitedCode,
   useDeclareBirthDateMutation,
   useRequestCodeMutation,
   useVerifyCodeMutation,
 } from './api/entry';
 export { useBlockMutation, useReportMutation, useUnblockMutation } from './api/safety';
+export {
+  useAskEmailChangeMutation,
+  useCancelEmailChangeMutation,
+  useEndOtherSessionMutation,
+  useVerifyEmailChangeMutation,
+} from './api/entryAccount';
 export {
   useDecideCaseMutation,
   useDecidePostMutation,
@@ -51,6 +59,7 @@ export {
 } from './hooks/cards';
 export { useDeck, useLikes, useLikesSent } from './hooks/deck';
 export { useBanner, useMode, useOffline, usePreference, useSession } from './hooks/device';
+export { useHideFrom, useSessions } from './hooks/entryAccount';
 export { useLocation, useLocationRevocation } from './hooks/location';
 export {
   useChatsBadge,

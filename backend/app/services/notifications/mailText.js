@@ -2,7 +2,8 @@
 import { translatorFor } from '../../languages.js';
 
 /** Outside production the server's own address will do. In production, a mail has links only with PUBLIC_URL. */
-const homeOf = ({ config, ownUrl }) => config.publicUrl ?? (config.production ? null : ownUrl);
+export const homeOf = ({ config, ownUrl }) =>
+  config.publicUrl ?? (config.production ? null : ownUrl);
 
 export function waitingMail(ctx, { email, language, unsubscribeToken }) {
   const t = translatorFor(language);

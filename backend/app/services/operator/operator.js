@@ -20,9 +20,14 @@ export async function checkRegion({ db, config }) {
 
 export const checkHealth = (ctx) => installation.ping(ctx.db);
 
-export async function setRole(ctx, email, role) {
+export async function memberAt(ctx, email) {
   const user = await users.findByEmail(ctx.db, readEmail(email));
   if (!user) throw new SetupError(`No member has the email ${email}; they must sign up first.`);
+  return user;
+}
+
+export async function setRole(ctx, email, role) {
+  const user = await memberAt(ctx, email);
   await users.update(ctx.db, user.id, { role });
   await markStale(ctx, [user.id], 'account');
 }

@@ -13,6 +13,7 @@ import { withdrawCases } from '../members/cases.js';
 import { syncDeckRows } from '../members/deckRows.js';
 import { isoTime } from '../common/pagination.js';
 import { ownPhotos } from '../media/photos.js';
+import { waitingChange } from './waitingChanges.js';
 import { noticesOf } from '../moderation/notices.js';
 import { ownProfile } from './profiles.js';
 import { cutOff, suspensionOf } from '../moderation/suspensions.js';
@@ -38,12 +39,13 @@ async function livingUser(ctx, memberId) {
 export async function accountOf(ctx, memberId, language) {
   const t = translatorFor(language);
   const user = await livingUser(ctx, memberId);
-  const [profile, photos, voice, notices, suspension] = await Promise.all([
+  const [profile, photos, voice, notices, suspension, emailChange] = await Promise.all([
     ownProfile(ctx, memberId),
     ownPhotos(ctx, memberId),
     ownVoice(ctx, memberId),
     noticesOf(ctx, t, memberId),
     suspensionOf(ctx, t, user),
+    waitingChange(ctx, memberId),
   ]);
   return {
     ...user,
@@ -55,6 +57,7 @@ export async function accountOf(ctx, memberId, language) {
     voice,
     notices,
     suspension,
+    emailChange,
   };
 }
 

@@ -10,6 +10,7 @@ import { SwitchRow } from '../common/switchRow';
 import { showToast } from '../common/toast';
 import { AboutPanel } from './aboutPanel';
 import { AccountPanel } from './accountPanel';
+import { SignInPanel } from './signInPanel';
 import { useProfileSetting } from './hooks/useProfileSetting';
 import { NotificationsPanel } from './notificationsPanel';
 
@@ -23,7 +24,7 @@ function SettingSwitch({ profile, name, ...row }) {
   );
 }
 
-export default function SettingsScreen({ account: { email, profile }, navigation }) {
+export default function SettingsScreen({ account: { email, emailChange, profile }, navigation }) {
   const modes = useProfileSetting(profile, 'modes');
   const location = useLocation();
 
@@ -54,6 +55,12 @@ export default function SettingsScreen({ account: { email, profile }, navigation
         />
         <ErrorText>{location.problem?.message}</ErrorText>
         <ListRow
+          icon="people-outline"
+          title={t('hideFrom.title')}
+          text={t('hideFrom.summary')}
+          onPress={() => navigation.navigate('HideFrom')}
+        />
+        <ListRow
           icon="ban-outline"
           title={t('settings.blocked')}
           onPress={() => navigation.navigate('Blocks')}
@@ -64,6 +71,7 @@ export default function SettingsScreen({ account: { email, profile }, navigation
         <LanguageChoice />
       </Panel>
       <AboutPanel />
+      <SignInPanel emailChange={emailChange} />
       <AccountPanel email={email} />
     </Screen>
   );

@@ -11,8 +11,9 @@ import { discardUnsentIn, retryOutbox, settleUnsent } from '../outbox/outbox';
 import { setPreference } from '../api/preferences';
 import { suspensionMet } from '../session/request';
 import { ignoreFailure } from '../session/storageKeys';
-import { sessionEnded } from '../session/session';
 import { connectionChanged } from '../session/connection';
+import { sendRevocations } from '../session/revocations';
+import { restored, sessionEnded } from '../session/session';
 import { watchOpenRooms } from '../chats/rooms';
 import { matchForgotten, messageHidden, threadLeft, threadOpened } from '../chats/threads';
 
@@ -24,6 +25,12 @@ export function createReactions(device) {
   on(sessionEnded.match, (_, { dispatch }) => {
     introduced = false;
     dispatch(api.util.resetApiState());
+  });
+
+  const isBack = (action) =>
+    connectionChanged.match(action) && (action.payload.reachable || action.payload.inFront);
+  on(isAnyOf(restored, isBack), async (_, { dispatch }) => {
+    if (await sendRevocations(device)) dispatch(connectionChanged({ reachable: false }));
   });
 
   on(suspensionMet.match, (_, { dispatch }) => dispatch(refresh(['account'])));

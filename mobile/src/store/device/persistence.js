@@ -3,6 +3,7 @@ import { createAction } from '@reduxjs/toolkit';
 import { api } from '../api/api';
 import { selectOffline } from '../session/connection';
 import { selectMatches } from '../chats/matches';
+import { revokeLater } from '../session/revocations';
 import { ignoreFailure, ROWS } from '../session/storageKeys';
 import { selectIsMember, wipeDevice } from '../session/session';
 import { latestPageOf } from '../chats/threads';
@@ -52,6 +53,7 @@ export async function readDevice(device) {
   const unsent = earlier ?? setAside(state.outbox, state.preferences);
   // The iOS keychain outlives an uninstall, so a token alone may be a former owner's. A read that
   // failed proves nothing, and must not cost the session.
+  if (token && rows) await revokeLater(device, token);
   if (token !== undefined && rows) await wipeDevice(device, unsent);
   const session = { phase: 'visitor', expired: Boolean(unsent), unsent };
   return { state: { ...stateFromRows({}), session }, rows: {} };

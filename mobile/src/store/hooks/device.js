@@ -9,7 +9,8 @@ export function useSession() {
   const phase = useSelector((state) => state.session.phase);
   const expired = useSelector((state) => state.session.expired);
   const hasUnsent = useSelector((state) => Boolean(state.session.unsent));
-  return { phase, expired, hasUnsent };
+  const cause = useSelector((state) => state.session.cause);
+  return { phase, expired, hasUnsent, cause };
 }
 
 export const useOffline = () => useSelector(selectOffline);
