@@ -30,4 +30,6 @@ export const find = (db, subject, name) =>
 export const uncount = (db, subject, name) =>
   db.run`update counters set used = used - 1 where subject = ${subject} and name = ${name}`;
 
-export const dropExpired = (db, now) => db.run`delete from counters where expires_at <= ${now}`;
+export const dropExpired = (db, now, most) => db.run`
+  delete from counters where expires_at <= ${now}
+    and (subject, name) in (select subject, name from counters where expires_at <= ${now} limit ${most})`;
