@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE, SECOND } from '@left-leaning-dating/rules';
 import * as counters from '../models/counters.js';
 import { settleRoomPosts } from './chats/roomStanding.js';
+import { inSlices } from './common/slices.js';
 import { logFailure } from './common/failures.js';
 import { checkEmptyDecks } from './deck/newPeople.js';
 import { forgetDaysCounts } from './deck/day.js';
@@ -23,7 +24,7 @@ const REST = 50;
 /** In this order. One that fails does not keep the rest from running. */
 const CLEARING = [
   (ctx) => clearExpiredEntry(ctx),
-  ({ db }, now) => counters.dropExpired(db, now),
+  ({ db }, now) => inSlices((size) => counters.dropExpired(db, now, size)),
   (ctx) => forgetDaysCounts(ctx),
   (ctx) => eraseOldEvidence(ctx),
   ({ db }) => db.scrub(),
