@@ -28,7 +28,7 @@ export const DEFAULT_LIMITS = {
   sessions: 20,
   devices: 5,
   ideas: 200,
-  votes: 2000,
+  votes: 500,
   openReports: 500,
   reportsInACase: 50,
 };
