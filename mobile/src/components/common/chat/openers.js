@@ -10,7 +10,7 @@ export function Openers({ texts, choose, onChosen, style }) {
   if (!texts.length) return null;
   return (
     <View style={[styles.openers, style]}>
-      <AppText variant="caption" tone="muted" center>
+      <AppText variant="caption" tone="muted" center maxFontSizeMultiplier={1.4}>
         {t('openers.hint')}
       </AppText>
       {texts.map((text) => (
