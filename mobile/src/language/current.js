@@ -76,6 +76,10 @@ export async function pickLanguage(language) {
 export const reader = current.get;
 export const useReader = current.useValue;
 
+/** Resolves once the first language has loaded. */
+export const languageLoaded = () =>
+  new Promise((resolve) => (reader() ? resolve() : current.subscribe(resolve)));
+
 export const currentLanguage = () => reader()?.language ?? DEFAULT_LANGUAGE;
 
 /** Calls `listener` when one language gives way to another. Returns the function that stops it. */

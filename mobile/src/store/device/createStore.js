@@ -1,6 +1,6 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import pLimit from 'p-limit';
-import { onLanguageChange } from '../../language';
+import { languageLoaded, onLanguageChange } from '../../language';
 import { answersSlice } from '../api/savedReads';
 import { api, refresh } from '../api/api';
 import { bannerSlice } from '../chats/banner';
@@ -77,7 +77,8 @@ export function createStore(gateways) {
   // The server words some of its answers, such as the names of states and rooms.
   const stopRewording = onLanguageChange(() => store.dispatch(refresh()));
   let stops = [device.link.start(), startSender(store), stopRewording];
-  const ready = readDevice(device).then(({ state, rows }) => {
+  // The outbox and the socket set to work at once, and their errors and stand-in names need words.
+  const ready = Promise.all([readDevice(device), languageLoaded()]).then(([{ state, rows }]) => {
     if (!stops) return;
     store.dispatch(restored(state));
     stops.push(startPersistence(store, device.storage, rows));
