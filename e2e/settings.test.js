@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
-import { json } from 'node:stream/consumers';
+import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
+import { strFromU8, unzipSync } from 'fflate';
 import { ok } from '../backend/test/support/client.js';
 import { control, fill, see, seeAlert, tap } from './support/controls.js';
 import { signUpIn } from './support/entry.js';
@@ -22,7 +23,9 @@ async function openSettings(member, options) {
 async function exportedFrom(page) {
   const download = page.waitForEvent('download');
   await tap(page, /^Export my data/);
-  return JSON.stringify(await json(await (await download).createReadStream()));
+  return strFromU8(
+    unzipSync(await buffer(await (await download).createReadStream()))['my-data.json'],
+  );
 }
 
 test('each switch is saved, one mode stays on, and the time zone follows the device', async () => {

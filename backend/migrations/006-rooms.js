@@ -9,7 +9,7 @@ alter table room_messages add column withheld integer not null default 0;
 update room_messages set withheld = 1
   where sender_id in (select id from users where suspension_id is not null);
 create index room_messages_shown on room_messages (room_id, seq) where removed = 0 and withheld = 0;
-create index room_messages_by_standing on room_messages (sender_id, withheld);
+create index room_messages_by_standing on room_messages (sender_id, withheld, id);
 
 alter table users add column posts_unsettled integer not null default 0;
 create index users_with_unsettled_posts on users (id) where posts_unsettled = 1

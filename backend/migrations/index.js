@@ -6,6 +6,7 @@ import * as chats from './005-chats.js';
 import * as rooms from './006-rooms.js';
 import * as notifications from './007-notifications.js';
 import * as moderation from './008-moderation.js';
+import * as erasure from './009-erasure.js';
 
 /** By name, in order. Each has `up(kysely, engine)`. A released migration never changes. */
 export const MIGRATIONS = {
@@ -17,4 +18,5 @@ export const MIGRATIONS = {
   '006-rooms': rooms,
   '007-notifications': notifications,
   '008-moderation': moderation,
+  '009-erasure': erasure,
 };

@@ -17,10 +17,15 @@ export function deleteAccount(tools) {
     ${FORM_ERROR}
     <button class="button danger">${say('settings.deletion.button')}</button>
   </form>`;
+  const copy = html`<form class="panel" id="export">
+    <p>${say('settings.account.exportHint')}</p>
+    ${FORM_ERROR}
+    <button class="button ghost">${say('settings.account.export')}</button>
+  </form>`;
   const body = html`${chapter(tools, 'site.deletion.erased')}
     ${chapter(tools, 'site.deletion.stays', bullets('site.deletion.stays.list'))}
     <p>${say('site.deletion.more')}</p>
-    ${memberGate(tools, say('site.deletion.signIn'), form)}
+    ${memberGate(tools, say('site.deletion.signIn'), html`${copy}${form}`)}
     <p class="notice" id="deleted" tabindex="-1" hidden>${say('site.deletion.done')}</p>
     <p>${ifContact('site.deletion.lostMail')}</p>`;
   return { ...prosePage(tools, 'site.deletion', body), script: 'deleteAccount' };

@@ -1,7 +1,8 @@
 import { appealForm, deletionForm } from '@left-leaning-dating/rules/schemas';
 import { z } from 'zod';
 import { languageOf } from '../languages.js';
-import { accountOf, deleteAccount, exportAccount } from '../services/profile/account.js';
+import { accountOf } from '../services/profile/account.js';
+import { deleteAccount } from '../services/profile/deletion.js';
 import { registerDevice, unregisterDevices } from '../services/entry/sessions.js';
 import { dismissNotice } from '../services/moderation/notices.js';
 import { appeal } from '../services/moderation/suspensions.js';
@@ -18,12 +19,6 @@ export function accountRoutes(route, ctx) {
 
   route('GET /account', { summary: 'The own account', access, gives: shapes.account }, (request) =>
     accountOf(ctx, request.caller.id, languageOf(request)),
-  );
-
-  route(
-    'GET /account/export',
-    { summary: 'All own data', access, cost: 'bulk', gives: shapes.accountExport },
-    (request) => exportAccount(ctx, request.caller.id, languageOf(request)),
   );
 
   route(

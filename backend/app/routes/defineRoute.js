@@ -83,8 +83,8 @@ export const routesOn =
         ...Object.fromEntries(inputs),
         response: { 200: gives ?? done, default: failure },
       },
-      handler: async (request) => {
-        const result = await handle(request);
+      handler: async (request, reply) => {
+        const result = await handle(request, reply);
         return gives ? result : OK;
       },
     });

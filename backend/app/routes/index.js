@@ -10,6 +10,7 @@ import { credentialRoutes, keepEmailRoutes } from './credentials.js';
 import { deckRoutes } from './deck.js';
 import { entryRoutes } from './entry.js';
 import { filterRoutes } from './filters.js';
+import { exportRoutes } from './export.js';
 import { ideaRoutes } from './ideas.js';
 import { mediaRoutes } from './media.js';
 import { mediaLinkRoute } from './mediaLinks.js';
@@ -24,6 +25,7 @@ import { unsubscribeRoutes } from './unsubscribePage.js';
 const ROUTE_GROUPS = [
   entryRoutes,
   accountRoutes,
+  exportRoutes,
   credentialRoutes,
   profileRoutes,
   mediaRoutes,

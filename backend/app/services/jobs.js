@@ -15,6 +15,7 @@ import { eraseOldEvidence } from './moderation/evidence.js';
 import { raiseReminders, raiseScheduled } from './notifications/scheduled.js';
 import { announceCorrections } from './operator/corrections.js';
 import { finishEmailChanges } from './profile/waitingChanges.js';
+import { finishErasures } from './profile/deletion.js';
 
 const TICK = 3 * SECOND;
 
@@ -26,6 +27,7 @@ const CLEARING = [
   (ctx) => clearExpiredEntry(ctx),
   ({ db }, now) => inSlices((size) => counters.dropExpired(db, now, size)),
   (ctx) => forgetDaysCounts(ctx),
+  (ctx) => finishErasures(ctx),
   (ctx) => eraseOldEvidence(ctx),
   ({ db }) => db.scrub(),
   (ctx) => eraseDueMedia(ctx),

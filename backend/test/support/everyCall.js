@@ -37,6 +37,7 @@ export const expectations = (s) => ({
 
   'GET /account': [ANY_MEMBER],
   'GET /account/export': [ANY_MEMBER],
+  'GET /account/export.zip': [ANY_MEMBER],
   'POST /account/appeal': [[401, 401, 200, 403, 403, 403], null, { text: 'Please look again.' }],
   'DELETE /notices/:id': [ACTIVE, '/notices/none'],
   'GET /sessions': [ANY_MEMBER],

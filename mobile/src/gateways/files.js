@@ -2,12 +2,12 @@ import { File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
-/** Hands a JSON file to the share sheet, where it can be saved or sent. */
-export async function saveJson(name, data) {
+/** Hands a downloaded ZIP to the share sheet, where it can be saved or sent. */
+export async function saveZip(name, response) {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  file.write(JSON.stringify(data, null, 2));
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  file.write(new Uint8Array(await response.arrayBuffer()));
+  await shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
 }
 
 // Where the picker, the manipulator and the recorder leave their copies.
@@ -17,6 +17,6 @@ const MEDIA_FOLDERS = /^(ImagePicker|ImageManipulator|Audio|ExpoAudio)$/;
 export async function wipeFiles() {
   await Image.clearDiskCache();
   for (const entry of Paths.cache.list()) {
-    if (MEDIA_FOLDERS.test(entry.name) || entry.name.endsWith('.json')) entry.delete();
+    if (MEDIA_FOLDERS.test(entry.name) || /\.(json|zip)$/.test(entry.name)) entry.delete();
   }
 }

@@ -1,7 +1,6 @@
-export async function saveJson(name, data) {
-  const json = new Blob([JSON.stringify(data, null, 2)], { type: 'application/json' });
+export async function saveZip(name, response) {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(json);
+  link.href = URL.createObjectURL(await response.blob());
   link.download = name;
   link.click();
   URL.revokeObjectURL(link.href);

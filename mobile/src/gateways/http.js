@@ -10,6 +10,7 @@ export const OFFLINE = localError('offline', 'errors.offline');
 // A proxy or a Wi-Fi sign-in page may answer in the server's place, in HTML and with any status.
 const UNREADABLE = localError('unavailable', 'errors.unreadableAnswer');
 const TOO_LARGE = localError('too_large', 'errors.fileTooLarge');
+const NOT_SAVED = localError('not_saved', 'settings.account.notSaved');
 const FILE_GONE = localError('invalid', 'errors.fileGone');
 
 /** The server gives its own links as paths, which a phone has no page to resolve against. */
@@ -49,7 +50,7 @@ export function createHttp(serverUrl) {
     return serverUrl + path + (query.length ? `?${query.join('&')}` : '');
   }
 
-  async function sendJson({ method = 'GET', path, params, body, token }) {
+  async function sendJson({ method = 'GET', path, params, body, token, onZip }) {
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT);
     // Android's HTTP stack gives a bodiless POST a body of its own, which is not JSON.
@@ -65,6 +66,13 @@ export function createHttp(serverUrl) {
         body: json && JSON.stringify(json),
         signal: controller.signal,
       });
+      if (onZip && response.headers.get('content-type') === 'application/zip') {
+        clearTimeout(timer);
+        return await onZip(response).then(
+          () => ({ data: null }),
+          () => ({ error: NOT_SAVED }),
+        );
+      }
       return readAnswer(response.status, await response.text(), serverUrl);
     } catch {
       return { error: OFFLINE };

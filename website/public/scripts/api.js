@@ -17,7 +17,7 @@ export const refusal = ({ message, ...details }) => Object.assign(new Error(mess
 export const newId = () => crypto.getRandomValues(new Uint32Array(4)).join('-');
 
 /** Resolves to the answer, or throws an error whose `message` and `fields` are fit to show. */
-export async function api(method, path, body) {
+export async function api(method, path, body, patience = 30_000) {
   const token = session.token();
   let response, answer;
   try {
@@ -29,9 +29,10 @@ export async function api(method, path, body) {
         ...(body && { 'content-type': 'application/json' }),
       },
       body: body && JSON.stringify(body),
-      signal: AbortSignal.timeout(30_000),
+      signal: AbortSignal.timeout(patience),
     });
-    answer = await response.json();
+    const isZip = response.headers.get('content-type') === 'application/zip';
+    answer = await (isZip ? response.blob() : response.json());
   } catch {
     throw refusal(UNREACHABLE);
   }

@@ -6,6 +6,15 @@ const gate = memberGate();
 const form = document.getElementById('deletion');
 const { word, wrong } = form.dataset;
 
+const DOWNLOAD_PATIENCE = 300_000;
+
+onSubmit(document.getElementById('export'), async () => {
+  const zip = await api('GET', '/account/export.zip', undefined, DOWNLOAD_PATIENCE);
+  const href = URL.createObjectURL(zip);
+  Object.assign(document.createElement('a'), { href, download: 'my-data.zip' }).click();
+  URL.revokeObjectURL(href);
+});
+
 onSubmit(form, async ({ confirm }) => {
   if (![word, 'DELETE'].includes(confirm.trim())) throw refusal({ fields: { confirm: wrong } });
   await api('DELETE', '/account', { confirm: 'DELETE' });

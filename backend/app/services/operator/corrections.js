@@ -14,7 +14,7 @@ import { hold } from '../entry/ageGate.js';
 import { closeSockets } from '../entry/sessions.js';
 import { memberChanged } from '../members/members.js';
 import { tell } from '../moderation/notices.js';
-import { deleteAccount } from '../profile/account.js';
+import { deleteAccount } from '../profile/deletion.js';
 import { isFree, move } from '../profile/moving.js';
 import { memberAt } from './operator.js';
 

@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { saveJson } from '../../gateways/files';
-import { localError, t } from '../../language';
+import { saveZip } from '../../gateways/files';
+import { t } from '../../language';
 import { signOut, useExportAccountMutation } from '../../store';
 import { AppText } from '../common/appText';
 import { ListRow } from '../common/listRow';
 import { Panel } from '../common/panel';
 import { Confirm } from '../common/sheet';
 import { toastOutcome } from '../common/toast';
-
-const NOT_SAVED = localError('not_saved', 'settings.account.notSaved');
 
 /** What every member can do with their account, suspended or not. */
 export function AccountPanel({ email }) {
@@ -19,14 +17,7 @@ export function AccountPanel({ email }) {
   const [exportAccount, exporting] = useExportAccountMutation();
   const [leaving, setLeaving] = useState(false);
 
-  async function download() {
-    const answer = await exportAccount();
-    if (answer.error) return answer;
-    return saveJson('my-data.json', answer.data).then(
-      () => ({}),
-      () => ({ error: NOT_SAVED }),
-    );
-  }
+  const download = () => exportAccount((response) => saveZip('my-data.zip', response));
 
   return (
     <Panel title={t('settings.account.title')}>

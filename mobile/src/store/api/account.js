@@ -60,7 +60,7 @@ export const accountApi = api.injectEndpoints({
       path: '/account/appeal',
       body,
     })),
-    exportAccount: build.mutation({ query: () => ({ path: '/account/export' }) }),
+    exportAccount: build.mutation({ query: (onZip) => ({ path: '/account/export.zip', onZip }) }),
     eraseAccount: change(
       build,
       ['account'],
