@@ -5,6 +5,7 @@ import { PRESENCE_TIERS, SECOND } from '@left-leaning-dating/rules';
 import { TURNS, markDry } from '../../models/deckRows.js';
 import { firstStranger } from '../../models/deckSearch.js';
 import { censusOf } from './census.js';
+import { meterFor } from './effort.js';
 import { byTraits, daysBack, sidesOf } from './ranges.js';
 
 const FIRST_BAND_ROWS = 150;
@@ -31,7 +32,7 @@ function* steps(census, sides, now) {
   }
 }
 
-/** Goes tier by tier only while that has cost less than half of ranking everyone in one query. */
+/** Goes tier by tier only while that has cost less than a third of ranking everyone in one query. */
 async function search(ctx, viewer, dryAt) {
   const census = await censusOf(ctx, viewer.mode);
   const sides = sidesOf(ctx.config, census, viewer);
@@ -40,13 +41,16 @@ async function search(ctx, viewer, dryAt) {
     [byTraits(viewer)],
     ...(dryAt ? [[{ changedSince: dryAt - DRY_OVERLAP }]] : []),
   ]);
+  const read = meterFor(ctx, viewer);
   let spent = 0;
   for (const { range, cost } of steps(census, sides, viewer.now)) {
     spent += cost;
-    if (spent > everyone.cost / 2) break;
+    if (spent > everyone.cost / 3) break;
     const found = await firstStranger(ctx.db, viewer, [range], { passers: false });
     if (found) return found;
+    await read(cost);
   }
+  await read(everyone.cost);
   return firstStranger(ctx.db, viewer, everyone.ranges, { passers: true });
 }
 

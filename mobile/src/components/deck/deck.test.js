@@ -83,6 +83,36 @@ test('only a full, released drag decides; a pass is undone, and a screen reader 
   expect(await namesIn(cleo, '/likes?mode=dating')).toEqual(['Viewer']);
 });
 
+test('a slip is undone from its toast, and a like is withdrawn from Likes sent', async () => {
+  const cleo = await member('Cleo');
+  await openApp(world, await member('Viewer'));
+  await cardOf('Cleo');
+  await dragBy(-0.8);
+  await tap('Undo');
+  await cardOf('Cleo');
+  expect(await namesIn(cleo, '/likes?mode=dating')).toEqual([]);
+
+  await dragBy(-0.8);
+  await screen.findByText('No one new right now');
+  await tap(/^Likes/, /button|tab/);
+  await tap('Likes sent');
+  await tap('Withdraw like for Cleo');
+  await screen.findByText('No likes out');
+  expect(await namesIn(cleo, '/likes?mode=dating')).toEqual([]);
+});
+
+test('a phone that denies location leaves the position that another device gave', async () => {
+  const viewer = await member('Viewer');
+  await viewer.put('/location', { lat: 45.52, lng: -122.68 });
+  answerLocation('denied');
+  await openApp(world, viewer);
+  await tap('Filters');
+  await tap('Update my location');
+  await tap('Allow location');
+  await screen.findByText(/the one you saved earlier stays/);
+  expect((await read(viewer, '/account')).profile.geoLat).toBe(45.52);
+});
+
 test('a swipe that the phone cannot store says so, and the card can be decided again', async () => {
   await member('Cleo');
   const viewer = await member('Viewer');

@@ -1,7 +1,7 @@
 import { DAY, RESTS_AFTER_DAYS } from '@left-leaning-dating/rules';
 import { t } from '../../language';
 import { usePreference } from '../../store';
-import { ActionNotice } from '../common/card/unsentSwipes';
+import { ActionNotice } from '../common/actionNotice';
 
 /** For the day of a member's return. Once put away, it comes back only after another rest. */
 export function RestedNote({ resetsAt }) {
