@@ -92,7 +92,7 @@ test('Acceptance check 6: a pass by a swipe to the right is undone, and the pers
 
 test('a passed card and a reported, blocked card stay gone after a restart', async () => {
   for (const digit of '1234') await member(LONG_NAME.slice(0, -1) + digit);
-  const staff = await member('Staff', { photo: false });
+  const staff = await member('Mona', { photo: false });
   await world.promote(staff);
   const page = await open(await member('Viewer', { dailyLimit: 3 }));
   const first = await dealtName(page, 1);

@@ -19,7 +19,7 @@ export function DayCounter({ shown, limit }) {
           <View key={index} style={[styles.dot, index < used && styles.used]} />
         ))}
       </View>
-      <AppText variant="label" tone="soft" bold>
+      <AppText variant="label" tone="soft" bold maxFontSizeMultiplier={1.3}>
         {t('deck.count', { used, limit })}
       </AppText>
     </View>

@@ -72,11 +72,10 @@ function ModeDeck({ mode, onMode }) {
   }
 
   return (
-    <>
-      {query.data?.rested && <RestedNote resetsAt={query.data.resetsAt} />}
+    <RestedNote deck={query.data}>
       <UnsentSwipes swipes={swipes} />
       <QueryView query={query}>{draw}</QueryView>
-    </>
+    </RestedNote>
   );
 }
 

@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatDistance, t } from '../../language';
 import { useLocation } from '../../store';
 import { Button } from '../common/button';
-import { Labelled } from '../common/field';
-import { Summary } from '../common/filters/rangeFilter';
+import { Summarized } from '../common/filters/rangeFilter';
 import { Slider } from '../common/filters/slider';
 
 const STOPS = [...DISTANCE_LIMITS_KM, null];
@@ -16,11 +15,11 @@ export function DistanceFilter({ filters, errors, onChange }) {
   const inWords = km ? t('filters.range.upTo', { high: formatDistance(km) }) : t('filters.any');
   return (
     <>
-      <Labelled
+      <Summarized
         label={t('filters.names.distance')}
         hint={isOn ? t('filters.distance.onHint') : t('filters.distance.offHint')}
         error={errors.distanceKm}
-        aside={<Summary>{isOn ? inWords : t('filters.distance.off')}</Summary>}
+        summary={isOn ? inWords : t('filters.distance.off')}
       >
         <Slider
           label={t('filters.distance.greatest')}
@@ -31,7 +30,7 @@ export function DistanceFilter({ filters, errors, onChange }) {
           value={STOPS.findIndex((stop) => (stop ?? Infinity) >= (km ?? Infinity))}
           onChange={(index) => onChange({ distanceKm: STOPS[index] })}
         />
-      </Labelled>
+      </Summarized>
       <Button
         compact
         kind="secondary"

@@ -14,6 +14,9 @@ import { CARD_MARGIN, SwipeCard } from './swipeCard';
 // Longer than a double tap, whose second half would otherwise land on the next person.
 const REST_MS = 600;
 
+// The buttons never scroll away, and their words must stay whole in every language.
+const BAR_SCALE = 1.3;
+
 /**
  * One card with its Like and Pass buttons, each on the side that its swipe goes to. While `card`
  * is null, the back of a card waits for the next. `between` goes between the buttons.
@@ -54,6 +57,7 @@ export function SwipeTable({ card, between, hinted, ...swiping }) {
         <View style={[styles.buttons, (resting || !card) && styles.resting]}>
           <Button
             label={t('swipes.actions.like')}
+            maxScale={BAR_SCALE}
             icon={roomy && 'heart'}
             onPress={() => press('like')}
             style={styles.button}
@@ -61,6 +65,7 @@ export function SwipeTable({ card, between, hinted, ...swiping }) {
           {between}
           <Button
             label={t('swipes.actions.pass')}
+            maxScale={BAR_SCALE}
             icon={roomy && 'close'}
             kind="secondary"
             onPress={() => press('pass')}

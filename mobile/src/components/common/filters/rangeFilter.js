@@ -3,13 +3,24 @@ import { t } from '../../../language';
 import { space } from '../../../theme';
 import { AppText } from '../appText';
 import { Labelled } from '../field';
+import { useLargeText } from '../largeText';
 import { Slider } from './slider';
 
-export const Summary = ({ children }) => (
-  <AppText variant="label" tone="brandDark" bold style={styles.summary}>
-    {children}
-  </AppText>
-);
+/** A label with what is chosen beside it or, with large text, under it. */
+export function Summarized({ summary, children, ...labelling }) {
+  const large = useLargeText();
+  const words = (
+    <AppText variant="label" tone="brandDark" bold style={!large && styles.summary}>
+      {summary}
+    </AppText>
+  );
+  return (
+    <Labelled {...labelling} aside={!large && words}>
+      {large && words}
+      {children}
+    </Labelled>
+  );
+}
 
 function summarize({ low, high, min, max, inWords }) {
   const ends = { low: inWords(low), high: inWords(high) };
@@ -35,7 +46,7 @@ export function RangeFilter({ label, names, error, onChange, ...range }) {
     },
   ];
   return (
-    <Labelled label={label} error={error} aside={<Summary>{summarize(range)}</Summary>}>
+    <Summarized label={label} error={error} summary={summarize(range)}>
       <View>
         {ends.map(({ side, value, move }, index) => (
           <View key={side} style={styles.end}>
@@ -56,7 +67,7 @@ export function RangeFilter({ label, names, error, onChange, ...range }) {
           </View>
         ))}
       </View>
-    </Labelled>
+    </Summarized>
   );
 }
 
