@@ -59,7 +59,13 @@ export function ToastHost() {
   return (
     <View style={[styles.host, { bottom }]}>
       <View style={[styles.toast, toast.tone === 'danger' && styles.danger]}>
-        <AppText variant="label" tone="onBrand" center={!toast.action} style={styles.text}>
+        <AppText
+          variant="label"
+          tone="onBrand"
+          center={!toast.action}
+          maxFontSizeMultiplier={toast.action && 1.4}
+          style={styles.text}
+        >
           {toast.text}
         </AppText>
         {toast.action && (
