@@ -156,14 +156,12 @@ test('a banner is quiet for the open conversation, and opens another', async () 
   const banners = new Set();
   phone.store.subscribe(() => banners.add(phone.store.getState().banner?.matchId));
   await ben.write('Again');
-  const cleo = await world.member({ displayName: 'Cleo' });
-  const matchId = await world.match(ana, cleo);
-  await tap('Later');
-  await cleo.say({ matchId }, 'Psst');
+  const cleo = await matchWith(world, ana, 'Cleo');
+  await cleo.write('Psst');
   await screen.findByText('You have a new message.');
   await tap('Dismiss');
   expect(screen.queryByText('You have a new message.')).toBeNull();
-  await cleo.say({ matchId }, 'Over here');
+  await cleo.write('Over here');
 
   await tap('You have a new message. Open');
   await expectSpoken(/^Cleo: Psst/, /^Cleo: Over here/);
