@@ -79,6 +79,12 @@ create table concealments (
 ) ${byKey};
 create index concealments_by_source on concealments (owner_id, source_id);
 create index concealments_by_person on concealments (person_id);
+insert into concealments (viewer_id, person_id, owner_id, source_id)
+  select b.blocker_id, back.id, b.blocker_id, b.blocked_id
+  from blocks b join users gone on gone.id = b.blocked_id join users back on back.email_hash = gone.email_hash
+  where back.status <> 'deleted' and back.id not in (b.blocker_id, b.blocked_id);
+insert into concealments (viewer_id, person_id, owner_id, source_id)
+  select person_id, viewer_id, owner_id, source_id from concealments;
 
 create table email_changes (
   user_id ${key} primary key references users (id),

@@ -3,7 +3,8 @@ import { test } from 'node:test';
 import { DAY, HOUR, MINUTE } from '@left-leaning-dating/rules';
 import { AppError } from '../app/errors.js';
 import { clientOf, newClientId, ok, outcome } from './support/client.js';
-import { onBothEngines } from './support/world.js';
+import { startMailServer } from './support/mailServer.js';
+import { onBothEngines, startWorld } from './support/world.js';
 
 const times = (count, make) => Promise.all(Array.from({ length: count }, (_, at) => make(at)));
 const tally = (outcomes, code) => outcomes.filter((it) => it === code).length;
@@ -167,4 +168,17 @@ onBothEngines('the code rules', { limits: { addressCodesInTenMinutes: 150 } }, (
       assert.match((await phone.verify(otherThan(code))).body.error.message, refusal);
     }
   });
+});
+
+test('a code that a mail server delivered, but never confirmed, signs in', async (t) => {
+  const server = await startMailServer();
+  const world = await startWorld({
+    env: { SMTP_URL: `${server.url}?socketTimeout=300`, MAIL_FROM: 'codes@example.org' },
+  });
+  t.after(() => world.stop().then(server.stop));
+  server.onAccepted = () => new Promise(() => {});
+  const email = 'patient@example.org';
+  assert.equal(await outcome(world.visitor.post('/auth/code', { email })), 'mail_unavailable');
+  const [code] = /\d{6}/.exec(server.inbox[0].text);
+  await ok(world.visitor.post('/auth/verify', { email, code }));
 });

@@ -93,7 +93,8 @@ onBothEngines('changing email', {}, (world) => {
     const { status, dueAt } = await beginWaiting(member, email);
     assert.equal(status, 'waiting');
     await socket.next(({ payload }) => payload?.kind === 'notice');
-    assert.deepEqual((await accountOf(tablet)).emailChange, { email, dueAt });
+    const { emailChange, notices } = await accountOf(tablet);
+    assert.deepEqual([emailChange, notices[0].kind], [{ email, dueAt }, 'waiting']);
 
     down.mock.restore();
     await wait(HOUR);
@@ -142,6 +143,7 @@ onBothEngines('changing email', {}, (world) => {
     for (const [owner, email] of owners) {
       const account = await accountOf(owner);
       assert.deepEqual([account.email, account.emailChange], [email, null]);
+      assert.ok(!account.notices.some(({ kind }) => kind === 'waiting'));
     }
     assert.equal((await accountOf(owners.at(-1)[0])).notices[0].kind, 'unchanged');
   });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readConfig } from '../app/config.js';
 import { openDatabase } from '../app/gateways/database/index.js';
+import { unseenIds } from '../app/models/concealments.js';
 import { hashAddress } from '../app/services/common/hashes.js';
 import { mailboxOf } from '../app/services/common/mailbox.js';
 import { liftHold } from '../app/services/operator/operator.js';
@@ -91,8 +92,11 @@ async function storeAsFirstRelease(config) {
     user('living', 'a.b.c+x@gmail.com', 'suspended'),
     user('curly', 'o’neil@example.org', 'active'),
     user('gone', 'pest+1@example.org', 'deleted'),
+    user('left', 'twice@example.org', 'deleted'),
+    user('rejoined', 'twice@example.org', 'active'),
   ]);
-  await db.insert('blocks', { blockerId: 'curly', blockedId: 'gone', createdAt: 0 });
+  for (const blockedId of ['gone', 'left'])
+    await db.insert('blocks', { blockerId: 'curly', blockedId, createdAt: 0 });
   const bans = ['a.b.c+x@gmail.com', 'kim.lee@gmail.com', 'ana+1@exämple.org'];
   await db.insert(
     'bans',
@@ -131,8 +135,7 @@ for (const { engine, skip } of ENGINES) {
       assert.equal(await statusOf(world, "o'neil@example.org"), 'member');
 
       const back = await world.member({ email: 'pest+1@example.org' });
-      const unseen = await db.all`select person_id from concealments where viewer_id = ${back.id}`;
-      assert.deepEqual(unseen, [{ personId: 'curly' }]);
+      for (const id of [back.id, 'rejoined']) assert.deepEqual(await unseenIds(db, id), ['curly']);
 
       const holds =
         await db.all`select expires_at from holds where email_hash in ('chicago', 'tokyo') order by email_hash`;

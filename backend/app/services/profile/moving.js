@@ -9,7 +9,7 @@ import { markStale } from '../common/events.js';
 import { hashEmail } from '../common/hashes.js';
 import { adoptOldHashes, inherit, livingAt } from '../entry/mailboxes.js';
 import { forgetAddress } from '../entry/signIn.js';
-import { markSeen } from '../notifications/notifications.js';
+import { takeBackNotices } from '../moderation/notices.js';
 
 /** False for a member's address, and for a held or banned mailbox. It stays so until the commit. */
 export async function isFree(ctx, email) {
@@ -30,8 +30,7 @@ export async function settleMailbox(ctx, emailHash) {
 
 export async function dropWaitingChange(ctx, userId) {
   const dropped = await emailChanges.drop(ctx.db, userId);
-  if (dropped) await markSeen(ctx, userId, 'notice', dropped.id);
-  await markStale(ctx, [userId], 'account');
+  if (dropped) await takeBackNotices(ctx, { id: userId }, dropped.id);
 }
 
 /** The member must be locked, and the address free. */
@@ -46,4 +45,5 @@ export async function move(ctx, user, email) {
   await codes.forgetDevices(ctx.db, user.id);
   await settleMailbox(ctx, emailHash);
   await dropWaitingChange(ctx, user.id);
+  await markStale(ctx, [user.id], 'account');
 }

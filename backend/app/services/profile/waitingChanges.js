@@ -10,7 +10,7 @@ import { newToken, orderedId } from '../common/ids.js';
 import { isoTime } from '../common/pagination.js';
 import { withMembersLocked } from '../common/transactions.js';
 import { endSessions, rememberDevice } from '../entry/sessions.js';
-import { alert, tell } from '../moderation/notices.js';
+import { tell } from '../moderation/notices.js';
 import { homeOf } from '../notifications/mailText.js';
 import { emailInUse, mailMember } from './accountMail.js';
 import { dropWaitingChange, isFree, move } from './moving.js';
@@ -26,7 +26,7 @@ export async function startWaiting(ctx, user, change) {
   const [id, dueAt] = [newToken(), now + LIFETIMES.emailChange];
   await dropWaitingChange(ctx, user.id);
   await emailChanges.save(ctx.db, { ...change, userId: user.id, id, tellAt: now, dueAt });
-  await alert(ctx, user, id);
+  await tell(ctx, user, { id }, [{ kind: 'waiting', item: { kind: 'email' } }]);
   return isoTime(dueAt);
 }
 
