@@ -90,6 +90,7 @@ async function storeAsFirstRelease(config) {
   });
   await db.insert('users', [
     user('living', 'a.b.c+x@gmail.com', 'suspended'),
+    user('twin', 'abc+2@gmail.com', 'active'),
     user('curly', 'o’neil@example.org', 'active'),
     user('gone', 'pest+1@example.org', 'deleted'),
     user('left', 'twice@example.org', 'deleted'),
@@ -130,6 +131,9 @@ for (const { engine, skip } of ENGINES) {
         'sam@example.org',
       ];
       for (const email of refused) assert.equal(await statusOf(world, email), 'blocked', email);
+      assert.deepEqual(await db.one`select status from users where id = 'twin'`, {
+        status: 'suspended',
+      });
       await liftHold(world.ctx, 'sam+3@example.org');
       assert.equal(await statusOf(world, 'sam+2@example.org'), 'new');
       assert.equal(await statusOf(world, "o'neil@example.org"), 'member');

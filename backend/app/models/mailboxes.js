@@ -30,19 +30,34 @@ export async function forget(db, before) {
     where left_at <= ${before} and ${unwanted('former_mailboxes.user_id')}`;
 }
 
-/** Moves whatever is stored under the `old` hashes to `emailHash`. */
-export async function rehash(db, old, emailHash) {
-  const stale = sql`email_hash ${db.among(old)}`;
+const MOVE = { was: 'text', becomes: 'text' };
+
+/** Each of `moves` is `{was, becomes}`. Covers accounts, sign-ups and bans. */
+export async function moveHashes(db, moves) {
   for (const table of ['users', 'sign_ups', 'bans']) {
-    await db.run`update ${sql.table(table)} set email_hash = ${emailHash} where ${stale}`;
-  }
-  const holds = await db.all`delete from holds where ${stale} or email_hash = ${emailHash}
-    returning expires_at`;
-  if (holds.length) {
-    const expiresAt = Math.max(...holds.map((hold) => hold.expiresAt));
-    await db.insert('holds', { emailHash, expiresAt });
+    await db.run`update ${sql.table(table)} set email_hash = m.becomes
+      from ${db.given(MOVE, moves)} m where email_hash = m.was`;
   }
 }
+
+/** Of the holds under these hashes and under `emailHash`, the longest stays, under `emailHash`. */
+export async function mergeHolds(db, hashes, emailHash) {
+  const holds = await db.all`delete from holds where email_hash ${db.among([...hashes, emailHash])}
+    returning expires_at`;
+  if (!holds.length) return;
+  await db.insert('holds', {
+    emailHash,
+    expiresAt: Math.max(...holds.map((hold) => hold.expiresAt)),
+  });
+}
+
+/** Those of these mailboxes that have several accounts, or a ban. */
+export const shared = async (db, hashes) =>
+  (
+    await db.all`select email_hash from users where email_hash ${db.among(hashes)}
+      group by email_hash having count(*) > 1
+      union select email_hash from bans where email_hash ${db.among(hashes)}`
+  ).map((row) => row.emailHash);
 
 export const emailsAfter = (db, id, most) => db.all`
   select id, email from users where id > ${id} and email is not null order by id limit ${most}`;

@@ -13,7 +13,13 @@ import { likelySpellings } from '../common/mailbox.js';
  */
 export async function adoptOldHashes(ctx, email) {
   const old = likelySpellings(email).map((spelling) => hashAddress(ctx, spelling));
-  if (old.length) await mailboxes.rehash(ctx.db, old, hashEmail(ctx, email));
+  const becomes = hashEmail(ctx, email);
+  if (!old.length) return;
+  await mailboxes.moveHashes(
+    ctx.db,
+    old.map((was) => ({ was, becomes })),
+  );
+  await mailboxes.mergeHolds(ctx.db, old, becomes);
 }
 
 /** Tells the viewers' sockets, on every node, whose room messages they now get. No frame goes out. */

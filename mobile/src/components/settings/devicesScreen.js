@@ -20,7 +20,7 @@ function described({ id, current, platform, lastUsedAt }) {
   const kind = Object.hasOwn(ICONS, platform) ? platform : 'other';
   const used = current
     ? t('devices.thisOne')
-    : t('devices.lastUsed', { when: formatDateTime(lastUsedAt) });
+    : t('devices.lastUsed', { when: formatDateTime(lastUsedAt, 'dayMonth') });
   return { id, current, used, icon: ICONS[kind], name: t(`devices.kinds.${kind}`) };
 }
 
