@@ -6,7 +6,13 @@ import { ButtonRow } from '../common/buttonRow';
 import { Notice } from '../common/notice';
 import { toastOutcome } from '../common/toast';
 
-const TONES = { removed: 'danger', warned: 'danger', held: 'brand', unchanged: 'danger' };
+const TONES = {
+  removed: 'danger',
+  warned: 'danger',
+  held: 'brand',
+  waiting: 'brand',
+  unchanged: 'danger',
+};
 
 /** Tells the member what a moderator decided, and why. */
 export function StaffNotice({ notice: { id, kind, content, note } }) {
