@@ -10,7 +10,7 @@ export function useKeys(actions, { inSheet = false } = {}) {
   useEffect(() => {
     if (!focused || !actions) return undefined;
     function onKeyDown(event) {
-      const action = actions[event.key.toLowerCase()];
+      const action = actions[event.key?.toLowerCase()];
       const combined = event.ctrlKey || event.metaKey || event.altKey;
       const sheetOpen = Boolean(document.querySelector('[aria-modal=true]'));
       if (!action || combined || sheetOpen !== inSheet || event.target.matches('input, textarea'))

@@ -31,7 +31,13 @@ export const spokenSummary = (moderationCase, title = moderationCase.targetName)
     .join(', ');
 
 /** Enough of a case to sort it without opening it. `tag` joins its reasons. `brief` is for one of many that are alike. */
-export function CaseSummary({ moderationCase, title = moderationCase.targetName, tag, brief }) {
+export function CaseSummary({
+  moderationCase,
+  title = moderationCase.targetName,
+  tag,
+  brief,
+  excerptLines = 2,
+}) {
   const styles = useStyles();
   const large = useLargeText();
   const { excerpt, thumbUrl } = moderationCase;
@@ -64,7 +70,7 @@ export function CaseSummary({ moderationCase, title = moderationCase.targetName,
         )}
       </View>
       {excerpt && (
-        <AppText variant="label" numberOfLines={brief ? 1 : 2} style={styles.excerpt}>
+        <AppText variant="label" numberOfLines={excerptLines} style={styles.excerpt}>
           {excerpt}
         </AppText>
       )}

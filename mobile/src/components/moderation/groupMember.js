@@ -12,7 +12,13 @@ import { CaseSummary, spokenSummary } from './caseSummary';
 import { isEstablished } from './caseWords';
 
 /** One case of a group, to tick or to leave out. */
-export const GroupMember = memo(function GroupMember({ moderationCase, chosen, onTick, onOpen }) {
+export const GroupMember = memo(function GroupMember({
+  moderationCase,
+  chosen,
+  repeated,
+  onTick,
+  onOpen,
+}) {
   const { colors } = useTheme();
   const large = useLargeText();
   return (
@@ -31,6 +37,7 @@ export const GroupMember = memo(function GroupMember({ moderationCase, chosen, o
         />
         <CaseSummary
           brief
+          excerptLines={repeated ? 1 : 5}
           moderationCase={moderationCase}
           tag={
             isEstablished(moderationCase) && <Tag tone="success" label={t('group.established')} />

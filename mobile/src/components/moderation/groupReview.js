@@ -79,12 +79,17 @@ export function GroupReview({ id, back, inQueue, onDone }) {
       contentIds: sharedIds,
     }));
     const answer = await decideTogether({ action: choice.action, ...typed, cases }).unwrap();
-    const count = answer.items.filter((it) => it.error).length;
+    const refusals = answer.items.filter((it) => it.error);
+    const count = refusals.filter(({ error }) => error.code !== 'already_decided').length;
     if (count) {
       tickOnly([]);
       showToast(t('group.someRefused', { count }), { tone: 'danger' });
     } else {
-      showToast(t('group.decided', { count: cases.length }));
+      showToast(
+        refusals.length
+          ? t('group.decidedBefore', { count: refusals.length })
+          : t('group.decided', { count: cases.length }),
+      );
       await onDone(cases.map((it) => it.id));
     }
     finish();
@@ -114,8 +119,9 @@ export function GroupReview({ id, back, inQueue, onDone }) {
         label={chosen.length ? t('group.tickNone') : t('group.tickAll')}
         onPress={() => tickOnly(chosen.length ? [] : items)}
       />
-      {items.map((it) => (
+      {items.map((it, at) => (
         <GroupMember
+          repeated={it.excerpt === items[at - 1]?.excerpt}
           key={it.id}
           moderationCase={it}
           chosen={chosen.includes(it)}

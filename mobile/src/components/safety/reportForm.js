@@ -13,11 +13,12 @@ import { useForm } from '../common/useForm';
 
 export function ReportForm({ subject, onSent }) {
   const [report] = useReportMutation();
-  // Sending again after a lost answer stores nothing twice.
-  const [clientId] = useState(newId);
+  // Sending again after a lost answer stores nothing twice, unless it has been reworded.
+  const [clientId, setClientId] = useState(newId);
   const form = useForm({
     initial: { context: subject.context, reason: null, note: '' },
     schema: reportForm,
+    onChange: () => setClientId(newId()),
     async onSubmit(typed) {
       await report({ ...subject, ...typed, clientId }).unwrap();
       onSent();
