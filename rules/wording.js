@@ -1,8 +1,5 @@
 export const APP_NAME = 'Left Leaning Dating';
 
-export const CONSENT_NOTICE =
-  'A like is not consent. It only opens a conversation, and either of you can say no at any time.';
-
 export const DELETED_NAME = 'Deleted user';
 
 /** Stands in for a name that a moderator took down, until its owner picks another. */

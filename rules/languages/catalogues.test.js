@@ -95,7 +95,8 @@ test('the app needs nothing that is left out of its download, or that Hermes can
   const named = captures(appCode, /['`](\w+\.[\w.-]*)(?:['`]|\$\{)/g);
   assert.deepEqual(named.filter(leftOut), []);
   const beyondHermes = ([key, forms]) =>
-    !leftOut(key) && /, *(list|relativetime)/.test(Object.values(forms).join());
+    named.some((name) => key.startsWith(name)) &&
+    /, *(list|relativetime)/.test(Object.values(forms).join());
   assert.deepEqual([...english].filter(beyondHermes), []);
 });
 
