@@ -86,6 +86,22 @@ const zones = [
   apart('backend/app/gateways', ['backend/app/routes', 'backend/app/services']),
 ];
 
+const SENTENCE = "/\\b[A-Z][a-z']*,? [a-z']+|[a-z]{2} [a-z]+ [a-z]{2}/";
+const SHOWN =
+  '/^(text|title|hint|spoken|placeholder|message|aria-label|accessibilityHint|.*[lL]abel)$/';
+const WORD = '/^[A-Z][a-z]/';
+const literalWords = [
+  'JSXText[value=/[A-Za-z]/]',
+  `:matches(Literal[value=${SENTENCE}], TemplateElement[value.raw=${SENTENCE}]):not(NewExpression *, CallExpression[callee.object.name=console] *)`,
+  `:matches(JSXAttribute[name.name=${SHOWN}], Property[key.name=${SHOWN}]) > Literal[value=${WORD}]`,
+  `JSXAttribute[name.name=${SHOWN}] ConditionalExpression > Literal[value=${WORD}]`,
+].map((selector) => ({ selector, message: 'Put these words in the catalogue, and call t(key).' }));
+
+const wordedTooEarly = {
+  selector: 'CallExpression[callee.name=t]:not(:function CallExpression)',
+  message: 'No catalogue is loaded yet. Keep the key, and call t while drawing.',
+};
+
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'data/', '.demo-data/', 'mobile/{android,ios}/']),
   js.configs.recommended,
@@ -129,6 +145,12 @@ export default defineConfig([
       process: 'readonly',
       require: 'readonly',
     }),
+  },
+  {
+    files: ['mobile/App.js', 'mobile/src/**'],
+    // Crash reports are read by the operator.
+    ignores: [...TESTS, `${src}/gateways/crash.js`],
+    rules: { 'no-restricted-syntax': ['error', ...literalWords, wordedTooEarly] },
   },
   { files: ['**/*.web.js', 'website/public/**'], languageOptions: { globals: globals.browser } },
   {

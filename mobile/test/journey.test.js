@@ -1,4 +1,3 @@
-import { CONSENT_NOTICE } from '@left-leaning-dating/rules';
 import { Picker } from '@react-native-picker/picker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
@@ -69,7 +68,7 @@ test('from Welcome, through a match and its first message, to a resumed deck', a
   await world.member({ displayName: 'Cleo' });
   await swipeLeft();
   await screen.findByText("Let's go");
-  expect(screen.getByText(CONSENT_NOTICE)).toBeOnTheScreen();
+  expect(screen.getByText(/^A like is not consent/)).toBeOnTheScreen();
   await tap('Later');
   await screen.findByText('Your deck is paused');
 
