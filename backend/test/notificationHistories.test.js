@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR, MINUTE, MODES } from '@left-leaning-dating/rules';
 import fc from 'fast-check';
+import { notify } from '../app/services/notifications/notifications.js';
 import { ok } from './support/client.js';
 import { NaiveNotifications } from './support/naiveNotifications.js';
 import { UNPACED, mailsTo, unseen } from './support/notifications.js';
@@ -52,6 +53,19 @@ const change = async (member, fields) => {
 /** Each with its weight. One that gives false has not been a visit. */
 const STEPS = {
   wait: [14, ({ world, number }) => (world.clock.advance(pick(WAITS, number)), false)],
+  // News that keeps coming while a member is away is what meets the limits on mail.
+  notices: [
+    2,
+    async ({ world, naive, member, number, compare }) => {
+      for (let count = 0; count <= number % 4; count++) {
+        await notify(world.ctx, { userId: member.id, kind: 'notice', ref: `${naive.told.length}` });
+        naive.told.push({ to: member, kind: 'notice', at: world.clock.now() });
+        world.clock.advance(pick([16 * MINUTE, HOUR, 9 * HOUR], number + count));
+        await compare();
+      }
+      return false;
+    },
+  ],
   like: [
     10,
     async ({ world, naive, member, other, mode, now }) => {
@@ -198,6 +212,7 @@ onBothEngines('notifications in random histories', options, (world) => {
           match,
           number,
           now,
+          compare: () => compare(naive, members),
           mode: pick(['dating', ...MODES], number),
         };
         if ((await STEPS[name][1](given)) !== false) member.visitedAt = now;
@@ -210,7 +225,7 @@ onBothEngines('notifications in random histories', options, (world) => {
   }
 
   test('what is unseen, and every mail, is as the rules say', async () => {
-    const history = fc.array(step, { minLength: 90, maxLength: 90 });
+    const history = fc.array(step, { minLength: 80, maxLength: 80 });
     await fc.assert(fc.asyncProperty(history, play), {
       seed,
       numRuns,
@@ -222,6 +237,7 @@ onBothEngines('notifications in random histories', options, (world) => {
       'mail',
       'match',
       'message',
+      'notice',
       'reminder',
       'unstarted',
     ]);

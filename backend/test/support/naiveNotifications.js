@@ -52,6 +52,7 @@ export class NaiveNotifications {
 
   stands({ to, kind, match, about, mode }) {
     if (to.deleted) return false;
+    if (kind === 'notice') return true;
     if (kind === 'like') return this.unseenLikes(to, mode).length > 0;
     if (this.apart(...match.pair)) return false;
     const last = match.messages.at(-1);
