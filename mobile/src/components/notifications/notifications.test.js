@@ -11,6 +11,8 @@ import { localNotifications } from '../../gateways/localNotifications';
 import { tokenVault } from '../../gateways/token';
 import { pickLanguage } from '../../language';
 import { signOut } from '../../store';
+// Compiled now, and not while a test waits for it.
+import '../chats/conversationScreen';
 
 const world = serverForFile();
 
@@ -137,4 +139,23 @@ test('permission is asked for after the first like and not at launch, and Settin
 
   await tap('Notifications', 'switch');
   await waitFor(() => expect(backgroundTasks.registered.size).toBe(0));
+});
+
+test('while the app is in the background, a dropped socket is not opened again', async () => {
+  const phone = createPhone(world.url, await world.member());
+  const store = await phone.launch();
+  const socketIs = (status) =>
+    waitFor(() => expect(store.getState().connection.socket).toBe(status));
+  await socketIs('live');
+  phone.setInFront(false);
+  const opened = jest.spyOn(globalThis, 'WebSocket');
+  jest.useFakeTimers();
+  phone.setNetwork(false);
+  phone.setNetwork(true);
+  jest.advanceTimersByTime(MINUTE);
+  jest.useRealTimers();
+  expect(opened).not.toHaveBeenCalled();
+  opened.mockRestore();
+  phone.setInFront(true);
+  await socketIs('live');
 });
