@@ -13,7 +13,8 @@ services:
     build:
       context: .
       args: [EXPO_PUBLIC_SENTRY_DSN]
-    env_file: .env
+    # Without `raw`, Compose would expand each $ in a secret.
+    env_file: [{ path: .env, format: raw }]
     environment:
       HOST: 0.0.0.0
       PORT: 3000
@@ -44,11 +45,9 @@ configs:
   caddyfile:
     content: |
       {
-        # A failed request is otherwise logged with the visitor's address.
+        # Caddy's other logs name visitors' addresses. These are about certificates.
         log {
-          format filter {
-            request delete
-          }
+          include tls
         }
       }
       ${DOMAIN:?Set DOMAIN in .env} {

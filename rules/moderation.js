@@ -47,3 +47,6 @@ export const PHOTO_REASONS = [
   'removed_before',
   'other',
 ];
+
+/** The community's figures show no smaller group apart. */
+export const SMALLEST_GROUP = 5;

@@ -3,6 +3,9 @@ import { DAY } from './limits.js';
 /** Presence is a day in UTC, counted from 1970, and nothing finer. */
 export const dayNumber = (time) => Math.floor(time / DAY);
 
+/** The day on which that day's week began. Day 0 was a Thursday. */
+export const mondayOf = (day) => day - ((day + 3) % 7);
+
 /** A profile whose owner has been away for longer is dealt to nobody. */
 export const RESTS_AFTER_DAYS = 30;
 

@@ -31,6 +31,7 @@ const proxyAddress = z.union([
 const settings = z.object({
   NODE_ENV: z.string().toLowerCase().optional(),
   PORT: whole(0, 65535).default(3000),
+  METRICS_PORT: whole(1, 65535).optional(),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: webAddress,
   TRUST_PROXY: z
@@ -80,6 +81,8 @@ const settings = z.object({
   PHOTO_CLOSE_DISTANCE: whole(0, 256).default(DEFAULT_THRESHOLDS.close),
 });
 
+export const isLocalSender = (from) => /[@.]localhost>?$/i.test(from);
+
 function parseSettings(env) {
   const given = Object.entries(env)
     .map(([name, value]) => [name, String(value ?? '').trim()])
@@ -95,7 +98,7 @@ function parseSettings(env) {
       );
   };
   if (data.NODE_ENV === 'production') need(['SMTP_URL', 'SERVER_SECRET'], 'in production');
-  if (data.NODE_ENV === 'production' && /[@.]localhost>?$/i.test(data.MAIL_FROM))
+  if (data.NODE_ENV === 'production' && isLocalSender(data.MAIL_FROM))
     throw new SetupError(
       'Set MAIL_FROM to an address at your own domain: mail servers refuse mail from localhost.',
     );
@@ -167,6 +170,7 @@ export function readConfig(env) {
   return {
     production: given.NODE_ENV === 'production',
     port: given.PORT,
+    metricsPort: given.METRICS_PORT,
     host: given.HOST,
     publicUrl: given.PUBLIC_URL?.replace(/\/+$/, ''),
     trustProxy: given.TRUST_PROXY ?? false,

@@ -119,6 +119,7 @@ export async function createApp({
     app.jobs.start();
   });
   app.addHook('onClose', () => app.jobs.stop());
+  if (config.metricsPort) (await import('./metrics.js')).serveMetrics(app, ctx, config.metricsPort);
   if (onRoute) app.addHook('onRoute', onRoute);
 
   await app.register(helmet, securityHeaders(config));

@@ -15,11 +15,12 @@ import { cleanVoice } from './gateways/voice.js';
 import { createApp } from './index.js';
 import { rehashMailboxes } from './services/operator/oldHashes.js';
 import { checkRegion } from './services/operator/operator.js';
+import { settleSecret } from './services/operator/secret.js';
 import { closerFor } from './stopping.js';
 
 const STATEMENT_PATIENCE = 15 * SECOND;
 
-function databaseTrouble({ databaseUrl, sqliteFile }, error) {
+export function databaseTrouble({ databaseUrl, sqliteFile }, error) {
   const cause = error.cause ?? error;
   if (
     error instanceof SetupError ||
@@ -58,6 +59,10 @@ export const openFiles = ({ bucket, mediaDir }) =>
 /** `replaced` stands in for any of them. */
 export async function openGateways(config, replaced) {
   const db = await openMigrated(config);
+  await settleSecret({ db, config }).catch(async (error) => {
+    await db.close();
+    throw error;
+  });
   // Only now, since a migration may rightly take long.
   db.engine.giveUpAfter(STATEMENT_PATIENCE);
   const events = await openEvents(config, db);
@@ -102,6 +107,7 @@ export async function startServer(config, options = {}) {
   };
   try {
     await rehashMailboxes(app.ctx);
+    await app.listenForMetrics?.();
     await app.listen({ host: config.host, port: config.port });
   } catch (error) {
     await close();

@@ -92,6 +92,26 @@ const COMMANDS = [
     about: 'Copy the SQLite database into the empty one at DATABASE_URL',
     run: storage('moveToPostgres'),
   },
+  {
+    name: 'note-backup',
+    about: 'Record that a backup was just made with other tools',
+    run: storage('noteBackup'),
+  },
+  {
+    name: 'change-secret',
+    about: 'Move the database to the SERVER_SECRET that is now set, with the server stopped',
+    run: storage('changeSecret'),
+  },
+  {
+    name: 'stats',
+    about: "Print the community's figures",
+    run: job(() => import('./stats.js'), 'stats'),
+  },
+  {
+    name: 'doctor',
+    about: 'Try the database, media, mail, settings and backups, and say what to fix',
+    run: job(() => import('./doctor.js'), 'doctor'),
+  },
   { name: 'version', about: 'Print the version', run: version },
   { name: 'help', about: 'Print this list', run: help },
 ];

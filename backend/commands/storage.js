@@ -7,6 +7,8 @@ import { SetupError } from '../app/errors.js';
 import { openDatabase } from '../app/gateways/database/index.js';
 import { migrate as migrateSchema } from '../app/gateways/database/migrate.js';
 import { folderFiles } from '../app/gateways/files/folder.js';
+import * as installation from '../app/models/installation.js';
+import * as secrets from '../app/services/operator/secret.js';
 import { openFiles, openMigrated } from '../app/wiring.js';
 import { copyFiles, filesOf } from './files.js';
 import { needSqlite } from './needs.js';
@@ -54,6 +56,19 @@ const lacking = (missing) =>
 
 export const migrate = (config) => using(openMigrated(config), () => 'The database is up to date.');
 
+export const changeSecret = (config) =>
+  using(openMigrated(config), async (db) => {
+    const accounts = await secrets.changeSecret({ db, config });
+    return `The database now goes with this SERVER_SECRET. Accounts carried over: ${accounts}.`;
+  });
+
+/** For the doctor command to read. */
+export const noteBackup = (config) =>
+  using(openDatabase(config), async (db) => {
+    await installation.set(db, 'backup', String(Date.now()));
+    return 'Noted.';
+  });
+
 export const backUp = explained('backup', async (config, folder) => {
   if (config.databaseUrl) {
     throw new SetupError('This backs up SQLite; for PostgreSQL use pg_dump (docs/operating.md).');
@@ -64,6 +79,8 @@ export const backUp = explained('backup', async (config, folder) => {
   if ((await readdir(backup.dataDir)).length) {
     throw new SetupError(`${backup.dataDir} is not empty; name a new folder for each backup.`);
   }
+
+  await using(openDatabase(config), (db) => secrets.checkSecret({ db, config }));
 
   const draft = `${backup.sqliteFile}.partial`;
   const [live, kept] = [openFiles(config), folderFiles(backup.mediaDir)];
@@ -85,6 +102,7 @@ export const backUp = explained('backup', async (config, folder) => {
 
   await putInPlace(draft, backup.sqliteFile);
   await keepSecret(backup, config.secret);
+  await noteBackup(config);
   return `Backed up to ${backup.dataDir}.${lacking(missing)}`;
 });
 

@@ -7,6 +7,7 @@ import * as rooms from './006-rooms.js';
 import * as notifications from './007-notifications.js';
 import * as moderation from './008-moderation.js';
 import * as erasure from './009-erasure.js';
+import * as figures from './010-figures.js';
 
 /** By name, in order. Each has `up(kysely, engine)`. A released migration never changes. */
 export const MIGRATIONS = {
@@ -19,4 +20,5 @@ export const MIGRATIONS = {
   '007-notifications': notifications,
   '008-moderation': moderation,
   '009-erasure': erasure,
+  '010-figures': figures,
 };

@@ -88,6 +88,9 @@ export function smtpMail({ url, from }) {
   };
 }
 
+/** Connects and signs in, and sends nothing. */
+export const verifySmtp = async ({ url }) => (await openTransport(transportUrl(url))).verify();
+
 /** For a server with no SMTP set: mail is printed for whoever runs it. */
 export const terminalMail = (output = process.stdout) => ({
   async send({ to, subject, text }) {

@@ -32,9 +32,9 @@ export async function forget(db, before) {
 
 const MOVE = { was: 'text', becomes: 'text' };
 
-/** Each of `moves` is `{was, becomes}`. Covers accounts, sign-ups and bans. */
+/** Each of `moves` is `{was, becomes}`. Holds are left to `mergeHolds`. */
 export async function moveHashes(db, moves) {
-  for (const table of ['users', 'sign_ups', 'bans']) {
+  for (const table of ['users', 'sign_ups', 'bans', 'former_mailboxes', 'hidden_from']) {
     await db.run`update ${sql.table(table)} set email_hash = m.becomes
       from ${db.given(MOVE, moves)} m where email_hash = m.was`;
   }
@@ -60,6 +60,9 @@ export const shared = async (db, hashes) =>
   ).map((row) => row.emailHash);
 
 export const emailsAfter = (db, id, most) => db.all`
-  select id, email from users where id > ${id} and email is not null order by id limit ${most}`;
+  select id, email, email_hash from users where id > ${id} and email is not null order by id limit ${most}`;
+
+export const newest = (db) =>
+  db.one`select email, email_hash from users where email is not null order by created_at desc limit 1`;
 
 export const emailsAtGate = (db) => db.all`select email from sign_ups where email is not null`;

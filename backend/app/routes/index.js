@@ -11,6 +11,7 @@ import { deckRoutes } from './deck.js';
 import { entryRoutes } from './entry.js';
 import { filterRoutes } from './filters.js';
 import { exportRoutes } from './export.js';
+import { figureRoutes } from './figures.js';
 import { ideaRoutes } from './ideas.js';
 import { mediaRoutes } from './media.js';
 import { mediaLinkRoute } from './mediaLinks.js';
@@ -37,6 +38,7 @@ const ROUTE_GROUPS = [
   blockRoutes,
   safetyRoutes,
   moderationRoutes,
+  figureRoutes,
   ideaRoutes,
 ];
 

@@ -108,6 +108,7 @@ export const expectations = (s) => ({
   'DELETE /blocks/:userId': [ACTIVE, `/blocks/${s.partner.id}`],
 
   'GET /moderation/counts': [STAFF],
+  'GET /moderation/health': [STAFF],
   'GET /moderation/cases': [STAFF],
   'GET /moderation/cases/:id': [STAFF, `/moderation/cases/${s.caseId}`],
   'GET /moderation/cases/:id/group': [STAFF, `/moderation/cases/${s.caseId}/group`],

@@ -30,6 +30,7 @@ export const LATER_SCREENS = {
   Safety: () => require('../components/safety/safetyScreen'),
   Queue: () => require('../components/moderation/queueScreen'),
   Case: () => require('../components/moderation/caseScreen'),
+  Health: () => require('../components/moderation/healthScreen'),
   DecisionLog: () => require('../components/moderation/decisionLogScreen'),
   EditProfile: () => require('../components/profile/editProfileScreen'),
   OwnCard: () => require('../components/profile/ownCardScreen'),

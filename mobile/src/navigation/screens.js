@@ -39,6 +39,7 @@ export const memberScreens = {
   Safety: lazyScreen('Safety'),
   Queue: lazyScreen('Queue'),
   Case: lazyScreen('Case'),
+  Health: lazyScreen('Health'),
   DecisionLog: lazyScreen('DecisionLog'),
   EditProfile: withAccount(lazyScreen('EditProfile')),
   OwnCard: lazyScreen('OwnCard'),

@@ -47,6 +47,7 @@ export {
   useCaseGroup,
   useCases,
   useDecisions,
+  useHealth,
   useOtherViewers,
 } from './hooks/moderation';
 export { useRestrictRoomMutation } from './api/rooms';

@@ -2,15 +2,16 @@ import { Migrator } from 'kysely';
 import { MIGRATIONS } from '../../../migrations/index.js';
 import { SetupError } from '../../errors.js';
 
-async function refuseNewerData(db, known) {
-  const unknown = (await db.all`select name from kysely_migration`).find(
-    ({ name }) => !known[name],
-  );
+/** The names of the migrations yet to run. Refuses data from a newer release. */
+export async function pendingMigrations(db, known = MIGRATIONS) {
+  const done = (await db.all`select name from kysely_migration`).map(({ name }) => name);
+  const unknown = done.find((name) => !known[name]);
   if (unknown) {
     throw new SetupError(
-      `This database was written by a newer release (migration ${unknown.name}); run that release or a later one.`,
+      `This database was written by a newer release (migration ${unknown}); run that release or a later one.`,
     );
   }
+  return Object.keys(known).filter((name) => !done.includes(name));
 }
 
 /** Brings the schema up to date, in one transaction. Safe to run from several nodes at once. */
@@ -34,6 +35,7 @@ export async function migrate(db, known = MIGRATIONS) {
   });
   const { error } = await engine.changingSchema(() => migrator.migrateToLatest());
   if (!error) return;
-  await refuseNewerData(db, known);
+  // Where newer data is the cause, this says so.
+  await pendingMigrations(db, known);
   throw error;
 }

@@ -1,6 +1,16 @@
 import { SECOND } from '@left-leaning-dating/rules';
 import { AwsClient } from 'aws4fetch';
+import pRetry from 'p-retry';
 import { fileStore } from './store.js';
+
+const RETRIES = {
+  retries: 2,
+  minTimeout: 100,
+  randomize: true,
+  // A refusal would only be repeated, and after a timeout someone has waited long enough.
+  shouldRetry: ({ name, status }) =>
+    name !== 'TimeoutError' && (!status || status === 429 || status >= 500),
+};
 
 /** Media in an S3-compatible bucket. `url` includes the bucket: `https://s3.example.org/media`. */
 export function bucketFiles({ url, accessKey, secretKey, region, timeoutMs = 10 * SECOND }) {
@@ -12,7 +22,7 @@ export function bucketFiles({ url, accessKey, secretKey, region, timeoutMs = 10 
   });
 
   /** The answer's body, or null where there is no such object. */
-  async function call(method, key, body) {
+  async function attempt(method, key, body) {
     const request = await client.sign(`${url.replace(/\/+$/, '')}/${key}`, { method, body });
     // The signal goes to `fetch` itself: on the signed request it is lost once that is collected.
     const response = await fetch(request, { signal: AbortSignal.timeout(timeoutMs) });
@@ -22,9 +32,13 @@ export function bucketFiles({ url, accessKey, secretKey, region, timeoutMs = 10 
     const code = /<Code>(\w+)<\/Code>/.exec(answer.toString())?.[1];
     if (code === 'NoSuchKey' && method !== 'PUT') return null;
     throw Object.assign(new Error(`The bucket refused a ${method}.`), {
+      status: response.status,
       code: code ?? `HTTP ${response.status}`,
     });
   }
+
+  // Each of these can be repeated without harm.
+  const call = (...request) => pRetry(() => attempt(...request), RETRIES);
 
   return fileStore({
     put: async (key, bytes) => void (await call('PUT', key, bytes)),

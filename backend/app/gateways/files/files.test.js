@@ -92,3 +92,19 @@ test('a bucket that is down, or never answers, is unavailable', async (t) => {
     await assertUnavailable(bucketFiles({ url, accessKey: 'a', secretKey: 'b', timeoutMs: 100 }));
   }
 });
+
+test('a bucket that drops a connection or is busy is asked again, and one that refuses is not', async (t) => {
+  const answers = [null, 503, 200, 403, 200];
+  const flaky = createServer((request, response) => {
+    const status = answers.shift();
+    if (status) response.writeHead(status).end('kept');
+    else request.destroy();
+  }).listen(0, '127.0.0.1');
+  await once(flaky, 'listening');
+  t.after(() => flaky.close().closeAllConnections());
+  const url = `http://127.0.0.1:${flaky.address().port}/media`;
+  const files = bucketFiles({ url, accessKey: 'a', secretKey: 'b' });
+  assert.equal(String(await files.get('key')), 'kept');
+  await assert.rejects(files.get('key'), UNAVAILABLE);
+  assert.deepEqual(answers, [200]);
+});

@@ -1,5 +1,5 @@
 import { randomInt } from 'node:crypto';
-import { RESTS_AFTER_DAYS, dayNumber } from '@left-leaning-dating/rules';
+import { RESTS_AFTER_DAYS, dayNumber, mondayOf } from '@left-leaning-dating/rules';
 import * as deckRows from '../../models/deckRows.js';
 import * as presence from '../../models/presence.js';
 import { logFailure } from '../common/failures.js';
@@ -8,6 +8,7 @@ import { withMembersLocked } from '../common/transactions.js';
 export const newTurn = () => randomInt(deckRows.TURNS);
 
 async function markPresent({ db, clock }, memberId, today) {
+  await presence.countInWeek(db, memberId, mondayOf(today));
   const visit = await presence.markSeen(db, memberId, today, today - RESTS_AFTER_DAYS);
   if (!visit) return;
   await deckRows.markSeen(db, memberId, today, newTurn());

@@ -100,7 +100,16 @@ export default function YouScreen({ account, navigation }) {
       <Panel>
         <ListRow icon="eye-outline" title={t('you.preview')} onPress={opener('OwnCard')} />
         <ListRow icon="settings-outline" title={t('settings.title')} onPress={opener('Settings')} />
-        {account.role === 'moderator' && <QueueRow onPress={opener('Queue')} />}
+        {account.role === 'moderator' && (
+          <>
+            <QueueRow onPress={opener('Queue')} />
+            <ListRow
+              icon="stats-chart-outline"
+              title={t('health.title')}
+              onPress={opener('Health')}
+            />
+          </>
+        )}
       </Panel>
     </Screen>
   );

@@ -17,6 +17,8 @@ const viewing = (method) => (id) => ({ method, path: `/moderation/cases/${id}/vi
 export const moderationApi = api.injectEndpoints({
   endpoints: (build) => ({
     caseCounts: read(build, () => 'counts'),
+    // It takes long to count, so a decision does not have it read again.
+    health: build.query({ query: () => ({ path: '/moderation/health' }) }),
     cases: pagedList(build, 'moderation', '/moderation/cases', 'kind', { grouped: true }),
     case: read(build, (id) => `cases/${id}`),
     caseGroup: read(build, (id) => `cases/${id}/group`),

@@ -13,6 +13,7 @@ export const useCaseCounts = (options) =>
 export const useCase = (id) => useRead(endpoints.case, id, { fresh: true });
 export const useCaseGroup = (id) => useRead(endpoints.caseGroup, id, { fresh: true });
 export const useCases = (kind, options) => useList(endpoints.cases, kind, options);
+export const useHealth = () => useRead(endpoints.health, undefined, { fresh: true });
 export const useDecisions = () => useList(endpoints.decisions);
 
 /** Tells the other moderators that this one has the case open, and gives the names of those who also have. */
