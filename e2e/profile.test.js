@@ -69,6 +69,11 @@ test('Acceptance check 2: set-up with one photo shows checking, then approved, a
   await tap(page, 'Continue');
 
   await tap(page, 'Start hidden', 'switch');
+  await fill(page, 'Emails', 'Boss <boss@example.org>');
+  await tap(page, 'Finish');
+  await seeAlert(page, 'You typed emails that are not on your list yet');
+  await tap(page, 'Add to the list');
+  await control(page, 'Remove Boss').waitFor();
   await checkScreen(page, 'setup-privacy');
   const { card, shown } = await ok(member.get('/deck?mode=dating'));
   assert.deepEqual([card, shown], [null, 0], 'no card is spent before the end');

@@ -1,52 +1,39 @@
-// The fixed lists, as id to label. The deck stores an id's position as a bit, so lists only grow at the end.
+// The fixed lists, as ids. Their labels are in the catalogues, under `profile`. The deck stores an id's
+// position as a bit, so lists only grow at the end.
 
-export const MODE_LABELS = { dating: 'Dating', friendship: 'Friendship' };
+export const MODES = ['dating', 'friendship'];
 
-export const GENDER_LABELS = { woman: 'Woman', man: 'Man', nonbinary: 'Nonbinary' };
+export const GENDERS = ['woman', 'man', 'nonbinary'];
 
-const DATING_INTENTIONS = {
-  long_term: 'Long-term relationship',
-  life_partner: 'Life partner',
-  casual: 'Something casual',
-  non_monogamy: 'Open or polyamorous',
-  still_deciding: 'Still deciding',
+export const INTENTIONS = {
+  dating: ['long_term', 'life_partner', 'casual', 'non_monogamy', 'still_deciding'],
+  friendship: [
+    'close_friends',
+    'activity_partner',
+    'organizing',
+    'new_in_town',
+    'good_conversation',
+  ],
 };
 
-const FRIENDSHIP_INTENTIONS = {
-  close_friends: 'Close friends',
-  activity_partner: 'Things to do together',
-  organizing: 'Organizing together',
-  new_in_town: 'New in town',
-  good_conversation: 'Good conversation',
-};
-
-export const INTENTION_LABELS = { ...DATING_INTENTIONS, ...FRIENDSHIP_INTENTIONS };
-
-export const LIFESTYLE_LABELS = {
-  vegan: 'Vegan',
-  vegetarian: 'Vegetarian',
-  sober: 'Sober',
-  non_smoker: 'Non-smoker',
-  has_kids: 'Has kids',
-  wants_kids: 'Wants kids',
-  childfree: 'Childfree',
-  pets: 'Pets',
-  outdoors: 'Outdoors',
-  sports: 'Sports',
-  books: 'Books',
-  music: 'Music',
-  arts: 'Arts',
-  cooking: 'Cooking',
-  volunteering: 'Volunteering',
-  spiritual: 'Spiritual',
-};
-
-/** Why a photo was rejected, as its owner reads it. */
-export const PHOTO_REJECTION_LABELS = {
-  explicit: 'Our automatic check found that this photo may be explicit.',
-  removed_before: 'This picture was removed by a moderator before.',
-  removed: 'A moderator removed this photo.',
-};
+export const LIFESTYLE = [
+  'vegan',
+  'vegetarian',
+  'sober',
+  'non_smoker',
+  'has_kids',
+  'wants_kids',
+  'childfree',
+  'pets',
+  'outdoors',
+  'sports',
+  'books',
+  'music',
+  'arts',
+  'cooking',
+  'volunteering',
+  'spiritual',
+];
 
 export const CAUSES = [
   'climate',
@@ -89,14 +76,6 @@ export const PROMPTS = [
   'teach',
   'lend',
 ];
-
-export const MODES = Object.keys(MODE_LABELS);
-export const GENDERS = Object.keys(GENDER_LABELS);
-export const INTENTIONS = {
-  dating: Object.keys(DATING_INTENTIONS),
-  friendship: Object.keys(FRIENDSHIP_INTENTIONS),
-};
-export const LIFESTYLE = Object.keys(LIFESTYLE_LABELS);
 
 export const intentionsIn = (mode, intentions) =>
   intentions.filter((id) => INTENTIONS[mode].includes(id));

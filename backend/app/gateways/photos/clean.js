@@ -11,8 +11,10 @@ const ACCEPTED = ['JPEG', 'PNG', 'WebP', 'AVIF'];
 const FULL = { side: LIMITS.photoSide, leastSide: 1000, quality: 78, budget: 195_000 };
 const THUMB = { side: 420, leastSide: 280, quality: 72, budget: 24_000 };
 
-// A plain JPEG or PNG is read a strip at a time. Any other picture is held whole while it is decoded.
+// A plain JPEG or PNG is read a strip at a time. Any other picture is held whole while it is decoded,
+// and so, nearly, is a PNG that is all width.
 const MOST_PIXELS_HELD = 51_000_000;
+const WIDEST_STRIP = { jpeg: Infinity, png: 20_000 };
 
 const JPEG_END = Buffer.of(0xff, 0xd9);
 
@@ -53,7 +55,7 @@ function checkSize({ width, height, format, isProgressive }) {
     if (width * height > most) throw new AppError('too_large', phrase(key, { most: most / 1e6 }));
   };
   refuseOver(LIMITS.photoPixels, 'photos.errors.tooLarge');
-  if (isProgressive || !['jpeg', 'png'].includes(format))
+  if (isProgressive || width > (WIDEST_STRIP[format] ?? 0))
     refuseOver(MOST_PIXELS_HELD, 'photos.errors.tooLargeForFormat');
 }
 

@@ -12,7 +12,7 @@ import {
   squareIn,
 } from './fingerprint.js';
 import { COARSEST_FIRST, KEY_BITS, REGIONS, hashesIn, wordOf } from './fingerprintKeys.js';
-import { spectraOf } from './spectrum.js';
+import { halved, spectraOf } from './spectrum.js';
 
 // A coarse look is a hash's first two words, which reach this far into its frequencies.
 const COARSE_FREQUENCIES = 9;
@@ -66,27 +66,40 @@ function squareGrids(shape) {
 
 const GRIDS = { middle: middleGrids, square: squareGrids };
 
-function coarseLook({ across, down, spectrum }, mirrored) {
+/** Where each of a look's bits is in its spectrum. */
+const PLACES = COARSEST_FIRST.slice(0, 2 * KEY_BITS).map(([x, y]) => y * COARSE_FREQUENCIES + x);
+
+function wordsOf(isSet) {
   const words = [0, 0];
-  for (let bit = 0; bit < 2 * KEY_BITS; bit++) {
-    const [x, y] = COARSEST_FIRST[bit];
-    // Mirroring a picture negates its odd frequencies across; the first one is 1.
-    const value = spectrum[y * COARSE_FREQUENCIES + x] * (mirrored && x % 2 === 0 ? -1 : 1);
-    if (value >= 0) words[Math.floor(bit / KEY_BITS)] |= 1 << (bit % KEY_BITS);
-  }
-  return { edges: [...(mirrored ? backwards(across) : across), ...down], words };
+  for (let bit = 0; bit < PLACES.length; bit++)
+    if (isSet(PLACES[bit])) words[Math.floor(bit / KEY_BITS)] |= 1 << (bit % KEY_BITS);
+  return words;
+}
+
+// Mirroring a picture negates its odd frequencies across; the first one is 1.
+const TURNED_BY_MIRROR = wordsOf((place) => (place % COARSE_FREQUENCIES) % 2 === 0);
+
+/** A look as it is, and mirrored. */
+function looksAt({ across, down, spectrum }) {
+  const words = wordsOf((place) => spectrum[place] >= 0);
+  return [
+    { edges: across.concat(down), words },
+    {
+      edges: backwards(across).concat(down),
+      words: words.map((word, at) => word ^ TURNED_BY_MIRROR[at]),
+    },
+  ];
 }
 
 /** Every mix of the key's bits that a small shift would most easily turn, as masks. */
 function doubtsIn(spectrum, count) {
-  const sizes = COARSEST_FIRST.slice(0, KEY_BITS).map(([x, y]) =>
-    Math.abs(spectrum[y * COARSE_FREQUENCIES + x]),
-  );
-  const masks = [0];
+  const sizes = PLACES.slice(0, KEY_BITS).map((place) => Math.abs(spectrum[place]));
+  let masks = [0];
   for (let turned = 0; turned < count; turned++) {
-    const bit = sizes.indexOf(Math.min(...sizes));
-    sizes[bit] = Infinity;
-    masks.push(...masks.map((mask) => mask | (1 << bit)));
+    let least = 0;
+    for (let bit = 1; bit < KEY_BITS; bit++) if (sizes[bit] < sizes[least]) least = bit;
+    sizes[least] = Infinity;
+    masks = masks.concat(masks.map((mask) => mask | (1 << least)));
   }
   return masks;
 }
@@ -94,11 +107,12 @@ function doubtsIn(spectrum, count) {
 /** For each region, the coarse `looks` at a picture, and the `keys` that its originals would have. */
 export function searchIn({ grey, shape }) {
   const search = { looks: {}, keys: {} };
+  const small = halved(grey);
   for (const [region, gridsFor] of Object.entries(GRIDS)) {
     const [looks, keys] = [[], new Set()];
     for (const [across, down, doubts] of gridsFor(shape)) {
-      for (const found of spectraOf(grey, across, down, COARSE_FREQUENCIES)) {
-        const both = [coarseLook(found, false), coarseLook(found, true)];
+      for (const found of spectraOf(small, across, down, COARSE_FREQUENCIES)) {
+        const both = looksAt(found);
         looks.push(...both);
         for (const mask of doubtsIn(found.spectrum, doubts))
           for (const { words } of both) keys.add(words[0] ^ mask);

@@ -60,6 +60,8 @@ test('a flat picture or a plain gradient has no fingerprint, and no key to match
   const gradient = sharp(Buffer.of(0, 255), { raw: { width: 1, height: 2, channels: 1 } })
     .resize(300, 400, { fit: 'fill' })
     .jpeg();
-  for (const picture of [await plainPicture(), await gradient.toBuffer()])
-    assert.deepEqual(await likeness.search(picture), { columns: columnsOf(null), keys: {} });
+  for (const picture of [await plainPicture(), await gradient.toBuffer()]) {
+    const { columns, keys } = await likeness.search(picture);
+    assert.deepEqual([columns, keys], [columnsOf(null), {}]);
+  }
 });

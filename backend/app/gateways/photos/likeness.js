@@ -1,6 +1,5 @@
 import { SECOND } from '@left-leaning-dating/rules';
 import { workerPool } from '../workerPool.js';
-import { fingerprintOf } from './fingerprint.js';
 import { columnsOf } from './fingerprintKeys.js';
 import { smallGreyOf } from './pixels.js';
 
@@ -13,9 +12,11 @@ const pool = workerPool({
   resourceLimits: { maxYoungGenerationSizeMb: 4, maxOldGenerationSizeMb: 128 },
 });
 
+const run = (name, picture, lists) => pool.run(() => ({ name, picture, lists }));
+
 export const likeness = {
   /** The columns that a photo's fingerprint is stored in. They are null for a flat picture. */
-  columns: async (jpeg) => columnsOf(fingerprintOf(await smallGreyOf(jpeg))),
+  columns: async (jpeg) => columnsOf(await run('fingerprint', await smallGreyOf(jpeg))),
 
   /**
    * Those `columns`; by region, the `keys` that the photo's originals would have; and `compare`,
@@ -23,11 +24,8 @@ export const likeness = {
    */
   async search(jpeg) {
     const picture = await smallGreyOf(jpeg);
-    const columns = columnsOf(fingerprintOf(picture));
-    if (!columns.fingerprint) return { columns, keys: {} };
-    const { keys, looks } = await pool.run(() => ({ name: 'search', picture }));
-    const searched = { grey: picture.grey, fingerprint: columns.fingerprint, looks };
-    const compare = (lists) => pool.run(() => ({ name: 'compare', picture: searched, lists }));
-    return { columns, keys, compare };
+    const { fingerprint, keys = {}, looks } = await run('search', picture);
+    const compare = (lists) => run('compare', { ...picture, fingerprint, looks }, lists);
+    return { columns: columnsOf(fingerprint), keys, compare };
   },
 };

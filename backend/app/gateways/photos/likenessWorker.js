@@ -1,8 +1,13 @@
 // The tasks of the pool in likeness.js.
 import { distancesFrom, searchIn } from './cropSearch.js';
+import { fingerprintOf } from './fingerprint.js';
 
 const TASKS = {
-  search: ({ picture }) => searchIn(picture),
+  fingerprint: ({ picture }) => fingerprintOf(picture),
+  search({ picture }) {
+    const fingerprint = fingerprintOf(picture);
+    return { fingerprint, ...(fingerprint && searchIn(picture)) };
+  },
   compare: ({ picture, lists }) => lists.map((others) => distancesFrom(picture, others)),
 };
 

@@ -5,34 +5,37 @@
 export const SIDE = 128;
 
 /** Each frequency's cosine, summed over each pixel. Past the picture's edge, its last pixel goes on. */
-function cosinesOver([from, to], frequencies) {
-  const inside = (pixel) => Math.min(SIDE - 1, Math.max(0, Math.floor(pixel)));
-  const first = inside(Math.min(from, to) * SIDE);
-  const length = inside(Math.max(from, to) * SIDE) - first + 1;
-  const edges = Float64Array.from({ length: length + 1 }, (_, at) => {
-    if (at === 0 || at === length) return Number(from < to === (at === length));
-    return ((first + at) / SIDE - from) / (to - from);
-  });
+function cosinesOver([from, to], frequencies, side) {
+  const inside = (pixel) => Math.min(side - 1, Math.max(0, Math.floor(pixel)));
+  const first = inside(Math.min(from, to) * side);
+  const length = inside(Math.max(from, to) * side) - first + 1;
   const weights = new Float64Array(frequencies * length);
-  for (let index = 0; index < frequencies; index++) {
-    const turn = Math.PI * (index + 1);
-    const scale = Math.sign(to - from) / turn;
-    for (let at = 0, before = Math.sin(turn * edges[0]); at < length; at++) {
-      const after = Math.sin(turn * edges[at + 1]);
-      weights[index * length + at] = (after - before) * scale;
-      before = after;
+  const before = new Float64Array(frequencies);
+  for (let edge = 0; edge <= length; edge++) {
+    // At either end of the span, every sine is 0.
+    const isEnd = edge === 0 || edge === length;
+    const angle = isEnd ? 0 : (Math.PI * ((first + edge) / side - from)) / (to - from);
+    // The sines of an angle's multiples follow from the two before, which is far faster than Math.sin.
+    const twiceCosine = 2 * Math.cos(angle);
+    for (let index = 0, last = 0, sine = Math.sin(angle); index < frequencies; index++) {
+      const scale = Math.sign(to - from) / (Math.PI * (index + 1));
+      if (edge) weights[index * length + edge - 1] = (sine - before[index]) * scale;
+      before[index] = sine;
+      sine = twiceCosine * sine - last;
+      last = before[index];
     }
   }
-  return { first, length, weights };
+  return { first, length, weights, side };
 }
 
 /** Transforms each row of `values` along one span, and turns the result on its side. */
-function transformRows(values, { first, length, weights }) {
-  const [rows, frequencies] = [values.length / SIDE, weights.length / length];
+function transformRows(values, { first, length, weights, side }) {
+  const [rows, frequencies] = [values.length / side, weights.length / length];
   const result = new Float64Array(frequencies * rows);
   for (let index = 0; index < frequencies; index++) {
     for (let row = 0; row < rows; row++) {
-      const [weightsAt, valuesAt] = [index * length, row * SIDE + first];
+      const weightsAt = index * length;
+      const valuesAt = row * side + first;
       let sum = 0;
       for (let at = 0; at < length; at++) sum += weights[weightsAt + at] * values[valuesAt + at];
       result[index * rows + row] = sum;
@@ -46,13 +49,23 @@ function transformRows(values, { first, length, weights }) {
  * A spectrum starts at frequency 1, and has a row for each frequency down.
  */
 export function spectraOf(grey, spansAcross, spansDown, frequencies) {
-  const cosinesDown = spansDown.map((down) => cosinesOver(down, frequencies));
+  const side = Math.sqrt(grey.length);
+  const cosinesDown = spansDown.map((down) => cosinesOver(down, frequencies, side));
   return spansAcross.flatMap((across) => {
-    const columns = transformRows(grey, cosinesOver(across, frequencies));
+    const columns = transformRows(grey, cosinesOver(across, frequencies, side));
     return spansDown.map((down, at) => ({
       across,
       down,
       spectrum: transformRows(columns, cosinesDown[at]),
     }));
+  });
+}
+
+/** The picture at half its side, which keeps the coarse frequencies and costs a quarter. */
+export function halved(grey) {
+  const half = SIDE / 2;
+  return Float64Array.from({ length: half * half }, (_, at) => {
+    const from = 2 * (Math.floor(at / half) * SIDE + (at % half));
+    return (grey[from] + grey[from + 1] + grey[from + SIDE] + grey[from + SIDE + 1]) / 4;
   });
 }

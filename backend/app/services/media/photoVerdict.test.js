@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { loadCatalogue, PHOTO_REJECTION_LABELS } from '@left-leaning-dating/rules';
+import { loadCatalogue } from '@left-leaning-dating/rules';
 import fc from 'fast-check';
 import { DEFAULT_THRESHOLDS, photoVerdict } from './photoVerdict.js';
 
-const { photoFlags } = await loadCatalogue('en');
+const { photoFlags, photos } = await loadCatalogue('en');
 
 const HARMLESS = {
   explicit: 0.01,
@@ -27,6 +27,7 @@ const EDGES = [
   [{ removedDistance: 40 }, 'held', 'near_removed'],
   [{ removedDistance: 32 }, 'held', 'near_removed'],
   [{ suspendedDistance: 0 }, 'held', 'suspended_account'],
+  [{ resembles: 'a photo' }, 'held', 'another_member'],
   [{ explicit: NaN }, 'held', 'check_failed'],
   [{ suggestive: undefined }, 'held', 'check_failed'],
   [{ explicit: 0.9 }, 'rejected', 'explicit'],
@@ -56,6 +57,7 @@ test('a higher score never softens a verdict, and every flag has its wording', (
     suggestive: score,
     youngestAge: fc.option(fc.nat(90)),
     qrCode: fc.boolean(),
+    resembles: fc.option(fc.constant('a photo')),
     removedDistance: fc.nat(256),
     suspendedDistance: fc.nat(256),
   });
@@ -70,7 +72,7 @@ test('a higher score never softens a verdict, and every flag has its wording', (
     assert.ok(severity(photoVerdict(worse)) >= severity(verdict));
     assert.equal(verdict.flags.length === 0, verdict.outcome === 'approved');
     assert.ok(verdict.flags.every((flag) => flag in photoFlags));
-    if (verdict.outcome === 'rejected') assert.ok(verdict.flags[0] in PHOTO_REJECTION_LABELS);
+    if (verdict.outcome === 'rejected') assert.ok(verdict.flags[0] in photos.rejected.reasons);
   });
   fc.assert(property, { seed: 1, numRuns: 500 });
 });

@@ -1,4 +1,4 @@
-import { DEFAULT_DAILY_LIMIT } from '@left-leaning-dating/rules';
+import { DEFAULT_DAILY_LIMIT, phrase } from '@left-leaning-dating/rules';
 import { invalid } from '../../errors.js';
 import * as profiles from '../../models/profiles.js';
 import * as users from '../../models/users.js';
@@ -28,9 +28,9 @@ export async function ownCard(ctx, memberId, mode) {
   return cardOf(ctx, memberId, mode);
 }
 
-function checkStates(ctx, field, states) {
-  const unknown = states.find((state) => !stateCodes(ctx.config.region).includes(state));
-  if (unknown) throw invalid({ [field]: `${unknown} is not in the list of states.` });
+function checkState(ctx, code) {
+  if (!stateCodes(ctx.config.region).includes(code))
+    throw invalid({ state: phrase('filters.errors.unknownState', { code }) });
 }
 
 const changeProfile = (ctx, memberId, change) =>
@@ -40,16 +40,16 @@ const changeProfile = (ctx, memberId, change) =>
     return ownProfile(ctx, memberId);
   });
 
-async function updateFields({ db, clock }, memberId, fields) {
+async function rename({ db, clock }, memberId, name) {
   // A name that is already theirs, such as the stand-in for a removed one, holds up no other change.
-  if (
-    fields.displayName &&
-    isReservedName(fields.displayName) &&
-    fields.displayName !== (await profiles.find(db, memberId))?.displayName
-  )
+  if (isReservedName(name) && name !== (await profiles.find(db, memberId))?.displayName)
     throw invalid({ displayName: 'profile.errors.reservedName' });
-  if (fields.displayName) await profiles.noteRename(db, memberId, fields.displayName, clock.now());
-  return profiles.update(db, memberId, fields);
+  await profiles.noteRename(db, memberId, name, clock.now());
+}
+
+async function updateFields(ctx, memberId, fields) {
+  if (fields.displayName) await rename(ctx, memberId, fields.displayName);
+  return profiles.update(ctx.db, memberId, fields);
 }
 
 function withBlanksAsNull(fields) {
@@ -58,7 +58,7 @@ function withBlanksAsNull(fields) {
 }
 
 export function saveProfile(ctx, memberId, form) {
-  checkStates(ctx, 'state', [form.state]);
+  checkState(ctx, form.state);
   const fields = withBlanksAsNull({ genderLabel: null, ...form });
   return changeProfile(ctx, memberId, async (ctx) => {
     if (!(await updateFields(ctx, memberId, fields))) {
@@ -68,7 +68,7 @@ export function saveProfile(ctx, memberId, form) {
 }
 
 export function editProfile(ctx, memberId, { timeZone, ...fields }) {
-  if (fields.state) checkStates(ctx, 'state', [fields.state]);
+  if (fields.state) checkState(ctx, fields.state);
   return changeProfile(ctx, memberId, async (ctx) => {
     await requireProfile(ctx, memberId);
     if (timeZone) await users.update(ctx.db, memberId, { timeZone });

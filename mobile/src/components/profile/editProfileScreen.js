@@ -65,16 +65,17 @@ export default function EditProfileScreen({ account, navigation }) {
     else if (!navigation.isFocused()) showToast(failure, { tone: 'danger' });
   }
 
+  // A photo whose answer was lost may have arrived since, and one that failed may have been discarded.
+  const stillFailing = (unsavedMedia || voice.problem) && failure;
+  const trouble =
+    (undecided && voice.undecided && t('voice.decideFirst')) || formTrouble(form) || stillFailing;
+
   return (
     <Screen
       title={t('profile.edit.title')}
       footer={
         <>
-          <ErrorText>
-            {(undecided && voice.undecided && t('voice.decideFirst')) ||
-              formTrouble(form) ||
-              failure}
-          </ErrorText>
+          <ErrorText>{trouble}</ErrorText>
           <Button label={t('common.save')} busy={saving} onPress={save} />
         </>
       }

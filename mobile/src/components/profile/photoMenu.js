@@ -5,7 +5,7 @@ import { ListRow } from '../common/listRow';
 import { Overlay } from '../common/overlay';
 import { Question, SheetFrame } from '../common/sheet';
 import { PhotoCropper } from './photoCropper';
-import { mainTile, tileState } from './photoState';
+import { mainTile, tileState, wholePicture } from './photoState';
 
 function Choices({ tile, edits, onFace, onClose }) {
   const { tiles } = edits;
@@ -80,11 +80,7 @@ export function PhotoMenu({ tile, edits, onClose }) {
   return (
     <Overlay label={title} onClose={face === 'crop' ? () => cropTo(null) : onClose}>
       {face === 'crop' ? (
-        <PhotoCropper
-          key={tile.key}
-          uri={(tile.whole ?? tile.file)?.uri ?? tile.photo.url}
-          onDone={cropTo}
-        />
+        <PhotoCropper key={tile.key} uri={wholePicture(tile)} onDone={cropTo} />
       ) : (
         <SheetFrame title={title} onClose={onClose}>
           <Face tile={tile} edits={edits} onFace={setFace} onClose={onClose} />

@@ -23,3 +23,6 @@ export const mainPhoto = (photos) => photos.find((photo) => photo.status === 'ap
 /** The tile that will lead it, once new photos have passed their check. */
 export const mainTile = (tiles) =>
   tiles.find((tile) => !['held', 'rejected', 'notSent'].includes(tileState(tile)));
+
+/** The address of a tile's picture as it was before any crop, which is what a new crop starts from. */
+export const wholePicture = ({ whole, file, photo }) => whole ?? file?.uri ?? photo.url;

@@ -1,10 +1,11 @@
 // What set-up asks before the member is shown to anyone.
 import { t } from '../../language';
-import { useConfig, useMailPreview } from '../../store';
+import { useConfig, useHideFrom, useMailPreview } from '../../store';
 import { AppText } from '../common/appText';
 import { AgeFilter } from '../common/filters/ageFilter';
 import { GendersFilter } from '../common/filters/gendersFilter';
 import { StatesFilter } from '../common/filters/statesFilter';
+import { HideFromList } from '../common/hideFromList';
 import { MailChoice } from '../common/mailChoice';
 import { Panel } from '../common/panel';
 import { SwitchRow } from '../common/switchRow';
@@ -23,8 +24,9 @@ export function DeckChoices(choice) {
   );
 }
 
-export function PrivacyChoices({ choices, onChange }) {
+export function PrivacyChoices({ choices, onChange, onUnsaved }) {
   const preview = useMailPreview();
+  const hideFrom = useHideFrom();
   return (
     <>
       <AppText tone="soft">{t('setup.privacy.text')}</AppText>
@@ -38,6 +40,9 @@ export function PrivacyChoices({ choices, onChange }) {
         <AppText variant="label" tone="soft">
           {t('profile.hidden.meaning')}
         </AppText>
+      </Panel>
+      <Panel title={t('hideFrom.title')}>
+        <HideFromList {...hideFrom} onUnsaved={onUnsaved} />
       </Panel>
       <Panel>
         <MailChoice

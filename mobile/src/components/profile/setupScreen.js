@@ -1,15 +1,11 @@
 import { OPEN_FILTERS } from '@left-leaning-dating/rules';
 import { profileForm } from '@left-leaning-dating/rules/schemas';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
 import { t } from '../../language';
-import { signOut, usePreference } from '../../store';
+import { usePreference } from '../../store';
 import { Button } from '../common/button';
 import { ErrorText } from '../common/field';
-import { IconButton } from '../common/iconButton';
-import { ListRow } from '../common/listRow';
 import { Screen } from '../common/screen';
-import { Sheet } from '../common/sheet';
 import { useForm } from '../common/useForm';
 import { useFinishSetup } from './hooks/useFinishSetup';
 import { usePhotoEdits } from './hooks/usePhotoEdits';
@@ -17,6 +13,7 @@ import { useVoiceEdits } from './hooks/useVoiceEdits';
 import { PhotoGrid } from './photoGrid';
 import { AboutFields, CardFields, WishFields } from './profileFields';
 import { BLANK_PROFILE, formTrouble } from './profileValues';
+import { AccountMenu } from './setupAccountMenu';
 import { DeckChoices, PrivacyChoices } from './setupChoices';
 import { StepBand } from './stepBand';
 import { VoicePanel } from './voicePanel';
@@ -34,44 +31,12 @@ const STEPS = Object.keys(FIELDS);
 
 const FIRST_CHOICES = { filters: {}, hidden: false, mail: true };
 
-function AccountMenu({ navigation }) {
-  const dispatch = useDispatch();
-  const [open, setOpen] = useState(false);
-  function openDeletion() {
-    setOpen(false);
-    navigation.navigate('DeleteAccount');
-  }
-  return (
-    <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        label={t('setup.account.options')}
-        onPress={() => setOpen(true)}
-      />
-      <Sheet visible={open} title={t('setup.account.title')} onClose={() => setOpen(false)}>
-        <ListRow
-          icon="log-out-outline"
-          title={t('setup.account.signOut')}
-          text={t('setup.account.signOutHint')}
-          right={null}
-          onPress={() => dispatch(signOut())}
-        />
-        <ListRow
-          danger
-          icon="trash-outline"
-          title={t('setup.account.delete')}
-          onPress={openDeletion}
-        />
-      </Sheet>
-    </>
-  );
-}
-
 export default function SetupScreen({ account, navigation }) {
   const [draft, setDraft] = usePreference('setupDraft');
   const [choices, setChoices] = usePreference('setupChoices', FIRST_CHOICES);
   const [step, setStep] = usePreference('setupAt', STEPS[0]);
   const [{ stopped, busy, failure }, setAttempt] = useState({});
+  const [emailsTyped, setEmailsTyped] = useState(false);
   const photos = usePhotoEdits(account.photos, { atOnce: true });
   const voice = useVoiceEdits(account.voice, { atOnce: true });
   const finish = useFinishSetup();
@@ -96,6 +61,8 @@ export default function SetupScreen({ account, navigation }) {
   const missing =
     (voice.undecided && t('voice.decideFirst')) || (!hasPhoto && t('setup.needsPhoto'));
 
+  const heldBy = { photos: missing, privacy: emailsTyped && t('hideFrom.unsaved') }[step];
+
   function goTo(next) {
     // The microphone must not stay on out of sight.
     voice.stop();
@@ -104,13 +71,18 @@ export default function SetupScreen({ account, navigation }) {
   }
 
   async function leavePhotos() {
-    if (missing) return setAttempt({ stopped: true });
     setAttempt({ busy: true });
     const error = (await photos.save()).error ?? (await voice.save()).error;
     return error ? setAttempt({ failure: error.message }) : goTo(STEPS[at + 1]);
   }
 
+  function goBack() {
+    if (emailsTyped) setAttempt({ stopped: true });
+    else if (!busy && !form.busy) goTo(STEPS[at - 1]);
+  }
+
   function proceed() {
+    if (heldBy) return setAttempt({ stopped: true });
     if (step === 'photos') return leavePhotos();
     if (!last) return form.check(FIELDS[step]) && goTo(STEPS[at + 1]);
     // A photo may have been rejected since its step, and a draft may be older than a rule.
@@ -126,13 +98,11 @@ export default function SetupScreen({ account, navigation }) {
       key={step}
       title={t('setup.title')}
       back={at > 0}
-      onBack={at > 0 ? () => busy || form.busy || goTo(STEPS[at - 1]) : undefined}
+      onBack={at > 0 ? goBack : undefined}
       actions={<AccountMenu navigation={navigation} />}
       footer={
         <>
-          <ErrorText>
-            {formTrouble(form) || (stopped && step === 'photos' && missing) || failure}
-          </ErrorText>
+          <ErrorText>{formTrouble(form) || (stopped && heldBy) || failure}</ErrorText>
           <Button
             label={t(last ? 'setup.finish' : 'common.continue')}
             busy={busy || form.busy}
@@ -155,7 +125,9 @@ export default function SetupScreen({ account, navigation }) {
       {step === 'card' && <CardFields form={form} />}
       {step === 'photos' && <PhotoGrid photos={account.photos} edits={photos} />}
       {step === 'photos' && <VoicePanel voice={voice} />}
-      {step === 'privacy' && <PrivacyChoices choices={choices} onChange={choose} />}
+      {step === 'privacy' && (
+        <PrivacyChoices choices={choices} onChange={choose} onUnsaved={setEmailsTyped} />
+      )}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { newId } from '../../../gateways/ids';
 import { choosePhotos, reencodePhoto } from '../../../gateways/photos';
 import { localError, t } from '../../../language';
 import { inOrder, keyOf, savePhotos } from '../../../store';
-import { fitsTheCard } from '../photoState';
+import { fitsTheCard, wholePicture } from '../photoState';
 import { useLatest } from './useLatest';
 
 const NO_EDITS = { added: [], removed: [], order: null };
@@ -94,25 +94,21 @@ export function usePhotoEdits(photos, { atOnce = false } = {}) {
   }
 
   /** The part takes the tile's place as a new photo. Without one, the picture stays as it is. */
-  const crop = (tile, part) => {
+  async function crop(tile, part) {
     const source = tile.source ?? { uri: tile.photo.url };
-    return (part ? prepared(source, part) : Promise.resolve()).then((file) => {
-      if (!file) {
-        update(tile.key, { uncropped: false });
-        return atOnce && void save();
-      }
-      const key = newId();
-      return edit((now) => {
-        const { added, removed } = without(tile.key, now);
-        const order = keys.map((other) => (other === tile.key ? key : other));
-        return {
-          added: [...added, { key, source, file, whole: tile.whole ?? tile.file }],
-          removed,
-          order,
-        };
-      });
+    const file = part && (await prepared(source, part));
+    if (!file) {
+      update(tile.key, { uncropped: false });
+      if (atOnce) save();
+      return;
+    }
+    const cropped = { key: newId(), source, file, whole: wholePicture(tile) };
+    edit((now) => {
+      const { added, removed } = without(tile.key, now);
+      const order = keys.map((key) => (key === tile.key ? cropped.key : key));
+      return { added: [...added, cropped], removed, order };
     });
-  };
+  }
 
   function move(key, place) {
     const order = keys.filter((other) => other !== key);
