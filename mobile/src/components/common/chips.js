@@ -5,9 +5,6 @@ import { Labelled } from './field';
 import { Icon } from './icon';
 import { Tappable } from './tappable';
 
-export const optionsOf = (labels, ids = Object.keys(labels)) =>
-  ids.map((value) => ({ value, label: labels[value] }));
-
 /** Choose many (`value` is an array) or, with `single`, one. */
 export function Chips({ options, value, onChange, single, ...labelling }) {
   const styles = useStyles();
