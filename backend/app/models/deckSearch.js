@@ -66,9 +66,10 @@ const overEach = (ranges, select) => sql.join(ranges.map(select), sql` union all
 /**
  * The first in order of the eligible people in `ranges` who do not like the viewer: by tier, then the one
  * who has gone longest unshown. With `passers`, failing that, the first of those who passed the viewer.
- * Those who fit are put in order first, so the look-ups stop at the first who passes them.
+ * Nobody, where fewer than `least` fit. Those who fit are put in order first,
+ * so the look-ups stop at the first who passes them.
  */
-export async function firstStranger(db, viewer, ranges, { passers }) {
+export async function firstStranger(db, viewer, ranges, { passers, least = 0 }) {
   const fitting = (range) => sql`select c.user_id, ${TIER} as tier
     from ${viewerRow(viewer)} cross join deck_rows c where ${within(db, viewer.mode, range)} and ${FITS}`;
   const first = (verdict) => sql`(select user_id from queue c
@@ -80,7 +81,8 @@ export async function firstStranger(db, viewer, ranges, { passers }) {
         coalesce((select shown_at from showings where user_id = c.user_id and mode = ${viewer.mode}), 0),
         random()
     )
-    select coalesce(${first('')}, ${passers ? sql`${first('pass')},` : NOTHING} null) as person_id`;
+    select case when (select count(*) from queue) >= ${sql.lit(least)}
+      then coalesce(${first('')}, ${passers ? sql`${first('pass')},` : NOTHING} null) end as person_id`;
   return personId && { personId, liker: 0 };
 }
 

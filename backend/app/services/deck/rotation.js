@@ -11,6 +11,9 @@ import { byTraits, daysBack, sidesOf } from './ranges.js';
 const FIRST_BAND_ROWS = 150;
 const BAND_GROWTH = 6;
 
+// Someone with few rivals near their turn would otherwise win every band that held them.
+const LEAST_IN_BAND = 5;
+
 // Covers changes whose transaction was still open, or whose node's clock is behind, when a deck ran dry.
 const DRY_OVERLAP = 30 * SECOND;
 
@@ -46,7 +49,9 @@ async function search(ctx, viewer, dryAt) {
   for (const { range, cost } of steps(census, sides, viewer.now)) {
     spent += cost;
     if (spent > everyone.cost / 3) break;
-    const found = await firstStranger(ctx.db, viewer, [range], { passers: false });
+    const found = await firstStranger(ctx.db, viewer, [range], {
+      least: range.turns && LEAST_IN_BAND,
+    });
     if (found) return found;
     await read(cost);
   }
