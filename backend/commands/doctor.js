@@ -5,12 +5,12 @@ import { SetupError } from '../app/errors.js';
 import { openDatabase } from '../app/gateways/database/index.js';
 import { pendingMigrations } from '../app/gateways/database/migrate.js';
 import { verifySmtp } from '../app/gateways/mail.js';
-import * as installation from '../app/models/installation.js';
 import { randomId } from '../app/services/common/ids.js';
 import { checkRegion } from '../app/services/operator/operator.js';
 import { checkSecret } from '../app/services/operator/secret.js';
 import { databaseTrouble, openFiles } from '../app/wiring.js';
 import { needSqlite } from './needs.js';
+import { lastBackup } from './storage.js';
 
 const OLDEST_BACKUP = 2 * DAY;
 
@@ -88,9 +88,9 @@ async function backup(config) {
   const advice = config.databaseUrl
     ? 'Run pg_dump daily, followed by the note-backup command.'
     : 'Run the backup command daily.';
-  const last = await inDatabase(config, (db) => installation.find(db, 'backup')).catch(() => null);
+  const last = await lastBackup(config);
   if (!last) fix(`None is recorded. ${advice}`);
-  const age = Date.now() - Number(last.value);
+  const age = Date.now() - last;
   const found = `The last was ${Math.floor(age / HOUR)} h ago.`;
   return age > OLDEST_BACKUP ? fix(`${found} ${advice}`) : found;
 }

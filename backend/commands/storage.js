@@ -7,7 +7,6 @@ import { SetupError } from '../app/errors.js';
 import { openDatabase } from '../app/gateways/database/index.js';
 import { migrate as migrateSchema } from '../app/gateways/database/migrate.js';
 import { folderFiles } from '../app/gateways/files/folder.js';
-import * as installation from '../app/models/installation.js';
 import * as secrets from '../app/services/operator/secret.js';
 import { openFiles, openMigrated } from '../app/wiring.js';
 import { copyFiles, filesOf } from './files.js';
@@ -62,12 +61,16 @@ export const changeSecret = (config) =>
     return `The database now goes with this SERVER_SECRET. Accounts carried over: ${accounts}.`;
   });
 
-/** For the doctor command to read. */
-export const noteBackup = (config) =>
-  using(openDatabase(config), async (db) => {
-    await installation.set(db, 'backup', String(Date.now()));
-    return 'Noted.';
-  });
+const BACKUP_NOTE = 'last-backup';
+
+export const noteBackup = explained('note', async ({ dataDir }) => {
+  await folderFiles(dataDir).put(BACKUP_NOTE, new Date().toISOString());
+  return 'Noted.';
+});
+
+/** The time of the last backup that was made or noted from this data folder, or NaN. */
+export const lastBackup = async ({ dataDir }) =>
+  Date.parse(await folderFiles(dataDir).get(BACKUP_NOTE));
 
 export const backUp = explained('backup', async (config, folder) => {
   if (config.databaseUrl) {

@@ -195,3 +195,20 @@ test('a reminder tags the conversation, and a reply takes the tag away', async (
   await screen.findByText('You: Sorry!');
   expect(screen.queryByText('Waiting for your reply')).toBeNull();
 });
+
+test("a report made from a match's card carries their messages", async () => {
+  const { ben } = await openConversation(world, 'Something cruel');
+  await tap('Ben, view profile');
+  await tap('Report or block Ben');
+  await tap(/^Report Ben/);
+  await tap('Harassment or hate', 'radio');
+  await tap('Send report');
+  await screen.findByText('Report sent');
+
+  const moderator = await world.member();
+  await world.promote(moderator);
+  const { items } = (await moderator.get('/moderation/cases')).body;
+  const { id } = items.find(({ targetUserId }) => targetUserId === ben.id);
+  const [report] = (await moderator.get(`/moderation/cases/${id}`)).body.reports;
+  expect(report.messages.map(({ text }) => text)).toEqual(['Something cruel']);
+});

@@ -7,7 +7,7 @@ import { Avatar } from '../common/avatar';
 import { Tappable } from '../common/tappable';
 
 /** Who the conversation is with. It opens their card for as long as the match is open. */
-export function ConversationHeading({ match: { person, mode, state } }) {
+export function ConversationHeading({ match: { id, person, mode, state } }) {
   const navigation = useNavigation();
   const closed = state === 'closed';
   const content = (
@@ -30,7 +30,7 @@ export function ConversationHeading({ match: { person, mode, state } }) {
   return (
     <Tappable
       aria-label={t('chats.viewProfileOf', { name: person.displayName })}
-      onPress={() => navigation.navigate('Person', { id: person.id, mode })}
+      onPress={() => navigation.navigate('Person', { id: person.id, mode, matchId: id })}
       style={styles.heading}
     >
       {content}

@@ -11,11 +11,11 @@ import { QueryView, StateView } from '../common/stateView';
 
 /** One person's whole card: from Likes, where it can be decided, or from a conversation. */
 export default function PersonScreen({ navigation, route }) {
-  const { id, mode, canDecide } = route.params;
+  const { id, mode, matchId, canDecide } = route.params;
   const query = usePerson({ id, mode });
   const card = useDrawableCard(query.data);
   const { swipe, isFirst } = useSwipes(mode);
-  const onFlag = () => navigation.navigate('Safety', flagParams(card));
+  const onFlag = () => navigation.navigate('Safety', flagParams(card, matchId));
 
   async function decide(action) {
     const result = await swipe(card, action);

@@ -59,7 +59,7 @@ function BlockOffer({ person, onBlocked, ...question }) {
 
 /** The one sheet for reporting and blocking, from a card, a conversation or a room. */
 export default function SafetyScreen({ navigation, route }) {
-  const { person, context, refId = null, start = 'menu', blocked } = route.params;
+  const { person, context, refId = null, start = 'menu', blocked, overCard } = route.params;
   const [step, setStep] = useState(start);
   const name = person.displayName;
   const isStaff = useAccount().data?.role === 'moderator' && context === 'room';
@@ -77,7 +77,7 @@ export default function SafetyScreen({ navigation, route }) {
   // An answer can arrive after the sheet was closed by hand.
   const onClose = () => navigation.isFocused() && navigation.goBack();
   // A blocked person's card is gone, and so is any screen that was showing it.
-  const onBlocked = context === 'card' ? () => navigation.popTo('Tabs') : onClose;
+  const onBlocked = overCard ? () => navigation.popTo('Tabs') : onClose;
   const offer = { person, onBlocked, onClose };
 
   return (

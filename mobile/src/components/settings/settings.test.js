@@ -14,6 +14,7 @@ const world = serverForFile();
 test('settings save, unblock, open the ideas site, share the export and delete the account', async () => {
   const member = await world.member();
   const other = await world.member({ displayName: 'Pat' });
+  await world.like(other, member);
   await member.post('/blocks', { userId: other.id });
   const phone = await openApp(world, member);
   await tap(/^You/, /button|tab/);

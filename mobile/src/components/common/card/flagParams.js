@@ -1,6 +1,7 @@
-/** The parameters of the Safety route, for a report made from a card. */
-export const flagParams = ({ id, displayName }) => ({
+/** The parameters of the Safety route, over a card. A report on a match's card carries their conversation. */
+export const flagParams = ({ id, displayName }, matchId = null) => ({
   person: { id, displayName },
-  context: 'card',
-  refId: null,
+  context: matchId ? 'conversation' : 'card',
+  refId: matchId,
+  overCard: true,
 });
