@@ -1,8 +1,8 @@
+import { CM_IN_AN_INCH } from '@left-leaning-dating/rules';
 // Dates, numbers and measures as this reader writes them.
 import { reader, t } from './current';
 
 const KM_A_MILE = 1.609344;
-const CM_AN_INCH = 2.54;
 
 const DATE_STYLES = {
   long: { year: 'numeric', month: 'long', day: 'numeric' },
@@ -76,6 +76,6 @@ export const formatDistance = (km) =>
 
 export function formatHeight(cm) {
   if (!usesFeet()) return t('units.centimetres', { cm });
-  const inches = Math.round(cm / CM_AN_INCH);
+  const inches = Math.round(cm / CM_IN_AN_INCH);
   return t('units.feet', { feet: Math.floor(inches / 12), inches: inches % 12 });
 }

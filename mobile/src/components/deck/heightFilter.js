@@ -1,12 +1,10 @@
-import { LIMITS } from '@left-leaning-dating/rules';
+import { CM_IN_AN_INCH, LIMITS } from '@left-leaning-dating/rules';
 import { formatHeight, t, usesFeet } from '../../language';
 import { RangeFilter } from '../common/filters/rangeFilter';
 
-const CM_PER_INCH = 2.54;
-
 /** The sliders move in the reader's unit, so that every step reads differently. Their ends mean no limit. */
 export function HeightFilter({ filters, errors, onChange }) {
-  const unit = usesFeet() ? CM_PER_INCH : 1;
+  const unit = usesFeet() ? CM_IN_AN_INCH : 1;
   const toSteps = (cm) => Math.round(cm / unit);
   const [min, max] = [LIMITS.heightMin, LIMITS.heightMax].map(toSteps);
   const low = toSteps(filters.heightMin ?? LIMITS.heightMin);
