@@ -52,7 +52,8 @@ test('a match waits for the tabs, one at a time, and the pause says for how long
   const page = await open(viewer, { prepare });
   await see(page, 'You and Ada like each other');
   await world.match(viewer, people[1]);
-  await see(page, 'You and Bea like each other');
+  await page.locator('[aria-label="Chats, 2 waiting"]').waitFor({ state: 'attached' });
+  await see(page, 'You and Ada like each other');
   await page
     .getByRole('button', { name: /^Start with/ })
     .first()
@@ -68,7 +69,7 @@ test('a match waits for the tabs, one at a time, and the pause says for how long
   await tap(page, 'Back');
   await see(page, 'You and Cleo like each other');
   await control(page, 'Later').dblclick({ delay: 100 });
-  await see(page, 'You and Ada like each other');
+  await see(page, 'You and Bea like each other');
   await tap(page, 'Later');
 
   await see(page, 'Waiting for 2 days');

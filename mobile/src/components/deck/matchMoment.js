@@ -6,7 +6,14 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { useDispatch } from 'react-redux';
 import { haptics } from '../../gateways/haptics';
 import { t } from '../../language';
-import { hideBanner, markRead, useAccount, useOpeners, useUnseenMatch } from '../../store';
+import {
+  hideBanner,
+  markRead,
+  useAccount,
+  useMatchList,
+  useOpeners,
+  useUnseenMatch,
+} from '../../store';
 import { radius, shadow, space, themedStyles } from '../../theme';
 import { useAnnounce } from '../common/announce';
 import { AppText } from '../common/appText';
@@ -80,11 +87,14 @@ function Moment({ match }) {
  * the member may be typing or in the middle of something, and the banner tells them.
  */
 export default function MatchMoment({ paused = false }) {
-  const match = useUnseenMatch();
+  const [shownId, setShownId] = useState(null);
+  // A newer match must not take the place of the one that is being read.
+  const shown = useMatchList().items.find(({ id }) => id === shownId);
+  const next = useUnseenMatch();
+  const match = shown && !shown.seen && shown.state !== 'closed' ? shown : next;
   const away = useIsStacked() || paused;
   const overlaid = useIsOverlaid();
   // Once it is up, the overlay is its own.
-  const [shownId, setShownId] = useState(null);
   const dueId = match && !away && (!overlaid || shownId === match.id) ? match.id : null;
   if (dueId !== shownId) setShownId(dueId);
   return dueId && <Moment key={dueId} match={match} />;
