@@ -9,10 +9,10 @@ let first = null;
 export function isSecondTap(event, { repeats } = {}) {
   const { pageX: x, pageY: y, pointerType, detail } = event?.nativeEvent ?? {};
   const at = performance.now();
-  const soonAndNear =
-    first && at - first.at < WITHIN_MS && Math.hypot(x - first.x, y - first.y) < WITHIN_POINTS;
-  // The system counts a mouse's clicks itself, by its user's own setting.
-  if (soonAndNear && (pointerType === 'mouse' ? detail > 1 : detail !== 0)) return true;
+  const near = first && Math.hypot(x - first.x, y - first.y) < WITHIN_POINTS;
+  // The system counts a mouse's clicks itself, by its user's own setting, however late they are handled.
+  if (near && (pointerType === 'mouse' ? detail > 1 : detail !== 0 && at - first.at < WITHIN_MS))
+    return true;
   first = repeats ? null : { x, y, at };
   return false;
 }
