@@ -242,6 +242,8 @@ for (const { engine, skip } of ENGINES) {
       async (t) => {
         const world = await startWorld({ engine, now: history.now, frozen: true, limits: UNPACED });
         t.after(world.stop);
+        // The jobs of the start must end before the clock goes back, or they would clear its codes.
+        await world.runJobs();
         const seen = await play(world, history);
         assert.deepEqual([...seen].sort(), [
           'card',

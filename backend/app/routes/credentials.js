@@ -51,7 +51,7 @@ export function credentialRoutes(route, ctx) {
     'POST /account/email/verify',
     {
       summary: 'Change the email: at once, or without currentCode in seven days',
-      stores: { cap: 'codesAnHour' },
+      stores: { cap: 'guessesInTenMinutes' },
       body: z.object({ email, code, currentCode: z.nullish(code), clientId: clientId.optional() }),
       gives: outcome,
     },

@@ -32,7 +32,9 @@ export const countMail = (ctx, email, asker) =>
   });
 
 export async function countGuess(ctx, email, asker) {
-  const caps = { shares: { guessesADay: email }, whole: 'emailGuessesADay' };
+  // The first bounds the counters that guesses at ever new emails would make.
+  const shares = { guessesInTenMinutes: 'any email', guessesADay: email };
+  const caps = { shares, whole: 'emailGuessesADay' };
   const uncount = await count(ctx, email, asker, caps);
   if (uncount) return uncount;
   // With no time to wait, which would tell when someone else began.
