@@ -14,8 +14,8 @@ import { publish } from '../common/events.js';
 import { transact } from '../common/transactions.js';
 import { admitPost, inForce, isClosedTo, requireOpenTo } from './roomRules.js';
 
-// No two of these look alike.
-const TAG_SIGNS = 'ACDEFHJKMNPRTWXY34679';
+// No two of these look alike, and without vowels they spell no insult.
+const TAG_SIGNS = 'CDFHJMNPRTWX234679';
 
 /** Tells apart two people with one name. It cannot be chosen, and is another in every room. */
 function tagOf(ctx, { roomId, senderId }) {

@@ -10,6 +10,7 @@ import { AppText } from '../common/appText';
 import { BarButton } from '../common/barButton';
 import { ChatView } from '../common/chat/chatView';
 import { ErrorText } from '../common/field';
+import { IconButton } from '../common/iconButton';
 import { Notice } from '../common/notice';
 import { Screen } from '../common/screen';
 import { Confirm } from '../common/sheet';
@@ -34,7 +35,7 @@ function Doorway({ room }) {
   return (
     <Screen title={room.theme}>
       <StateView
-        icon="people-outline"
+        icon={room.closedToYou ? 'lock-closed-outline' : 'people-outline'}
         title={t('rooms.members', { count: room.memberCount })}
         text={room.description}
         action={room.closedToYou ? undefined : { label: t('rooms.join'), busy, onPress: run }}
@@ -48,12 +49,14 @@ function Doorway({ room }) {
   );
 }
 
-function LeaveButton({ room }) {
+/** `asIcon` leaves the title its space where the bar has another button. */
+function LeaveButton({ room, asIcon }) {
   const [asking, setAsking] = useState(false);
   const { run, ...progress } = useChange(leaveRoom, room);
+  const button = { label: t('rooms.leave.button'), onPress: () => setAsking(true) };
   return (
     <>
-      <BarButton label={t('rooms.leave.button')} onPress={() => setAsking(true)} />
+      {asIcon ? <IconButton icon="exit-outline" {...button} /> : <BarButton {...button} />}
       <Confirm
         visible={asking}
         title={t('rooms.leave.title')}
@@ -83,7 +86,7 @@ function RoomChat({ room }) {
   const actions = (
     <>
       {isStaff && <CalmButton room={room} />}
-      <LeaveButton room={room} />
+      <LeaveButton room={room} asIcon={isStaff} />
     </>
   );
   const closed = (
