@@ -43,6 +43,8 @@ async function pay({ budget }, request, reply, cost) {
   await budget.inTurn(networkOf(request), cost, () => {});
 }
 
+const isPage = (shape) => Boolean(shape?.shape?.next);
+
 const OK = { ok: true };
 
 /**
@@ -76,7 +78,7 @@ export const routesOn =
       method,
       url,
       exposeHeadRoute: head,
-      config: { access, cost, stores, rateLimit },
+      config: { access, cost: cost ?? (isPage(gives) ? 'page' : undefined), stores, rateLimit },
       schema: {
         summary,
         security: access === 'visitor' ? [] : [{ token: [] }],

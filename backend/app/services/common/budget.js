@@ -7,7 +7,7 @@ import { randomId } from './ids.js';
 import { rateLimited } from './rateLimits.js';
 
 /** In points, of which a member has `requestsAMinute`. One is about half a millisecond of the server. */
-export const COSTS = { file: 0.2, read: 1, write: 3, search: 10, heavy: 50, bulk: 300 };
+export const COSTS = { file: 0.2, read: 1, write: 3, page: 4, search: 10, heavy: 50, bulk: 300 };
 
 const AT_ONCE = 2;
 const MOST_WAITING = 1000;
