@@ -15,6 +15,10 @@ const MOST_WAITING = 1000;
 const LONGEST_TURN = 100;
 /** How far ahead of its pace work may run, so that opening the app waits for nothing. */
 const BURST = SECOND / 2;
+/** A flood rests this many times as long as each piece of it took, so a slow machine is spared as a fast one is. */
+const REST = 6;
+/** Waiting work is a flood once this share has been spent, which is more than opening the app costs. */
+const SHARE_OF_A_FLOOD = 1 / 50;
 /** Other nodes are told once a member has spent this share here, which ordinary use never does. */
 const SHARE_WORTH_TELLING = 1 / 20;
 
@@ -80,24 +84,32 @@ export function createBudget(ctx) {
     if (short > 0) throw rateLimited('requests', (short * MINUTE) / most);
   }
 
-  /** Waits for the subject's turn and pays for it, or refuses. Gives the function that ends the turn. */
-  function takeTurn(subject, cost) {
-    const { line } = accountOf(subject);
+  /** Gives how long the turn took, or 0 where the work has outlasted it. */
+  function holdTurn(begin) {
+    const start = performance.now();
+    return new Promise((end) => {
+      const timer = setTimeout(end, LONGEST_TURN, 0);
+      begin(() => {
+        clearTimeout(timer);
+        end(performance.now() - start);
+      });
+    });
+  }
+
+  /**
+   * Waits for the subject's turn and pays for it, or refuses. Gives the function that ends the turn.
+   * `moreWaits` says that the caller holds further work of theirs, as a socket does.
+   */
+  function takeTurn(subject, cost, moreWaits = false) {
+    const account = accountOf(subject);
+    const { line } = account;
     if (line.pendingCount >= MOST_WAITING) return Promise.reject(rateLimited('requests', SECOND));
     return new Promise((begin, refuse) =>
       line(async () => {
-        let timer;
-        await admit(subject, cost).then(
-          () =>
-            new Promise((end) => {
-              timer = setTimeout(end, LONGEST_TURN);
-              begin(end);
-            }),
-          refuse,
-        );
-        clearTimeout(timer);
-        // SQLite answers without ever leaving this thread, so nobody else would be read in between.
-        await nextTurn();
+        const took = await admit(subject, cost).then(() => holdTurn(begin), refuse);
+        const isFlood = (moreWaits || line.pendingCount) && account.spent > most * SHARE_OF_A_FLOOD;
+        // Never straight on: SQLite answers without leaving this thread, so nobody else would be read.
+        await (isFlood && took ? sleep(REST * took) : nextTurn());
       }),
     );
   }
@@ -106,8 +118,8 @@ export function createBudget(ctx) {
     takeTurn,
     /** For work that turned out costlier than its route declares. It delays what the member asks next. */
     charge,
-    async inTurn(subject, cost, work) {
-      const endTurn = await takeTurn(subject, cost);
+    async inTurn(subject, cost, work, moreWaits) {
+      const endTurn = await takeTurn(subject, cost, moreWaits);
       try {
         return await work();
       } finally {
