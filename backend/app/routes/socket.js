@@ -83,7 +83,7 @@ class Connection {
 
   /** A socket that was closed while it waited, as by a suspension, does no more. */
   #paid(cost, work, memberId = this.#link.userId) {
-    return this.#ctx.budget.inTurn(memberId, cost, () => this.#isOpen && work(), this.#waiting > 1);
+    return this.#ctx.budget.inTurn(memberId, cost, () => this.#isOpen && work(), this.#waiting - 1);
   }
 
   #send(frame) {

@@ -17,7 +17,8 @@ const LONGEST_TURN = 100;
 const BURST = SECOND / 2;
 /** A flood rests this many times as long as each piece of it took, so a slow machine is spared as a fast one is. */
 const REST = 6;
-/** Waiting work is a flood once this share has been spent, which is more than opening the app costs. */
+/** Waiting work is a flood at this length, or once this share is spent. Opening the app reaches neither. */
+const LENGTH_OF_A_FLOOD = 12;
 const SHARE_OF_A_FLOOD = 1 / 50;
 /** Other nodes are told once a member has spent this share here, which ordinary use never does. */
 const SHARE_WORTH_TELLING = 1 / 20;
@@ -98,16 +99,18 @@ export function createBudget(ctx) {
 
   /**
    * Waits for the subject's turn and pays for it, or refuses. Gives the function that ends the turn.
-   * `moreWaits` says that the caller holds further work of theirs, as a socket does.
+   * `moreWaiting` counts further work of theirs that the caller holds, as a socket does.
    */
-  function takeTurn(subject, cost, moreWaits = false) {
+  function takeTurn(subject, cost, moreWaiting = 0) {
     const account = accountOf(subject);
     const { line } = account;
     if (line.pendingCount >= MOST_WAITING) return Promise.reject(rateLimited('requests', SECOND));
     return new Promise((begin, refuse) =>
       line(async () => {
         const took = await admit(subject, cost).then(() => holdTurn(begin), refuse);
-        const isFlood = (moreWaits || line.pendingCount) && account.spent > most * SHARE_OF_A_FLOOD;
+        const waiting = line.pendingCount + moreWaiting;
+        const isFlood =
+          waiting >= (account.spent > most * SHARE_OF_A_FLOOD ? 1 : LENGTH_OF_A_FLOOD);
         // Never straight on: SQLite answers without leaving this thread, so nobody else would be read.
         await (isFlood && took ? sleep(REST * took) : nextTurn());
       }),
@@ -118,8 +121,8 @@ export function createBudget(ctx) {
     takeTurn,
     /** For work that turned out costlier than its route declares. It delays what the member asks next. */
     charge,
-    async inTurn(subject, cost, work, moreWaits) {
-      const endTurn = await takeTurn(subject, cost, moreWaits);
+    async inTurn(subject, cost, work, moreWaiting) {
+      const endTurn = await takeTurn(subject, cost, moreWaiting);
       try {
         return await work();
       } finally {
