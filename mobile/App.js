@@ -4,20 +4,23 @@ import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useDispatch } from 'react-redux';
 import { useAnnounce } from './src/components/common/announce';
+import { BehindLock } from './src/components/common/behindLock';
 import { useColumnWidth } from './src/components/common/columnWidth';
 import { CrashBoundary } from './src/components/common/crashBoundary';
 import { KeyboardProvider } from './src/components/common/keyboard';
 import { OnlineContext } from './src/components/common/offlineBanner';
 import { ToastHost } from './src/components/common/toast';
+import { useChosenTheme } from './src/components/settings/chosenTheme';
+import { Shield, useShield } from './src/components/settings/shield';
 import { reportCrash } from './src/gateways/crash';
 import { keepLanguage, t, useReader } from './src/language';
 import { RootStack } from './src/navigation/rootStack';
 import { appStore, dropCache, useOffline, useSession } from './src/store';
-import { DISPLAY_FONT, ThemeContext, themedStyles, THEMES, useTheme } from './src/theme';
+import { DISPLAY_FONT, ThemeContext, themedStyles, useTheme } from './src/theme';
 
 preventAutoHideAsync();
 
@@ -34,7 +37,8 @@ function Shell() {
   const offline = useOffline();
   const maxWidth = useColumnWidth();
   const worded = Boolean(useReader());
-  const ready = worded && phase !== 'starting' && Boolean(fontsLoaded || fontError);
+  const shielded = useShield(worded);
+  const ready = worded && shielded && phase !== 'starting' && Boolean(fontsLoaded || fontError);
 
   useEffect(keepLanguage, []);
   useAnnounce(worded && offline ? t('states.offline') : null);
@@ -46,11 +50,14 @@ function Shell() {
     <OnlineContext value={!offline}>
       <StatusBar style={dark ? 'light' : 'dark'} />
       <View role="main" style={[styles.column, { maxWidth }]}>
-        <CrashBoundary onCrash={reportCrash} onRetry={() => dispatch(dropCache())}>
-          {ready && <RootStack />}
-        </CrashBoundary>
-        <ToastHost />
+        <BehindLock>
+          <CrashBoundary onCrash={reportCrash} onRetry={() => dispatch(dropCache())}>
+            {ready && <RootStack />}
+          </CrashBoundary>
+          <ToastHost />
+        </BehindLock>
       </View>
+      {ready && <Shield />}
     </OnlineContext>
   );
 }
@@ -67,7 +74,8 @@ function Window() {
 }
 
 export default function App({ store = appStore() }) {
-  const theme = THEMES[useColorScheme()] ?? THEMES.light;
+  const theme = useChosenTheme();
+  if (!theme) return null;
   return (
     <Provider store={store}>
       <ThemeContext value={theme}>

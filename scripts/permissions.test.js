@@ -50,9 +50,9 @@ const permissionsIn = (manifest) =>
 
 test('Android gets only the permissions in use, with approximate location and no backup', () => {
   const manifest = read('android/app', MANIFEST);
-  // Gradle merges in each library's manifest, less what the app's own removes.
-  const libraries = Object.keys(JSON.parse(read('package.json')).dependencies)
-    .map((name) => path.join(modules, name, 'android', MANIFEST))
+  // Gradle merges in each library's manifest, a library's libraries too, less what the app's own removes.
+  const libraries = Object.keys(JSON.parse(read(root, 'package-lock.json')).packages)
+    .map((folder) => path.join(root, folder, 'android', MANIFEST))
     .filter((file) => existsSync(file));
   const all = [manifest, ...libraries.map((file) => read(file))].flatMap(permissionsIn);
   const removed = all.filter((it) => it.removed).map(({ name }) => name);
@@ -102,7 +102,7 @@ const filesOf = (platform, pattern) =>
     .filter((name) => pattern.test(name))
     .map((name) => read(platform, name));
 
-test('neither project can use a push service: no Firebase starts, and there is no entitlement', () => {
+test('neither project can use a push service: no Firebase starts, and the one entitlement is for the age signal', () => {
   const manifest = read('android/app', MANIFEST);
   const removed = [
     ...manifest.matchAll(/<[\w-]+ android:name="([\w.]+)"[^>]*tools:node="remove"/g),
@@ -121,7 +121,9 @@ test('neither project can use a push service: no Firebase starts, and there is n
   assert.doesNotMatch(filesOf('android', /\.gradle$/).join(), /google-services|firebase/i);
 
   const [entitlements] = filesOf('ios', /\.entitlements$/);
-  assert.doesNotMatch(entitlements, /aps-environment/);
+  assert.deepEqual(entitlements.match(/(?<=<key>)[^<]+/g), [
+    'com.apple.developer.declared-age-range',
+  ]);
 });
 
 test('iOS asks for photos, the microphone, a rough location and Face ID, each with its true reason', () => {
@@ -133,12 +135,17 @@ test('iOS asks for photos, the microphone, a rough location and Face ID, each wi
   );
 
   assert.deepEqual(Object.keys(reasons).sort(), [
+    'Camera',
     'FaceID',
     'LocationWhenInUse',
     'Microphone',
+    'Motion',
     'PhotoLibrary',
   ]);
   assert.match(reasons.LocationWhenInUse, /distance.*rounded/);
+  // Apple's upload check wants these two for code that libraries link and the app never calls.
+  assert.match(reasons.Camera, /never uses the camera/);
+  assert.match(reasons.Motion, /never reads your motion/);
   assert.match(reasons.FaceID, /lock/);
   assert.match(reasons.Microphone, /voice clip/);
   assert.match(reasons.PhotoLibrary, /photos for your profile/);
@@ -158,4 +165,37 @@ test('both projects name their languages, and iOS asks for each permission in ea
   const [portuguese] = filesOf('ios', /pt-BR\.lproj\/InfoPlist\.strings$/);
   assert.deepEqual(portuguese.match(/NS\w+UsageDescription/g).sort(), asked.sort());
   assert.match(portuguese, /O microfone só fica ligado/);
+});
+
+test('iOS starts through a scene, as an app built for iOS 27 must', () => {
+  const [plist] = filesOf('ios', /\/Info\.plist$/);
+  assert.match(plist, /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/);
+  const [delegate] = filesOf('ios', /AppDelegate\.swift$/);
+  assert.match(delegate, /ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(delegate, /UIWindow\(frame/);
+});
+
+test('Android sends no "not responding" report, which would pass by the scrubber', () => {
+  assert.match(read('android/app', MANIFEST), /"io\.sentry\.anr\.enable" android:value="false"/);
+});
+
+test('both projects hold the plain icon, and Android gives it a plain name', () => {
+  const [alias] = /<activity-alias[^>]*>/.exec(read('android/app', MANIFEST));
+  assert.match(alias, /android:name="\.MainActivityPlain"/);
+  assert.match(alias, /android:enabled="false"/);
+  assert.match(alias, /android:label="Agenda"/);
+  assert.match(filesOf('android', /ic_launcher_plain\.xml$/)[0], /<monochrome/);
+  assert.match(filesOf('ios', /project\.pbxproj$/)[0], /ALTERNATE_APPICON_NAMES = \(\s*Plain/);
+  assert.equal(filesOf('ios', /Plain\.appiconset\/Contents\.json$/).length, 1);
+});
+
+test("what is painted before the app runs has the theme's ground, light and dark", () => {
+  const [light, dark] = read(root, 'mobile/src/theme.js').match(/(?<=page: ')#\w+/g);
+  const splashIn = (folder) =>
+    /splashscreen_background">(#\w+)/.exec(
+      read('android/app/src/main/res', folder, 'colors.xml'),
+    )[1];
+  assert.deepEqual([splashIn('values'), splashIn('values-night')], [light, dark]);
+  assert.match(filesOf('ios', /SplashScreenBackground\.colorset\/Contents\.json$/)[0], /"dark"/);
+  assert.ok(read(root, 'mobile/public/index.html').includes(`light-dark(${light}, ${dark})`));
 });

@@ -1,6 +1,6 @@
 import { File, Paths } from 'expo-file-system';
-import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
+import { pictureCache } from './pictureCache';
 
 /** Hands a downloaded ZIP to the share sheet, where it can be saved or sent. */
 export async function saveZip(name, response) {
@@ -15,7 +15,7 @@ const MEDIA_FOLDERS = /^(ImagePicker|ImageManipulator|Audio|ExpoAudio)$/;
 
 /** Removes the pictures, recordings and export that a member's session left on the phone. */
 export async function wipeFiles() {
-  await Image.clearDiskCache();
+  await pictureCache.clear();
   for (const entry of Paths.cache.list()) {
     if (MEDIA_FOLDERS.test(entry.name) || /\.(json|zip)$/.test(entry.name)) entry.delete();
   }

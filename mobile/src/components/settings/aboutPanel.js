@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { openContact, openPage, SITE_PAGES } from '../../gateways/links';
 import { t } from '../../language';
 import { useConfig } from '../../store';
@@ -20,6 +21,7 @@ function OutsideRow({ url, open = openPage, ...row }) {
 }
 
 export function AboutPanel() {
+  const navigation = useNavigation();
   const { ideasUrl, operator } = useConfig().data ?? {};
   return (
     <Panel title={t('settings.about.title')}>
@@ -55,6 +57,11 @@ export function AboutPanel() {
           open={openContact}
         />
       ) : null}
+      <ListRow
+        icon="information-circle-outline"
+        title={t('about.row')}
+        onPress={() => navigation.navigate('About')}
+      />
     </Panel>
   );
 }

@@ -7,11 +7,12 @@ import { revokeLater } from '../session/revocations';
 import { ignoreFailure, ROWS } from '../session/storageKeys';
 import { selectIsMember, wipeDevice } from '../session/session';
 import { latestPageOf } from '../chats/threads';
-import { setAside, stillKept } from '../session/unsent';
+import { draftsIn, setAside, stillKept } from '../session/unsent';
 
 const SAVE_DELAY = 250;
 
-// Android's storage holds 6 MB in all, and the outbox must always find room.
+// Android's storage holds 6 MB in all, and the outbox must always find room. Encrypted, a
+// character takes at most four bytes, so the threads never take more than half of it.
 export const CACHE_BOUNDS = { matches: 100, threads: 30, threadCharacters: 750_000 };
 
 export const cacheDropped = createAction('cache/dropped');
@@ -38,6 +39,16 @@ const stateFromRows = (rows) => ({
     .sort((a, b) => a.queuedAt - b.queuedAt),
 });
 
+const holdsUnsent = (name) =>
+  name.startsWith(ROWS.outbox) || [ROWS.unsent, ROWS.drafting].includes(name);
+
+/** What to tell someone who finds no session where they may have left one. */
+function troubleWith(token, rows) {
+  if (!rows || (token === undefined && ROWS.session in rows)) return 'unreadable';
+  const lost = Object.keys(rows).filter((name) => rows[name] === undefined);
+  return lost.some(holdsUnsent) ? 'unsentLost' : undefined;
+}
+
 /** `{state, rows}` as the device has them. A token without rows, or the reverse, is no session. */
 export async function readDevice(device) {
   const [token, rows] = await Promise.all([
@@ -55,7 +66,8 @@ export async function readDevice(device) {
   // failed proves nothing, and must not cost the session.
   if (token && rows) await revokeLater(device, token);
   if (token !== undefined && rows) await wipeDevice(device, unsent);
-  const session = { phase: 'visitor', expired: Boolean(unsent), unsent };
+  const trouble = troubleWith(token, rows);
+  const session = { phase: 'visitor', expired: Boolean(unsent), unsent, trouble };
   return { state: { ...stateFromRows({}), session }, rows: {} };
 }
 
@@ -84,9 +96,11 @@ const cacheRows = (state) =>
 
 /** `rows` is what the device held at the start. Returns the function that stops it. */
 export function startPersistence({ getState, subscribe }, storage, rows) {
-  // The text of each cache row on the disk. Rows of other versions are never written again, and
-  // so are removed by the first save.
-  const onDisk = new Map(under(rows, ROWS.anyCache).map(([name]) => [ROWS.anyCache + name, null]));
+  // The text of each cache row on the disk. Rows that are damaged or of other versions are never
+  // written again, and so are removed by the first save.
+  const cached = Object.keys(rows).filter((name) => name.startsWith(ROWS.anyCache));
+  const onDisk = new Map(cached.map((name) => [name, null]));
+  let drafting = ROWS.drafting in rows;
   let before = getState();
   let timer = null;
 
@@ -107,13 +121,28 @@ export function startPersistence({ getState, subscribe }, storage, rows) {
     }
   }
 
+  // Should the key be lost, only the name of this row can still tell that a draft went with it.
+  function noteDrafts(preferences) {
+    if (drafting === draftsIn(preferences).some(([, draft]) => draft)) return;
+    drafting = !drafting;
+    ignoreFailure(drafting ? storage.write(ROWS.drafting, true) : storage.remove(ROWS.drafting));
+  }
+
+  noteDrafts(before.preferences);
+
   const unsubscribe = subscribe(() => {
     const [was, state] = [before, getState()];
     const changed = (slice) => was[slice] !== state[slice];
     before = state;
-    if (!state.session.token) return onDisk.clear();
+    if (!state.session.token) {
+      drafting = false;
+      return onDisk.clear();
+    }
     // At once, since a draft is something typed.
-    if (changed('preferences')) ignoreFailure(storage.write(ROWS.preferences, state.preferences));
+    if (changed('preferences')) {
+      ignoreFailure(storage.write(ROWS.preferences, state.preferences));
+      noteDrafts(state.preferences);
+    }
     if (['answers', 'matches', 'threads'].some(changed))
       timer ??= setTimeout(saveCache, SAVE_DELAY);
     // A phone may freeze or end a hidden app before any timer fires.
