@@ -9,6 +9,9 @@ function permissionTexts(language) {
     NSMicrophoneUsageDescription: permissions.microphone,
     NSLocationWhenInUseUsageDescription: permissions.location,
     NSFaceIDUsageDescription: permissions.faceId,
+    // Never asked for. Apple refuses an upload without them, since two libraries link those APIs.
+    NSCameraUsageDescription: permissions.camera,
+    NSMotionUsageDescription: permissions.motion,
   };
 }
 

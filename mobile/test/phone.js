@@ -1,4 +1,5 @@
 import { deviceGateways } from '../src/gateways';
+import { createCipher } from '../src/gateways/cipher';
 import { createDeviceMemory } from '../src/gateways/deviceMemory';
 import { createStorage } from '../src/gateways/storage';
 import { entryApi } from '../src/store/api/entry';
@@ -37,14 +38,28 @@ export function createPhone(serverUrl, member) {
     return () => delete listeners[name];
   };
 
+  const vaultOf = (name) => ({
+    read: async () => phone[name],
+    write: async (text) => void (phone[name] = text),
+    clear: async () => void (phone[name] = null),
+  });
+
   const phone = {
     serverUrl,
     rows: new Map(member ? [[`lld.${ROWS.session}`, '"member"']] : []),
     token: member?.token ?? null,
     memory: null,
+    key: null,
     store: null,
     setNetwork: (connected) => listeners.network?.(connected),
     setInFront: (inFront) => listeners.foreground(inFront),
+
+    /** The rows, decrypted, by their names in ROWS. */
+    stored: () =>
+      createStorage(
+        diskOver(new Map(phone.rows)),
+        createCipher({ read: async () => phone.key }),
+      ).readAll(),
 
     /** `adapt(gateways)` may return replacements for some of them. */
     async launch(adapt) {
@@ -55,17 +70,9 @@ export function createPhone(serverUrl, member) {
       phone.disk = diskOver(phone.rows);
       const gateways = {
         ...deviceGateways(serverUrl),
-        storage: createStorage(phone.disk),
-        tokenVault: {
-          read: async () => phone.token,
-          write: async (token) => void (phone.token = token),
-          clear: async () => void (phone.token = null),
-        },
-        memory: createDeviceMemory({
-          read: async () => phone.memory,
-          write: async (text) => void (phone.memory = text),
-          clear: async () => void (phone.memory = null),
-        }),
+        storage: createStorage(phone.disk, createCipher(vaultOf('key'))),
+        tokenVault: vaultOf('token'),
+        memory: createDeviceMemory(vaultOf('memory')),
         watchNetwork: watch('network'),
         watchForeground: watch('foreground'),
       };

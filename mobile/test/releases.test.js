@@ -52,6 +52,10 @@ describe.each(readdirSync(RELEASES).filter((name) => /^\d/.test(name)))('rows of
       await launchOnLine(phone, line);
       expect(textsIn(phone, { matchId })).toEqual(history);
       expect(selectQueued(phone.store.getState())).toHaveLength(4);
+      expect([...phone.rows.keys()]).toEqual(expect.arrayContaining(Object.keys(stored.signedIn)));
+      for (const row of phone.rows.values()) expect(row).toMatch(/^aes1:[\w+/=]+$/);
+      await launchOnLine(phone, line);
+      expect(textsIn(phone, { matchId })).toEqual(history);
       line.mend();
       await expectAllDelivered(world, phone);
     });

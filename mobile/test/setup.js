@@ -24,7 +24,14 @@ jest.mock(
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('expo-secure-store', () => require('./phoneParts').secureStore);
-jest.mock('expo-crypto', () => require('./phoneParts').cryptography);
+jest.mock('expo-crypto', () => ({
+  ...require('./phoneParts').cryptography,
+  ...require('./discreetParts').aes,
+}));
+jest.mock('expo-local-authentication', () => require('./discreetParts').localAuthentication);
+jest.mock('expo-screen-capture', () => require('./discreetParts').screenCapture);
+jest.mock('expo-alternate-app-icons', () => require('./discreetParts').appIcons);
+jest.mock('expo-navigation-bar', () => require('./discreetParts').navigationBar);
 jest.mock('expo-age-range', () => require('./phoneParts').ageRange);
 jest.mock('expo-localization', () => require('./phoneParts').localization);
 jest.mock('expo-audio', () => require('./phoneParts').audio);

@@ -7,6 +7,7 @@ import { watchForeground } from './foreground';
 import { createHttp } from './http';
 import { newId } from './ids';
 import { watchNetwork } from './network';
+import { pictureCache } from './pictureCache';
 import { localPush } from './push';
 import { openSocket } from './socket';
 import { createStorage } from './storage';
@@ -21,6 +22,7 @@ export const deviceGateways = (serverUrl = env.serverUrl) => ({
   tokenVault,
   memory: createDeviceMemory(),
   wipeFiles,
+  pictureCache,
   watchNetwork,
   watchForeground,
   newId,

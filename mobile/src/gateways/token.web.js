@@ -5,7 +5,7 @@ const KEY = 'lld-token';
 // another. This fires only for a change that another tab made.
 window.addEventListener('storage', ({ key }) => key === KEY && window.location.reload());
 
-const vaultOf = (key) => ({
+export const vaultOf = (key) => ({
   read: async () => localStorage.getItem(key),
   write: async (text) => localStorage.setItem(key, text),
   clear: async () => localStorage.removeItem(key),

@@ -39,5 +39,6 @@ export const LATER_SCREENS = {
   HideFrom: () => require('../components/settings/hideFromScreen'),
   ChangeEmail: () => require('../components/settings/changeEmailScreen'),
   Devices: () => require('../components/settings/devicesScreen'),
+  About: () => require('../components/settings/aboutScreen'),
   DeleteAccount: () => require('../components/settings/deleteAccountScreen'),
 };

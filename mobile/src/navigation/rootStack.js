@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
+import { useIsLocked } from '../components/common/behindLock';
 import { useAccount, useSession } from '../store';
 import { useTheme } from '../theme';
 import { followBrowserBack } from './browserBack';
@@ -67,6 +68,7 @@ function useStage() {
 export function RootStack() {
   const stage = useStage();
   const theme = useTheme();
+  const locked = useIsLocked();
   const navigation = useNavigationContainerRef();
 
   useEffect(() => followBrowserBack(navigation), [navigation]);
@@ -93,7 +95,7 @@ export function RootStack() {
         ))}
       </Stack.Navigator>
       {stage === 'member' &&
-        Object.entries(overlays).map(([name, Overlay]) => <Overlay key={name} />)}
+        Object.entries(overlays).map(([name, Overlay]) => <Overlay key={name} paused={locked} />)}
       {stage === 'suspended' && <overlays.UnseenWatch />}
     </NavigationContainer>
   );

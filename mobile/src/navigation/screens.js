@@ -48,6 +48,7 @@ export const memberScreens = {
   HideFrom: lazyScreen('HideFrom'),
   ChangeEmail: withAccount(lazyScreen('ChangeEmail')),
   Devices: lazyScreen('Devices'),
+  About: lazyScreen('About'),
   DeleteAccount: lazyScreen('DeleteAccount'),
 };
 

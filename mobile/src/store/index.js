@@ -94,5 +94,6 @@ export { joinRoom, leaveRoom } from './chats/rooms';
 export { latestActivity, markRead } from './chats/matches';
 export { hideBanner } from './chats/banner';
 export { queueFarewell } from './outbox/outbox';
+export { setLocked } from './device/lock';
 export { dropCache } from './device/persistence';
 export { signOut } from './session/session';

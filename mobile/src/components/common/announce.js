@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
+import { lockState } from './behindLock';
 import { speak } from './speak';
 
-/** Has the screen reader say something, without moving its focus. */
-export const announce = (text) => speak(text);
+/** Has the screen reader say something, without moving its focus. Never behind the lock. */
+export const announce = (text) => lockState.get() === 'open' && speak(text);
 
 /** Announces `text` whenever it changes to something that is not empty. */
 export function useAnnounce(text) {

@@ -4,7 +4,8 @@ import { StyleSheet } from 'react-native';
 /** A photo that fills its parent, which carries the label. */
 export const CoverPhoto = ({ uri, ...rest }) => (
   <Image
-    source={{ uri }}
+    // A link's signature changes every day, and the picture does not.
+    source={{ uri, cacheKey: uri?.split('?')[0] }}
     accessibilityLabel=""
     draggable={false}
     style={StyleSheet.absoluteFill}

@@ -1,6 +1,7 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Modal } from 'react-native';
 import { watched } from '../../deviceSettings';
+import { BehindLock, useIsLocked } from './behindLock';
 
 const open = watched(0);
 
@@ -12,6 +13,11 @@ export function Overlay({ label, onClose, children }) {
     open.set(open.get() + 1);
     return () => open.set(open.get() - 1);
   }, []);
+  // One that opened behind the lock would lie over it, so it waits.
+  const locked = useIsLocked();
+  const [waiting, setWaiting] = useState(locked);
+  if (waiting && !locked) setWaiting(false);
+  if (waiting) return null;
   return (
     <Modal
       transparent
@@ -21,7 +27,7 @@ export function Overlay({ label, onClose, children }) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      {children}
+      <BehindLock>{children}</BehindLock>
     </Modal>
   );
 }

@@ -21,10 +21,11 @@ const PROMISES = {
 };
 
 export default function WelcomeScreen({ navigation }) {
-  const { expired, hasUnsent } = useSession();
-  const ended = t(hasUnsent ? 'welcome.unsentKept' : 'welcome.sessionEnded');
+  const { expired, hasUnsent, trouble } = useSession();
+  const ended = expired && t(hasUnsent ? 'welcome.unsentKept' : 'welcome.sessionEnded');
+  const notice = trouble ? t(`storage.${trouble}`) : ended;
   const { height } = useWindowDimensions();
-  useAnnounce(expired ? ended : null);
+  useAnnounce(notice);
 
   // The system may have closed the app while its owner was fetching a code.
   const dispatch = useDispatch();
@@ -40,7 +41,7 @@ export default function WelcomeScreen({ navigation }) {
       actions={<LanguageChoice button />}
       footer={
         <>
-          {expired && <Notice icon="time-outline">{ended}</Notice>}
+          {notice && <Notice icon="time-outline">{notice}</Notice>}
           <Button
             label={t('welcome.signUp')}
             onPress={() => navigation.navigate('SignIn', { isNew: true })}

@@ -76,7 +76,7 @@ test('a set-up resumed after its links have expired can still play the clip', as
   await launchApp(phone);
   await screen.findByRole('button', { name: /^Play your voice clip/ });
   phone.setInFront(false);
-  await waitFor(() => expect([...phone.rows.values()].join()).toMatch('signature='));
+  await waitFor(async () => expect(JSON.stringify(await phone.stored())).toMatch('signature='));
 
   await world.advance(3 * DAY);
   await launchApp(phone);

@@ -10,9 +10,11 @@ import { SwitchRow } from '../common/switchRow';
 import { showToast } from '../common/toast';
 import { AboutPanel } from './aboutPanel';
 import { AccountPanel } from './accountPanel';
+import { DiscreetRows } from './discreetRows';
 import { SignInPanel } from './signInPanel';
 import { useProfileSetting } from './hooks/useProfileSetting';
 import { NotificationsPanel } from './notificationsPanel';
+import { ThemeRow } from './themeRow';
 
 function SettingSwitch({ profile, name, ...row }) {
   const { error, ...control } = useProfileSetting(profile, name);
@@ -69,6 +71,8 @@ export default function SettingsScreen({ account: { email, emailChange, profile 
       <NotificationsPanel profile={profile} />
       <Panel title={t('settings.device')}>
         <LanguageChoice />
+        <ThemeRow />
+        <DiscreetRows />
       </Panel>
       <AboutPanel />
       <SignInPanel emailChange={emailChange} />

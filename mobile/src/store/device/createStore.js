@@ -12,6 +12,7 @@ import { matchesSlice } from '../chats/matches';
 import { outboxSlice } from '../outbox/outbox';
 import { cacheDropped, readDevice, startPersistence } from './persistence';
 import { preferencesSlice } from '../api/preferences';
+import { withLock } from './lock';
 import { createReactions } from './listeners';
 import { request } from '../session/request';
 import { restored, sessionEnded, sessionSlice } from '../session/session';
@@ -52,7 +53,7 @@ function createTurns() {
  * resolves once the device's copy is read, and `store.stop()` lets go of sockets and timers.
  */
 export function createStore(gateways) {
-  const device = { ...gateways, inTurn: createTurns() };
+  const device = { ...gateways, ...withLock(gateways.watchForeground), inTurn: createTurns() };
   const store = configureStore({
     reducer,
     devTools: __DEV__,

@@ -16,6 +16,7 @@ import { sendRevocations } from '../session/revocations';
 import { restored, sessionEnded } from '../session/session';
 import { watchOpenRooms } from '../chats/rooms';
 import { matchForgotten, messageHidden, threadLeft, threadOpened } from '../chats/threads';
+import { tendPictures } from './pictures';
 
 export function createReactions(device) {
   const { middleware, startListening } = createListenerMiddleware();
@@ -92,6 +93,8 @@ export function createReactions(device) {
     const { error } = await device.push.register(pushToken);
     if (error?.code === 'offline') introduced = false;
   });
+
+  tendPictures(startListening, device);
 
   return middleware;
 }

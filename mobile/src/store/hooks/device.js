@@ -10,7 +10,8 @@ export function useSession() {
   const expired = useSelector((state) => state.session.expired);
   const hasUnsent = useSelector((state) => Boolean(state.session.unsent));
   const cause = useSelector((state) => state.session.cause);
-  return { phase, expired, hasUnsent, cause };
+  const trouble = useSelector((state) => state.session.trouble);
+  return { phase, expired, hasUnsent, cause, trouble };
 }
 
 export const useOffline = () => useSelector(selectOffline);

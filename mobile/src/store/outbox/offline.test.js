@@ -176,10 +176,13 @@ test('the cache is bounded, and rows of another version or damaged rows are drop
   phone.setInFront(false);
 
   await waitFor(() => expect(phone.rows.has('lld.cache.0.matches')).toBe(false));
-  const threads = [...phone.rows].filter(([name]) => name.includes('.thread.'));
+  await phone.launch();
+  const threads = Object.entries(await phone.stored()).filter(([name]) =>
+    name.includes('.thread.'),
+  );
   expect(threads[0][0]).toMatch(`r${CACHE_BOUNDS.threads + 4}`);
-  expect(JSON.parse(threads[0][1])).toMatchObject({ hasOlder: true, messages: { length: 50 } });
-  expect(threads.map(([, text]) => text).join('').length).toBeLessThan(
+  expect(threads[0][1]).toMatchObject({ hasOlder: true, messages: { length: 50 } });
+  expect(threads.map(([, thread]) => JSON.stringify(thread)).join('').length).toBeLessThan(
     CACHE_BOUNDS.threadCharacters,
   );
 });

@@ -18,7 +18,7 @@ test.each(['when the network returns', 'at the next start'])(
     await whenLive(phone);
     line.cut();
     await phone.store.dispatch(signOut());
-    expect(JSON.stringify([phone.token, phone.memory, [...phone.rows]])).not.toContain(
+    expect(JSON.stringify([phone.token, phone.memory, await phone.stored()])).not.toContain(
       member.token,
     );
     expect(await statusOf(member)).toBe(200);

@@ -36,7 +36,7 @@ test("after A signs out and B signs in, nothing of A's is left and nothing for A
   line.cut();
   await phone.store.dispatch(queueMessage(target, 'secret queue'));
   phone.setInFront(false);
-  await waitFor(() => expect([...phone.rows.values()].join()).toMatch('secret history'));
+  await waitFor(async () => expect(JSON.stringify(await phone.stored())).toMatch('secret history'));
   phone.setInFront(true);
 
   await phone.store.dispatch(signOut());
@@ -54,7 +54,7 @@ test("after A signs out and B signs in, nothing of A's is left and nothing for A
 
   const onPhone = JSON.stringify([
     phone.store.getState(),
-    [...phone.rows],
+    await phone.stored(),
     phone.memory,
     [...banners],
   ]);
@@ -106,7 +106,7 @@ test.each(['socket', 'request'])(
 );
 
 describe('what was unsent when the server ended the session', () => {
-  const onDevice = (phone) => JSON.stringify([phone.store.getState(), [...phone.rows]]);
+  const onDevice = async (phone) => JSON.stringify([phone.store.getState(), await phone.stored()]);
   const readAccount = ({ store }) => store.dispatch(accountApi.endpoints.account.initiate());
 
   async function cutShort(endIt) {
@@ -116,7 +116,9 @@ describe('what was unsent when the server ended the session', () => {
     line.cut();
     await phone.store.dispatch(queueMessage(target, 'secret queue'));
     phone.store.dispatch(setPreference('draft:any', 'secret draft'));
-    await waitFor(() => expect(phone.rows.get('lld.preferences')).toMatch('secret'));
+    await waitFor(async () =>
+      expect((await phone.stored()).preferences['draft:any']).toMatch('secret'),
+    );
     await endIt({ member, phone, line });
     await phone.launch();
     expect([...phone.rows.keys()]).toEqual(['lld.unsent']);
@@ -152,7 +154,7 @@ describe('what was unsent when the server ended the session', () => {
     await signIn(world, phone, ben.email);
     await readAccount(phone);
     await whenLive(phone);
-    await waitFor(() => expect(onDevice(phone)).not.toContain('secret'));
+    await waitFor(async () => expect(await onDevice(phone)).not.toContain('secret'));
     expect([...shown].join()).not.toContain('secret');
     expect(await storedTexts(ben, target)).toEqual([]);
   });

@@ -7,6 +7,7 @@ export const ROWS = {
   preferences: 'preferences',
   outbox: 'outbox.',
   unsent: 'unsent',
+  drafting: 'drafting',
   anyCache: 'cache.',
   answers: `cache.${CACHE_VERSION}.answers`,
   matches: `cache.${CACHE_VERSION}.matches`,
