@@ -19,11 +19,12 @@ async function runAndCount(command, options, countsIn) {
   }
 }
 
-export function runNodeTests(folders, concurrency, minutes = 10) {
+export function runNodeTests(folders, concurrency, { minutes = 10, except } = {}) {
   const files = folders
     .flatMap((folder) => filesUnder(join(ROOT, folder)))
     .filter((path) => path.endsWith('.test.js'))
-    .map((path) => relative(ROOT, path));
+    .map((path) => relative(ROOT, path))
+    .filter((path) => !except?.test(path));
   const command = (report) => [
     process.execPath,
     '--test',

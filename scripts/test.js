@@ -4,9 +4,21 @@ import { runJest, runNodeTests } from './runners.js';
 import { setUp } from './setup.js';
 import { CORES, giveUp, secondsSince } from './steps.js';
 
+// Long random histories, races that only PostgreSQL has, and whatever loads the photo models.
+const SLOW = /Histories|seeker|rotation|matching|photo|uploads|figures/;
+
 const SUITES = {
+  quick: {
+    onRequest: true,
+    run() {
+      process.env.TEST_ENGINES = 'sqlite';
+      return runNodeTests(['rules', 'backend/test'], CORES, { except: SLOW }).finally(
+        () => delete process.env.TEST_ENGINES,
+      );
+    },
+  },
   server: {
-    needs: ['postgres', 'seaweed'],
+    needs: ['postgres', 'seaweed', 'deployment'],
     run: () => runNodeTests(['rules', 'backend', 'website', 'bench', 'scripts'], CORES),
   },
   phone: { run: () => runJest(CORES) },
@@ -17,7 +29,10 @@ const SUITES = {
     run: () => buildPhones({ background: true }).then(() => ({ passed: 1 })),
   },
   faults: { needs: ['postgres'], run: () => runNodeTests(['faults'], CORES) },
-  package: { web: true, run: () => runNodeTests(['bin'], 1, process.env.PACKAGE_FULL ? 30 : 10) },
+  package: {
+    web: true,
+    run: () => runNodeTests(['bin'], 1, { minutes: process.env.PACKAGE_FULL ? 30 : 10 }),
+  },
   browser: {
     web: true,
     needs: ['chromium'],
@@ -26,7 +41,10 @@ const SUITES = {
   },
 };
 
-const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
+const names =
+  process.argv.length > 2
+    ? process.argv.slice(2)
+    : Object.keys(SUITES).filter((name) => !SUITES[name].onRequest);
 const unknown = names.find((name) => !Object.hasOwn(SUITES, name));
 if (unknown) {
   giveUp(new Error(`There is no suite "${unknown}". Try: ${Object.keys(SUITES).join(', ')}.`));
@@ -45,6 +63,9 @@ const MISSING = {
   seaweed:
     !findProgram('weed') &&
     'the media bucket tests. Put the `weed` program of SeaweedFS on PATH (conda-forge and Homebrew: seaweedfs).',
+  deployment:
+    !(findProgram('caddy') && findProgram('docker-compose')) &&
+    'the tests of the Caddyfile and compose.yaml. Put `caddy` and `docker-compose` on PATH (conda-forge has both).',
   chromium:
     !findChromium() &&
     'the browser tests. Install Chromium (apt install chromium), or set CHROMIUM_PATH.',

@@ -3,7 +3,7 @@ const { LANGUAGES, DEFAULT_LANGUAGE } = require('@left-leaning-dating/rules');
 const { withPlugins } = require('expo/config-plugins');
 
 function permissionTexts(language) {
-  const { permissions } = require(`@left-leaning-dating/rules/languages/${language}.js`).default;
+  const { permissions } = require(`@left-leaning-dating/rules/languages/${language}.json`);
   return {
     NSPhotoLibraryUsageDescription: permissions.photos,
     NSMicrophoneUsageDescription: permissions.microphone,

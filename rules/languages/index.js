@@ -3,9 +3,9 @@
  * for a reader whose own locale is unknown. A catalogue is fetched only when it is loaded.
  */
 const CATALOGUES = {
-  en: { name: 'English', locale: 'en-US', load: () => import('./en.js') },
-  'pt-BR': { name: 'Português (Brasil)', locale: 'pt-BR', load: () => import('./pt-BR.js') },
-  es: { name: 'Español', locale: 'es-419', load: () => import('./es.js') },
+  en: { name: 'English', locale: 'en-US', load: () => import('./en.json') },
+  'pt-BR': { name: 'Português (Brasil)', locale: 'pt-BR', load: () => import('./pt-BR.json') },
+  es: { name: 'Español', locale: 'es-419', load: () => import('./es.json') },
 };
 
 export const LANGUAGES = Object.keys(CATALOGUES);

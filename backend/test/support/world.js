@@ -119,7 +119,7 @@ export async function startWorld({
 export const ENGINES = [
   { engine: 'sqlite', skip: false },
   { engine: 'postgres', skip: !postgresAvailable() && 'PostgreSQL is not installed' },
-];
+].filter(({ engine }) => process.env.TEST_ENGINES?.includes(engine) ?? true);
 
 /** Runs a suite on each engine. Its tests share one world, which is there once they start. */
 export function onBothEngines(name, options, suite) {

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { loadCatalogue } from '@left-leaning-dating/rules';
+import { readCatalogue } from '@left-leaning-dating/rules/catalogues';
 import fc from 'fast-check';
 import { DEFAULT_THRESHOLDS, photoVerdict } from './photoVerdict.js';
 
-const { photoFlags, photos } = await loadCatalogue('en');
+const { photoFlags, photos } = await readCatalogue('en');
 
 const HARMLESS = {
   explicit: 0.01,
