@@ -46,7 +46,10 @@ export default function AboutScreen() {
         )}
       />
       {shown && (
-        <Sheet visible title={shown.name} onClose={() => setShown(null)}>
+        <Sheet visible title={shown.licence} onClose={() => setShown(null)}>
+          <AppText variant="label" bold>
+            {shown.name}
+          </AppText>
           <AppText variant="label" lang="en" accessibilityLanguage="en" tabIndex={0} selectable>
             {shipped.texts[shown.text]}
           </AppText>
