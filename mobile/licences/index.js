@@ -12,7 +12,7 @@ const TOOLS = [
   /^@react-native\/(codegen|community-cli-plugin|gradle-plugin)$/,
   /^@babel\/(?!runtime$)|babel-(plugin|preset|jest)|^(@types|@jest)\/|^jest-|^metro-(?!runtime)/,
   /^(@sentry\/cli|expo-modules-autolinking|hermes-compiler|react-devtools-core)$/,
-  /^(commander|glob|node-fetch|cross-fetch|resolve-from|semver|tinyglobby|ws|xcode|yargs)$/,
+  /^(commander|glob|node-fetch|cross-fetch|resolve-from|tinyglobby|ws|xcode|yargs)$/,
 ];
 
 /** Where Node would find the package from `folder`. */
