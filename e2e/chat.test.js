@@ -116,7 +116,7 @@ test('offline, a swipe and messages wait, survive a restart and arrive in order'
   await page.context().setOffline(true);
   await see(page, "You're offline");
   await drag(page.getByTestId('card'), 0.8);
-  await see(page, /not sent/i);
+  await see(page, /is waiting to be sent/);
   await openConversation(page, 'Ben');
   await write(page, 'On the train');
   await write(page, 'In a tunnel');
