@@ -19,7 +19,7 @@ export function defineBackgroundCheck(serverUrl = env.serverUrl) {
   });
 }
 
-/** For a check, iOS launches the whole app unseen. This one starts only once someone opens it. */
+/** A system may launch the whole app unseen for a check. This one starts only once someone opens it. */
 export const onceOpened = (App) =>
   function Opened() {
     const [opened, setOpened] = useState(AppState.currentState !== 'background');

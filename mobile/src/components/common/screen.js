@@ -50,7 +50,8 @@ function Header({ title, heading, tab, back, onBack, actions }) {
 
 /**
  * The frame of every screen: safe areas, header, offline banner, and room for the keyboard.
- * A screen with its own list passes `scroll={false}`.
+ * A screen with its own list passes `scroll={false}`. One with no control passes `onlyText`,
+ * so that a keyboard can still reach it to scroll.
  */
 export function Screen({
   tab,
@@ -59,6 +60,7 @@ export function Screen({
   padded = scroll,
   footer,
   scrollRef,
+  onlyText,
   children,
   ...header
 }) {
@@ -92,6 +94,7 @@ export function Screen({
         <>
           <KeyboardAwareScrollView
             ref={scrollRef}
+            tabIndex={onlyText ? 0 : undefined}
             bottomOffset={(pinned ? footerHeight : 0) + space.huge}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}

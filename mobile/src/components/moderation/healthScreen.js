@@ -60,7 +60,7 @@ function Figures({ weeks, emptyDecks, queue }) {
 export default function HealthScreen() {
   const health = useHealth();
   return (
-    <Screen title={t('health.title')}>
+    <Screen title={t('health.title')} onlyText>
       <QueryView query={health}>{() => <Figures {...health.data} />}</QueryView>
     </Screen>
   );
