@@ -7,7 +7,7 @@ import { clientOf, ok, outcome } from './support/client.js';
 import { couple } from './support/couple.js';
 import { dealEarlier, swipeOn } from './support/members.js';
 import { qrPicture, voiceClip } from './support/pictures.js';
-import { moderatorIn } from './support/staff.js';
+import { moderatorIn, postInRoom } from './support/staff.js';
 import { tablesHolding } from './support/tables.js';
 import { onBothEngines, startWorld } from './support/world.js';
 
@@ -73,6 +73,7 @@ onBothEngines('deleting an account', {}, (world) => {
     for (const trace of [...traces, ...mediaIds])
       assert.deepEqual(await tablesHolding(world.ctx, trace), [], trace);
     assert.deepEqual(await tablesHolding(world.ctx, leaver.id), [
+      'concealments',
       'matches',
       'messages',
       'room_messages',
@@ -100,6 +101,19 @@ onBothEngines('deleting an account', {}, (world) => {
     world.clock.advance(90 * DAY);
     await world.runJobs();
     assert.deepEqual(await tablesHolding(world.ctx, emailHash), []);
+  });
+
+  test('room messages stay hidden from those whom the member blocked or hid from', async () => {
+    const [leaver, boss, ex, other] = await world.members(4);
+    await ok(leaver.post('/hidden-from', { email: boss.email }));
+    await ok(leaver.post('/blocks', { userId: ex.id }));
+    await postInRoom(leaver, 'work', 'We are organizing our warehouse');
+    await ok(leaver.delete('/account', { confirm: 'DELETE' }));
+    const readBy = async (member) => {
+      await postInRoom(member, 'work');
+      return (await ok(member.get('/rooms/work/messages'))).items.length;
+    };
+    assert.deepEqual(await Promise.all([boss, ex, other].map(readBy)), [0, 0, 1]);
   });
 
   test('edits that race a deletion leave nothing behind, and the person may sign up again', async () => {

@@ -1,5 +1,6 @@
 // What goes when a member deletes their account.
 import { sql } from 'kysely';
+import { some } from './fragments.js';
 import { setWithheld } from './ideas.js';
 
 /** As `[table, column]`. These are few, or must be gone the moment that the account is. */
@@ -15,7 +16,6 @@ export const OWNED = [
   ['blocks', 'blocker_id'],
   ['hidden_from', 'user_id'],
   ['concealments', 'viewer_id'],
-  ['concealments', 'person_id'],
   ['known_devices', 'user_id'],
   ['email_changes', 'user_id'],
   ['notices', 'user_id'],
@@ -38,7 +38,17 @@ export const HISTORY = [
   ['hidden_messages', 'user_id', 'user_id, message_id'],
 ];
 
+/** Room messages stay, so whoever could not see the member's must go on not seeing them. */
+async function keepPostsConcealed(db, id) {
+  await db.run`insert into concealments (viewer_id, person_id, owner_id, source_id)
+    select blocked_id, blocker_id, blocker_id, blocked_id from blocks where blocker_id = ${id}
+    on conflict do nothing`;
+  await db.run`delete from concealments
+    where person_id = ${id} and not ${some`room_messages where sender_id = ${id}`}`;
+}
+
 export async function eraseOwned(db, id) {
+  await keepPostsConcealed(db, id);
   await setWithheld(db, id, true);
   for (const [table, column] of OWNED) {
     await db.run`delete from ${sql.table(table)} where ${sql.ref(column)} = ${id}`;
