@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY, HOUR } from '@left-leaning-dating/rules';
 import { ok, outcome } from './support/client.js';
+import { pass, unseenKinds } from './support/notifications.js';
 import { tablesHolding } from './support/tables.js';
 import { town } from './support/town.js';
 import { onBothEngines } from './support/world.js';
@@ -96,5 +97,22 @@ onBothEngines('the location rules', { frozen: true }, (world) => {
     };
     const given = [0.5, 5, 6, 800, 1000, 1001, 0];
     assert.deepEqual(await Promise.all(given.map(saved)), [5, 5, 10, 1000, 1000, null, 'invalid']);
+  });
+
+  test('news of someone within a distance counts as being shown them', async () => {
+    const person = await world.member({ state: 'ID', heightCm: 229 });
+    const viewer = await world.member();
+    await ok(person.patch('/profile', { hidden: true }));
+    await goTo(person, 0);
+    await goTo(viewer, 3);
+    await ok(viewer.put('/filters?mode=dating', { distanceKm: 5, heightMin: 229 }));
+    assert.equal((await ok(viewer.get('/deck?mode=dating'))).state, 'empty');
+    await ok(person.patch('/profile', { hidden: false }));
+    await pass(world, HOUR);
+    assert.deepEqual(await unseenKinds(viewer), ['new_people']);
+
+    await goTo(viewer, -3);
+    await pass(world, HOUR);
+    assert.deepEqual(await unseenKinds(viewer), []);
   });
 });

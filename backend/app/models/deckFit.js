@@ -63,7 +63,7 @@ function fitWithout(cleared) {
   };
 }
 
-export const FITS = fitWithout().fits;
+export const { fits: FITS, measured: MEASURED } = fitWithout();
 
 /** For each filter, the fit if the viewer cleared it, and whether that fit rests on a distance. */
 export const FIT_WITHOUT = Object.fromEntries(WIDENABLE.map((name) => [name, fitWithout(name)]));

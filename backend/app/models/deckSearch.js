@@ -1,6 +1,6 @@
 // Finds whom to deal. A `viewer` has `userId`, `mode` and `now`. A `range` is a stretch of one index.
 import { sql } from 'kysely';
-import { FITS, FIT_WITHOUT, SEARCHED, TIER, WANTED, viewerRow } from './deckFit.js';
+import { FITS, FIT_WITHOUT, MEASURED, SEARCHED, TIER, WANTED, viewerRow } from './deckFit.js';
 import { NOTHING, maySee, some } from './fragments.js';
 import { visibleTo } from './swipes.js';
 
@@ -24,6 +24,9 @@ const holdsFor = async (db, viewer, personId, condition) =>
 
 export const isEligible = (db, viewer, personId) =>
   holdsFor(db, viewer, personId, eligible(viewer));
+
+/** Whether their fit rests on a distance. */
+export const isMeasured = (db, viewer, personId) => holdsFor(db, viewer, personId, MEASURED);
 
 /** Never true of someone who is out of the viewer's sight, whose profile it would tell about. */
 export const isOutsideFilters = (db, viewer, personId) =>

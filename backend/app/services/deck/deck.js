@@ -98,7 +98,11 @@ async function viewerOf(ctx, memberId, mode) {
 /** Whether someone is there to be dealt to a deck that is not paused. It spends no card. */
 export async function wouldDeal(ctx, memberId, mode) {
   const viewer = await viewerOf(ctx, memberId, mode);
-  return viewer.turn !== null && !viewer.paused && Boolean(await nextPerson(ctx, viewer));
+  const found = viewer.turn !== null && !viewer.paused && (await nextPerson(ctx, viewer));
+  // The member is told, so this measures the person as their card would.
+  if (found && (await deckSearch.isMeasured(ctx.db, viewer, found.personId)))
+    await locations.addSighting(ctx.db, memberId, found.personId, viewer.moves);
+  return Boolean(found);
 }
 
 export async function deal(ctx, memberId, mode) {
