@@ -1,5 +1,5 @@
 import { SMALLEST_GROUP } from '@left-leaning-dating/rules';
-import { communityFigures, WEEKLY } from '../app/services/operator/figures.js';
+import { communityFigures, queueFigures, WEEKLY } from '../app/services/operator/figures.js';
 import { withContext } from './community.js';
 
 const LABELS = {
@@ -19,7 +19,8 @@ const shown = (count) => String(count ?? `<${SMALLEST_GROUP}`);
 const line = (label, cells) => label.padEnd(20) + cells.map((cell) => cell.padStart(8)).join('');
 
 export const stats = withContext(async (ctx) => {
-  const { weeks, emptyDecks, queue } = await communityFigures(ctx);
+  const { weeks, emptyDecks } = await communityFigures(ctx);
+  const queue = await queueFigures(ctx);
   const states = emptyDecks.states.map(({ state, members }) => `${state} ${members}`);
   return [
     line(

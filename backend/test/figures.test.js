@@ -5,6 +5,7 @@ import { diceFor } from '../../bench/community/people.js';
 import { openCase } from '../app/services/members/cases.js';
 import { ok } from './support/client.js';
 import { admin } from './support/processes.js';
+import { moderatorIn, reportCard } from './support/staff.js';
 import { onBothEngines } from './support/world.js';
 
 const MONDAY = Date.UTC(2027, 2, 1);
@@ -88,5 +89,14 @@ onBothEngines("the community's figures", { now: MONDAY + DAY / 2 }, (world) => {
       stdout,
       /^Week from Monday.*\nJoined( +<?\d+){8}\n[^]*Open cases: 11, the oldest since 2027-03-01/,
     );
+  });
+
+  test('tell no moderator of a case about themselves', async () => {
+    const [reported, colleague] = [await moderatorIn(world), await moderatorIn(world)];
+    const queueFor = async (reader) => (await ok(reader.get('/moderation/health'))).queue;
+    const before = await queueFor(reported);
+    await reportCard(await world.member(), reported);
+    assert.deepEqual(await queueFor(reported), before);
+    assert.equal((await queueFor(colleague)).open, before.open + 1);
   });
 });

@@ -47,8 +47,10 @@ export const emptyDecks = (db) => (last, size) => db.all`
 export const presentSince = (db, monday) =>
   db.all`select monday, members from present_weeks where monday >= ${monday}`;
 
-export const openCases = (db) =>
-  db.one`select count(*) as open, min(created_at) as oldest from cases where status = 'open'`;
+/** A moderator's figures leave out the cases about them. */
+export const openCases = (db, readerId = '') =>
+  db.one`select count(*) as open, min(created_at) as oldest from cases
+    where status = 'open' and target_user_id <> ${readerId}`;
 
 export const oldestMediaWork = (db, now) => db.one`select
   (select min(created_at) from media where check_at is not null) as photo_checks,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { communityFigures, WEEKLY } from '../services/operator/figures.js';
+import { communityFigures, queueFigures, WEEKLY } from '../services/operator/figures.js';
 
 /** Null stands for a group too small to show. */
 const count = z.number().nullable();
@@ -20,7 +20,10 @@ export function figureRoutes(route, ctx) {
   route(
     'GET /moderation/health',
     { summary: "The community's figures", access: 'moderator', cost: 'bulk', gives: health },
-    // Whoever asks while they are being counted shares that count.
-    () => (counting ??= communityFigures(ctx).finally(() => (counting = null))),
+    async ({ caller }) => ({
+      // Whoever asks while they are being counted shares that count.
+      ...(await (counting ??= communityFigures(ctx).finally(() => (counting = null)))),
+      queue: await queueFigures(ctx, caller.id),
+    }),
   );
 }

@@ -69,12 +69,15 @@ async function countEmptyDecks(ctx, today) {
 
 export async function communityFigures(ctx) {
   const today = dayNumber(ctx.clock.now());
-  const { open, oldest } = await figures.openCases(ctx.db);
   return {
     weeks: await countWeeks(ctx, today),
     emptyDecks: await countEmptyDecks(ctx, today),
-    queue: { open, oldestAt: oldest && isoTime(oldest) },
   };
+}
+
+export async function queueFigures(ctx, readerId) {
+  const { open, oldest } = await figures.openCases(ctx.db, readerId);
+  return { open, oldestAt: oldest && isoTime(oldest) };
 }
 
 /** By backlog, the milliseconds that its oldest item has waited. */
