@@ -111,4 +111,12 @@ onBothEngines('ideas', { limits: { ideas: 7, votes: 3 } }, (world) => {
     const { history } = await staff.read(removal.caseId);
     assert.equal(String(history.map(({ action }) => action)), 'reverse,remove,reverse,remove');
   });
+
+  test('a moderator cannot put back an idea of their own that a colleague removed', async () => {
+    const [author, colleague] = [await moderatorIn(world), await moderatorIn(world)];
+    const { id } = await ok(author.post('/ideas', { title: 'An unkind idea' }));
+    await reportCard(await world.member(), author, { context: 'idea', refId: id });
+    await colleague.ruleOn(author, { action: 'remove', contentIds: [id, 'bio'] });
+    assert.equal(await outcome(author.patch(`/ideas/${id}`, { status: 'open' })), 'not_found');
+  });
 });

@@ -16,7 +16,9 @@ import { gistOf } from '../members/caseGroups.js';
 import { authorOf, ideaText } from '../safety/evidenceCopy.js';
 import { earlierReport, storeReport } from '../safety/reports.js';
 import { decide } from './decisions.js';
+import { notAbout } from './log.js';
 import { reverse } from './reversals.js';
+import { lists } from './takedowns.js';
 
 // How far back copies of a text are looked for, in posts.
 const POSTS_SEARCHED = 10_000;
@@ -101,12 +103,12 @@ export const markIdea = (ctx, moderator, id, status) =>
     const idea = await ideas.find(ctx.db, id);
     if (!idea) throw notFound();
     if (status !== 'hidden') {
-      for (const { id: decisionId, action, removed } of await decisions.standingAgainst(
-        ctx.db,
-        idea.authorId,
-      ))
-        if (action === 'remove' && removed.length === 1 && removed[0].id === id)
-          await reverse(ctx, moderator.id, decisionId);
+      const standing = await decisions.standingAgainst(ctx.db, idea.authorId);
+      for (const decision of standing.filter((it) => lists(it, { kind: 'idea', id }))) {
+        const { action, removed } = notAbout(moderator.id, decision);
+        if (action === 'remove' && removed.length === 1)
+          await reverse(ctx, moderator.id, decision.id);
+      }
     } else if (idea.status !== 'hidden' && idea.authorId !== moderator.id) {
       await decideOnTheSpot(ctx, moderator.id, { context: 'idea', refId: id, action: 'remove' });
     }
