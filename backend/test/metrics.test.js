@@ -13,6 +13,8 @@ test('METRICS_PORT serves times, sockets and backlogs, and nothing that names a 
   await member.socket();
   await member.get(`/people/${other.id}?mode=dating`);
   await ok(member.post('/reports', { targetUserId: other.id, context: 'card', reason: 'fake' }));
+  // The report keeps this photo, so its erasure is not late.
+  await ok(other.delete(`/media/${other.photoId}`));
   world.clock.advance(HOUR);
 
   const text = await (await fetch(`http://127.0.0.1:${env.METRICS_PORT}/metrics`)).text();
@@ -21,6 +23,7 @@ test('METRICS_PORT serves times, sockets and backlogs, and nothing that names a 
     'sockets{state="open"} 1',
     'backlog_age_seconds{backlog="cases"} 3600',
     'backlog_age_seconds{backlog="photo_checks"} 0',
+    'backlog_age_seconds{backlog="erasures"} 0',
     'mail_today{outcome="failed"} 0',
     'nodejs_eventloop_lag_p99_seconds ',
   ])

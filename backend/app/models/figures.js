@@ -54,4 +54,5 @@ export const openCases = (db, readerId = '') =>
 
 export const oldestMediaWork = (db, now) => db.one`select
   (select min(created_at) from media where check_at is not null) as photo_checks,
-  (select min(erase_at) from media where erase_at <= ${now}) as erasures`;
+  (select min(erase_at) from media
+      where erase_at <= ${now} and not ${some`case_media where media_id = media.id`}) as erasures`;
