@@ -81,4 +81,14 @@ onBothEngines('hide from', {}, (world) => {
     assert.equal(await outcome(post([two[0], { email: 'no address' }])), 'invalid');
     assert.equal((await listOf(member)).length, 199);
   });
+
+  test('nothing tells of a like from someone who hides from the member', async () => {
+    const [member, boss] = await world.members(2);
+    await hide(member, boss.email);
+    const link = await boss.socket();
+    await world.like(member, boss);
+    await link.flush();
+    assert.deepEqual(link.frames, [{ type: 'ready' }, { type: 'pong' }]);
+    await link.close();
+  });
 });

@@ -1,5 +1,6 @@
 import { isAdultAge } from '@left-leaning-dating/rules';
 import { AppError, notFound } from '../../errors.js';
+import * as concealments from '../../models/concealments.js';
 import * as deals from '../../models/deals.js';
 import * as deckRows from '../../models/deckRows.js';
 import * as deckSearch from '../../models/deckSearch.js';
@@ -73,8 +74,11 @@ export const swipe = (ctx, memberId, { clientId, toId, mode, action }) =>
         personId: memberId,
         createdAt,
       });
-      await markStale(ctx, [toId], 'likes');
-      await notifySpaced(ctx, { userId: toId, kind: 'like', mode, causedAt: createdAt });
+      // Word of a like that is not in the list would say that its sender hides from them.
+      if (!(await concealments.isUnseen(db, toId, memberId))) {
+        await markStale(ctx, [toId], 'likes');
+        await notifySpaced(ctx, { userId: toId, kind: 'like', mode, causedAt: createdAt });
+      }
     }
     const match =
       matchId && (await formMatch(ctx, { id: matchId, mode, memberId, personId: toId }));
