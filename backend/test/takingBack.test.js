@@ -78,4 +78,14 @@ onBothEngines('taking a swipe back', {}, (world) => {
     await save({ ageMin: 31 });
     assert.deepEqual(await saved(), [31, 3]);
   });
+
+  test('passing and undoing one person again and again stores no more than ten swipes', async () => {
+    const [viewer, person] = await world.members(2);
+    await dealEarlier(world, viewer, person, 'dating');
+    for (let round = 0; round < 12; round++) {
+      const { id } = await ok(swipeOn(viewer, person.id, 'pass'));
+      await ok(viewer.post(`/swipes/${id}/undo`));
+    }
+    assert.equal((await ok(viewer.get('/account/export'))).records.swipes.length, 10);
+  });
 });

@@ -24,6 +24,14 @@ export const findOwn = (db, id, fromId) =>
 
 export const markUndone = (db, id) => db.update('swipes', { id, undone: 0 }, { undone: 1 });
 
+/** Keeps the latest undone passes on one person, so that a late repeat of one is still known. */
+export function dropOldUndone(db, { fromId, toId, mode }, most) {
+  const undone = sql`swipes
+    where from_id = ${fromId} and to_id = ${toId} and mode = ${mode} and undone = 1`;
+  return db.run`delete from ${undone}
+    and id not in (select id from ${undone} order by id desc limit ${most})`;
+}
+
 export const turnToPass = (db, id, createdAt) =>
   db.update('swipes', { id, action: 'like' }, { action: 'pass', createdAt });
 

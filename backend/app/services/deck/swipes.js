@@ -86,6 +86,9 @@ export const swipe = (ctx, memberId, { clientId, toId, mode, action }) =>
     return { id, match };
   });
 
+/** A card can be passed and undone without end, at no cost in cards. */
+const UNDONE_KEPT = 10;
+
 export async function undoPass(ctx, memberId, swipeId) {
   const pass = await swipes.findOwn(ctx.db, swipeId, memberId);
   if (pass?.action !== 'pass') throw notFound();
@@ -93,6 +96,7 @@ export async function undoPass(ctx, memberId, swipeId) {
   const outsideFilters = await withMembersLocked(ctx, [memberId, toId], async (ctx) => {
     const { db, clock } = ctx;
     if (!(await swipes.markUndone(db, pass.id))) return false;
+    await swipes.dropOldUndone(db, pass, UNDONE_KEPT);
     const lead = { viewerId: memberId, mode, personId: toId, createdAt: clock.now() };
     await swipes.addLead(db, { ...lead, kind: 'undone' });
     const { theirAction } = await swipes.relation(db, memberId, toId, mode);
