@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY } from '@left-leaning-dating/rules';
 import { ok, outcome } from './support/client.js';
 import { moderatorIn, reportCard } from './support/staff.js';
@@ -57,6 +58,24 @@ onBothEngines('ideas', { limits: { ideas: 7, votes: 3 } }, (world) => {
     for (const { id } of [...more, more[0]])
       votes.push(await outcome(member.put(`/ideas/${id}/vote`)));
     assert.deepEqual(votes, ['ok', 'ok', 'ok', 'limit_reached', 'ok']);
+  });
+
+  test("votes and a removal that race the author's deletion succeed or find nothing", async () => {
+    const staff = await moderatorIn(world);
+    const voters = await world.members(4);
+    for (let round = 0; round < 6; round++) {
+      const author = await world.member();
+      const { id } = await ok(author.post('/ideas', { title: 'Soon gone' }));
+      const removal = { context: 'idea', refId: id, action: 'remove' };
+      const answers = await Promise.all([
+        author.delete('/account', { confirm: 'DELETE' }),
+        staff.post('/moderation/posts/decision', removal),
+        ...voters.map((voter, at) =>
+          sleep(at * 8 + round * 3).then(() => voter.put(`/ideas/${id}/vote`)),
+        ),
+      ]);
+      for (const { status } of answers) assert.match(String(status), /200|404/);
+    }
   });
 
   test('a built idea leaves the top, and a suspended member’s ideas and votes leave the board', async () => {

@@ -5,6 +5,7 @@ import { alreadyStored, onceOnly } from '../common/idempotency.js';
 import { orderedId } from '../common/ids.js';
 import { listOf } from '../common/pagination.js';
 import { spend } from '../common/rateLimits.js';
+import { withMembersLocked } from '../common/transactions.js';
 import { asActiveMember, requireProfile } from '../members/members.js';
 
 /** Only staff learn who wrote an idea. */
@@ -57,13 +58,18 @@ export const submitIdea = (ctx, member, form) =>
     () => earlierIdea(ctx, member, form.clientId),
   );
 
-export const setVote = (ctx, member, id, on) =>
-  asActiveMember(ctx, member.id, async (ctx) => {
-    const { voted } = await ideaFor(ctx, member, id);
-    if (on && !voted) await requireRoomFor(ctx, member.id, 'votes');
-    await ideas.setVote(ctx.db, member.id, id, on);
-    return ideaFor(ctx, member, id);
-  });
+/** The author is locked too, since deleting their account deletes the idea. */
+export async function setVote(ctx, member, id, on) {
+  const { authorId } = await ideaFor(ctx, member, id);
+  return withMembersLocked(ctx, [member.id, authorId], (ctx) =>
+    asActiveMember(ctx, member.id, async (ctx) => {
+      const { voted } = await ideaFor(ctx, member, id);
+      if (on && !voted) await requireRoomFor(ctx, member.id, 'votes');
+      await ideas.setVote(ctx.db, member.id, id, on);
+      return ideaFor(ctx, member, id);
+    }),
+  );
+}
 
 export async function setIdeaStatus(ctx, moderator, id, status) {
   await ideas.setStatus(ctx.db, id, status);

@@ -38,7 +38,7 @@ export async function decideOnTheSpot(ctx, moderatorId, { action, reason, note, 
       // Two moderators may meet the same spam.
       if (action === 'suspend' && (await users.find(ctx.db, report.targetUserId)).suspensionId)
         throw new AppError('already_decided', 'staffErrors.alreadySuspended');
-      const { removed, status } = await POSTS[post.context].find(ctx.db, post.refId);
+      const { removed, status } = await requirePost(ctx, post);
       if (action === 'remove' && (removed || status === 'hidden')) throw notFound();
       const { caseId } = await storeReport(ctx, moderatorId, report, {
         byStaff: true,
@@ -58,10 +58,17 @@ const POSTS = {
   idea: { find: ideas.find, before: ideas.postedBefore, textOf: ideaText },
 };
 
+/** An idea goes with its author's account, which may be deleted at any moment. */
+async function requirePost({ db }, { context, refId }) {
+  const post = await POSTS[context].find(db, refId);
+  if (!post) throw notFound();
+  return post;
+}
+
 /** For each other author of the same text, their latest such post. */
 async function copiesOf(ctx, { context, refId }) {
-  const { find, before, textOf } = POSTS[context];
-  const gist = gistOf(textOf(await find(ctx.db, refId)));
+  const { before, textOf } = POSTS[context];
+  const gist = gistOf(textOf(await requirePost(ctx, { context, refId })));
   const byAuthor = new Map();
   let searched = 0;
   const read = (last, size) => before(ctx.db, last?.id ?? AFTER_EVERY_ID, size);
