@@ -56,6 +56,7 @@ test('a blocked member is listed and unblocked, and the ideas link opens the web
     await world.member(),
     await world.member({ displayName: UNBROKEN_NAME }),
   ];
+  await world.like(other, member);
   await ok(member.post('/blocks', { userId: other.id }));
   const page = await openSettings(member);
   const opened = page.waitForEvent('popup');

@@ -74,7 +74,7 @@ export const formatDistance = (km) =>
     ? t('units.distanceWithMiles', { km, miles: Math.round(km / KM_A_MILE) })
     : t('units.distance', { km });
 
-export function formatHeight(cm) {
+export function heightInWords(cm) {
   if (!usesFeet()) return t('units.centimetres', { cm });
   const inches = Math.round(cm / CM_IN_AN_INCH);
   return t('units.feet', { feet: Math.floor(inches / 12), inches: inches % 12 });

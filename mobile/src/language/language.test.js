@@ -4,7 +4,7 @@ import {
   dateOrder,
   formatDate,
   formatDistance,
-  formatHeight,
+  heightInWords,
   formatList,
   formatTime,
   pickLanguage,
@@ -45,11 +45,11 @@ test("the language is the device's until one is picked, which outlasts a restart
 
 test('measures and the clock follow the phone, whatever the language', async () => {
   await setPhone(['es-US'], 'us', false);
-  expect([formatDistance(25), formatHeight(182)]).toEqual(['25 km (16 mi)', '6 pies 0 pulg.']);
+  expect([formatDistance(25), heightInWords(182)]).toEqual(['25 km (16 mi)', '6 pies 0 pulg.']);
   expect(formatTime(halfPastMidnight)).toMatch(/^12:30\sa/);
 
   await setPhone(['en-US'], 'metric', true);
-  expect([formatDistance(1000), formatHeight(182)]).toEqual(['1,000 km', '182 cm']);
+  expect([formatDistance(1000), heightInWords(182)]).toEqual(['1,000 km', '182 cm']);
   expect(formatTime(halfPastMidnight)).toBe('00:30');
 });
 

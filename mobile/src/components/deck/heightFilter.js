@@ -1,5 +1,5 @@
 import { CM_IN_AN_INCH, LIMITS } from '@left-leaning-dating/rules';
-import { formatHeight, t, usesFeet } from '../../language';
+import { heightInWords, t, usesFeet } from '../../language';
 import { RangeFilter } from '../common/filters/rangeFilter';
 
 /** The sliders move in the reader's unit, so that every step reads differently. Their ends mean no limit. */
@@ -18,7 +18,7 @@ export function HeightFilter({ filters, errors, onChange }) {
       label={t('filters.names.height')}
       names={[t('filters.shortest'), t('filters.tallest')]}
       {...{ min, max, low, high }}
-      inWords={(steps) => formatHeight(Math.round(steps * unit))}
+      inWords={(steps) => heightInWords(Math.round(steps * unit))}
       error={errors?.heightMin ?? errors?.heightMax}
       onChange={(from, to) =>
         onChange({

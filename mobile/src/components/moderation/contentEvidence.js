@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { formatHeight, t } from '../../language';
+import { heightInWords, t } from '../../language';
 import { useStateName } from '../../store';
 import { space, themedStyles } from '../../theme';
 import { AppText } from '../common/appText';
@@ -17,7 +17,7 @@ function Facts({ profile }) {
       {dotted(
         t('caseFile.age', { age: profile.age }),
         t(`profile.genders.${profile.gender}`),
-        formatHeight(profile.heightCm),
+        heightInWords(profile.heightCm),
         stateName(profile.state),
       )}
     </AppText>

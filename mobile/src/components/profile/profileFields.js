@@ -9,7 +9,7 @@ import {
   readHeight,
 } from '@left-leaning-dating/rules';
 import { useState } from 'react';
-import { formatDate, formatHeight, t, usesFeet } from '../../language';
+import { formatDate, heightInWords, t, usesFeet } from '../../language';
 import { useConfig } from '../../store';
 import { Button } from '../common/button';
 import { Chips } from '../common/chips';
@@ -23,13 +23,13 @@ const options = (ids, wordOf) => ids.map((value) => ({ value, label: wordOf(valu
 
 function HeightField({ value, error, onChangeText }) {
   const cm = readHeight(value);
-  const range = { min: formatHeight(LIMITS.heightMin), max: formatHeight(LIMITS.heightMax) };
+  const range = { min: heightInWords(LIMITS.heightMin), max: heightInWords(LIMITS.heightMax) };
   const isRead = cm >= LIMITS.heightMin && cm <= LIMITS.heightMax;
   const how = t(usesFeet() ? 'profile.height.inFeet' : 'profile.height.inCm');
   return (
     <Field
       label={t('profile.height.label')}
-      hint={isRead ? t('profile.height.shownAs', { height: formatHeight(cm) }) : how}
+      hint={isRead ? t('profile.height.shownAs', { height: heightInWords(cm) }) : how}
       error={error && !isUnclearHeight(value) ? t('profile.height.range', range) : error}
       // Not a number pad, which has no key for feet and inches.
       keyboardType="numbers-and-punctuation"

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { formatHeight, t } from '../../../language';
+import { heightInWords, t } from '../../../language';
 import { radius, space, themedStyles, useTheme } from '../../../theme';
 import { AppText } from '../appText';
 import { Tag, Tags } from '../chips';
@@ -72,7 +72,7 @@ export function CardDetails({ card }) {
       ))}
       <Section title={t('card.about')}>
         <Fact icon="person-outline">{genderInWords(card)}</Fact>
-        <Fact icon="resize-outline">{formatHeight(card.heightCm)}</Fact>
+        <Fact icon="resize-outline">{heightInWords(card.heightCm)}</Fact>
       </Section>
       <TagSection
         title={t('card.lifestyle')}
