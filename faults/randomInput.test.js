@@ -22,14 +22,17 @@ const NEVER_SUCCEED = [
   'POST /media',
   'GET /media/{id}/{size}',
   'POST /photos/{id}/review',
+  // The scene's match is open.
+  'DELETE /matches/{id}',
 ];
 // Each changes who is signed in or what the scene holds, so it gets a scene of its own.
 const SPOILERS =
-  /^(DELETE \/(account|media)|POST \/(auth\/signout|blocks|swipes|moderation)|(PUT|PATCH) \/profile)/;
+  /^(DELETE \/(account|media|sessions)|POST \/(auth\/signout|blocks|swipes|moderation)|(PUT|PATCH) \/profile)/;
 
 async function knownValues(scene) {
   const { member, partner, admirer, passed, matchId, message, roomMessage } = scene;
   const { photos, notices } = await ok(member.get('/account'));
+  const idsAt = async (path) => (await ok(member.get(path))).items.map(({ id }) => id);
   const people = [partner, admirer, passed, member].map(({ id }) => id);
   const photoIds = photos.map(({ id }) => id);
   const idsByPath = {
@@ -40,12 +43,14 @@ async function knownValues(scene) {
     people,
     matches: [matchId],
     rooms: ['books'],
+    sessions: await idsAt('/sessions'),
+    'hidden-from': await idsAt('/hidden-from'),
     cases: [scene.caseId],
     decisions: [scene.decisionId],
     ideas: [scene.ideaId],
   };
   return (path) => ({
-    id: idsByPath[path.match(/(\w+)\/\{id/)?.[1]] ?? people,
+    id: idsByPath[path.match(/([\w-]+)\/\{id/)?.[1]] ?? people,
     ...Object.fromEntries(['toId', 'userId', 'targetUserId'].map((name) => [name, people])),
     ...Object.fromEntries(['after', 'before'].map((name) => [name, [message.id, roomMessage.id]])),
     cursor: ['1.a', `after.${message.id}`, `before.${roomMessage.id}`],
@@ -56,6 +61,7 @@ async function knownValues(scene) {
     contentIds: [[], [partner.photoId], [roomMessage.id]],
     email: [member.email, 'someone@example.org', 'olá@例え.example'],
     code: ['123456'],
+    tokenSha256: ['0'.repeat(64)],
     confirm: ['DELETE'],
     birthDate: ['1990-02-28'],
     timeZone: ['UTC', 'America/Sao_Paulo', 'Pacific/Kiritimati'],
@@ -101,7 +107,7 @@ function addressOf(template, { path, query }) {
 function callerFor(scene, route) {
   if (route === 'POST /auth/birthdate') return scene.newcomer;
   if (route === 'POST /account/appeal') return scene.suspended;
-  return /moderation|^PATCH \/ideas/.test(route) ? scene.moderator : scene.member;
+  return /moderation|^PATCH \/(ideas|rooms)/.test(route) ? scene.moderator : scene.member;
 }
 
 const options = {

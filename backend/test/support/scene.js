@@ -50,7 +50,8 @@ async function addStaffWork(world, { member, partner, moderator, suspended }, ro
   await reportOn(partner, suspended, 'card', null);
   await reportOn(partner, member, 'card', null);
   const { items } = await ok(moderator.get('/moderation/cases'));
-  const caseOf = ({ id }) => items.find(({ targetUserId }) => targetUserId === id).id;
+  const caseOf = ({ id }) =>
+    items.find(({ kind, targetUserId }) => kind === 'report' && targetUserId === id).id;
   const decide = (target, ruling) =>
     ok(
       moderator.post(`/moderation/cases/${caseOf(target)}/decision`, {
@@ -69,7 +70,7 @@ async function addStaffWork(world, { member, partner, moderator, suspended }, ro
 }
 
 async function addNewcomers(world) {
-  const heldEmail = `held${++scenes}@example.org`;
+  const heldEmail = `held${scenes}@example.org`;
   const birthDate = `${new Date(world.clock.now()).getFullYear() - 16}-01-01`;
   const gate = clientOf(world.url, (await world.signIn(heldEmail)).token);
   await ok(gate.post('/auth/birthdate', { birthDate, timeZone: 'UTC', acceptTerms: true }));
@@ -89,7 +90,7 @@ export async function setScene(world) {
   await ok(member.put('/filters?mode=friendship', { ageMax: 60, states: ['OR', 'WY'] }));
   await ok(member.put('/devices', { pushToken: `token-${member.id}`, platform: 'ios' }));
   await ok(member.upload(await voiceClip(2), 'voice'));
-  await ok(member.upload(await distinctPicture(1, { width: 120, height: 150 })));
+  await ok(member.upload(await distinctPicture(++scenes, { width: 120, height: 150 })));
   await ok(passed.post('/blocks', { userId: admirer.id }));
   await addAccountWork(world, people);
   const idea = await ok(member.post('/ideas', { title: 'Events', text: 'Picnics' }));
