@@ -32,7 +32,6 @@ const SPOILERS =
 async function knownValues(scene) {
   const { member, partner, admirer, passed, matchId, message, roomMessage } = scene;
   const { photos, notices } = await ok(member.get('/account'));
-  const idsAt = async (path) => (await ok(member.get(path))).items.map(({ id }) => id);
   const people = [partner, admirer, passed, member].map(({ id }) => id);
   const photoIds = photos.map(({ id }) => id);
   const idsByPath = {
@@ -43,8 +42,8 @@ async function knownValues(scene) {
     people,
     matches: [matchId],
     rooms: ['books'],
-    sessions: await idsAt('/sessions'),
-    'hidden-from': await idsAt('/hidden-from'),
+    sessions: (await ok(member.get('/sessions'))).items.map(({ id }) => id),
+    'hidden-from': [(await ok(member.post('/hidden-from', { email: 'aunt@example.org' }))).id],
     cases: [scene.caseId],
     decisions: [scene.decisionId],
     ideas: [scene.ideaId],

@@ -22,11 +22,14 @@ const BARE = {
   termsAcceptedAt: null,
 };
 
+/** Smaller than the usual slice, since a deleted row is overwritten in each of its indexes. */
+const ROWS = 50;
+
 async function eraseHistory({ db }, memberId) {
   for (const rows of erasure.HISTORY) {
-    await inSlices((size) => erasure.eraseSome(db, rows, memberId, size));
+    await inSlices((size) => erasure.eraseSome(db, rows, memberId, size), ROWS);
   }
-  await inSlices((size) => erasure.unnameSomeDeals(db, memberId, size));
+  await inSlices((size) => erasure.unnameSomeDeals(db, memberId, size), ROWS);
   await users.update(db, memberId, { erasing: 0 });
 }
 
