@@ -2,8 +2,8 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import * as fingerprints from '../../models/fingerprints.js';
 
-// A millisecond or two of look-ups.
-const KEYS_AT_ONCE = 400;
+// Under half a millisecond of look-ups.
+const KEYS_AT_ONCE = 100;
 
 async function rowsWith(db, keys) {
   const rows = new Map();

@@ -1,4 +1,5 @@
 // A member's own data, read a slice at a time so that no export is ever held whole.
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { MODES } from '@left-leaning-dating/rules';
 import { partsOf, readSlice, readWhole, RECORDS } from '../../models/exportRecords.js';
 import * as media from '../../models/media.js';
@@ -9,6 +10,9 @@ import { filtersOf } from '../deck/filters.js';
 import { accountOf } from './account.js';
 
 const EXTENSIONS = { jpeg: 'jpg', mpeg: 'mp3', mp4: 'm4a' };
+
+/** Fewer than usual, since these rows hold whole messages. */
+const ROWS = 50;
 
 const exported = ({ place: _, ...row }) =>
   Object.fromEntries(
@@ -23,7 +27,9 @@ async function* slicesOfRecord({ db }, record, memberId) {
   for (const part of await partsOf(db, record, memberId)) {
     const read = (last, size) =>
       readSlice(db, record, memberId, { part, after: last?.place, size });
-    for await (const rows of slicesOf(read)) yield rows.map(exported);
+    for await (const rows of slicesOf(read, ROWS)) yield rows.map(exported);
+    // Many short conversations are long work too.
+    await letOthersRun();
   }
 }
 
