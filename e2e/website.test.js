@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
+import { strFromU8, unzipSync } from 'fflate';
 import { checkScreen, eventually, startStage } from './support/index.js';
 
 const OPERATOR = {
@@ -153,9 +155,17 @@ test('a session that ends asks for a new sign-in and keeps the typed idea', asyn
   await row(page, 'Half a thought').waitFor();
 });
 
-test('a member deletes their account on the website by typing DELETE', async () => {
+test('on the website a member takes their data, and deletes their account by typing DELETE', async () => {
   const member = await world.member();
   const page = await signIn(await visit('delete-account.html'), member);
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    press(page, 'Export my data'),
+  ]);
+  const files = unzipSync(await buffer(await download.createReadStream()));
+  assert.equal(JSON.parse(strFromU8(files['my-data.json'])).email, member.email);
+  assert.ok(files[`photo-${member.photoId}.jpg`].length);
+
   await page.getByLabel('Type DELETE').fill('yes');
   await press(page, 'Delete my account');
   await page.getByRole('alert').filter({ hasText: 'Type DELETE' }).waitFor();
