@@ -75,7 +75,7 @@ for (const [name, sourceOf] of Object.entries(SOURCES)) {
       const files = (root) => readdirSync(root, { recursive: true }).length;
       assert.equal(files(path.join(installed, 'mobile/dist/web')), files(WEB_BUILD));
       const page = String(await ok(visitor.get('/')));
-      const [, address] = /<script src="([^"]+)"/.exec(page);
+      const [, address] = /<script src="(\/_expo[^"]+)"/.exec(page);
       const script = await fetch(server.url + address);
       assert.equal(script.headers.get('content-encoding'), 'gzip');
       assert.match(script.headers.get('cache-control'), /immutable/);
