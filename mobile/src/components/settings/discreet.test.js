@@ -109,7 +109,7 @@ test('the lock hides screens, sheets and toasts, reads nothing, and keeps what w
   const spoken = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
   await ben.write('Second');
   await waitFor(() => expect(textsIn(phone, ben.target)).toContain('Second'));
-  await act(() => showToast('Ben liked you'));
+  act(() => showToast('Ben liked you'));
   await whenLive(phone);
   await expectLocked();
   expect(spoken).not.toHaveBeenCalled();
