@@ -129,6 +129,7 @@ test('likes arrive live with a badge, and can be answered while the deck is paus
   await control(page, 'Likes, 3 waiting', 'tab').waitFor();
   await tap(page, /^Likes/, 'tab');
   await control(page, 'Dev likes you').waitFor();
+  assert.equal(await page.getByTestId('banner').count(), 0);
   await checkScreen(page, 'likes');
 
   await tap(page, `${UNBROKEN_NAME} likes you`);

@@ -22,12 +22,13 @@ async function axeFaults(page, choose) {
 const everything = (axe) => axe.withTags(STANDARDS);
 const contrast = (axe) => axe.withRules(['color-contrast', 'link-in-text-block']);
 
-/** A screen can be caught in the middle of a change, so only what is still there later counts. */
+/** A screen can be caught in the middle of a change, or under a passing banner, so only what is still there later counts. */
 async function lastingFaults(page, rules) {
   for (let look = 1; ; look += 1) {
     const faults = await page.evaluate(layoutFaults, DIALOG);
     if (rules) faults.push(...(await axeFaults(page, rules)));
     if (faults.length === 0 || look === LOOKS) return faults;
+    await page.getByTestId('banner').waitFor({ state: 'detached' });
     await settle(page);
   }
 }

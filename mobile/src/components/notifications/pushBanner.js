@@ -1,5 +1,5 @@
 import { NOTIFICATION_KINDS, SECOND } from '@left-leaning-dating/rules';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
@@ -11,8 +11,9 @@ import { AppText } from '../common/appText';
 import { Icon } from '../common/icon';
 import { IconButton } from '../common/iconButton';
 import { Tappable } from '../common/tappable';
+import { useCurrentRoute, useIsStacked } from '../common/rootNavigation';
 import { requestOpen } from './openRequests';
-import { useIsStacked } from '../common/rootNavigation';
+import { shows } from './places';
 
 const SHOWN_FOR = 6 * SECOND;
 
@@ -45,6 +46,11 @@ export default function PushBanner() {
     return () => clearTimeout(timer);
   }, [banner, text, dispatch]);
 
+  // Once the member has gone to what it is about, it would only cover that screen's bar.
+  const route = useCurrentRoute();
+  const onArrival = useEffectEvent(() => banner && shows(route, banner.mode, banner) && hide());
+  useEffect(() => void onArrival(), [route?.key]);
+
   if (!text) return null;
 
   function open() {
@@ -53,7 +59,10 @@ export default function PushBanner() {
   }
 
   return (
-    <View style={[styles.banner, stacked && styles.betweenButtons, { top: insets.top + space.xs }]}>
+    <View
+      testID="banner"
+      style={[styles.banner, stacked && styles.betweenButtons, { top: insets.top + space.xs }]}
+    >
       <Tappable aria-label={t('notifications.open', { text })} onPress={open} style={styles.open}>
         {!stacked && (
           <Icon name={ICONS[banner.kind] ?? 'sparkles'} size={20} color={colors.onBrand} />
