@@ -17,7 +17,8 @@ test("a visitor downloads little, and only their device's language until they pi
   const texts = await Promise.all(scripts.map((script) => script.text()));
   const bytes = texts.reduce((sum, text) => sum + gzipSync(text).length, 0);
   assert.ok(bytes <= FIRST_SCRIPTS_BYTES, `${bytes} bytes`);
-  assert.equal(texts.length, 2);
+  // The first paint's colours, the app and one catalogue.
+  assert.equal(texts.length, 3);
   assert.ok(!texts.join().includes('CyberTipline'), "the website's text is in the app");
 
   // The second click of the two would land on the sheet's scrim, and close it.
