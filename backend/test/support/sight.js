@@ -7,7 +7,7 @@ let places = 0;
 
 /** Gives `join(wishes)`, whose members can be dealt one another and nobody else. */
 export function neighbours(world) {
-  const state = stateCodes("US")[places++];
+  const state = stateCodes('US')[places++];
   return async (wishes) => {
     const member = await world.member({ state, ...wishes });
     for (const mode of MODES) await ok(member.put(`/filters?mode=${mode}`, { states: [state] }));
