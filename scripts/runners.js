@@ -19,12 +19,12 @@ async function runAndCount(command, options, countsIn) {
   }
 }
 
-export function runNodeTests(folders, concurrency, { minutes = 10, except } = {}) {
+export function runNodeTests(folders, concurrency, { minutes = 10, only } = {}) {
   const files = folders
     .flatMap((folder) => filesUnder(join(ROOT, folder)))
     .filter((path) => path.endsWith('.test.js'))
     .map((path) => relative(ROOT, path))
-    .filter((path) => !except?.test(path));
+    .filter((path) => only?.test(path) ?? true);
   const command = (report) => [
     process.execPath,
     '--test',
