@@ -135,8 +135,9 @@ for (const { engine, skip } of ENGINES) {
     async (t) => {
       const database = engine === 'postgres' ? await freshPostgres() : null;
       const settings = { PORT: 0, DATA_DIR: scratchFolder(), DATABASE_URL: database?.url };
-      const nodes = await Promise.all([1, 2, 3].map(() => startNode(settings)));
+      const nodes = [1, 2, 3].map(() => launch([process.execPath, SERVE], settings));
       t.after(() => Promise.all(nodes.map((node) => node.stop())).then(database?.drop));
+      await Promise.all(nodes.map(listening));
 
       // The code is hashed with the secret, so this passes only if they also agree on that.
       const email = 'first@example.org';

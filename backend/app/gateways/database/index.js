@@ -131,6 +131,6 @@ export async function openDatabase({ databaseUrl, sqliteFile }) {
   if (databaseUrl) await (await import('./postgresChecks.js')).checkConnection(databaseUrl);
   const engine = databaseUrl
     ? (await import('./postgres.js')).postgresEngine(databaseUrl)
-    : (await import('./sqlite.js')).sqliteEngine(sqliteFile);
+    : await (await import('./sqlite.js')).sqliteEngine(sqliteFile);
   return new Handle(new Kysely({ dialect: engine.dialect, plugins: [naming] }), engine);
 }

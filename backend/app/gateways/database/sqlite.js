@@ -1,10 +1,13 @@
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect, sql } from 'kysely';
+import pRetry from 'p-retry';
 import { databaseOutage, diskFull } from './outage.js';
 
 const KEPT_STATEMENTS = 500;
 const CACHE_KB = 48 * 1024;
 const LOCK_WAIT_MS = 5000;
+// Another process may be migrating, which takes long on a large database.
+const MIGRATION_WAIT_MS = 10 * 60_000;
 
 // Kysely would run migrations outside a transaction, where a crash leaves half a schema.
 class TransactionalAdapter extends SqliteAdapter {
@@ -28,9 +31,18 @@ function reportingOutages(run) {
   }
 }
 
-export function sqliteEngine(file) {
+// The switch turns a read lock into a write lock. SQLite never waits for that, since two
+// processes that did so would wait for each other.
+const switchToWal = (database) =>
+  pRetry(() => database.pragma('journal_mode = WAL'), {
+    minTimeout: 10,
+    maxRetryTime: LOCK_WAIT_MS,
+    shouldRetry: ({ code }) => code === 'SQLITE_BUSY',
+  });
+
+export async function sqliteEngine(file) {
   const database = new Database(file, { timeout: LOCK_WAIT_MS });
-  database.pragma('journal_mode = WAL');
+  await switchToWal(database);
   // FULL syncs each commit, so whatever was acknowledged survives a power cut.
   database.pragma('synchronous = FULL');
   database.pragma('secure_delete = ON');
@@ -72,9 +84,11 @@ export function sqliteEngine(file) {
   // inside a transaction, so it goes around the whole run.
   async function changingSchema(work) {
     database.pragma('foreign_keys = OFF');
+    database.pragma(`busy_timeout = ${MIGRATION_WAIT_MS}`);
     try {
       return await work();
     } finally {
+      database.pragma(`busy_timeout = ${LOCK_WAIT_MS}`);
       database.pragma('foreign_keys = ON');
     }
   }
