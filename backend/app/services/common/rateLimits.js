@@ -18,6 +18,7 @@ export const DEFAULT_LIMITS = {
   ideasADay: 5,
   addressCodesInTenMinutes: 300,
   mailsASecond: 20,
+  emptyDecksARun: 50,
 
   // The budget, in points.
   requestsAMinute: 6000,

@@ -9,15 +9,13 @@ import { wouldDeal } from './deck.js';
 
 const CHECK_EVERY = 15 * MINUTE;
 
-/** In one run of the job. With more empty decks than this allows for, each is checked less often. */
-const MOST = 50;
-
+/** With more empty decks than its runs allow for, each is checked less often. */
 export async function checkEmptyDecks(ctx) {
   const now = ctx.clock.now();
   for (const deck of await emptyDecks.claim(ctx.db, {
     now,
     before: now - CHECK_EVERY,
-    most: MOST,
+    most: ctx.limits.emptyDecksARun,
   })) {
     const { userId, mode } = deck;
     if (await wouldDeal(ctx, userId, mode)) {
