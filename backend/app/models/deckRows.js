@@ -21,9 +21,9 @@ export const pastBirthday = async (db, now, most) =>
     (row) => row.userId,
   );
 
-export const firstById = (db, count) => db.all`
+export const nextById = (db, { userId = '', mode = '' } = {}, count) => db.all`
   select user_id, mode, area, state, seen_day, gender, age, height_cm, changed_at
-  from deck_rows order by user_id limit ${count}`;
+  from deck_rows where (user_id, mode) > (${userId}, ${mode}) order by user_id, mode limit ${count}`;
 
 /** Everything that the members' rows are made from; nothing for one who is not active or has no photo. */
 export async function sources(db, userIds) {

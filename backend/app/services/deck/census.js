@@ -1,8 +1,10 @@
 // A small sample of the deck's rows, to guess what a search will cost. A bad guess only costs time.
 import { SECOND } from '@left-leaning-dating/rules';
 import * as deckRows from '../../models/deckRows.js';
+import { slicesOf } from '../common/slices.js';
 
 const SAMPLED = 2000;
+const AT_ONCE = 500;
 const LIFETIME = 10 * SECOND;
 
 // Costs are in rows read along an index.
@@ -12,16 +14,20 @@ const TABLE_ROW_COST = 5;
 
 /** Ids are random hexadecimal, so the first ones are a fair sample, and the last of them says of how many. */
 async function take(db) {
-  const rows = await deckRows.firstById(db, SAMPLED);
+  const rows = [];
+  for await (const slice of slicesOf((last, size) => deckRows.nextById(db, last, size), AT_ONCE)) {
+    if (rows.push(...slice) >= SAMPLED) break;
+  }
   const share = rows.length < SAMPLED ? 1 : parseInt(rows.at(-1).userId.slice(0, 8), 16) / 16 ** 8;
   return { rows, weight: 1 / share };
 }
 
 // By the machine's own time: it is work that ages a sample, whatever the server's clock says.
 async function freshSample({ db, census }) {
-  if (!(performance.now() - census.takenAt < LIFETIME))
-    Object.assign(census, await take(db), { takenAt: performance.now() });
-  return census;
+  if (performance.now() - census.takenAt < LIFETIME) return census;
+  // Meanwhile the old sample serves everyone else.
+  if (census.rows) census.takenAt = performance.now();
+  return Object.assign(census, await take(db), { takenAt: performance.now() });
 }
 
 const between = (value, ends) => !ends || (value >= ends[0] && value <= ends[1]);
