@@ -116,6 +116,18 @@ onBothEngines('deleting an account', {}, (world) => {
     assert.deepEqual(await Promise.all([boss, ex, other].map(readBy)), [0, 0, 1]);
   });
 
+  test('a long conversation that both have left is erased whole, also after a crash', async () => {
+    const { a, b } = await couple(world);
+    for (let said = 0; said < 45; said++) await a.say('One of very many');
+    await ok(a.delete('/account', { confirm: 'DELETE' }));
+    const deleted = { status: 'deleted', deletedAt: world.clock.now() - DAY, erasing: 1 };
+    await world.ctx.db.update('users', { id: b.id }, deleted);
+    assert.deepEqual(await tablesHolding(world.ctx, 'One of very many'), ['messages']);
+    await world.runJobs();
+    assert.deepEqual(await tablesHolding(world.ctx, 'One of very many'), []);
+    assert.ok(!(await tablesHolding(world.ctx, a.id)).includes('matches'));
+  });
+
   test('edits that race a deletion leave nothing behind, and the person may sign up again', async () => {
     const member = await world.member();
     const edit = () => member.put('/filters?mode=dating', { ageMin: 77 });

@@ -57,6 +57,12 @@ export async function eraseOwned(db, id) {
   await db.run`update cases set text = null where target_user_id = ${id}`;
 }
 
+/** A conversation that both have left, by its id. The match goes last, since the rest is found by it. */
+export const CONVERSATION = [
+  ['messages', 'match_id', 'match_id, seq'],
+  ['matches', 'id', 'id'],
+];
+
 const someOf = ([table, column, key], id, size) => sql`(${sql.raw(key)}) in (
   select ${sql.raw(key)} from ${sql.table(table)} where ${sql.ref(column)} = ${id} limit ${size})`;
 

@@ -88,18 +88,16 @@ export function markRead(db, id, memberId, seq) {
     where id = ${id} and ${involving(memberId)} returning ${own(memberId, 'read')} as read_seq`;
 }
 
-/** Takes one closed match off the member's list, or all of them. Gives how many. */
+/** Takes a closed match off the member's list. Gives how many. */
 export const unlist = (db, memberId, id) => db.run`
   update matches set low_removed = case when low_id = ${memberId} then 1 else low_removed end,
     high_removed = case when high_id = ${memberId} then 1 else high_removed end
-  where ${involving(memberId)} ${id ? sql`and id = ${id}` : NOTHING} and state = 'closed'`;
+  where ${involving(memberId)} and id = ${id} and state = 'closed'`;
 
-/** Erases the member's matches with people who have deleted their accounts, and their messages. */
-export async function eraseWithDeleted(db, memberId) {
-  const erased = await db.all`delete from matches where ${involving(memberId)}
-    and (select status from users where id = ${theirs(memberId, 'id')}) = 'deleted' returning id`;
-  await db.run`delete from messages where match_id ${db.among(erased.map(({ id }) => id))}`;
-}
+/** The member's matches with people who have deleted their accounts. */
+export const withDeleted = (db, memberId) => db.all`
+  select id from matches where ${involving(memberId)}
+    and (select status from users where id = ${theirs(memberId, 'id')}) = 'deleted'`;
 
 const STEP = { matchId: 'text', senderId: 'text', clientId: 'text', state: 'text' };
 

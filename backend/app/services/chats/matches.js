@@ -106,10 +106,3 @@ export async function removeMatch(ctx, memberId, id) {
   if (!(await matches.find(ctx.db, id, memberId))) throw notFound();
   throw new AppError('match_open', 'chats.errors.stillOpen');
 }
-
-/** In the transaction that deletes an account, once its matches are closed. */
-export async function eraseAbandoned(ctx, memberId) {
-  // This locks the rows, so of two people who delete at once the second sees that the first has.
-  await matches.unlist(ctx.db, memberId);
-  await matches.eraseWithDeleted(ctx.db, memberId);
-}

@@ -1,5 +1,4 @@
 // A member's own data, read a slice at a time so that no export is ever held whole.
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { MODES } from '@left-leaning-dating/rules';
 import { partsOf, readSlice, readWhole, RECORDS } from '../../models/exportRecords.js';
 import * as media from '../../models/media.js';
@@ -28,8 +27,6 @@ async function* slicesOfRecord({ db }, record, memberId) {
     const read = (last, size) =>
       readSlice(db, record, memberId, { part, after: last?.place, size });
     for await (const rows of slicesOf(read, ROWS)) yield rows.map(exported);
-    // Many short conversations are long work too.
-    await letOthersRun();
   }
 }
 
