@@ -80,8 +80,9 @@ onBothEngines("a member's data", { gateways: { checker: approvingChecker } }, (w
 
   test('an erasure that an outage cuts short is finished later', async (t) => {
     const member = await heavyMember();
-    t.mock.method(world.ctx.db, 'run', () => Promise.reject(new Error('Outage')), { times: 1 });
+    t.mock.method(world.ctx.db, 'run', () => Promise.reject(new Error('Outage')));
     await ok(member.delete('/account', { confirm: 'DELETE' }));
+    t.mock.restoreAll();
     assert.ok((await tablesHolding(world.ctx, member.id)).includes('swipes'));
     world.clock.advance(2 * MINUTE);
     await world.runJobs();
