@@ -5,6 +5,7 @@ import {
   backgroundMemberFor,
   moderatorFor,
 } from '../services/entry/sessions.js';
+import { withSealedCursors } from './cursors.js';
 import { networkOf } from './network.js';
 import { done, failure } from './responses.js';
 
@@ -53,7 +54,7 @@ const OK = { ok: true };
  * A route without `gives` answers `{ok: true}`, whatever its handler returns.
  */
 export const routesOn =
-  (app) =>
+  (app, ctx) =>
   (
     address,
     {
@@ -74,6 +75,7 @@ export const routesOn =
     const inputs = Object.entries({ params, querystring: query, body }).filter(
       ([, schema]) => schema,
     );
+    const answer = query?.shape?.cursor ? withSealedCursors(ctx, handle) : handle;
     app.route({
       method,
       url,
@@ -86,7 +88,7 @@ export const routesOn =
         response: { 200: gives ?? done, default: failure },
       },
       handler: async (request, reply) => {
-        const result = await handle(request, reply);
+        const result = await answer(request, reply);
         return gives ? result : OK;
       },
     });

@@ -61,7 +61,7 @@ export async function apiRoutes(app, { ctx }) {
     errorResponseBuilder: (request, { ttl }) => rateLimited('requests', ttl),
   });
 
-  for (const addRoutes of ROUTE_GROUPS) addRoutes(routesOn(app), ctx);
+  for (const addRoutes of ROUTE_GROUPS) addRoutes(routesOn(app, ctx), ctx);
   mediaLinkRoute(app, ctx);
   socketRoute(app, ctx);
   await app.register(unsubscribeRoutes, { ctx });

@@ -32,22 +32,18 @@ export const timeZone = z
   .max(64)
   .refine(isTimeZone, 'fields.unknownTimeZone');
 
-const cursorLike = (pattern) => z.string().regex(pattern, 'fields.cursor');
-
+/** The handler is given the place that the cursor holds (cursors.js). */
 export const paged = z.object({
-  cursor: cursorLike(/^\d{1,15}\.[\w-]{1,64}$/)
-    .transform((cursor) => ({ key: parseInt(cursor, 10), id: cursor.split('.')[1] }))
+  cursor: z
+    .string()
+    .regex(/^[\w-]{1,300}$/, 'fields.cursor')
     .optional(),
 });
 
 export const pagedByMode = paged.extend({ mode });
 
-export const messageWindow = z
-  .object({
-    after: id.optional(),
-    before: id.optional(),
-    cursor: cursorLike(/^(after|before)\.[\w-]{1,64}$/).optional(),
-  })
+export const messageWindow = paged
+  .extend({ after: id.optional(), before: id.optional() })
   .refine(({ after, before }) => !(after && before), {
     path: ['before'],
     error: 'fields.afterOrBefore',

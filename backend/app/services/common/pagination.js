@@ -8,7 +8,7 @@ export function listOf(rows, view) {
   const last = rows.length > LIMITS.page && rows[LIMITS.page - 1];
   return {
     items: rows.slice(0, LIMITS.page).map(view),
-    next: last ? `${last.sortKey}.${last.id}` : null,
+    next: last ? { key: last.sortKey, id: last.id } : null,
   };
 }
 
@@ -17,11 +17,11 @@ export function listOf(rows, view) {
  * `source` has `seqOf(messageId)`, `read(window)` and `view(row)`.
  */
 export async function messagePage({ after, before, cursor }, source) {
-  const [direction, id] = cursor?.split('.') ?? (after ? ['after', after] : ['before', before]);
+  const [direction, id] = cursor ?? (after ? ['after', after] : ['before', before]);
   const seq = id && (await source.seqOf(id));
   if (id && !seq) throw notFound();
   const rows = await source.read({ [`${direction}Seq`]: seq });
   const page = rows.slice(0, LIMITS.page);
-  const next = rows.length > LIMITS.page ? `${direction}.${page.at(-1).id}` : null;
+  const next = rows.length > LIMITS.page ? [direction, page.at(-1).id] : null;
   return { items: (direction === 'after' ? page : page.reverse()).map(source.view), next };
 }
