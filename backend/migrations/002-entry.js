@@ -51,6 +51,7 @@ create table former_mailboxes (
   user_id ${key} not null references users (id),
   email_hash ${key} not null,
   left_at bigint not null,
+  inherited integer not null,
   primary key (user_id, email_hash)
 ) ${byKey};
 create index former_mailboxes_by_hash on former_mailboxes (email_hash);

@@ -53,12 +53,22 @@ export const markEmpty = (db, { userId, mode }, checkedAt) =>
 export const unmarkEmpty = (db, { userId, mode }) =>
   db.send`delete from empty_decks where user_id = ${userId} and mode = ${mode}`;
 
-/** Leaves a day's count with the member's mailbox, for an account that it opens on that day. */
-export const saveSpent = (db, { userId, mode }, { day, dayEndsAt, shown }) => db.run`
-  insert into spent_cards (mailbox_hash, mode, day, day_ends_at, shown)
-  select email_hash, ${mode}, ${day}, ${dayEndsAt}, ${shown} from users where id = ${userId}
+/** `rows` are counts, in the table's columns. A mailbox keeps its latest day's highest. */
+const keepSpent = (db, rows) => db.run`
+  insert into spent_cards (mailbox_hash, mode, day, day_ends_at, shown) ${rows}
   on conflict (mailbox_hash, mode) do update
-  set day = excluded.day, day_ends_at = excluded.day_ends_at, shown = excluded.shown`;
+  set day = excluded.day, day_ends_at = excluded.day_ends_at, shown = excluded.shown
+  where (excluded.day, excluded.shown) > (spent_cards.day, spent_cards.shown)`;
+
+/** Leaves a day's count with a mailbox, for an account that it opens on that day. */
+export const saveSpent = (db, mailboxHash, mode, { day, dayEndsAt, shown }) =>
+  keepSpent(db, sql`values (${mailboxHash}, ${mode}, ${day}, ${dayEndsAt}, ${shown})`);
+
+export const copySpent = (db, { from, to }) =>
+  keepSpent(
+    db,
+    sql`select ${to}, mode, day, day_ends_at, shown from spent_cards where mailbox_hash = ${from}`,
+  );
 
 export const dropSpent = (db, before) =>
   db.run`delete from spent_cards where day_ends_at <= ${before}`;

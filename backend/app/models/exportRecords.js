@@ -62,7 +62,8 @@ export const RECORDS = {
     columns: 'push_token, devices.platform',
   },
   knownDevices: { table: 'known_devices', columns: 'signed_in_at' },
-  formerMailboxes: { table: 'former_mailboxes', columns: 'left_at' },
+  // An inherited one would tell of another account's change of email.
+  formerMailboxes: { table: 'former_mailboxes', columns: 'left_at', only: 'inherited = 0' },
   emailChanges: { table: 'email_changes', columns: 'email, due_at' },
   corrections: { table: 'corrections', columns: 'kind, created_at', key: 'id' },
   reports: {

@@ -2,21 +2,33 @@
 import { sql } from 'kysely';
 import { some } from './fragments.js';
 
-/** The hashes of the account's mailbox and of those that it has left. */
+/** The hashes of the account's mailbox, of those that it has left, and of those that it inherited. */
 export const hashesOf = async (db, userId) =>
   (
     await db.all`select email_hash from users where id = ${userId} and email_hash is not null
       union select email_hash from former_mailboxes where user_id = ${userId}`
   ).map((row) => row.emailHash);
 
-/** Every account, deleted ones too, that has or had one of these mailboxes. */
+/** Every account, deleted ones too, that has, had or inherited one of these mailboxes. */
 export const holdersOf = (db, hashes) => db.all`
   select id, status from users where email_hash ${db.among(hashes)}
   union select u.id, u.status from former_mailboxes f join users u on u.id = f.user_id
   where f.email_hash ${db.among(hashes)}`;
 
 export const leave = (db, userId, emailHash, leftAt) =>
-  db.upsert('formerMailboxes', { userId, emailHash }, { leftAt });
+  db.upsert('formerMailboxes', { userId, emailHash }, { leftAt, inherited: 0 });
+
+/**
+ * A mailbox stands for a person. So when one of its accounts moves, the others inherit the new mailbox,
+ * and what holds against them holds there too. Each keeps it only as long as it keeps the old one.
+ */
+export const follow = (db, moverId, { from, to, now }) => db.run`
+  insert into former_mailboxes (user_id, email_hash, left_at, inherited)
+  select user_id, ${to}, max(left_at), 1 from (
+    select id as user_id, coalesce(deleted_at, ${now}) as left_at from users where email_hash = ${from}
+    union all select user_id, left_at from former_mailboxes where email_hash = ${from}
+  ) holders where user_id <> ${moverId} group by user_id
+  on conflict do nothing`;
 
 /** A block keeps a hash, so that it holds for a new account. So does an open report, which may end in a ban. */
 const unwanted = (column) => sql`not ${some`blocks where blocked_id = ${sql.raw(column)}`}

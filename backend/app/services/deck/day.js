@@ -1,5 +1,6 @@
 import { DAY, MODES } from '@left-leaning-dating/rules';
 import * as deals from '../../models/deals.js';
+import * as mailboxes from '../../models/mailboxes.js';
 import { dayEnd, localDate } from '../common/calendar.js';
 
 /** The viewer's day. It ends when both the zone it began in and the present zone say so. */
@@ -12,10 +13,12 @@ export function dayOf({ last, timeZone }, now) {
 
 /** Call before an account's rows are erased, so that joining again gives no more cards today. */
 export async function keepDaysCount(ctx, memberId) {
+  const hashes = await mailboxes.hashesOf(ctx.db, memberId);
   for (const mode of MODES) {
     const viewer = await deals.findViewer(ctx.db, memberId, mode);
     const today = viewer && dayOf(viewer, ctx.clock.now());
-    if (today?.shown) await deals.saveSpent(ctx.db, viewer, today);
+    if (!today?.shown) continue;
+    for (const hash of hashes) await deals.saveSpent(ctx.db, hash, mode, today);
   }
 }
 

@@ -47,6 +47,16 @@ export async function conceal(ctx, ownerId, sourceId, pairs) {
 export const reveal = async (ctx, ownerId, sourceId) =>
   announceSight(ctx, await concealments.dropFrom(ctx.db, ownerId, sourceId));
 
+/** Locks the account's mailboxes and gives their hashes. A move that held one up may have added another. */
+export async function lockMailboxesOf(ctx, userId) {
+  for (let locked = []; ;) {
+    const hashes = await mailboxes.hashesOf(ctx.db, userId);
+    if (hashes.every((hash) => locked.includes(hash))) return hashes;
+    await ctx.db.lock(...hashes);
+    locked = hashes;
+  }
+}
+
 /** The accounts that are in use at these mailboxes. None is opened or moved there until the commit. */
 export async function livingAt(ctx, hashes) {
   await ctx.db.lock(...hashes);

@@ -5,7 +5,6 @@ import * as cases from '../../models/cases.js';
 import * as decisions from '../../models/decisions.js';
 import * as entry from '../../models/entry.js';
 import * as ideas from '../../models/ideas.js';
-import * as mailboxes from '../../models/mailboxes.js';
 import * as media from '../../models/media.js';
 import * as users from '../../models/users.js';
 import { openCase } from '../members/cases.js';
@@ -13,6 +12,7 @@ import { closeMatches } from '../chats/matches.js';
 import { memberChanged } from '../members/members.js';
 import { roomStandingChanged } from '../chats/roomStanding.js';
 import { leaveAllRooms, refreshRoom } from '../chats/rooms.js';
+import { lockMailboxesOf } from '../entry/mailboxes.js';
 import { closeSockets } from '../entry/sessions.js';
 import { withMembersLocked } from '../common/transactions.js';
 import { explanationOf } from './notices.js';
@@ -47,7 +47,7 @@ export async function ban(ctx, user, decisionId, evidencePhotoIds) {
   const photoIds = (await media.ownedBy(ctx.db, user.id, 'photo')).map((photo) => photo.id);
   await media.bar(ctx.db, decisionId, 'suspended', [...photoIds, ...evidencePhotoIds]);
   // Also those that they have lately left, or a change of email would be a way out.
-  for (const emailHash of await mailboxes.hashesOf(ctx.db, user.id)) {
+  for (const emailHash of await lockMailboxesOf(ctx, user.id)) {
     await entry.insertBan(ctx.db, { decisionId, emailHash });
     await applyBans(ctx, emailHash);
   }

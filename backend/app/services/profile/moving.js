@@ -1,5 +1,6 @@
 // Moving an account to another address. Whatever stands against the person goes with them.
 import * as codes from '../../models/codes.js';
+import * as deals from '../../models/deals.js';
 import * as emailChanges from '../../models/emailChanges.js';
 import * as entry from '../../models/entry.js';
 import * as mailboxes from '../../models/mailboxes.js';
@@ -33,12 +34,18 @@ export async function dropWaitingChange(ctx, userId) {
   if (dropped) await takeBackNotices(ctx, { id: userId }, dropped.id);
 }
 
+async function leaveMailbox({ db, clock }, user, emailHash) {
+  const change = { from: user.emailHash, to: emailHash, now: clock.now() };
+  await mailboxes.leave(db, user.id, change.from, change.now);
+  await mailboxes.follow(db, user.id, change);
+  await deals.copySpent(db, change);
+}
+
 /** The member must be locked, and the address free. */
 export async function move(ctx, user, email) {
   const emailHash = hashEmail(ctx, email);
   await ctx.db.lock(user.emailHash);
-  if (emailHash !== user.emailHash)
-    await mailboxes.leave(ctx.db, user.id, user.emailHash, ctx.clock.now());
+  if (emailHash !== user.emailHash) await leaveMailbox(ctx, user, emailHash);
   await users.update(ctx.db, user.id, { email, emailHash });
   await entry.spendSignUps(ctx.db, { email });
   await forgetAddress(ctx, user);

@@ -2,7 +2,6 @@ import { MODES } from '@left-leaning-dating/rules';
 import { invalid, notFound } from '../../errors.js';
 import { translatorFor } from '../../languages.js';
 import * as blocks from '../../models/blocks.js';
-import * as mailboxes from '../../models/mailboxes.js';
 import * as swipes from '../../models/swipes.js';
 import * as users from '../../models/users.js';
 import { closeMatches } from '../chats/matches.js';
@@ -10,7 +9,14 @@ import { markStale } from '../common/events.js';
 import { isoTime, listOf } from '../common/pagination.js';
 import { requireSpace } from '../common/rateLimits.js';
 import { withMembersLocked } from '../common/transactions.js';
-import { announceSight, bothWays, conceal, livingAt, reveal } from '../entry/mailboxes.js';
+import {
+  announceSight,
+  bothWays,
+  conceal,
+  livingAt,
+  lockMailboxesOf,
+  reveal,
+} from '../entry/mailboxes.js';
 import { wasOffered } from '../members/cards.js';
 import { syncDeckRows } from '../members/deckRows.js';
 
@@ -46,7 +52,7 @@ export const block = (ctx, memberId, otherId) =>
     });
     if (added) requireSpace(ctx, 'blocks', (await blocks.countBy(ctx.db, memberId)) - 1);
     await closeMatches(ctx, memberId, otherId);
-    for (const id of await livingAt(ctx, await mailboxes.hashesOf(ctx.db, otherId))) {
+    for (const id of await livingAt(ctx, await lockMailboxesOf(ctx, otherId))) {
       if (id === memberId || id === otherId) continue;
       await ctx.db.lock(id);
       await conceal(ctx, memberId, otherId, bothWays(memberId, id));
@@ -57,7 +63,7 @@ export const block = (ctx, memberId, otherId) =>
 
 export const unblock = (ctx, memberId, otherId) =>
   withMembersLocked(ctx, [memberId, otherId], async (ctx) => {
-    await ctx.db.lock(...(await mailboxes.hashesOf(ctx.db, otherId)));
+    await lockMailboxesOf(ctx, otherId);
     if (!(await blocks.drop(ctx.db, memberId, otherId))) return;
     await reveal(ctx, memberId, otherId);
     // Either deck may have run dry while the other person was out of reach.
