@@ -101,6 +101,19 @@ onBothEngines('reversals and appeals', { gateways: { checker } }, (world) => {
     });
   }
 
+  test('an idea that was removed with other items comes back only by a reversal', async () => {
+    const [author, reader] = await world.members(2);
+    const { id } = await ok(author.post('/ideas', { title: 'Buy my coins', text: 'Cheap.' }));
+    await ok(reader.post('/reports', { context: 'idea', refId: id, reason: 'other', note: '' }));
+    const removal = await staff.ruleOn(author, { action: 'remove', contentIds: [id, 'bio'] });
+    const onBoard = async () => (await ok(reader.get('/ideas'))).items.some((it) => it.id === id);
+
+    const answer = await outcome(staff.patch(`/ideas/${id}`, { status: 'planned' }));
+    assert.deepEqual([answer, await onBoard()], ['already_decided', false]);
+    await ok(staff.reverse(removal.id));
+    assert.equal(await onBoard(), true);
+  });
+
   test('an appeal says how many suspensions stand, and granting one leaves the other to appeal', async () => {
     const target = await world.member();
     const [earlier] = [await suspend(target), await suspend(target)];

@@ -10,7 +10,7 @@ import * as rooms from '../../models/rooms.js';
 import * as users from '../../models/users.js';
 import { onceOnly } from '../common/idempotency.js';
 import { slicesOf } from '../common/slices.js';
-import { transact, withMembersLocked } from '../common/transactions.js';
+import { withMembersLocked } from '../common/transactions.js';
 import { setIdeaStatus } from '../ideas/ideas.js';
 import { gistOf } from '../members/caseGroups.js';
 import { authorOf, ideaText } from '../safety/evidenceCopy.js';
@@ -104,20 +104,25 @@ export async function gatherCopies(ctx, moderatorId, post) {
   return { id: caseId };
 }
 
+/** A decision that did more than remove this idea is not undone in passing, but from the log. */
+async function reverseRemovals(ctx, moderatorId, { id, authorId }) {
+  const standing = await decisions.standingAgainst(ctx.db, authorId);
+  for (const decision of standing.filter((it) => lists(it, { kind: 'idea', id }))) {
+    const { action, removed } = notAbout(moderatorId, decision);
+    if (action !== 'remove' || removed.length > 1)
+      throw new AppError('already_decided', 'staffErrors.alreadyRemoved');
+    await reverse(ctx, moderatorId, decision.id);
+  }
+}
+
 /** Hiding another's idea is a removal, and showing it again reverses that, so both are in the log. */
-export const markIdea = (ctx, moderator, id, status) =>
-  transact(ctx, async (ctx) => {
-    const idea = await ideas.find(ctx.db, id);
-    if (!idea) throw notFound();
-    if (status !== 'hidden') {
-      const standing = await decisions.standingAgainst(ctx.db, idea.authorId);
-      for (const decision of standing.filter((it) => lists(it, { kind: 'idea', id }))) {
-        const { action, removed } = notAbout(moderator.id, decision);
-        if (action === 'remove' && removed.length === 1)
-          await reverse(ctx, moderator.id, decision.id);
-      }
-    } else if (idea.status !== 'hidden' && idea.authorId !== moderator.id) {
-      await decideOnTheSpot(ctx, moderator.id, { context: 'idea', refId: id, action: 'remove' });
-    }
+export async function markIdea(ctx, moderator, id, status) {
+  const post = { context: 'idea', refId: id };
+  return withMembersLocked(ctx, [moderator.id, await authorOf(ctx, post)], async (ctx) => {
+    const idea = await requirePost(ctx, post);
+    if (status !== 'hidden') await reverseRemovals(ctx, moderator.id, idea);
+    else if (idea.status !== 'hidden' && idea.authorId !== moderator.id)
+      await decideOnTheSpot(ctx, moderator.id, { ...post, action: 'remove' });
     return setIdeaStatus(ctx, moderator, id, status);
   });
+}
