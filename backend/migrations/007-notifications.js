@@ -16,6 +16,7 @@ create table notifications (
   seq integer not null default 0,
   caused_at bigint not null,
   raise_at bigint,
+  news_at bigint,
   created_at bigint,
   mail_at bigint,
   push_at bigint,

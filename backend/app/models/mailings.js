@@ -29,6 +29,9 @@ export const noteFailed = (db, userId, { heldUntil, tries }) =>
 
 export const noteVisit = (db, userId) => db.update('mailings', { userId }, { unanswered: 0 });
 
+export const setToken = (db, userId, unsubscribeToken) =>
+  db.update('mailings', { userId }, { unsubscribeToken });
+
 export const ownerOfToken = async (db, token) =>
   (await db.one`select user_id from mailings where unsubscribe_token = ${token}`)?.userId;
 

@@ -1,5 +1,6 @@
 // A member's unseen notifications, one for each kind and `ref`: a match, a mode, a case or a notice.
 // Seeing one deletes it. A row with no `id` has not been raised yet, and waits for `raise_at`.
+// One that waits to be raised again does so for what has happened since `news_at`.
 // `mail_at` and `push_at` say when each channel next looks at it, and are null once it is done.
 import { sql } from 'kysely';
 import { NOTHING, PAGE, past, some } from './fragments.js';
@@ -12,8 +13,8 @@ const OWNER = sql.raw('n.user_id');
 
 const MODERATING = sql`role = 'moderator' and status = 'active'`;
 
-/** For each kind, whether what a row `n` tells of is still there. */
-const CAUSES = {
+/** For each kind, whether what a row `n` tells of is still there. Likes count from the time `since`. */
+const causes = (since) => ({
   match: some`matches where id = n.ref and state <> 'closed'
     and case low_id when n.user_id then low_last else high_last end = 0`,
   message: sql`${some`matches where id = n.ref and state <> 'closed'`}
@@ -24,22 +25,24 @@ const CAUSES = {
   reminder: some`matches where id = n.ref and state = 'active' and last_seq = n.seq`,
   unstarted: some`matches where id = n.ref and state = 'unstarted'`,
   like: some`leads l where l.viewer_id = n.user_id and l.mode = n.ref and l.kind = 'liker'
-    and l.created_at >= n.caused_at and ${visibleTo(OWNER, sql.raw('n.ref'), 'l.person_id')}`,
+    and l.created_at >= ${sql.raw(since)} and ${visibleTo(OWNER, sql.raw('n.ref'), 'l.person_id')}`,
   new_people: sql`${some`empty_decks where user_id = n.user_id and mode = n.ref`}
     and ${some`deck_rows where user_id = n.user_id and mode = n.ref`}`,
   queue: sql`${some`cases where id = n.ref and status = 'open'`}
     and (n.user_id = ${sql.lit(STAFF)} or ${some`users where id = n.user_id and ${MODERATING}`})`,
   notice: sql`true`,
-};
+});
 
-const LIVE = sql`case
+const liveSince = (since) => sql`case
   when ${some`users where id = n.user_id and status <> 'active' and (status = 'deleted' or n.kind <> 'notice')`} then false
   ${sql.join(
-    Object.entries(CAUSES).map(
+    Object.entries(causes(since)).map(
       ([kind, cause]) => sql`when n.kind = ${sql.lit(kind)} then ${cause}`,
     ),
     sql` `,
   )} end`;
+
+const LIVE = liveSince('n.caused_at');
 
 /** Someone who has no profile yet has turned nothing off. */
 const wantedBy = (column) =>
@@ -65,6 +68,7 @@ export const raise = (db, rows, { now, mailAt, pushAt }) => db.send`
   select user_id, kind, ref, id, seq, ${now}, ${now}, ${mailAt}, ${pushAt}
   from ${given(db, RAISED, rows)} g where true
   on conflict (user_id, kind, ref) do update set id = excluded.id, seq = excluded.seq, raise_at = null,
+    caused_at = coalesce(notifications.news_at, notifications.caused_at), news_at = null,
     created_at = excluded.created_at, mail_at = excluded.mail_at,
     push_at = excluded.push_at, push_tries = 0`;
 
@@ -79,7 +83,8 @@ export const join = (db, rows, { now, mailAt, pushAt }) => db.send`
 export const schedule = (db, { userId, kind, ref }, { causedAt, raiseAt }) => db.run`
   insert into notifications (user_id, kind, ref, caused_at, raise_at)
   values (${userId}, ${kind}, ${ref}, ${causedAt}, ${raiseAt})
-  on conflict (user_id, kind, ref) do update set raise_at = excluded.raise_at
+  on conflict (user_id, kind, ref) do update set raise_at = excluded.raise_at,
+    news_at = case when notifications.raise_at is null then excluded.caused_at else notifications.news_at end
   where notifications.mail_at is null`;
 
 export const ownersDueToRaise = async (db, now, most) =>
@@ -88,12 +93,16 @@ export const ownersDueToRaise = async (db, now, most) =>
   ).map((row) => row.userId);
 
 export const dueToRaise = (db, userIds, now, most) => db.all`
-  select ${JUDGED} from notifications n
+  select ${JUDGED}, cast(${liveSince('coalesce(n.news_at, n.caused_at)')} as integer) as has_news
+  from notifications n
   where n.user_id ${db.among(userIds)} and coalesce(n.raise_at, cast(${now} as bigint) + 1) <= ${now}
   order by n.caused_at limit ${most}`;
 
 export const postpone = (db, { userId, kind, ref }, raiseAt) =>
   db.update('notifications', { userId, kind, ref }, { raiseAt });
+
+export const unschedule = (db, { userId, kind, ref }) =>
+  db.update('notifications', { userId, kind, ref }, { raiseAt: null, newsAt: null });
 
 /** Those of `rows` that nothing has taken the place of since they were read. */
 export const drop = (db, rows) => db.run`

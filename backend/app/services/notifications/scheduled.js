@@ -43,12 +43,13 @@ async function raiseDue(ctx, ownerIds) {
   const due = await notifications.dueToRaise(ctx.db, ownerIds, now, BATCH);
   const gone = due.filter((row) => !row.live);
   if (gone.length) await notifications.drop(ctx.db, gone);
-  const live = due.filter((row) => row.live);
+  for (const row of due) if (row.live && !row.hasNews) await notifications.unschedule(ctx.db, row);
+  const news = due.filter((row) => row.hasNews);
   const raised = await forModerators(
     ctx,
-    live.filter((row) => row.userId === STAFF),
+    news.filter((row) => row.userId === STAFF),
   );
-  for (const row of live)
+  for (const row of news)
     if (row.userId !== STAFF && (await takeTurn(ctx, row, now))) raised.push(row);
   await notify(ctx, ...raised);
 }

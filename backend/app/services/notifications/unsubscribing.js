@@ -2,10 +2,14 @@
 import * as mailings from '../../models/mailings.js';
 import * as profiles from '../../models/profiles.js';
 import { markStale } from '../common/events.js';
+import { newToken } from '../common/ids.js';
 import { reconsiderMail } from './mailChannel.js';
 
 export const canUnsubscribe = async (ctx, token) =>
   Boolean(await mailings.ownerOfToken(ctx.db, token));
+
+/** The links in the mail so far stop working. The member must be locked. */
+export const voidLinks = (ctx, memberId) => mailings.setToken(ctx.db, memberId, newToken());
 
 /** Gives whether the token is anyone's. */
 export async function unsubscribe(ctx, token) {

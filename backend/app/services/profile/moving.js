@@ -11,6 +11,7 @@ import { hashEmail } from '../common/hashes.js';
 import { adoptOldHashes, inherit, livingAt } from '../entry/mailboxes.js';
 import { forgetAddress } from '../entry/signIn.js';
 import { takeBackNotices } from '../moderation/notices.js';
+import { voidLinks } from '../notifications/unsubscribing.js';
 
 /** False for a member's address, and for a held or banned mailbox. It stays so until the commit. */
 export async function isFree(ctx, email) {
@@ -49,6 +50,7 @@ export async function move(ctx, user, email) {
   await users.update(ctx.db, user.id, { email, emailHash });
   await entry.spendSignUps(ctx.db, { email });
   await forgetAddress(ctx, user);
+  await voidLinks(ctx, user.id);
   await codes.forgetDevices(ctx.db, user.id);
   await settleMailbox(ctx, emailHash);
   await dropWaitingChange(ctx, user.id);
