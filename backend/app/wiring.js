@@ -14,6 +14,7 @@ import { operatorPush } from './gateways/push.js';
 import { cleanVoice } from './gateways/voice.js';
 import { createApp } from './index.js';
 import { rehashMailboxes } from './services/operator/oldHashes.js';
+import { judgeOldNames } from './services/operator/oldNames.js';
 import { checkRegion } from './services/operator/operator.js';
 import { settleSecret } from './services/operator/secret.js';
 import { closerFor } from './stopping.js';
@@ -107,6 +108,7 @@ export async function startServer(config, options = {}) {
   };
   try {
     await rehashMailboxes(app.ctx);
+    await judgeOldNames(app.ctx);
     await app.listenForMetrics?.();
     await app.listen({ host: config.host, port: config.port });
   } catch (error) {

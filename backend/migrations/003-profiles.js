@@ -9,6 +9,7 @@ alter table profiles add column pronouns text;
 alter table profiles add column causes text not null default '[]';
 alter table profiles add column answers text not null default '[]';
 alter table profiles add column language text;
+alter table profiles add column name_reserved integer not null default 0;
 
 alter table media add column middle_key integer;
 alter table media add column square_key integer;

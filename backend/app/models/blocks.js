@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { PAGE, maySee, past, some } from './fragments.js';
+import { PAGE, SHOWN_NAME, maySee, past, some } from './fragments.js';
 
 export const insert = (db, block) => db.insertNew('blocks', block);
 
@@ -27,7 +27,7 @@ const MATCHED = sql`(${some`matches where low_id = b.blocker_id and high_id = b.
 /** A name is given only while it is still the one that the blocker saw. */
 export const page = (db, blockerId, cursor) => db.all`
   select blocked_id as id, created_at as sort_key, cast(${MATCHED} as integer) as matched,
-    (select display_name from profiles where user_id = b.blocked_id and b.named = 1
+    (select ${SHOWN_NAME} from profiles where user_id = b.blocked_id and b.named = 1
       and coalesce(renamed_at, 0) <= b.created_at) as display_name
   from blocks b where blocker_id = ${blockerId} ${past(cursor, 'created_at, blocked_id')}
   order by created_at desc, blocked_id desc limit ${PAGE}`;

@@ -1,11 +1,11 @@
 // The staff's log. A decision's `removed` lists what it took down, and how each item stood before.
 import { sql } from 'kysely';
-import { PAGE, TARGET, nameOf, past } from './fragments.js';
+import { PAGE, TARGET, storedNameOf, past } from './fragments.js';
 
 const ENTRIES = sql`select d.*, d.created_at as sort_key, c.kind as case_kind, c.status as case_status,
     (select action from decisions where id = d.reverses) as reversed_action,
     case when c.status <> 'open' and c.erase_at is null then 1 else 0 end as evidence_erased,
-    ${TARGET}, ${nameOf('d.moderator_id')} as moderator_name
+    ${TARGET}, ${storedNameOf('d.moderator_id')} as moderator_name
   from decisions d join (select id, kind, status, erase_at from cases) c on c.id = d.case_id`;
 
 const read = (row) =>

@@ -1,5 +1,5 @@
 // Pieces of SQL that several models share. A `column` argument is SQL text, never input.
-import { LIMITS, PAST_MATCH_NAME } from '@left-leaning-dating/rules';
+import { LIMITS, PAST_MATCH_NAME, REMOVED_NAME } from '@left-leaning-dating/rules';
 import { sql } from 'kysely';
 
 export const NOTHING = sql``;
@@ -24,7 +24,14 @@ export const mainPhotoOf = (column) =>
   sql.raw(`(select id from media where user_id = ${column} and kind = 'photo' and status = 'approved'
     order by position limit 1)`);
 
+/** Of a row of `profiles`, for other members. Nobody passes for staff by a name that is reserved. */
+export const SHOWN_NAME = sql`case name_reserved when 0 then display_name else ${sql.lit(REMOVED_NAME)} end`;
+
 export const nameOf = (column) =>
+  sql`(select ${SHOWN_NAME} from profiles where user_id = ${sql.raw(column)})`;
+
+/** For staff. */
+export const storedNameOf = (column) =>
   sql.raw(`(select display_name from profiles where user_id = ${column})`);
 
 /**
@@ -35,11 +42,11 @@ export const nameSeenBy = (memberId, column) => sql`(
   select case when renamed_at is not null and renamed_at >= (
       select max(case state when 'closed' then active_at else renamed_at + 1 end) from matches
       where (low_id = ${memberId} and high_id = user_id) or (low_id = user_id and high_id = ${memberId})
-    ) then ${sql.lit(PAST_MATCH_NAME)} else display_name end
+    ) then ${sql.lit(PAST_MATCH_NAME)} else ${SHOWN_NAME} end
   from profiles where user_id = ${sql.raw(column)})`;
 
 /** The name and standing of the member whom a case or a decision is about. */
-export const TARGET = sql`${nameOf('target_user_id')} as target_name,
+export const TARGET = sql`${storedNameOf('target_user_id')} as target_name,
   (select status from users where id = target_user_id) as target_status`;
 
 /** Rows past the cursor in a list ordered by `columns`: a number, then an id. */

@@ -1,12 +1,12 @@
 // A suspended member's ideas and votes are `withheld`: off the board, and out of every count.
 import { sql } from 'kysely';
-import { NOTHING, PAGE, nameOf, past } from './fragments.js';
+import { NOTHING, PAGE, storedNameOf, past } from './fragments.js';
 
 // What is still to be built comes first, each shelf by its votes. An index repeats this expression.
 const RANK = `(votes + case status when 'hidden' then 0 when 'built' then 100000000 else 200000000 end)`;
 
 const visible = ({ id, role }) => sql`
-  select id, title, text, status, votes, author_id, ${nameOf('author_id')} as author_name,
+  select id, title, text, status, votes, author_id, ${storedNameOf('author_id')} as author_name,
     ${sql.raw(RANK)} as sort_key,
     cast(exists (select 1 from idea_votes where user_id = ${id} and idea_id = ideas.id) as integer) as voted
   from ideas where withheld = 0 ${role === 'moderator' ? NOTHING : sql`and status <> 'hidden'`}`;

@@ -1,4 +1,5 @@
 import { LIMITS, MODES, OPEN_FILTERS } from '@left-leaning-dating/rules';
+import { SHOWN_NAME } from './fragments.js';
 
 const LISTS = ['intentions', 'lifestyle', 'causes', 'answers'];
 const SWITCHES = [...MODES, 'hidden', 'notifications', 'mail'];
@@ -26,6 +27,14 @@ export const update = (db, userId, changes) => db.update('profiles', { userId },
 export const noteRename = (db, userId, name, now) =>
   db.run`update profiles set renamed_at = ${now} where user_id = ${userId} and display_name <> ${name}`;
 
+export const namesAfter = (db, userId, most) => db.all`
+  select user_id, display_name, name_reserved from profiles where user_id > ${userId}
+  order by user_id limit ${most}`;
+
+/** Only while the name is still this one. */
+export const markName = (db, userId, displayName, nameReserved) =>
+  db.update('profiles', { userId, displayName }, { nameReserved });
+
 /** Changes a field only while it still holds `from`. */
 export const replace = (db, userId, field, from, to) =>
   db.update('profiles', { userId, [field]: from }, { [field]: to });
@@ -50,7 +59,8 @@ export async function find(db, userId) {
 /** A profile with its approved media in order, in one query. */
 export async function findShown(db, userId) {
   const rows = await db.all`
-    select p.*, u.birth_date, u.time_zone, m.id as media_id, m.kind, m.seconds
+    select p.*, ${SHOWN_NAME} as shown_name, u.birth_date, u.time_zone,
+      m.id as media_id, m.kind, m.seconds
     from profiles p join users u on u.id = p.user_id
     left join media m on m.user_id = p.user_id and m.status = 'approved'
     where p.user_id = ${userId} order by m.position`;

@@ -2,7 +2,7 @@
 import { MOST_CASES_COUNTED, MOST_CASES_TOGETHER } from '@left-leaning-dating/rules';
 import { sql } from 'kysely';
 import { fromRow } from './cases.js';
-import { NOTHING, PAGE, TARGET, nameOf, past, some } from './fragments.js';
+import { NOTHING, PAGE, TARGET, storedNameOf, past, some } from './fragments.js';
 
 const countUpToMost = (rows) =>
   sql`(select count(*) from (select 1 from ${rows} limit ${sql.lit(MOST_CASES_COUNTED)}) counted)`;
@@ -56,7 +56,7 @@ export function inGroupOf(db, moderatorId, { id, groupId }) {
 
 /** A photo that its owner still has, with who they are. */
 export const photoWithOwner = (db, id) => db.one`
-  select m.id, ${nameOf('m.user_id')} as name, u.created_at as joined_at
+  select m.id, ${storedNameOf('m.user_id')} as name, u.created_at as joined_at
   from media m join users u on u.id = m.user_id where m.id = ${id} and m.status <> 'deleted'`;
 
 export function countOpen(db, moderatorId, kinds) {
@@ -75,5 +75,5 @@ export const stopViewing = (db, moderatorId, caseId) =>
   db.run`delete from case_viewers where moderator_id = ${moderatorId} and case_id = ${caseId}`;
 
 export const otherViewers = (db, moderatorId, now) => db.all`
-  select case_id, ${nameOf('moderator_id')} as name from case_viewers
+  select case_id, ${storedNameOf('moderator_id')} as name from case_viewers
   where until > ${now} and moderator_id <> ${moderatorId}`;

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { NOTHING, maySee, messageWindow, nameOf, some } from './fragments.js';
+import { NOTHING, SHOWN_NAME, maySee, messageWindow, nameOf, some } from './fragments.js';
 
 const SENDER_NAME = nameOf('m.sender_id');
 
@@ -39,7 +39,7 @@ export const advance = (db, roomId, senderId) => db.one`
   where id = ${roomId} and retired = 0
     and exists (select 1 from room_members where user_id = ${senderId} and room_id = ${roomId})
   returning id, last_seq, slow_until, closed_to_new_until, ${standingOf(senderId)},
-    (select display_name from profiles where user_id = ${senderId}) as sender_name`;
+    (select ${SHOWN_NAME} from profiles where user_id = ${senderId}) as sender_name`;
 
 export const insertMessage = (db, message) => db.insertNew('roomMessages', message);
 

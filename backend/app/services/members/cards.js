@@ -34,6 +34,7 @@ export async function cardOf(ctx, personId, mode, viewer) {
   return {
     id: personId,
     ...describe(ctx, profile),
+    displayName: profile.shownName,
     distanceBand: await bandBetween(ctx, viewer, profile),
     intentions: intentionsIn(mode, profile.intentions),
     lifestyle: profile.lifestyle,

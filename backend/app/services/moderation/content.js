@@ -12,6 +12,7 @@ import { markStale, publish, sendFrame } from '../common/events.js';
 import { APPROVED, HELD, rejectedFor, settlePhoto } from '../media/photos.js';
 import { discard } from '../media/erasure.js';
 import { reopenPhotoCase } from '../members/cases.js';
+import { judgeName } from '../members/reservedNames.js';
 
 /** Every field of a card that its owner words freely, with what stands there once it is removed. */
 export const TEXT_FIELDS = {
@@ -28,6 +29,8 @@ const profileField = ({ field, standIn }) => ({
   restore: ({ db }, { text }, userId) => profiles.replace(db, userId, field, standIn, text),
 });
 
+const NAME = profileField(TEXT_FIELDS.name);
+
 const replaceCauses = async ({ db }, userId, from, to) =>
   (await profiles.replace(db, userId, 'causes', JSON.stringify(from), JSON.stringify(to))) && 'up';
 
@@ -38,6 +41,15 @@ export async function holdAgain(ctx, photo) {
 
 export const CONTENT = {
   ...Object.fromEntries(Object.entries(TEXT_FIELDS).map(([kind, it]) => [kind, profileField(it)])),
+
+  name: {
+    ...NAME,
+    async restore(ctx, item, userId) {
+      const restored = await NAME.restore(ctx, item, userId);
+      if (restored) await judgeName(ctx, await profiles.find(ctx.db, userId));
+      return restored;
+    },
+  },
 
   // Its `text` is the ids, with commas between them.
   causes: {

@@ -4,10 +4,10 @@ import * as profiles from '../../models/profiles.js';
 import * as users from '../../models/users.js';
 import { cardOf } from '../members/cards.js';
 import { asActiveMember, memberChanged, requireProfile } from '../members/members.js';
+import { isReservedName } from '../members/reservedNames.js';
 import { stateCodes } from '../common/regions.js';
 import { reconsiderMail } from '../notifications/mailChannel.js';
 import { ownVoice } from '../media/uploads.js';
-import { isReservedName } from './reservedNames.js';
 
 const FIRST_SETTINGS = { dailyLimit: DEFAULT_DAILY_LIMIT, hidden: false, notifications: true };
 
@@ -40,16 +40,19 @@ const changeProfile = (ctx, memberId, change) =>
     return ownProfile(ctx, memberId);
   });
 
+/** Gives what to store beside the name. */
 async function rename({ db, clock }, memberId, name) {
+  const reserved = isReservedName(name);
   // A name that is already theirs, such as the stand-in for a removed one, holds up no other change.
-  if (isReservedName(name) && name !== (await profiles.find(db, memberId))?.displayName)
+  if (reserved && name !== (await profiles.find(db, memberId))?.displayName)
     throw invalid({ displayName: 'profile.errors.reservedName' });
   await profiles.noteRename(db, memberId, name, clock.now());
+  return { nameReserved: Number(reserved) };
 }
 
 async function updateFields(ctx, memberId, fields) {
-  if (fields.displayName) await rename(ctx, memberId, fields.displayName);
-  return profiles.update(ctx.db, memberId, fields);
+  const naming = fields.displayName && (await rename(ctx, memberId, fields.displayName));
+  return profiles.update(ctx.db, memberId, { ...fields, ...naming });
 }
 
 function withBlanksAsNull(fields) {
