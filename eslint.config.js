@@ -80,6 +80,8 @@ const zones = [
     'profile',
     'operator',
   ]),
+  // A released migration must not change when the app does.
+  apart('backend/migrations', ['backend/app', 'rules']),
   apart('backend/app/routes', ['backend/app/models', 'backend/app/gateways']),
   apart('backend/app/services', ['backend/app/routes', 'backend/app/gateways']),
   apart('backend/app/models', ['backend/app/routes', 'backend/app/services']),

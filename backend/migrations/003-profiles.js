@@ -1,5 +1,4 @@
 import { sql } from 'kysely';
-import { columnsOf } from '../app/gateways/photos/fingerprintKeys.js';
 
 const SECOND_LOOK = 30 * 24 * 60 * 60 * 1000;
 const PAGE = 2000;
@@ -41,6 +40,19 @@ async function run(db, statements) {
   for (const statement of statements.split(';')) await sql.raw(statement).execute(db);
 }
 
+// The key is these bits of the fifth hash in a fingerprint: its coarsest frequencies.
+const HASH_BYTES = 32;
+const KEY_BITS = [
+  0, 1, 16, 17, 2, 32, 18, 33, 3, 48, 34, 19, 49, 35, 50, 4, 64, 20, 65, 51, 36, 66, 5, 80, 21, 81,
+  52, 67, 37, 82,
+];
+
+function middleKeyOf(fingerprint) {
+  const hash = Buffer.from(fingerprint, 'base64').subarray(4 * HASH_BYTES, 5 * HASH_BYTES);
+  if (hash.length < HASH_BYTES) return null;
+  return KEY_BITS.reduce((key, at, bit) => key | (((hash[at >> 3] >> (at & 7)) & 1) << bit), 0);
+}
+
 /** Gives each stored fingerprint the key that it is now found by. */
 async function addKeys(db, tableName, idColumn) {
   const [table, id] = [sql.table(tableName), sql.ref(idColumn)];
@@ -48,7 +60,7 @@ async function addKeys(db, tableName, idColumn) {
     const { rows: page } = await sql`select ${id} as id, fingerprint from ${table}
       where ${id} > ${after} and fingerprint is not null order by ${id} limit ${PAGE}`.execute(db);
     const keyed = page.flatMap((row) => {
-      const { middleKey } = columnsOf(row.fingerprint);
+      const middleKey = middleKeyOf(row.fingerprint);
       return middleKey === null ? [] : [sql`(${row.id}, ${sql.lit(middleKey)})`];
     });
     if (keyed.length) {
