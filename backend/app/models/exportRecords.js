@@ -4,7 +4,8 @@ import { sql } from 'kysely';
 
 /**
  * Each is `select columns from table where owner = the member`. Those that can grow long have a
- * `key`, an indexed order in which they are read a slice at a time, and some are read `per` value of a column.
+ * `key`, an indexed order in which they are read a slice at a time, and some are read `per` value of a column:
+ * those that their `parts(db, memberId)` gives.
  */
 export const RECORDS = {
   lastRename: { table: 'profiles', columns: 'renamed_at', only: 'renamed_at is not null' },
@@ -19,6 +20,7 @@ export const RECORDS = {
     owner: 'viewer_id',
     columns: 'person_id, mode, day',
     per: 'mode',
+    parts: () => MODES,
     key: 'seq',
   },
   lastVisit: {
@@ -38,6 +40,7 @@ export const RECORDS = {
     owner: 'sender_id',
     columns: 'match_id, kind, text, sent_at',
     per: 'match_id',
+    parts: matchIdsOf,
     key: 'seq',
   },
   rooms: { table: 'room_members', columns: 'room_id' },
@@ -46,6 +49,7 @@ export const RECORDS = {
     owner: 'sender_id',
     columns: 'room_id, text, sent_at',
     per: 'withheld',
+    parts: () => [0, 1],
     key: 'id',
   },
   blocks: {
@@ -109,9 +113,9 @@ function rowsOf({ table, join, owner = 'user_id', only }, memberId) {
 export const readWhole = (db, record, memberId) =>
   db.all`select ${sql.raw(record.columns)} from ${rowsOf(record, memberId)}`;
 
-/** The values of the record's `per` column that the member may have rows under. */
-export async function partsOf(db, { per }, memberId) {
-  if (per !== 'match_id') return { mode: MODES, withheld: [0, 1] }[per] ?? [null];
+export const partsOf = (db, { parts }, memberId) => parts?.(db, memberId) ?? [null];
+
+async function matchIdsOf(db, memberId) {
   const rows =
     await db.all`select id from ${rowsOf(RECORDS.matches, memberId)} order by created_at`;
   return rows.map(({ id }) => id);

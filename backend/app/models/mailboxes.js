@@ -71,8 +71,18 @@ export const shared = async (db, hashes) =>
       union select email_hash from bans where email_hash ${db.among(hashes)}`
   ).map((row) => row.emailHash);
 
-export const emailsAfter = (db, id, most) => db.all`
-  select id, email, email_hash from users where id > ${id} and email is not null order by id limit ${most}`;
+const EMAILS_A_PAGE = 2000;
+
+/** Yields every account that has an email, in arrays. It never rests, so it may run in a transaction. */
+export async function* emailPages(db) {
+  for (let after = ''; ;) {
+    const page = await db.all`select id, email, email_hash from users
+      where id > ${after} and email is not null order by id limit ${EMAILS_A_PAGE}`;
+    if (!page.length) return;
+    yield page;
+    after = page.at(-1).id;
+  }
+}
 
 export const newest = (db) =>
   db.one`select email, email_hash from users where email is not null order by created_at desc limit 1`;

@@ -3,6 +3,9 @@ import { notFound } from '../../errors.js';
 
 export const isoTime = (time) => new Date(time).toISOString();
 
+/** The date in UTC. */
+export const isoDate = (time) => isoTime(time).slice(0, 10);
+
 /** A list from up to one row more than a page. Each row has the `sortKey` and `id` that order it. */
 export function listOf(rows, view) {
   const last = rows.length > LIMITS.page && rows[LIMITS.page - 1];

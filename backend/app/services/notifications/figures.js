@@ -3,12 +3,11 @@ import { DAY } from '@left-leaning-dating/rules';
 import * as mailings from '../../models/mailings.js';
 import * as notifications from '../../models/notifications.js';
 import { logFailure } from '../common/failures.js';
-import { isoTime } from '../common/pagination.js';
-
-const dayOf = (time) => isoTime(time).slice(0, 10);
+import { isoDate } from '../common/pagination.js';
 
 /** Each try counts, by its day in UTC. */
-export const countMail = (ctx, counts) => mailings.countDay(ctx.db, dayOf(ctx.clock.now()), counts);
+export const countMail = (ctx, counts) =>
+  mailings.countDay(ctx.db, isoDate(ctx.clock.now()), counts);
 
 /** The gateway, counting all but background mail, which is counted with its outcome. Not for a transaction. */
 export function countingMail(ctx, gateway) {
@@ -30,7 +29,7 @@ export function countingMail(ctx, gateway) {
 
 /** `[{day, sent, failed}]` for the last `days` days, today included. A day with no mail has no row. */
 export const mailByDay = (ctx, days) =>
-  mailings.daysSince(ctx.db, dayOf(ctx.clock.now() - (days - 1) * DAY));
+  mailings.daysSince(ctx.db, isoDate(ctx.clock.now() - (days - 1) * DAY));
 
 /** For `mail`, `push`, `scheduled` and `reminders`: the milliseconds that the oldest due row has waited. */
 export async function backlogAges(ctx) {

@@ -7,7 +7,7 @@ import {
   SMALLEST_GROUP,
 } from '@left-leaning-dating/rules';
 import * as figures from '../../models/figures.js';
-import { isoTime } from '../common/pagination.js';
+import { isoDate, isoTime } from '../common/pagination.js';
 import { slicesOf } from '../common/slices.js';
 import { backlogAges, mailByDay } from '../notifications/figures.js';
 
@@ -45,7 +45,7 @@ async function countWeeks(ctx, today) {
     add(dayNumber(Date.parse(day)), { mailSent: sent, mailFailed: failed });
   }
   return [...weeks].map(([monday, counts]) => ({
-    start: isoTime(monday * DAY).slice(0, 10),
+    start: isoDate(monday * DAY),
     ...Object.fromEntries(WEEKLY.map((name) => [name, shown(counts[name])])),
   }));
 }

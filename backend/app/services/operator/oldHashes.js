@@ -10,8 +10,6 @@ import { transact } from '../common/transactions.js';
 import { applyBans } from '../moderation/suspensions.js';
 import { settleMailbox } from '../profile/moving.js';
 
-const PAGE = 2000;
-
 /** An account with a curly apostrophe could no longer be reached, since one is read as straight. */
 async function respell(ctx, { id, email }) {
   const typed = readEmail(email);
@@ -45,9 +43,6 @@ export async function rehashMailboxes(ctx) {
   const done = `mailboxes ${keyedHash(ctx, 'mailboxes')}`;
   if (await installation.find(ctx.db, done)) return;
   await adopt(ctx, await mailboxes.emailsAtGate(ctx.db));
-  for (let page = [{ id: '' }]; page.length;) {
-    page = await mailboxes.emailsAfter(ctx.db, page.at(-1).id, PAGE);
-    await adopt(ctx, page);
-  }
+  for await (const page of mailboxes.emailPages(ctx.db)) await adopt(ctx, page);
   await installation.settle(ctx.db, done, 'hashed');
 }
