@@ -1,5 +1,6 @@
 // Moving an account to another address. Whatever stands against the person goes with them.
 import * as codes from '../../models/codes.js';
+import * as deals from '../../models/deals.js';
 import * as emailChanges from '../../models/emailChanges.js';
 import * as entry from '../../models/entry.js';
 import * as mailboxes from '../../models/mailboxes.js';
@@ -10,6 +11,7 @@ import { hashEmail } from '../common/hashes.js';
 import { adoptOldHashes, inherit, livingAt } from '../entry/mailboxes.js';
 import { forgetAddress } from '../entry/signIn.js';
 import { takeBackNotices } from '../moderation/notices.js';
+import { voidLinks } from '../notifications/unsubscribing.js';
 
 /** False for a member's address, and for a held or banned mailbox. It stays so until the commit. */
 export async function isFree(ctx, email) {
@@ -33,15 +35,22 @@ export async function dropWaitingChange(ctx, userId) {
   if (dropped) await takeBackNotices(ctx, { id: userId }, dropped.id);
 }
 
+async function leaveMailbox({ db, clock }, user, emailHash) {
+  const change = { from: user.emailHash, to: emailHash, now: clock.now() };
+  await mailboxes.leave(db, user.id, change.from, change.now);
+  await mailboxes.follow(db, user.id, change);
+  await deals.copySpent(db, change);
+}
+
 /** The member must be locked, and the address free. */
 export async function move(ctx, user, email) {
   const emailHash = hashEmail(ctx, email);
   await ctx.db.lock(user.emailHash);
-  if (emailHash !== user.emailHash)
-    await mailboxes.leave(ctx.db, user.id, user.emailHash, ctx.clock.now());
+  if (emailHash !== user.emailHash) await leaveMailbox(ctx, user, emailHash);
   await users.update(ctx.db, user.id, { email, emailHash });
   await entry.spendSignUps(ctx.db, { email });
   await forgetAddress(ctx, user);
+  await voidLinks(ctx, user.id);
   await codes.forgetDevices(ctx.db, user.id);
   await settleMailbox(ctx, emailHash);
   await dropWaitingChange(ctx, user.id);
