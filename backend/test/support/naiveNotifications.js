@@ -33,9 +33,17 @@ export class NaiveNotifications {
     for (const member of match.pair) this.told.push({ to: member, kind: 'match', match, at: now });
   }
 
+  /** A like whose mail is done counts only until a newer one is told. */
   unseenLikes(to, mode) {
+    const latest = this.told.findLast((it) => it.to === to && it.mode === mode);
     const counts = (it) => it.to === to && it.mode === mode && !it.seen && !it.gone;
-    return this.likes.filter((it) => counts(it) && !this.apart(it.from, to));
+    const current = (it) => (it.mailedIn ?? latest) === latest;
+    return this.likes.filter((it) => counts(it) && current(it) && !this.apart(it.from, to));
+  }
+
+  noteMailed(told) {
+    told.mailed = true;
+    for (const like of this.unseenLikes(told.to, told.mode)) like.mailedIn = told;
   }
 
   say(match, from, now, farewell) {
@@ -84,7 +92,7 @@ export class NaiveNotifications {
     if (!due.length) return;
     const unanswered = member.mails.filter(({ at }) => at >= member.visitedAt).length;
     if (!member.notifications || !member.mail || unanswered >= 3)
-      return due.forEach((it) => (it.mailed = true));
+      return due.forEach((it) => this.noteMailed(it));
 
     // A day lasts until midnight where its first mail found the member.
     const day = member.mails.at(-1)?.day;
@@ -96,6 +104,6 @@ export class NaiveNotifications {
       at: now,
       day: sameDay ? day : { timeZone, date: wallDate(timeZone, now) },
     });
-    for (const it of unmailed) it.mailed = true;
+    for (const it of unmailed) this.noteMailed(it);
   }
 }
