@@ -7,6 +7,7 @@ import { control, fill, see, seeAlert, tap } from './support/controls.js';
 import { signUpIn } from './support/entry.js';
 import { checkScreen, eventually, hear, reloadOnceKept, startStage } from './support/index.js';
 import { UNBROKEN_NAME } from './support/members.js';
+import { loseNextAnswer } from './support/network.js';
 
 const { world, open } = await startStage();
 const signUp = signUpIn(world);
@@ -89,10 +90,11 @@ test('the export is a file of their own data, and signing out leaves nothing beh
   await eventually(() => page.evaluate(() => Object.keys(localStorage)), []);
 });
 
-test('an account is deleted only once DELETE is typed', async () => {
+test('an account is deleted only once DELETE is typed, and a lost answer is no failure', async () => {
   const member = await world.member();
   const page = await openSettings(member);
   await tap(page, 'Delete account');
+  await see(page, /ideas.* are erased/);
   await fill(page, 'Type DELETE to confirm', 'yes');
   await tap(page, 'Delete my account');
   await seeAlert(page, 'Type DELETE to confirm.');
@@ -100,6 +102,7 @@ test('an account is deleted only once DELETE is typed', async () => {
   assert.equal((await member.get('/account')).status, 200);
 
   await fill(page, 'Type DELETE to confirm', 'DELETE ');
+  await loseNextAnswer(page, 'DELETE', '/account');
   await tap(page, 'Delete my account');
   await hear(page, 'Your account is deleted');
   await control(page, 'Sign up').waitFor();

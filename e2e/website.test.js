@@ -3,6 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
 import { checkScreen, eventually, startStage } from './support/index.js';
+import { loseNextAnswer } from './support/network.js';
 
 const OPERATOR = {
   OPERATOR_NAME: 'Rose & <b>Bread</b> Co-op',
@@ -185,8 +186,7 @@ test('a lost answer stores an idea once; it is reported, and its suspended autho
   const authorPage = await openBoard(author);
   await authorPage.getByLabel('Title').fill(title);
   await authorPage.getByRole('listitem').first().waitFor();
-  const loseAnswer = (route) => route.fetch().then(() => route.abort());
-  await authorPage.route('**/ideas', loseAnswer, { times: 1 });
+  await loseNextAnswer(authorPage, 'POST', '/ideas');
   await press(authorPage, 'Add idea');
   await authorPage.getByText('could not reach the server').waitFor();
   await press(authorPage, 'Add idea');

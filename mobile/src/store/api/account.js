@@ -1,5 +1,5 @@
 import { api, change, refresh } from './api';
-import { request } from '../session/request';
+import { request, requestErasure } from '../session/request';
 import { endSession } from '../session/session';
 
 const PROFILE_TOPICS = ['account', 'deck', 'likes', 'filters', 'people'];
@@ -61,12 +61,7 @@ export const accountApi = api.injectEndpoints({
       body,
     })),
     exportAccount: build.mutation({ query: (onZip) => ({ path: '/account/export.zip', onZip }) }),
-    eraseAccount: change(
-      build,
-      ['account'],
-      (body) => ({ method: 'DELETE', path: '/account', body }),
-      () => endSession(),
-    ),
+    eraseAccount: change(build, ['account'], requestErasure, () => endSession()),
   }),
 });
 

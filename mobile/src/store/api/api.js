@@ -10,9 +10,11 @@ const TOPICS = [
 
 /** Each file of ./endpoints adds its routes. */
 export const api = createApi({
+  // A query is a call, or a thunk that makes its own and resolves to an answer.
   async baseQuery(call, { dispatch }) {
     const askedAt = Date.now();
-    return { ...(await dispatch(request(call))), meta: { askedAt } };
+    const answer = await dispatch(typeof call === 'function' ? call : request(call));
+    return { ...answer, meta: { askedAt } };
   },
   tagTypes: TOPICS,
   refetchOnMountOrArgChange: 30,

@@ -38,7 +38,7 @@ export function createLink({ dispatch, getState, subscribe }, device) {
   }
 
   function onRefused(code) {
-    if (code === CLOSE_CODES.sessionEnded) return dispatch(endSession({ expired: true }));
+    if (code === CLOSE_CODES.sessionEnded) return dispatch(endSession({ refused: true }));
     set({ socket: 'refused' });
     dispatch(suspensionMet());
   }

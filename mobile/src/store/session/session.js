@@ -16,6 +16,7 @@ export const sessionSlice = createSlice({
   reducers: {
     sessionBegan: (state, { payload }) => ({ ...state, ...payload, expired: false }),
     unsentSettled: (state) => ({ ...state, unsent: null }),
+    erasureDoubted: (state, { payload }) => ({ ...state, mayBeErased: payload }),
   },
   extraReducers: (builder) =>
     builder
@@ -24,7 +25,7 @@ export const sessionSlice = createSlice({
 });
 
 const { sessionBegan } = sessionSlice.actions;
-export const { unsentSettled } = sessionSlice.actions;
+export const { erasureDoubted, unsentSettled } = sessionSlice.actions;
 
 export const selectIsMember = (state) => state.session.phase === 'member';
 
@@ -59,11 +60,12 @@ const isErasing = (state) =>
 
 /** The one way out of a session: sign-out, deletion, a 401 and a refused socket all end here. */
 export const endSession =
-  ({ expired = false } = {}) =>
+  ({ refused = false } = {}) =>
   async (dispatch, getState, device) => {
     // Deleting an account closes its socket before the answer comes, and that answer must be heard.
-    if (expired && isErasing(getState())) return;
+    if (refused && isErasing(getState())) return;
     const { session, outbox, preferences } = getState();
+    const expired = refused && !session.mayBeErased;
     const unsent = expired ? (session.unsent ?? setAside(outbox.items, preferences)) : null;
     dispatch(sessionEnded({ expired, unsent }));
     // With the token gone already, another tab has ended the session and chosen what stays.

@@ -70,6 +70,55 @@ test('signing out ends the session on the server', async () => {
   expect((await member.get('/account')).status).toBe(401);
 });
 
+describe('a deletion that gets no answer', () => {
+  const erase = ({ store }) =>
+    store.dispatch(accountApi.endpoints.eraseAccount.initiate({ confirm: 'DELETE' }));
+
+  /** The line breaks once the server has deleted the account. */
+  async function erasedUnheard() {
+    const { phone, line } = await signedIn();
+    phone.store.dispatch(setPreference('draft:room:books', 'Half a thought'));
+    const release = line.holdAnswers(/^\/account$/);
+    const attempt = erase(phone);
+    await waitFor(() => expect(line.held).toBe(1));
+    line.cut();
+    release();
+    expect((await attempt).error.code).toBe('offline');
+    return { phone, line };
+  }
+
+  const expectNothingKept = (phone) =>
+    waitFor(() =>
+      expect(sessionOf(phone)).toMatchObject({ phase: 'visitor', expired: false, unsent: null }),
+    );
+
+  test('succeeds when it is tried again', async () => {
+    const { phone, line } = await erasedUnheard();
+    line.down = false;
+    expect((await erase(phone)).error).toBeUndefined();
+    await expectNothingKept(phone);
+  });
+
+  test('keeps nothing on the device when the connection returns', async () => {
+    const { phone, line } = await erasedUnheard();
+    line.mend();
+    await expectNothingKept(phone);
+  });
+
+  test('is not taken for done when it never arrived, and the session ends later', async () => {
+    const { member, phone, line } = await signedIn();
+    line.cut();
+    await erase(phone);
+    line.mend();
+    await whenLive(phone);
+    line.cut();
+    await member.post('/auth/signout');
+    line.down = false;
+    expect((await erase(phone)).error.code).toBe('unauthorized');
+    await waitFor(() => expect(sessionOf(phone).expired).toBe(true));
+  });
+});
+
 test("an answer that arrives after sign-out does not enter the next member's store", async () => {
   const { member, phone, line } = await signedIn();
   const release = line.holdAnswers(/^\/account$/);
