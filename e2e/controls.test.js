@@ -30,7 +30,7 @@ test('a pile of combining marks stays inside its own line', async () => {
   assert.ok(before.equals(await above()));
 });
 
-test('Back during a slow save waits for it, and a failure is told without hiding the hint', async () => {
+test('Back during a slow save waits for it; a late failure leaves the hint in sight, and a late success the next screen', async () => {
   const [viewer] = await world.members(2, { gender: 'man' });
   const page = await open(viewer);
   async function saveAndGoBack(choice) {
@@ -63,4 +63,13 @@ test('Back during a slow save waits for it, and a failure is told without hiding
         ?.getBoundingClientRect();
     return box('Your changes were not saved.')?.bottom < box('Swipe left to like')?.top;
   });
+
+  await tap(page, 'Filters');
+  const finish = await saveAndGoBack('Nonbinary people');
+  await tap(page, 'Leave without waiting');
+  await tap(page, 'Undo passes');
+  await see(page, 'No passes to undo');
+  await Promise.all([page.waitForResponse('**/filters?*'), finish(true)]);
+  await settle(page);
+  await tap(page, 'Back to the deck');
 });

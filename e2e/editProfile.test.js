@@ -10,7 +10,7 @@ import {
   voiceClip,
 } from '../backend/test/support/pictures.js';
 import { addPhotos, control, fill, see, seeAlert, tap } from './support/controls.js';
-import { checkScreen, eventually, hear } from './support/index.js';
+import { checkScreen, eventually, hear, settle } from './support/index.js';
 import { accountOf, startEditorStage } from './support/profile.js';
 
 const { world, openEditor } = await startEditorStage();
@@ -127,6 +127,7 @@ test('typing during a slow save is kept, with no question', async () => {
   await fill(page, 'Bio', 'First, and more');
   answer();
   await hear(page, 'Profile saved.');
+  await settle(page);
   assert.equal(await page.getByText('Discard your changes?').count(), 0);
   await tap(page, 'Save');
   await control(page, 'Preview my card').waitFor();
@@ -163,7 +164,13 @@ test('a take stops at 30 s or on one double tap, is heard, and is stored as MP3 
   await see(page, 'The microphone is off for this app');
   await tap(page, 'Record');
   await see(page, /Recording 0:(?!00)\d\d of 0:30/);
-  await control(page, 'Stop recording').dblclick();
+  // The second half of the double click comes only once the recorder is ready again.
+  await tap(page, 'Stop recording');
+  await control(page, 'Record again').and(page.locator(':enabled')).waitFor();
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await settle(page);
+  assert.equal(await control(page, 'Stop recording').count(), 0);
   await tap(page, 'Discard recording');
 
   await tap(page, 'Record');

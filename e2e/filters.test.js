@@ -118,10 +118,17 @@ test('Back during a slow save waits for it, and a failure keeps the form and sav
   const error = { code: 'internal', message: 'Something went wrong on our side. Try again.' };
   await (await held).fulfill({ status: 500, json: { error } });
   await see(page, error.message);
-  assert.equal((await ok(viewer.get('/account'))).profile.dailyLimit, 5);
+  const saved = async () => [
+    (await ok(viewer.get('/filters?mode=dating'))).genders,
+    (await ok(viewer.get('/account'))).profile.dailyLimit,
+  ];
+  assert.deepEqual(await saved(), [[], 5]);
+
+  // With a request of its own, the limit could fail after the filters were saved.
+  await page.route('**/profile', (route) => route.abort());
   await tap(page, 'Save');
+  await eventually(saved, [['woman'], 1]);
   await control(page, 'Undo passes').waitFor();
-  assert.equal((await ok(viewer.get('/account'))).profile.dailyLimit, 1);
 });
 
 test("the browser's Back button goes back a screen, asks about edits, and shows nothing in the address", async () => {
