@@ -99,6 +99,9 @@ export const type = {
 /** How far a name in display type grows with large text, so that a long one stays whole. */
 export const NAME_SCALE = 1.5;
 
+/** How far the words of a bar grow. It never scrolls away, and leaves the room to the content. */
+export const BAR_SCALE = 1.3;
+
 /** The least height and width of anything that can be tapped. */
 export const TOUCH = 44;
 

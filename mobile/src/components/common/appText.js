@@ -3,10 +3,10 @@ import { Platform, StyleSheet, Text } from 'react-native';
 import { type, useTheme } from '../../theme';
 import { scaledText } from './textScale';
 
-// A title starts large and stops at 45 points, where one word still fits a small phone.
+// These start large, and stop where one word still fits a small phone, or a card on it.
 const ROLES = {
   title: { role: 'heading', 'aria-level': 1, maxFontSizeMultiplier: 1.6 },
-  heading: { role: 'heading', 'aria-level': 2, maxFontSizeMultiplier: 2 },
+  heading: { role: 'heading', 'aria-level': 2, maxFontSizeMultiplier: 1.7 },
 };
 
 export function AppText({ variant = 'body', tone = 'text', bold, center, style, ...rest }) {

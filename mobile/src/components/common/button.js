@@ -2,6 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { radius, space, themedStyles, TOUCH, useTheme } from '../../theme';
 import { AppText } from './appText';
 import { Icon } from './icon';
+import { useLargeText } from './largeText';
 import { Tappable } from './tappable';
 
 const TONES = { primary: 'onBrand', secondary: 'brandDark', ghost: 'brandDark', danger: 'onBrand' };
@@ -20,6 +21,8 @@ export function Button({
   const { colors } = useTheme();
   const styles = useStyles();
   const tone = TONES[kind];
+  // Large words need the icon's room, unless the button is compact.
+  const roomy = !useLargeText() || compact;
   return (
     <Tappable
       aria-label={spoken ?? label}
@@ -30,7 +33,7 @@ export function Button({
       style={[styles.button, styles[kind], compact && styles.compact, rest.style]}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
-      {icon && !busy && <Icon name={icon} size={20} color={colors[tone]} />}
+      {icon && roomy && !busy && <Icon name={icon} size={20} color={colors[tone]} />}
       <AppText
         variant={compact ? 'label' : 'body'}
         tone={tone}

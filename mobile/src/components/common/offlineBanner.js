@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import { t } from '../../language';
-import { space, themedStyles, useTheme } from '../../theme';
+import { BAR_SCALE, space, themedStyles, useTheme } from '../../theme';
 import { AppText } from './appText';
 import { Icon } from './icon';
 
@@ -16,7 +16,13 @@ export function OfflineBanner() {
   return (
     <View style={styles.banner}>
       <Icon name="cloud-offline-outline" size={16} color={colors.onBrand} />
-      <AppText variant="label" tone="onBrand" bold style={styles.text}>
+      <AppText
+        variant="label"
+        tone="onBrand"
+        bold
+        maxFontSizeMultiplier={BAR_SCALE}
+        style={styles.text}
+      >
         {t('states.offline')}
       </AppText>
     </View>

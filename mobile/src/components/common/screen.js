@@ -14,7 +14,9 @@ import { ToastFloor } from './toastFloor';
 import { useHardwareBack } from './useHardwareBack';
 
 // The bar never scrolls away, so its title leaves the room to the content, as the system's do.
-const BAR_SCALE = 1.5;
+const TITLE_SCALE = 1.5;
+// Between Back and the bar's other buttons, a word must still fit half of a small phone.
+const CROWDED_TITLE_SCALE = 1.1;
 
 function Header({ title, heading, tab, back, onBack, actions }) {
   const styles = useStyles();
@@ -37,7 +39,7 @@ function Header({ title, heading, tab, back, onBack, actions }) {
             <AppText
               variant={tab ? 'title' : 'heading'}
               aria-level={1}
-              maxFontSizeMultiplier={BAR_SCALE}
+              maxFontSizeMultiplier={actions && !tab ? CROWDED_TITLE_SCALE : TITLE_SCALE}
             >
               {title}
             </AppText>

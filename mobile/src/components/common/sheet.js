@@ -11,9 +11,6 @@ import { useLargeText } from './largeText';
 import { Overlay } from './overlay';
 import { isSecondTap } from './secondTap';
 
-// A title may hold a name, and shares its line with Close.
-const TITLE_SCALE = 1.7;
-
 /** A sheet's scrim and card, for a route that is already a transparent modal. */
 export function SheetFrame({ title, onClose, children }) {
   const { colors } = useTheme();
@@ -23,7 +20,7 @@ export function SheetFrame({ title, onClose, children }) {
   const large = useLargeText();
   const header = (
     <View style={styles.header}>
-      <AppText variant="heading" maxFontSizeMultiplier={TITLE_SCALE} style={styles.title}>
+      <AppText variant="heading" style={styles.title}>
         {title}
       </AppText>
       <IconButton icon="close" label={t('common.close')} color={colors.soft} onPress={onClose} />

@@ -2,9 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { t } from '../../../language';
-import { radius, shadow, space, themedStyles } from '../../../theme';
+import { BAR_SCALE, radius, shadow, space, themedStyles } from '../../../theme';
 import { Button } from '../button';
-import { useLargeText } from '../largeText';
 import { Logo } from '../logo';
 import { ToastFloor } from '../toastFloor';
 import { cardFrame } from './card';
@@ -14,17 +13,12 @@ import { CARD_MARGIN, SwipeCard } from './swipeCard';
 // Longer than a double tap, whose second half would otherwise land on the next person.
 const REST_MS = 600;
 
-// The buttons never scroll away, and their words must stay whole in every language.
-const BAR_SCALE = 1.3;
-
 /**
  * One card with its Like and Pass buttons, each on the side that its swipe goes to. While `card`
  * is null, the back of a card waits for the next. `between` goes between the buttons.
  */
 export function SwipeTable({ card, between, hinted, ...swiping }) {
   const styles = useStyles();
-  // With large text on a narrow phone, the words need the room of the icons.
-  const roomy = !useLargeText();
   const top = useRef(null);
   const [resting, setResting] = useState(false);
 
@@ -58,7 +52,7 @@ export function SwipeTable({ card, between, hinted, ...swiping }) {
           <Button
             label={t('swipes.actions.like')}
             maxScale={BAR_SCALE}
-            icon={roomy && 'heart'}
+            icon="heart"
             onPress={() => press('like')}
             style={styles.button}
           />
@@ -66,7 +60,7 @@ export function SwipeTable({ card, between, hinted, ...swiping }) {
           <Button
             label={t('swipes.actions.pass')}
             maxScale={BAR_SCALE}
-            icon={roomy && 'close'}
+            icon="close"
             kind="secondary"
             onPress={() => press('pass')}
             style={[styles.button, styles.pass]}
