@@ -21,6 +21,8 @@ const member = membersPerTest(world);
 
 const waitingMails = ({ email }) =>
   mailServer.mailsTo(email).filter(({ source }) => source.includes('List-Unsubscribe:'));
+const before = (a, b) => a.x + a.width <= b.x || a.y + a.height <= b.y;
+const apart = (a, b) => before(a, b) || before(b, a);
 const wantsMail = async (who) => (await ok(who.get('/account'))).profile.mail;
 
 test('A likes and closes the app; B matches and writes; A gets one mail, whose link lands on the conversation', async () => {
@@ -60,15 +62,22 @@ test('A likes and closes the app; B matches and writes; A gets one mail, whose l
   assert.equal(page.url(), `${world.url}/`);
   await eventually(() => unseen(ana), []);
 
-  // A banner leaves both of the bar's buttons free, at every size.
-  await atEachSize(page, async () => {
-    await say(cleo, elsewhere, 'Over here');
-    const banner = await control(page, 'You have a new message. Open').locator('..').boundingBox();
-    const [back, menu] = await Promise.all(
-      ['Back', 'Conversation menu'].map((name) => control(page, name).boundingBox()),
-    );
-    assert.ok(back.x + back.width <= banner.x && banner.x + banner.width <= menu.x);
-  });
+  // A banner leaves the bars' controls free, at every size, in a conversation and on a tab.
+  const bannerLeaves = (...controls) =>
+    atEachSize(page, async (size) => {
+      await say(cleo, elsewhere, 'Over here');
+      await control(page, 'You have a new message. Open').waitFor();
+      const banner = await page.getByTestId('banner').boundingBox();
+      for (const one of controls)
+        assert.ok(apart(banner, await one.boundingBox()), `${size}: ${one}`);
+    });
+  await bannerLeaves(control(page, 'Back'), control(page, 'Conversation menu'));
+  await tap(page, 'Back');
+  await openTab(page, 'Deck');
+  await bannerLeaves(
+    control(page, 'Filters'),
+    ...['Dating', 'Deck'].map((name) => control(page, name, 'tab')),
+  );
 
   await page.goto(unsubscribeLink);
   await checkScreen(page, 'unsubscribe');

@@ -20,6 +20,22 @@ const offering = watched(false);
 /** Whether a toast with an action is up. */
 export const useIsOffering = offering.useValue;
 
+const toastHeight = watched(0);
+
+/** How far above the window's foot a toast lies. */
+function useToastBottom() {
+  const floor = useToastFloor();
+  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  return floor === null ? insets.bottom + ABOVE_BAR : height - floor + space.sm;
+}
+
+/** The same for something else that floats there, and makes way while a toast is up. */
+export function useAboveToast() {
+  const taken = toastHeight.useValue();
+  return useToastBottom() + (taken && taken + space.sm);
+}
+
 /** `action`, as `{label, onPress}`, adds a button. */
 export function showToast(text, { tone, action } = {}) {
   announce(text);
@@ -38,9 +54,7 @@ export async function toastOutcome(action, done) {
 export function ToastHost() {
   const styles = useStyles();
   const [toast, setToast] = useState(null);
-  const floor = useToastFloor();
-  const { height } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const bottom = useToastBottom();
 
   useEffect(() => {
     hosts.add(setToast);
@@ -49,15 +63,17 @@ export function ToastHost() {
 
   useEffect(() => {
     offering.set(Boolean(toast?.action));
-    if (!toast) return undefined;
+    if (!toast) return void toastHeight.set(0);
     const timer = setTimeout(() => setToast(null), toast.action ? OFFERED_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 
   if (!toast) return null;
-  const bottom = floor === null ? insets.bottom + ABOVE_BAR : height - floor + space.sm;
   return (
-    <View style={[styles.host, { bottom }]}>
+    <View
+      style={[styles.host, { bottom }]}
+      onLayout={({ nativeEvent }) => toastHeight.set(nativeEvent.layout.height)}
+    >
       <View style={[styles.toast, toast.tone === 'danger' && styles.danger]}>
         <AppText
           variant="label"

@@ -5,20 +5,18 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { t } from '../../language';
 import { hideBanner, useBanner } from '../../store';
-import { radius, shadow, space, themedStyles, TOUCH, useTheme } from '../../theme';
+import { BAR_SCALE, radius, shadow, space, themedStyles, TOUCH, useTheme } from '../../theme';
 import { announce } from '../common/announce';
 import { AppText } from '../common/appText';
 import { Icon } from '../common/icon';
 import { IconButton } from '../common/iconButton';
 import { Tappable } from '../common/tappable';
 import { useCurrentRoute, useIsStacked } from '../common/rootNavigation';
+import { useAboveToast } from '../common/toast';
 import { requestOpen } from './openRequests';
 import { shows } from './places';
 
 const SHOWN_FOR = 6 * SECOND;
-
-// Like the bar that it lies on, it leaves the room to the content.
-const TEXT_SCALE = 1.3;
 
 const ICONS = {
   message: 'chatbubble',
@@ -35,6 +33,9 @@ export default function PushBanner() {
   const dispatch = useDispatch();
   const stacked = useIsStacked();
   const insets = useSafeAreaInsets();
+  const bottom = useAboveToast();
+  // A tab's bar is full of controls. Elsewhere a keyboard may hide the foot of the screen.
+  const place = stacked ? [styles.betweenButtons, { top: insets.top + space.xs }] : { bottom };
   const text =
     NOTIFICATION_KINDS.includes(banner?.kind) && t(`notifications.banner.${banner.kind}`);
   const hide = () => dispatch(hideBanner());
@@ -46,7 +47,7 @@ export default function PushBanner() {
     return () => clearTimeout(timer);
   }, [banner, text, dispatch]);
 
-  // Once the member has gone to what it is about, it would only cover that screen's bar.
+  // Once the member has gone to what it is about, it would only be in the way.
   const route = useCurrentRoute();
   const onArrival = useEffectEvent(() => banner && shows(route, banner.mode, banner) && hide());
   useEffect(() => void onArrival(), [route?.key]);
@@ -59,10 +60,7 @@ export default function PushBanner() {
   }
 
   return (
-    <View
-      testID="banner"
-      style={[styles.banner, stacked && styles.betweenButtons, { top: insets.top + space.xs }]}
-    >
+    <View testID="banner" style={[styles.banner, place]}>
       <Tappable aria-label={t('notifications.open', { text })} onPress={open} style={styles.open}>
         {!stacked && (
           <Icon name={ICONS[banner.kind] ?? 'sparkles'} size={20} color={colors.onBrand} />
@@ -71,7 +69,7 @@ export default function PushBanner() {
           variant="label"
           tone="onBrand"
           bold
-          maxFontSizeMultiplier={TEXT_SCALE}
+          maxFontSizeMultiplier={BAR_SCALE}
           style={styles.text}
         >
           {text}
