@@ -10,17 +10,23 @@ const HEIGHT = 44;
 const inWords = (count) =>
   count === null ? t('health.few', { number: SMALLEST_GROUP }) : formatNumber(count);
 
+/** Over a narrow column, where "12 mil" needs a space that can break. */
+const inShort = (count) =>
+  count === null
+    ? `<${SMALLEST_GROUP}`
+    : formatNumber(count, { notation: 'compact' }).replace(/\s/g, ' ');
+
 const lengthOf = (count) => count ?? SMALLEST_GROUP / 2;
 
 const mostOf = (counts) => Math.max(SMALLEST_GROUP, ...counts.map(lengthOf));
 
 const dateOf = ({ start }) => formatDate(start, 'dayMonth');
 
-/** One figure by week, as columns on the scale of the figure `against`. */
-export function WeekChart({ weeks, name, against }) {
+/** One figure by week, as columns on a scale that fits every figure of its `group`. */
+export function WeekChart({ weeks, name, group }) {
   const styles = useStyles();
   const label = t(`health.figures.${name}`);
-  const most = mostOf(weeks.flatMap((week) => [week[name], week[against]]));
+  const most = mostOf(weeks.flatMap((week) => group.map((figure) => week[figure])));
   const spoken = weeks.map((week) =>
     t('health.inWeek', { date: dateOf(week), number: inWords(week[name]) }),
   );
@@ -37,16 +43,8 @@ export function WeekChart({ weeks, name, against }) {
       <View accessible role="img" aria-label={formatList(spoken)} style={styles.columns}>
         {weeks.map((week) => (
           <View key={week.start} style={styles.column}>
-            <AppText
-              variant="caption"
-              tone="muted"
-              center
-              maxFontSizeMultiplier={1}
-              numberOfLines={1}
-            >
-              {week[name] === null
-                ? `<${SMALLEST_GROUP}`
-                : formatNumber(week[name], { notation: 'compact' })}
+            <AppText variant="caption" tone="muted" center maxFontSizeMultiplier={1}>
+              {inShort(week[name])}
             </AppText>
             <View
               style={[

@@ -7,12 +7,12 @@ import { Screen } from '../common/screen';
 import { QueryView } from '../common/stateView';
 import { BarList, WeekAxis, WeekChart } from './charts';
 
-/** The figures of one panel are drawn to the scale of its first. */
+/** Figures that are read against each other are listed together, and share a scale. */
 const PANELS = {
-  members: ['present', 'joined', 'setUp'],
-  matches: ['matches', 'started', 'answered'],
-  photos: ['held', 'overturned'],
-  mail: ['mailSent', 'mailFailed'],
+  members: [['present'], ['joined', 'setUp']],
+  matches: [['matches', 'started', 'answered']],
+  photos: [['held', 'overturned']],
+  mail: [['mailSent', 'mailFailed']],
 };
 
 function Figures({ weeks, emptyDecks, queue }) {
@@ -39,11 +39,11 @@ function Figures({ weeks, emptyDecks, queue }) {
             : t('health.queue.none')}
         </AppText>
       </Panel>
-      {Object.entries(PANELS).map(([panel, names]) => (
+      {Object.entries(PANELS).map(([panel, groups]) => (
         <Panel key={panel} title={t(`health.panels.${panel}`)}>
-          {names.map((name) => (
-            <WeekChart key={name} weeks={weeks} name={name} against={names[0]} />
-          ))}
+          {groups.flatMap((group) =>
+            group.map((name) => <WeekChart key={name} weeks={weeks} name={name} group={group} />),
+          )}
           <WeekAxis weeks={weeks} />
         </Panel>
       ))}
