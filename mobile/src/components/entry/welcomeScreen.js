@@ -22,6 +22,7 @@ const PROMISES = {
 
 export default function WelcomeScreen({ navigation }) {
   const { expired, hasUnsent, trouble } = useSession();
+  // Only someone with an account gets a notice, so Sign in then leads.
   const ended = expired && t(hasUnsent ? 'welcome.unsentKept' : 'welcome.sessionEnded');
   const notice = trouble ? t(`storage.${trouble}`) : ended;
   const { height } = useWindowDimensions();
@@ -41,14 +42,17 @@ export default function WelcomeScreen({ navigation }) {
       actions={<LanguageChoice button />}
       footer={
         <>
-          {notice && <Notice icon="time-outline">{notice}</Notice>}
+          {notice && (
+            <Notice icon={trouble ? 'alert-circle-outline' : 'time-outline'}>{notice}</Notice>
+          )}
           <Button
             label={t('welcome.signUp')}
+            kind={notice ? 'secondary' : 'primary'}
             onPress={() => navigation.navigate('SignIn', { isNew: true })}
           />
           <Button
             label={t('welcome.signIn')}
-            kind="secondary"
+            kind={notice ? 'primary' : 'secondary'}
             onPress={() => navigation.navigate('SignIn')}
           />
         </>
