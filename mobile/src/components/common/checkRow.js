@@ -1,9 +1,12 @@
-import { useTheme } from '../../theme';
+import { StyleSheet } from 'react-native';
+import { space, useTheme } from '../../theme';
 import { Icon } from './icon';
+import { useLargeText } from './largeText';
 import { ListRow } from './listRow';
 
 export function CheckRow({ label, value, onChange }) {
   const { colors } = useTheme();
+  const large = useLargeText();
   return (
     <ListRow
       role="checkbox"
@@ -14,6 +17,7 @@ export function CheckRow({ label, value, onChange }) {
           name={value ? 'checkbox' : 'square-outline'}
           size={26}
           color={value ? colors.brand : colors.border}
+          style={large && styles.byFirstLine}
         />
       }
       right={null}
@@ -21,3 +25,8 @@ export function CheckRow({ label, value, onChange }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A large label can be taller than the screen, and its middle out of sight.
+  byFirstLine: { alignSelf: 'flex-start', marginTop: space.sm },
+});

@@ -5,7 +5,10 @@ import { radius, space, themedStyles, type, useTheme } from '../../theme';
 import { useAnnounce } from './announce';
 import { AppText } from './appText';
 import { Icon } from './icon';
-import { scaledText } from './textScale';
+import { useLargeText } from './largeText';
+import { scaledText, useTextScale } from './textScale';
+
+const MULTILINE_HEIGHT = 120;
 
 export function ErrorText({ children }) {
   const { colors } = useTheme();
@@ -46,22 +49,33 @@ export function Labelled({ label, hint, error, aside, style, children }) {
 }
 
 /** `max` counts and warns but does not cut, so pasted text is never lost. */
-export function Field({ label, hint, error, max, style, inputStyle, ...input }) {
+export function Field({ label, hint, placeholder, error, max, style, inputStyle, ...input }) {
   const { colors, dark } = useTheme();
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
+  const scale = useTextScale();
+  const large = useLargeText();
+  // One line of large text would cut the example short, so it goes where it can wrap.
+  const exampleBelow = large && !hint && !input.multiline;
   const length = textLength(input.value ?? '');
   const counter = max && (
-    <AppText variant="caption" tone={length > max ? 'danger' : 'muted'}>
+    <AppText variant="caption" tone={length > max ? 'danger' : 'muted'} style={styles.counter}>
       {length} / {max}
     </AppText>
   );
   return (
-    <Labelled label={label} hint={hint} error={error} aside={counter} style={style}>
+    <Labelled
+      label={label}
+      hint={exampleBelow ? placeholder : hint}
+      error={error}
+      aside={!large && counter}
+      style={style}
+    >
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
         accessibilityHint={error ?? hint}
+        placeholder={exampleBelow ? undefined : placeholder}
         placeholderTextColor={colors.muted}
         keyboardAppearance={dark ? 'dark' : 'light'}
         {...input}
@@ -73,13 +87,17 @@ export function Field({ label, hint, error, max, style, inputStyle, ...input }) 
         style={[
           inputBox(colors),
           styles.input,
-          input.multiline && styles.multiline,
+          input.multiline && [
+            styles.multiline,
+            { minHeight: MULTILINE_HEIGHT * Math.min(scale, 1.5) },
+          ],
           focused && styles.focused,
           error && styles.invalid,
           inputStyle,
           scaledText({ fontSize: inputStyle?.fontSize ?? type.body.fontSize }, input),
         ]}
       />
+      {large && counter}
     </Labelled>
   );
 }
@@ -105,7 +123,8 @@ const useStyles = themedStyles((colors) => ({
     color: colors.text,
     outlineColor: colors.brand,
   },
-  multiline: { minHeight: 120, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
+  counter: { textAlign: 'right' },
   focused: { borderColor: colors.brand, outlineWidth: 1, outlineStyle: 'solid' },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
 }));

@@ -8,9 +8,9 @@ import { Tappable } from './tappable';
 /** With `onPress` the whole row is one control, and ends in a chevron unless `right` is given. */
 export function ListRow({ title, text, icon, left, right, danger, spoken, style, ...control }) {
   const { colors } = useTheme();
-  // Large words take the room of the ornaments, and push a wide button to the next line.
+  // Large words take the room of the icon, and push a wide button to the next line.
   const large = useLargeText();
-  const frame = [styles.row, large && styles.wrapping, style];
+  const frame = [styles.row, large && styles.large, style];
   const content = (
     <>
       {icon && !large ? <Icon name={icon} color={danger ? colors.danger : colors.brand} /> : left}
@@ -22,7 +22,7 @@ export function ListRow({ title, text, icon, left, right, danger, spoken, style,
           </AppText>
         ) : null}
       </View>
-      {right === undefined && control.onPress && !large ? (
+      {right === undefined && control.onPress ? (
         <Icon name="chevron-forward" size={18} color={colors.border} />
       ) : (
         right
@@ -49,7 +49,8 @@ const styles = StyleSheet.create({
     gap: space.md,
     paddingVertical: space.xs,
   },
-  wrapping: { flexWrap: 'wrap' },
+  // Rows of several lines need space between them, and what wraps stays close to its own.
+  large: { flexWrap: 'wrap', rowGap: space.xs, paddingVertical: space.md },
   words: { flex: 1 },
   largeWords: { minWidth: 190 },
 });

@@ -2,7 +2,7 @@ import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
 import { t } from '../../language';
-import { themedStyles, type, useTheme } from '../../theme';
+import { NAME_SCALE, themedStyles, type, useTheme } from '../../theme';
 import { Button } from './button';
 import { inputBox, Labelled } from './field';
 import { Icon } from './icon';
@@ -83,7 +83,9 @@ const useStyles = themedStyles((colors) => ({
     width: '100%',
     borderWidth: 0,
     fontSize: type.body.fontSize,
-    ...scaledText({ fontSize: type.body.fontSize }),
+    // A browser's picker has one line, and a font of its own.
+    ...scaledText({ fontSize: type.body.fontSize }, { maxFontSizeMultiplier: NAME_SCALE }),
+    ...Platform.select({ web: { fontFamily: 'System' } }),
     color: colors.text,
     // A browser paints the open list in it too.
     backgroundColor: Platform.OS === 'web' ? colors.card : colors.clear,

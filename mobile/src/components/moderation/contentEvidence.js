@@ -3,7 +3,6 @@ import { heightInWords, t } from '../../language';
 import { useStateName } from '../../store';
 import { space, themedStyles } from '../../theme';
 import { AppText } from '../common/appText';
-import { Labelled } from '../common/field';
 import { Panel } from '../common/panel';
 import { VoiceButton } from '../common/voiceButton';
 import { BlurredPhoto } from './blurredPhoto';
@@ -58,15 +57,18 @@ export function ContentEvidence({ moderationCase }) {
       {items
         .filter(({ kind }) => kind !== 'photo')
         .map(({ id, name, prompt, text, url }) => (
-          <View key={id} style={styles.item}>
-            <Labelled label={prompt ? t(`profile.prompts.${prompt}`) : name} style={styles.words}>
-              {url ? (
-                <VoiceButton url={url} name={moderationCase.targetName} />
-              ) : (
-                <AppText selectable>{text}</AppText>
-              )}
-            </Labelled>
-            <RemoveButton id={id} name={name} />
+          <View key={id}>
+            <View style={styles.top}>
+              <AppText variant="label" bold style={styles.name}>
+                {prompt ? t(`profile.prompts.${prompt}`) : name}
+              </AppText>
+              <RemoveButton id={id} name={name} />
+            </View>
+            {url ? (
+              <VoiceButton url={url} name={moderationCase.targetName} />
+            ) : (
+              <AppText selectable>{text}</AppText>
+            )}
           </View>
         ))}
     </Panel>
@@ -75,8 +77,8 @@ export function ContentEvidence({ moderationCase }) {
 
 const useStyles = themedStyles((colors) => ({
   panel: { gap: space.md },
-  item: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: space.xs },
-  words: { flex: 1, minWidth: 180 },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  name: { flex: 1, minWidth: 180 },
   onPhoto: { position: 'absolute', top: space.xs, right: space.xs, backgroundColor: colors.card },
   photos: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 }));

@@ -7,6 +7,9 @@ import { Icon } from '../common/icon';
 import { Tappable } from '../common/tappable';
 import { tileState } from './photoState';
 
+// A word must stay whole on a tile, of which a small phone shows two across.
+const TILE_SCALE = 1.5;
+
 const INKS = { brand: 'brandDark', success: 'success', danger: 'dangerDark' };
 
 function Face({ uri, icon, caption, tone = 'brand', children }) {
@@ -23,7 +26,7 @@ function Face({ uri, icon, caption, tone = 'brand', children }) {
         tone={INKS[tone]}
         bold
         center
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={TILE_SCALE}
         style={styles.caption}
       >
         {caption}
@@ -60,7 +63,7 @@ export function PhotoTile({ tile, number, main, onPress }) {
             variant="caption"
             tone="onBrand"
             bold
-            maxFontSizeMultiplier={1.5}
+            maxFontSizeMultiplier={TILE_SCALE}
             style={styles.main}
           >
             {t('photos.main')}

@@ -19,6 +19,7 @@ function PhonePermission() {
         {t('notifications.phone.off')}
       </AppText>
       <Button
+        compact
         kind="ghost"
         label={t(`notifications.phone.${permission}`)}
         onPress={() => (permission === 'denied' ? localNotifications.openSettings() : ask())}

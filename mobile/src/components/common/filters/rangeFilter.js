@@ -4,6 +4,7 @@ import { space } from '../../../theme';
 import { AppText } from '../appText';
 import { Labelled } from '../field';
 import { useLargeText } from '../largeText';
+import { useTextScale } from '../textScale';
 import { Slider } from './slider';
 
 /** A label with what is chosen beside it or, with large text, under it. */
@@ -33,6 +34,8 @@ function summarize({ low, high, min, max, inWords }) {
 /** Two sliders. Either pushes the other along, so the range can never be upside down. */
 export function RangeFilter({ label, names, error, onChange, ...range }) {
   const { low, high, min, max, inWords } = range;
+  // The same for both words, so that the two tracks line up.
+  const sideWidth = { minWidth: 40 * useTextScale() };
   const ends = [
     {
       side: t('filters.range.from'),
@@ -50,7 +53,7 @@ export function RangeFilter({ label, names, error, onChange, ...range }) {
       <View>
         {ends.map(({ side, value, move }, index) => (
           <View key={side} style={styles.end}>
-            <AppText aria-hidden variant="label" tone="muted" style={styles.side}>
+            <AppText aria-hidden variant="label" tone="muted" style={sideWidth}>
               {side}
             </AppText>
             <View style={styles.track}>
@@ -74,6 +77,5 @@ export function RangeFilter({ label, names, error, onChange, ...range }) {
 const styles = StyleSheet.create({
   summary: { maxWidth: '75%', textAlign: 'right' },
   end: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  side: { minWidth: 40 },
   track: { flex: 1 },
 });
