@@ -1,5 +1,5 @@
 .panel {
-  padding: 24px;
+  padding: var(--panel-padding);
   border-radius: 16px;
   background: var(--card);
   box-shadow: var(--card-shadow);
@@ -123,6 +123,7 @@ textarea {
 
 dialog {
   width: 30rem;
+  max-width: calc(100% - 16px);
   border: 0;
   color: inherit;
 }

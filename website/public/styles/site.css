@@ -21,6 +21,7 @@
   --border: light-dark(#8a8aa0, #807d9a);
   --danger: light-dark(#dc2626, #ff8a8a);
   --success: light-dark(#15803d, #6fdc98);
+  --panel-padding: 24px;
   --card-shadow: 0 2px 8px rgb(0 0 0 / 10%);
   --raised-shadow: 0 12px 32px rgb(26 26 46 / 20%);
 }
@@ -198,6 +199,21 @@ nav a[aria-current] {
   dd {
     padding-top: 12px;
     border-top: 1px solid var(--hairline);
+  }
+}
+
+/* Large text on a phone: words take the room of the margins, so that fewer break. */
+@media (max-width: 14em) {
+  :root {
+    --panel-padding: 12px;
+  }
+  body {
+    hyphens: auto;
+  }
+  .prose .panel ul {
+    padding: 0;
+    font-size: min(1rem, 8.5vw);
+    list-style: none;
   }
 }
 
