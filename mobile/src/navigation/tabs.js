@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t, useReader } from '../language';
 import { Icon } from '../components/common/icon';
 import { useAccount, useChatsBadge, useLikeCounts } from '../store';
-import { themedStyles, type, useTheme } from '../theme';
+import { space, themedStyles, type, useTheme } from '../theme';
 import { reworded } from './reworded';
 import { tabScreens } from './screens';
 
@@ -79,7 +79,8 @@ export function Tabs() {
 }
 
 const useStyles = themedStyles((colors) => ({
-  label: { ...type.caption, fontFamily: 'System' },
+  // A long word may use the padding of its tab.
+  label: { ...type.caption, fontFamily: 'System', maxWidth: '120%', marginHorizontal: -space.xs },
   badge: {
     end: -9,
     fontFamily: 'System',
