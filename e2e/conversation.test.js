@@ -131,7 +131,7 @@ test('in Portuguese, a farewell, a deleted name and "Meeting up?" are all the re
   await (await ben.socket()).ask({ type: 'message.send', ...target, kind: 'farewell' });
   await ben.delete('/account', { confirm: 'DELETE' });
   const page = await open(ana, { locale: 'pt-BR', colorScheme: 'dark' });
-  await openTab(page, 'Chats');
+  await openTab(page, 'Conversas');
   await tap(page, /^Conta excluída, Namoro, encerrada/);
   await bubble(page, /Agradeço pelo seu tempo.* \d?\d:\d\d$/).waitFor();
   await tap(page, 'Menu da conversa');
