@@ -174,6 +174,9 @@ test('on the website a member takes their data, and deletes their account by typ
   assert.equal((await member.get('/account')).status, 200);
 
   await page.getByLabel('Type DELETE').fill('DELETE');
+  await loseNextAnswer(page, 'DELETE', '/account');
+  await press(page, 'Delete my account');
+  await page.getByText('could not reach the server').waitFor();
   await press(page, 'Delete my account');
   await page.getByText('Your account is deleted').waitFor();
   assert.equal((await member.get('/account')).status, 401);

@@ -52,6 +52,8 @@ async function knownValues(scene) {
     id: idsByPath[path.match(/([\w-]+)\/\{id/)?.[1]] ?? people,
     ...Object.fromEntries(['toId', 'userId', 'targetUserId'].map((name) => [name, people])),
     ...Object.fromEntries(['after', 'before'].map((name) => [name, [message.id, roomMessage.id]])),
+    // Only the server can make one, so it is damage that tries these.
+    cursor: [undefined],
     refId: [null, matchId, roomMessage.id],
     matchId: [matchId, null],
     roomId: ['books', 'food', null],

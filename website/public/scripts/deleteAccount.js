@@ -15,9 +15,22 @@ onSubmit(document.getElementById('export'), async () => {
   URL.revokeObjectURL(href);
 });
 
+let wentUnanswered = false;
+
+/** Deleting the account ends the session that asks, so after a lost answer a 401 means that it was done. */
+async function erase() {
+  try {
+    await api('DELETE', '/account', { confirm: 'DELETE' });
+  } catch (error) {
+    const done = wentUnanswered && error.code === 'unauthorized';
+    wentUnanswered = !error.code || error.code === 'unavailable';
+    if (!done) throw error;
+  }
+}
+
 onSubmit(form, async ({ confirm }) => {
   if (![word, 'DELETE'].includes(confirm.trim())) throw refusal({ fields: { confirm: wrong } });
-  await api('DELETE', '/account', { confirm: 'DELETE' });
+  await erase();
   session.forget();
   gate.remove();
   const deleted = document.getElementById('deleted');

@@ -110,7 +110,7 @@ async function reverseRemovals(ctx, moderatorId, { id, authorId }) {
   for (const decision of standing.filter((it) => lists(it, { kind: 'idea', id }))) {
     const { action, removed } = notAbout(moderatorId, decision);
     if (action !== 'remove' || removed.length > 1)
-      throw new AppError('already_decided', 'staffErrors.alreadyRemoved');
+      throw new AppError('already_decided', 'staffErrors.removedWithMore');
     await reverse(ctx, moderatorId, decision.id);
   }
 }
