@@ -85,7 +85,7 @@ test('offline, the cached card can be liked and the like cancelled, and it goes 
   await tap(page, 'Cancel');
   assert.equal(await dealtName(page, 1), 'Cleo');
   await tap(page, 'Like');
-  await see(page, 'Waiting for a connection');
+  await see(page, 'Waiting for the server');
   await page.context().setOffline(false);
   await see(page, 'No one new right now');
   assert.deepEqual(await namesIn(cleo, '/likes?mode=dating'), ['Viewer']);
