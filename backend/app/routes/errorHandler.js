@@ -4,18 +4,18 @@ import { safeParse } from 'zod';
 import { AppError, invalid, loggable } from '../errors.js';
 import { languageOf } from '../languages.js';
 
+/** Only for issues that have no wording of their own. */
+function wordingOf({ path, code, expected, input }) {
+  const name = path?.join('.');
+  if (!name) return code === 'invalid_type' ? 'errors.needsObject' : 'errors.unreadableRequest';
+  if (code !== 'invalid_type') return phrase('errors.notValid', { name });
+  if (input === undefined) return phrase('errors.missing', { name });
+  return phrase('errors.wrongType', { name, expected });
+}
+
 /** `{value}` as the schema reads it, or an `{error}` that names each bad field. */
 export function validate(schema, value) {
-  const { data, error } = safeParse(schema, value, {
-    // Only for issues that have no wording of their own.
-    error: ({ path, code, expected, input }) => {
-      const name = path?.join('.');
-      if (!name) return code === 'invalid_type' ? 'errors.needsObject' : 'errors.unreadableRequest';
-      if (code !== 'invalid_type') return phrase('errors.notValid', { name });
-      if (input === undefined) return phrase('errors.missing', { name });
-      return phrase('errors.wrongType', { name, expected });
-    },
-  });
+  const { data, error } = safeParse(schema, value, { error: wordingOf });
   return error ? { error: invalid(fieldErrors(error.issues)) } : { value: data };
 }
 

@@ -48,7 +48,7 @@ export const MEMBER_FRAMES = {
   [FRAMES.messageSend]: {
     cost: 'write',
     stores: { cap: 'messagesAMinute' },
-    schema: draft,
+    schema: z.compile(draft, { strict: true }),
     handle: async (ctx, memberId, frame) => ({
       type: FRAMES.ack,
       clientId: frame.clientId,

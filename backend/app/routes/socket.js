@@ -1,5 +1,4 @@
 import { CLOSE_CODES, FRAMES, SECOND } from '@left-leaning-dating/rules';
-import pLimit from 'p-limit';
 import { invalid } from '../errors.js';
 import { acceptedLanguage } from '../languages.js';
 import { noteVisit } from '../services/entry/presence.js';
@@ -48,7 +47,7 @@ class Connection {
   #stream;
   #link = null;
   #member;
-  #inOrder = pLimit(1);
+  #latest = Promise.resolve();
   #waiting = 0;
 
   constructor(ctx, socket, stream) {
@@ -75,10 +74,13 @@ class Connection {
     return this.#socket.readyState === this.#socket.OPEN;
   }
 
-  async #enqueue(handle) {
+  /** `handle` deals with its own failures. */
+  #enqueue(handle) {
     if (++this.#waiting === MOST_WAITING_FRAMES) this.#socket.pause();
-    await this.#inOrder(() => this.#isOpen && handle());
-    if (--this.#waiting === 0 && this.#socket.isPaused) this.#socket.resume();
+    this.#latest = this.#latest.then(async () => {
+      if (this.#isOpen) await handle();
+      if (--this.#waiting === 0 && this.#socket.isPaused) this.#socket.resume();
+    });
   }
 
   /** A socket that was closed while it waited, as by a suspension, does no more. */

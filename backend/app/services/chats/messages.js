@@ -13,10 +13,11 @@ import { transact } from '../common/transactions.js';
 
 const ALLOWANCE = 'messagesAMinute';
 
-/** The message as it will be stored, with the `state` that it leaves its match in. */
-const prepare = ({ senderId, matchId, clientId, kind = 'text', text }, sentAt) => ({
+/** The message as it will be stored once it has a `seq`, with the `state` that it leaves its match in. */
+const prepare = (senderId, { matchId, clientId, kind = 'text', text }, sentAt) => ({
   id: orderedId(sentAt),
   matchId,
+  seq: null,
   senderId,
   clientId,
   kind,
@@ -34,21 +35,13 @@ async function refusal(ctx, { matchId, senderId }) {
 }
 
 async function announce(ctx, stored) {
-  const arrivals = stored.flatMap(({ message, recipientId }) => {
+  const arrivals = [];
+  for (const { message, recipientId } of stored) {
     const to = [recipientId, message.senderId];
-    const arrival = { to, frame: { type: FRAMES.messageNew, message } };
-    return message.kind === 'farewell' ? [arrival, closing(to, message.matchId)] : arrival;
-  });
-  const banners = await notifyOfMessages(
-    ctx,
-    stored.map(({ id, seq, recipientId, wanted }) => ({
-      userId: recipientId,
-      matchId: id,
-      seq,
-      wanted,
-    })),
-  );
-  await publish(ctx, ...arrivals, ...banners);
+    arrivals.push({ to, frame: { type: FRAMES.messageNew, message } });
+    if (message.kind === 'farewell') arrivals.push(closing(to, message.matchId));
+  }
+  await publish(ctx, ...arrivals, ...(await notifyOfMessages(ctx, stored)));
 }
 
 /**
@@ -60,19 +53,25 @@ async function storeAll(ctx, given) {
   // This also locks each sender's counter, so two copies of one message are judged in turn.
   const allowance = await spendAhead(ctx, ALLOWANCE, senderIds);
   const now = ctx.clock.now();
-  const drafts = given.map((draft) => prepare(draft, now));
+  const drafts = given.map(({ senderId, draft }) => prepare(senderId, draft, now));
   const advanced = await matches.advance(ctx.db, drafts, { now, allowance });
 
-  const [outcomes, rows, stored] = [[], [], []];
+  const [outcomes, stored] = [[], []];
   for (const draft of drafts) {
     const match = advanced.get(draft.matchId);
-    const row = match && { ...draft, seq: match.seq };
-    outcomes.push(row ? messageView(row) : await refusal(ctx, draft));
-    if (!row) continue;
-    rows.push(row);
-    stored.push({ ...match, message: outcomes.at(-1) });
+    if (!match) {
+      outcomes.push(await refusal(ctx, draft));
+      continue;
+    }
+    draft.seq = match.seq;
+    const message = messageView(draft);
+    outcomes.push(message);
+    stored.push({ message, recipientId: match.recipientId, wanted: match.wanted });
   }
-  await matches.insertMessages(ctx.db, rows);
+  await matches.insertMessages(
+    ctx.db,
+    drafts.filter(({ seq }) => seq),
+  );
   await announce(ctx, stored);
   return outcomes;
 }
@@ -80,14 +79,14 @@ async function storeAll(ctx, given) {
 /** The node's one way in for messages to matches. Those that arrive together share a transaction. */
 export const createMessageWriter = (ctx) =>
   batching({
-    keysOf: ({ senderId, matchId }) => [senderId, matchId],
+    keysOf: ({ senderId, draft }) => [senderId, draft.matchId],
     run: (drafts) => transact(ctx, (ctx) => storeAll(ctx, drafts)),
   });
 
 export const postToMatch = (ctx, senderId, draft) =>
   onceOnly(
     async () => {
-      const outcome = await ctx.writeMessage({ ...draft, senderId });
+      const outcome = await ctx.writeMessage({ senderId, draft });
       if (outcome instanceof AppError) throw outcome;
       return outcome;
     },

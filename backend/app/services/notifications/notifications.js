@@ -28,7 +28,13 @@ export const distinctPushes = (rows) => [
 async function store(ctx, write, list) {
   if (!list.length) return;
   const now = ctx.clock.now();
-  const rows = list.map((item) => ({ ref: '', seq: 0, ...item, id: orderedId(now) }));
+  const rows = list.map(({ userId, kind, ref = '', seq = 0 }) => ({
+    userId,
+    kind,
+    ref,
+    seq,
+    id: orderedId(now),
+  }));
   await write(ctx.db, rows, { now, mailAt: now + MAIL_DELAY, pushAt: ctx.push ? now : null });
   if (ctx.push) ctx.db.afterCommit(ctx.channels.push.nudge);
 }
@@ -50,12 +56,18 @@ export async function notify(ctx, ...list) {
 }
 
 /**
- * Each of `messages` is `{userId, matchId, seq, wanted}`, where `wanted` is the recipient's switch.
+ * Each of `stored` is `{message, recipientId, wanted}`, where `wanted` is the recipient's switch.
  * Every message passes through, so this is one statement whose answer nobody waits for, and it gives
  * its banners to be published with the messages' own events.
  */
-export async function notifyOfMessages(ctx, messages) {
-  const list = messages.map(({ matchId, ...rest }) => ({ ...rest, kind: 'message', ref: matchId }));
+export async function notifyOfMessages(ctx, stored) {
+  const list = stored.map(({ message, recipientId, wanted }) => ({
+    userId: recipientId,
+    kind: 'message',
+    ref: message.matchId,
+    seq: message.seq,
+    wanted,
+  }));
   await store(ctx, notifications.join, list);
   return list.filter(({ wanted }) => wanted).map((item) => bannerFor(ctx, item));
 }
