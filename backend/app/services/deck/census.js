@@ -4,7 +4,7 @@ import * as deckRows from '../../models/deckRows.js';
 import { slicesOf } from '../common/slices.js';
 
 const SAMPLED = 2000;
-const AT_ONCE = 500;
+const AT_ONCE = 250;
 const LIFETIME = 10 * SECOND;
 
 // Costs are in rows read along an index.
@@ -25,9 +25,10 @@ async function take(db) {
 // By the machine's own time: it is work that ages a sample, whatever the server's clock says.
 async function freshSample({ db, census }) {
   if (performance.now() - census.takenAt < LIFETIME) return census;
-  // Meanwhile the old sample serves everyone else.
-  if (census.rows) census.takenAt = performance.now();
-  return Object.assign(census, await take(db), { takenAt: performance.now() });
+  // While one search takes a new sample, the old one serves the others.
+  if (census.taking && census.rows) return census;
+  census.taking ??= take(db).finally(() => (census.taking = null));
+  return Object.assign(census, await census.taking, { takenAt: performance.now() });
 }
 
 const between = (value, ends) => !ends || (value >= ends[0] && value <= ends[1]);
