@@ -34,6 +34,7 @@ async function walkThrough({ open }) {
   await take(sam, 'deck');
   await tap(sam, 'Like');
   await control(alex, /^Likes, \d/, 'tab').waitFor();
+  await tap(alex, 'Dismiss');
   await drag(topCard(alex), -0.24, { whileHeld: () => take(alex, 'swipe') });
   await drag(topCard(alex), -0.8);
   await see(alex, "Let's go");

@@ -84,7 +84,9 @@ function audit(mailServer, emails, killedIn) {
  */
 export async function mailRun({ engine, kills, seed }) {
   const mailServer = await startMailServer();
-  const world = await startWorld({ engine, now: START - MAIL_DELAY, frozen: true });
+  // Everyone signs up from one address, whose budget a frozen clock never refills.
+  const limits = { requestsAMinute: 1e9 };
+  const world = await startWorld({ engine, limits, now: START - MAIL_DELAY, frozen: true });
   const counts = { greylisted: 0, failed: 0, hung: 0 };
   const killedIn = new Map();
   let [nodes, started, round] = [[], 0, 0];
