@@ -13,7 +13,7 @@ const moderator = await moderatorIn(world);
 const statusOf = async (member) => (await ok(member.get('/account'))).status;
 
 test('a raid of 40 accounts and 400 posts is cleared in seven taps, sparing an honest member', async () => {
-  world.clock.advance(-60 * DAY);
+  await world.rewind(world.clock.now() - 60 * DAY);
   const honest = await world.member({ displayName: 'Hana' });
   world.clock.advance(60 * DAY);
   const raiders = [];

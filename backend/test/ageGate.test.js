@@ -8,7 +8,7 @@ import { tablesHolding } from './support/tables.js';
 import { onBothEngines } from './support/world.js';
 
 onBothEngines('the adults-only gate', {}, (world) => {
-  beforeEach(() => world.clock.set('2027-01-06T12:00:00Z'));
+  beforeEach(() => world.rewind('2027-01-06T12:00:00Z'));
 
   async function gateFor(email) {
     const client = clientOf(world.url, (await world.signIn(email)).token);

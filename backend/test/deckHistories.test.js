@@ -203,7 +203,7 @@ async function play(world, { seed, now, birthdays }) {
   for (const [index, start] of steps.splice(0, MEMBERS).entries()) {
     // The first few were last here weeks ago, so that some rest and wake early in the history.
     const away = index < 4;
-    world.clock.set(Date.parse(now) - (away ? (32 - 3 * index) * DAY : 0));
+    await world.rewind(Date.parse(now) - (away ? (32 - 3 * index) * DAY : 0));
     const wishes = {
       ...start.facts,
       timeZone: start.zone,

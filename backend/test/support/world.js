@@ -91,6 +91,11 @@ export async function startWorld({
       rmSync(dataDir, { recursive: true, force: true });
     },
     runJobs: () => server.app.jobs.runAll(),
+    /** Moves the clock back. A job that was still running would take what is made next for expired. */
+    async rewind(time) {
+      await world.runJobs();
+      clock.set(time);
+    },
 
     codeFor: (email) =>
       mails
